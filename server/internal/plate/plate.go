@@ -19,7 +19,7 @@ var (
 	platePattern = regexp.MustCompile(
 		`^(CP|EP|NC|NP|NW|SG|SP|UP|WP)?(?:([A-Z]{2,3}|[1-9]\d{0,2})|([1-9]\d{0,2})SRI)(\d{4})$`)
 	// Without this check, 200-123 would read as 20-0123 once its separator is removed.
-	serialNumberPattern = regexp.MustCompile(`\d{4}\D*$`)
+	serialNumberPattern = regexp.MustCompile(`(?:^\D*\d+|\D\d{4})\D*$`)
 )
 
 // Plate is a parsed number plate.

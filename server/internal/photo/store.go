@@ -1,0 +1,58 @@
+// Package photo validates uploaded vehicle photos and keeps them as files.
+package photo
+
+import (
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+)
+
+// Store keeps each photo as <id>.jpg in one directory.
+type Store struct {
+	directory string
+	// decodedPixels bounds memory: all concurrent conversions share maxPixelCount pixels.
+	decodedPixels *semaphore.Weighted
+}
+
+// NewStore creates directory if it is missing.
+func NewStore(directory string) (*Store, error) {
+	if err := os.MkdirAll(directory, 0o700); err != nil {
+		return nil, fmt.Errorf("create photo directory: %w", err)
+	}
+	return &Store{directory: directory, decodedPixels: semaphore.NewWeighted(maxPixelCount)}, nil
+}
+
+// Write flushes the result of Convert to disk. A failure leaves no file.
+func (s *Store) Write(id uuid.UUID, content []byte) error {
+	file, err := os.OpenFile(s.getPath(id), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if err != nil {
+		return fmt.Errorf("create photo file: %w", err)
+	}
+	_, err = file.Write(content)
+	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
+		return errors.Join(fmt.Errorf("write photo file: %w", err), s.Delete(id))
+	}
+	return nil
+}
+
+// Read returns the JPEG content of a photo.
+func (s *Store) Read(id uuid.UUID) ([]byte, error) {
+	return os.ReadFile(s.getPath(id))
+}
+
+// Delete succeeds also if the file is already gone.
+func (s *Store) Delete(id uuid.UUID) error {
+	if err := os.Remove(s.getPath(id)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("delete photo file: %w", err)
+	}
+	return nil
+}
+
+func (s *Store) getPath(id uuid.UUID) string {
+	return filepath.Join(s.directory, id.String()+".jpg")
+}

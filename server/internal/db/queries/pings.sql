@@ -1,0 +1,53 @@
+-- name: RecordPing :batchone
+-- Updates the driver's last location and mocked_fix_count, and stores the ping if trip_id names a
+-- trip of this driver. A count that has reached mocked_fix_limit stays until an unblock, so that
+-- the block follows even if the server stops directly after this statement.
+WITH driver AS (
+    UPDATE drivers SET
+        last_lat = CASE
+            WHEN last_location_at > @located_at::timestamptz THEN last_lat
+            ELSE @lat::double precision
+        END,
+        last_lng = CASE
+            WHEN last_location_at > @located_at THEN last_lng
+            ELSE @lng::double precision
+        END,
+        last_location_at = greatest(last_location_at, @located_at),
+        mocked_fix_count = CASE
+            WHEN fixes_counted_until >= @recorded_at::timestamptz
+                OR mocked_fix_count >= @mocked_fix_limit::integer THEN mocked_fix_count
+            WHEN @is_mocked::boolean THEN mocked_fix_count + 1
+            ELSE 0
+        END,
+        fixes_counted_until = greatest(fixes_counted_until, @recorded_at)
+    WHERE drivers.id = @driver_id AND deleted_at IS NULL
+    RETURNING drivers.id, status, blocked_until, mocked_fix_count
+), trip AS (
+    SELECT trips.id, trips.driver_id, state = 'arrived' AND wait_started_at IS NULL AS is_wait_pending
+    FROM trips
+    WHERE trips.id = sqlc.narg(trip_id) AND trips.driver_id = (SELECT driver.id FROM driver)
+), ping AS (
+    INSERT INTO pings (driver_id, recorded_at, trip_id, lat, lng, speed, accuracy_m, is_mocked)
+    SELECT
+        trip.driver_id, @recorded_at, trip.id, @lat, @lng,
+        sqlc.narg(speed)::double precision, sqlc.narg(accuracy_m)::double precision, @is_mocked
+    FROM trip
+    ON CONFLICT DO NOTHING
+)
+SELECT
+    driver.status,
+    driver.blocked_until,
+    driver.mocked_fix_count,
+    EXISTS (SELECT 1 FROM trip WHERE trip.is_wait_pending) AS is_wait_pending
+FROM driver;
+
+-- name: ListTripPings :many
+SELECT * FROM pings WHERE trip_id = @trip_id ORDER BY recorded_at;
+
+-- name: DeletePingsBefore :execrows
+DELETE FROM pings
+WHERE (driver_id, recorded_at) IN (
+    SELECT expired.driver_id, expired.recorded_at FROM pings AS expired
+    WHERE expired.recorded_at < @cutoff
+    LIMIT @row_limit
+);

@@ -1,0 +1,48 @@
+-- name: GetRequest :one
+SELECT * FROM requests WHERE id = @id;
+
+-- name: InsertRequest :one
+-- Returns no row if the ID exists.
+INSERT INTO requests (
+    id, vehicle_type, passenger_first_name, passenger_phone, contact_phone,
+    pickup_lat, pickup_lng, pickup_label, dropoff_lat, dropoff_lng, dropoff_label,
+    distance_km, duration_min, polyline, is_approximate,
+    min_fare_lkr, max_fare_lkr, default_fare_lkr, median_fare_lkr, created_at, expires_at
+) VALUES (
+    @id, @vehicle_type, @passenger_first_name, @passenger_phone, @contact_phone,
+    @pickup_lat, @pickup_lng, @pickup_label, @dropoff_lat, @dropoff_lng, @dropoff_label,
+    @distance_km, @duration_min, @polyline, @is_approximate,
+    @min_fare_lkr, @max_fare_lkr, @default_fare_lkr, @median_fare_lkr, @created_at, @expires_at
+)
+ON CONFLICT (id) DO NOTHING
+RETURNING *;
+
+-- name: SetRequestStatus :exec
+UPDATE requests SET status = @status WHERE id = @id;
+
+-- name: ListOverdueRequestIDs :many
+SELECT id FROM requests WHERE status = 'open' AND expires_at <= @now ORDER BY expires_at;
+
+-- name: InsertRecipients :exec
+INSERT INTO request_recipients (request_id, driver_id)
+SELECT @request_id, unnest(@driver_ids::uuid[]);
+
+-- name: MarkRecipientsUndelivered :exec
+UPDATE request_recipients SET is_delivered = false
+WHERE request_id = @request_id AND driver_id = ANY(@driver_ids::uuid[]);
+
+-- name: ReleaseRecipients :many
+-- Deletes and returns the recipients, and counts a decline for each that received the request and
+-- never bid on it.
+WITH recipients AS (
+    DELETE FROM request_recipients WHERE request_recipients.request_id = @request_id
+    RETURNING driver_id, is_delivered
+), declined AS (
+    UPDATE drivers SET decline_streak = decline_streak + 1
+    WHERE drivers.id = ANY(ARRAY(
+        SELECT recipients.driver_id FROM recipients WHERE recipients.is_delivered
+        EXCEPT
+        SELECT bids.driver_id FROM bids WHERE bids.request_id = @request_id
+    ))
+)
+SELECT recipients.driver_id FROM recipients;

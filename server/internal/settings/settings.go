@@ -1,0 +1,106 @@
+// Package settings holds the values that the operator can change at run time.
+package settings
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"sync"
+	"sync/atomic"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/phone"
+	"akuhire/server/internal/pricing"
+)
+
+// Service serves the settings from memory, since this process is their only writer.
+type Service struct {
+	queries     *db.Queries
+	publisher   events.Publisher
+	current     atomic.Pointer[api.Settings]
+	updateMutex sync.Mutex
+}
+
+// NewService loads the stored settings.
+func NewService(ctx context.Context, pool *pgxpool.Pool, publisher events.Publisher) (*Service, error) {
+	service := &Service{queries: db.New(pool), publisher: publisher}
+	row, err := service.queries.GetSettings(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("load settings: %w", err)
+	}
+	service.current.Store(convertSettings(row))
+	return service, nil
+}
+
+// Get returns the current settings.
+func (s *Service) Get() api.Settings {
+	return *s.current.Load()
+}
+
+// Update changes the settings that patch sets and broadcasts the result. An empty officePhone
+// removes the number.
+func (s *Service) Update(ctx context.Context, patch api.SettingsPatch) (api.Settings, error) {
+	params, err := parsePatch(patch)
+	if err != nil {
+		return api.Settings{}, err
+	}
+
+	s.updateMutex.Lock()
+	defer s.updateMutex.Unlock()
+	// Cancellation after the commit would leave s.current behind the database.
+	row, err := s.queries.UpdateSettings(context.WithoutCancel(ctx), params)
+	if err != nil {
+		return api.Settings{}, fmt.Errorf("update settings: %w", err)
+	}
+	settings := convertSettings(row)
+	s.current.Store(settings)
+	s.publisher.Broadcast(events.SettingsUpdate, *settings)
+	return *settings, nil
+}
+
+func parsePatch(patch api.SettingsPatch) (db.UpdateSettingsParams, error) {
+	params := db.UpdateSettingsParams{
+		BaseFareLkr:      patch.BaseFareLkr,
+		TukRatePerKmLkr:  patch.TukRatePerKmLkr,
+		BikeRatePerKmLkr: patch.BikeRatePerKmLkr,
+		DurationFactor:   patch.DurationFactor,
+	}
+	if rate := patch.CommissionRate; rate != nil {
+		if !pricing.IsValidRate(*rate) {
+			return params, apperror.NewForField(api.ErrorCodeInvalidValue, "commissionRate",
+				"commissionRate must be a multiple of 0.0001 from 0 to 1, got %v", *rate)
+		}
+		params.CommissionBasisPoints = new(pricing.ConvertToBasisPoints(*rate))
+	}
+	if patch.OfficePhone != nil {
+		number, err := parseOfficePhone(*patch.OfficePhone)
+		if err != nil {
+			return params, err
+		}
+		params.OfficePhone = &number
+	}
+	return params, nil
+}
+
+func parseOfficePhone(input string) (string, error) {
+	if strings.TrimSpace(input) == "" {
+		return "", nil
+	}
+	return phone.ParseMobileOrLandline("officePhone", input)
+}
+
+func convertSettings(row db.Setting) *api.Settings {
+	return &api.Settings{
+		CommissionRate:   pricing.ConvertToRate(row.CommissionBasisPoints),
+		BaseFareLkr:      row.BaseFareLkr,
+		TukRatePerKmLkr:  row.TukRatePerKmLkr,
+		BikeRatePerKmLkr: row.BikeRatePerKmLkr,
+		DurationFactor:   row.DurationFactor,
+		OfficePhone:      row.OfficePhone,
+	}
+}

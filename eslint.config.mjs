@@ -1,0 +1,94 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+/** A feature may import only the features before it, which rules out cycles. */
+const FEATURES = [
+  'settings',
+  'auth',
+  'account',
+  'sync',
+  'tracking',
+  'safety',
+  'navigation',
+  'trip',
+  'earnings',
+  'bidding',
+  'availability',
+  'connection',
+  'profile',
+  'launch',
+];
+
+/** A layer may import only the layers before it. */
+const LAYERS = ['domain', 'data', 'application', 'presentation'];
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'mobile/test/**'];
+
+function restrictImports(files, forbiddenPatterns) {
+  const pattern = {
+    group: ['**/dev/**', ...forbiddenPatterns],
+    message: 'This import points the wrong way; see docs/architecture.md.',
+  };
+  return {
+    files: [files],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+  };
+}
+
+const featureBoundaries = FEATURES.flatMap((feature, featureIndex) =>
+  LAYERS.map((layer, layerIndex) =>
+    restrictImports(`mobile/src/features/${feature}/${layer}/**`, [
+      ...FEATURES.slice(featureIndex + 1).map((name) => `@/features/${name}/**`),
+      ...LAYERS.slice(layerIndex + 1).map((name) => `**/${name}/**`),
+    ]),
+  ),
+);
+
+export default defineConfig(
+  globalIgnores(['build/', '**/.expo/', '**/expo-env.d.ts', 'mobile/src/core/http/generated/']),
+  expoConfig,
+  {
+    rules: {
+      // TypeScript checks these, and is faster.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'max-lines': ['error', 300],
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'message', 'placeholder'],
+          },
+        },
+      ],
+    },
+  },
+  restrictImports('mobile/**', []),
+  restrictImports('mobile/src/core/**', ['@/features/**', '@/shared/**']),
+  restrictImports('mobile/src/shared/**', ['@/features/**']),
+  featureBoundaries,
+);

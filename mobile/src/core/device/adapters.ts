@@ -1,0 +1,149 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+import type { Socket } from 'socket.io-client';
+
+import type { LocationFix } from '@/core/geo/locationFix';
+import type { DeviceIntegrity, Language, RideRequest } from '@/core/http/generated/types.gen';
+
+import type { MapViewProps } from './mapView';
+
+/** Everything that the app needs from the phone. Each entry point supplies an implementation. */
+export interface DeviceAdapters {
+  configuration: AppConfiguration;
+  MapView: ComponentType<MapViewProps>;
+  alertChannel: AlertChannel;
+  appLifecycle: AppLifecycle;
+  deviceSettings: DeviceSettings;
+  location: LocationProvider;
+  network: Network;
+  photoPicker: PhotoPicker;
+  secureStorage: SecureStorage;
+  soundPlayer: SoundPlayer;
+  speech: Speech;
+  storage: KeyValueStorage;
+  checkIntegrity: () => Promise<DeviceIntegrity>;
+  /** Opens the dialler, the SMS app or the maps app. */
+  openUrl: (url: string) => Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface AppConfiguration {
+  apiUrl: string;
+  appVersion: string;
+}
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+/** Brings requests to the driver's attention while the app is not on screen. */
+export interface AlertChannel {
+  /** Creates the notification channels, named in the current language. */
+  register: () => Promise<void>;
+  /** Reports a request that reached the app through this channel instead of the socket. */
+  onMessage: (listener: (request: RideRequest) => void) => Unsubscribe;
+  /** Shows the full-screen notification in place of the previous one. */
+  show: (request: RideRequest, timeoutMs: number) => Promise<void>;
+  /** Shows the same kind of notification without a request. */
+  showTest: (timeoutMs: number) => Promise<void>;
+  dismiss: () => Promise<void>;
+  /** Shows an ordinary notification. */
+  showNotice: (text: NotificationText) => Promise<void>;
+}
+
+export interface AppLifecycle {
+  isForeground: () => boolean;
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+export type Permission = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
+
+export type DeviceRequirement =
+  | Permission
+  | 'preciseLocation'
+  | 'locationServices'
+  | 'fullScreenAlerts'
+  | 'alarmVolume'
+  | 'batteryExemption';
+
+/** Whether each requirement is met. A requirement that the platform lacks is absent. */
+export type DeviceStatus = Partial<Record<DeviceRequirement, boolean>>;
+
+export interface DeviceSettings {
+  getStatus: () => Promise<DeviceStatus>;
+  /** Shows the system prompt, if the system still allows one. */
+  requestPermission: (permission: Permission) => Promise<void>;
+  /** Opens the system screen on which the driver can meet the requirement. */
+  openSettings: (requirement: DeviceRequirement) => Promise<void>;
+}
+
+/** Fixes are timed by the phone's clock. */
+export interface LocationProvider {
+  getCurrentFix: () => Promise<LocationFix>;
+  /** Delivers one fix a second while the app is in the foreground. */
+  watchFixes: (listener: (fix: LocationFix) => void) => Unsubscribe;
+  /** Starts the foreground service that feeds the location task. Rejects in the background. */
+  startBackgroundUpdates: (text: NotificationText) => Promise<void>;
+  /** Does nothing if the service is not running. */
+  stopBackgroundUpdates: () => Promise<void>;
+}
+
+export interface Network {
+  httpAdapter: AxiosAdapter;
+  /** Opens a new Socket.IO connection over WebSocket. */
+  openSocket: (url: string, token: string) => Socket;
+  /** Reports that the phone lost, gained or switched its network. */
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PhotoResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
+
+/** Every returned URI names a resized JPEG. */
+export interface PhotoPicker {
+  pickPhoto: (source: PhotoSource) => Promise<PhotoResult>;
+  /** Returns the photo that was being picked when Android destroyed the activity. */
+  getPendingPhotoUri: () => Promise<string | null>;
+  appendToForm: (form: FormData, fieldName: string, uri: string) => Promise<void>;
+}
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface KeyValueStorage extends SecureStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+}
+
+export const RINGTONES = ['horn', 'bell', 'siren'] as const;
+
+export type Ringtone = (typeof RINGTONES)[number];
+
+export type EventSound = 'win' | 'cancellation' | 'offline';
+
+export interface RingtoneOptions {
+  ringtone: Ringtone;
+  /** From 0 to 1. */
+  volume: number;
+  /** Playback stops after this time, even while JavaScript timers are frozen. */
+  timeoutMs: number;
+}
+
+export interface SoundPlayer {
+  /** Loops the ringtone with vibration, in place of the one that is playing. */
+  startRingtone: (options: RingtoneOptions) => void;
+  stopRingtone: () => void;
+  playEventSound: (sound: EventSound) => void;
+}
+
+export interface Speech {
+  hasVoice: (language: Language) => Promise<boolean>;
+  /** Speaks `text`, interrupting the previous utterance. */
+  speak: (text: string, language: Language) => void;
+  stop: () => void;
+}

@@ -19,7 +19,16 @@ func EncodePolyline(path []api.Location) string {
 
 // DecodePolyline decodes a polyline of precision 5. An empty string is an empty path.
 func DecodePolyline(encoded string) ([]api.Location, error) {
-	coordinates, _, err := polyline.DecodeCoords([]byte(encoded))
+	return decodeAtScale(encoded, 1e5)
+}
+
+// DecodePolyline6 decodes a polyline of precision 6, which Valhalla returns.
+func DecodePolyline6(encoded string) ([]api.Location, error) {
+	return decodeAtScale(encoded, 1e6)
+}
+
+func decodeAtScale(encoded string, scale float64) ([]api.Location, error) {
+	coordinates, _, err := polyline.Codec{Dim: 2, Scale: scale}.DecodeCoords([]byte(encoded))
 	if err != nil {
 		return nil, fmt.Errorf("decode polyline: %w", err)
 	}

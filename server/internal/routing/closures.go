@@ -1,0 +1,125 @@
+package routing
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"unicode"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
+)
+
+// ListRoadClosures returns the unexpired closures, oldest first.
+func (s *Service) ListRoadClosures(ctx context.Context) ([]api.RoadClosure, error) {
+	s.closuresMutex.Lock()
+	defer s.closuresMutex.Unlock()
+	return s.loadActiveClosures(ctx)
+}
+
+// CreateRoadClosure stores a closure and broadcasts the new list.
+func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClosureBody) (api.RoadClosure, error) {
+	if err := s.validateClosureBody(body); err != nil {
+		return api.RoadClosure{}, err
+	}
+
+	s.closuresMutex.Lock()
+	defer s.closuresMutex.Unlock()
+	closures, err := s.loadActiveClosures(ctx)
+	if err != nil {
+		return api.RoadClosure{}, err
+	}
+	proposed := api.RoadClosure{Location: body.Location, RadiusM: body.RadiusM}
+	if err := checkClosureLimits(append(slices.Clone(closures), proposed)); err != nil {
+		return api.RoadClosure{}, err
+	}
+	// Cancellation after the commit would leave s.closures behind the database.
+	row, err := s.queries.CreateRoadClosure(context.WithoutCancel(ctx), db.CreateRoadClosureParams{
+		ID:        uuid.New(),
+		Lat:       body.Location.Lat,
+		Lng:       body.Location.Lng,
+		RadiusM:   body.RadiusM,
+		Label:     strings.TrimSpace(body.Label),
+		CreatedAt: s.clock.Now(),
+		ExpiresAt: body.ExpiresAt,
+	})
+	if err != nil {
+		return api.RoadClosure{}, fmt.Errorf("create road closure: %w", err)
+	}
+	closure := convertClosure(row)
+	s.replaceClosures(append(closures, closure))
+	return closure, nil
+}
+
+// DeleteRoadClosure removes a closure and broadcasts the new list.
+func (s *Service) DeleteRoadClosure(ctx context.Context, id uuid.UUID) error {
+	s.closuresMutex.Lock()
+	defer s.closuresMutex.Unlock()
+	closures, err := s.loadActiveClosures(ctx)
+	if err != nil {
+		return err
+	}
+	deletedCount, err := s.queries.DeleteRoadClosure(context.WithoutCancel(ctx), id)
+	if err != nil {
+		return fmt.Errorf("delete road closure: %w", err)
+	}
+	if deletedCount == 0 {
+		return apperror.New(api.ErrorCodeNotFound, "road closure %s does not exist", id)
+	}
+	s.replaceClosures(slices.DeleteFunc(closures, func(closure api.RoadClosure) bool { return closure.ID == id }))
+	return nil
+}
+
+// validateClosureBody checks what the API's schema cannot express.
+func (s *Service) validateClosureBody(body api.CreateRoadClosureBody) error {
+	label := strings.TrimSpace(body.Label)
+	if label == "" || strings.ContainsFunc(label, unicode.IsControl) {
+		return apperror.NewForField(api.ErrorCodeInvalidValue, "label", "label must be one line of visible text")
+	}
+	if !body.ExpiresAt.After(s.clock.Now()) {
+		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be in the future")
+	}
+	// JSON cannot encode a later year, so such a closure would break every response that lists it.
+	if body.ExpiresAt.UTC().Year() > 9999 {
+		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be before the year 10000")
+	}
+	return nil
+}
+
+// loadActiveClosures returns a new slice. The caller holds closuresMutex.
+func (s *Service) loadActiveClosures(ctx context.Context) ([]api.RoadClosure, error) {
+	now := s.clock.Now()
+	if s.closures == nil {
+		rows, err := s.queries.ListActiveRoadClosures(ctx, now)
+		if err != nil {
+			return nil, fmt.Errorf("list road closures: %w", err)
+		}
+		s.closures = make([]api.RoadClosure, len(rows))
+		for index, row := range rows {
+			s.closures[index] = convertClosure(row)
+		}
+	}
+	isExpired := func(closure api.RoadClosure) bool { return !closure.ExpiresAt.After(now) }
+	return slices.DeleteFunc(slices.Clone(s.closures), isExpired), nil
+}
+
+// replaceClosures broadcasts while the caller holds closuresMutex, so that lists arrive in order.
+func (s *Service) replaceClosures(closures []api.RoadClosure) {
+	s.closures = closures
+	s.publisher.Broadcast(events.RoadClosuresUpdate, api.RoadClosureList{RoadClosures: closures})
+}
+
+func convertClosure(row db.RoadClosure) api.RoadClosure {
+	return api.RoadClosure{
+		ID:        row.ID,
+		Location:  api.Location{Lat: row.Lat, Lng: row.Lng},
+		RadiusM:   row.RadiusM,
+		Label:     row.Label,
+		ExpiresAt: row.ExpiresAt.UTC(),
+	}
+}

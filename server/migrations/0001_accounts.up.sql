@@ -28,10 +28,16 @@ CREATE TABLE code_sends (
     sent_at timestamptz NOT NULL
 );
 
-CREATE INDEX code_sends_by_time ON code_sends (sent_at);
+CREATE INDEX code_sends_sent ON code_sends (sent_at);
 
 -- The numbers of accounts that were deleted with a block or a debt.
 CREATE TABLE flagged_phone_hashes (
     phone_hash bytea PRIMARY KEY,
     expires_at timestamptz NOT NULL
+);
+
+-- Photos whose files are still to be deleted. The row commits with the change that orphans the
+-- photo, so a crash before the file is deleted only delays the deletion.
+CREATE TABLE orphaned_photos (
+    photo_id uuid PRIMARY KEY
 );

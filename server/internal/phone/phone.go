@@ -42,8 +42,12 @@ func ParseMobileOrLandline(field, input string) (string, error) {
 	return countryCode + match[1], nil
 }
 
-// Mask hides the middle digits of a parsed number: +94771234567 becomes +94 77 *** **67.
+// Mask hides the middle digits of a parsed number: +94771234567 becomes +94 77 *** **67. The
+// empty number of an anonymised record stays empty.
 func Mask(number string) string {
+	if number == "" {
+		return ""
+	}
 	digits := number[len(countryCode):]
 	return countryCode + " " + digits[:2] + " *** **" + digits[7:]
 }

@@ -42,6 +42,10 @@ func TestMaskHidesMiddleDigits(t *testing.T) {
 	assert.Equal(t, "+94 77 *** **67", phone.Mask("+94771234567"))
 }
 
+func TestMaskKeepsAnonymisedNumberEmpty(t *testing.T) {
+	assert.Empty(t, phone.Mask(""))
+}
+
 func FuzzParseMobile(f *testing.F) {
 	for _, spelling := range spellingtest.Load(f, "phones.json") {
 		f.Add(spelling.Input)

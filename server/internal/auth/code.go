@@ -1,0 +1,138 @@
+package auth
+
+import (
+	"context"
+	"crypto/hmac"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"log/slog"
+	"math/big"
+	"regexp"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/phone"
+	"akuhire/server/internal/sms"
+)
+
+const (
+	codeLifetime    = 5 * time.Minute
+	maxAttemptCount = 5
+	sendTimeout     = 20 * time.Second
+)
+
+var nonDigitPattern = regexp.MustCompile(`\D`)
+
+// SendCode sends a new code, which voids the previous one. It never reads the accounts, so the
+// result cannot reveal whether the number is registered.
+func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAddress string) (api.SentCode, error) {
+	number, err := phone.ParseMobile("phone", body.Phone)
+	if err != nil {
+		return api.SentCode{}, err
+	}
+	code, err := generateCode()
+	if err != nil {
+		return api.SentCode{}, err
+	}
+	sendID, err := s.reserveSend(ctx, s.HashPhone(number), s.computeHash("address", clientAddress))
+	if err != nil {
+		return api.SentCode{}, err
+	}
+
+	// A failed send does not count against the limits, so the client must not be able to cause
+	// one by disconnecting after the gateway has taken the message.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), sendTimeout)
+	defer cancel()
+	language := api.LanguageEn
+	if body.Language != nil {
+		language = *body.Language
+	}
+	if err := s.sender.Send(ctx, number, sms.FormatCodeMessage(language, code)); err != nil {
+		slog.ErrorContext(ctx, "send sign-in code", "error", errors.Join(err, s.queries.DeleteCodeSend(ctx, sendID)))
+		return api.SentCode{}, apperror.New(api.ErrorCodeSmsUnavailable, "the SMS gateway did not accept the message")
+	}
+
+	// Stored only now, so that a failed send neither voids the previous code nor grants attempts.
+	err = s.queries.ReplaceCode(ctx, db.ReplaceCodeParams{
+		PhoneHash: s.HashPhone(number),
+		CodeHash:  s.hashCode(number, code),
+		ExpiresAt: s.clock.Now().Add(codeLifetime),
+	})
+	if err != nil {
+		return api.SentCode{}, fmt.Errorf("store code: %w", err)
+	}
+	return api.SentCode{ResendAfterSeconds: int(s.limits.ResendInterval.Seconds())}, nil
+}
+
+// VerifyCode exchanges a code for a session.
+func (s *Service) VerifyCode(ctx context.Context, body api.VerifyCodeBody) (api.Session, error) {
+	number, err := phone.ParseMobile("phone", body.Phone)
+	if err != nil {
+		return api.Session{}, err
+	}
+	if err := s.consumeCode(ctx, number, nonDigitPattern.ReplaceAllString(body.Code, "")); err != nil {
+		return api.Session{}, err
+	}
+	return s.CreateSession(ctx, number)
+}
+
+// DeleteExpiredCodes deletes expired codes, and the sends that no limit counts any more.
+func (s *Service) DeleteExpiredCodes(ctx context.Context) error {
+	now := s.clock.Now()
+	return errors.Join(s.queries.DeleteExpiredCodes(ctx, now), s.queries.DeleteOldCodeSends(ctx, now.Add(-day)))
+}
+
+// consumeCode deletes the stored code if code matches it. The row lock serialises concurrent guesses.
+func (s *Service) consumeCode(ctx context.Context, number, code string) error {
+	phoneHash := s.HashPhone(number)
+	// A mismatch is returned after the transaction, because its failed attempt has to commit.
+	var mismatchErr error
+	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		queries := s.queries.WithTx(tx)
+		stored, err := queries.LockUnexpiredCode(ctx, db.LockUnexpiredCodeParams{PhoneHash: phoneHash, Now: s.clock.Now()})
+		switch {
+		case errors.Is(err, pgx.ErrNoRows):
+			return apperror.NewForField(api.ErrorCodeCodeExpired, "code", "phone has no unexpired code; request a new one")
+		case err != nil:
+			return fmt.Errorf("read code: %w", err)
+		case stored.FailedAttemptCount >= maxAttemptCount:
+			return newAttemptError(0)
+		case !hmac.Equal(stored.CodeHash, s.hashCode(number, code)):
+			mismatchErr = newAttemptError(maxAttemptCount - int(stored.FailedAttemptCount) - 1)
+			return queries.RecordFailedCodeAttempt(ctx, phoneHash)
+		default:
+			return queries.DeleteCode(ctx, phoneHash)
+		}
+	})
+	if err != nil {
+		return err
+	}
+	return mismatchErr
+}
+
+func newAttemptError(remainingAttemptCount int) error {
+	if remainingAttemptCount == 0 {
+		return apperror.NewForField(api.ErrorCodeCodeAttemptsExhausted, "code",
+			"code was incorrect %d times; request a new one", maxAttemptCount)
+	}
+	err := apperror.NewForField(api.ErrorCodeCodeIncorrect, "code", "code is incorrect")
+	err.RemainingAttemptCount = &remainingAttemptCount
+	return err
+}
+
+func generateCode() (string, error) {
+	value, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
+	if err != nil {
+		return "", fmt.Errorf("generate code: %w", err)
+	}
+	return fmt.Sprintf("%06d", value), nil
+}
+
+func (s *Service) hashCode(number, code string) []byte {
+	return s.computeHash("code", number+":"+code)
+}

@@ -1,0 +1,72 @@
+// Package auth signs drivers in with one-time codes and verifies their session tokens.
+package auth
+
+import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/sms"
+)
+
+// Disconnector closes the sockets of a driver whose session has ended.
+type Disconnector interface {
+	DisconnectDriver(driverID uuid.UUID)
+}
+
+// Dependencies are the arguments of New.
+type Dependencies struct {
+	Pool         *pgxpool.Pool
+	Clock        clock.Clock
+	Sender       sms.Sender
+	Disconnector Disconnector
+	// Secret signs tokens and keys the stored hashes. Changing it ends every session.
+	Secret string
+	Limits Limits
+}
+
+// Service is safe for concurrent use. It caches sessions, so one process may use a database.
+type Service struct {
+	pool         *pgxpool.Pool
+	queries      *db.Queries
+	clock        clock.Clock
+	sender       sms.Sender
+	disconnector Disconnector
+	secret       []byte
+	limits       Limits
+	sessions     *sessionCache
+	// reservationMutex makes checking the limits and recording a send atomic. Unlike a database
+	// lock, it occupies no pooled connection while a flood of requests waits.
+	reservationMutex sync.Mutex
+}
+
+// New returns a Service.
+func New(dependencies Dependencies) *Service {
+	return &Service{
+		pool:         dependencies.Pool,
+		queries:      db.New(dependencies.Pool),
+		clock:        dependencies.Clock,
+		sender:       dependencies.Sender,
+		disconnector: dependencies.Disconnector,
+		secret:       []byte(dependencies.Secret),
+		limits:       dependencies.Limits,
+		sessions:     newSessionCache(),
+	}
+}
+
+// HashPhone returns the keyed hash of a number in E.164 form.
+func (s *Service) HashPhone(number string) []byte {
+	return s.computeHash("phone", number)
+}
+
+// computeHash is keyed because codes, phone numbers and addresses are few enough to enumerate.
+func (s *Service) computeHash(purpose, value string) []byte {
+	mac := hmac.New(sha256.New, s.secret)
+	mac.Write([]byte(purpose + ":" + value))
+	return mac.Sum(nil)
+}

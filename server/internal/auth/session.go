@@ -1,0 +1,79 @@
+package auth
+
+import (
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"fmt"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+)
+
+// CreateSession signs in the owner of a verified number and revokes the previous session. The
+// token has no expiry, which would sign a driver out in the middle of a trip.
+func (s *Service) CreateSession(ctx context.Context, number string) (api.Session, error) {
+	now := s.clock.Now()
+	accountID, err := s.queries.UpsertAccount(ctx, db.UpsertAccountParams{Phone: number, CreatedAt: now})
+	if err != nil {
+		return api.Session{}, fmt.Errorf("store account: %w", err)
+	}
+	isRegistered, err := s.queries.HasRegistration(ctx, accountID)
+	if err != nil {
+		return api.Session{}, fmt.Errorf("read registration: %w", err)
+	}
+	claims := jwt.RegisteredClaims{Subject: accountID.String(), IssuedAt: jwt.NewNumericDate(now), ID: rand.Text()}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
+	if err != nil {
+		return api.Session{}, fmt.Errorf("sign token: %w", err)
+	}
+
+	hash := sha256.Sum256([]byte(token))
+	err = s.queries.ReplaceSession(ctx, db.ReplaceSessionParams{AccountID: accountID, TokenHash: hash[:], CreatedAt: now})
+	s.EvictSession(accountID)
+	if err != nil {
+		return api.Session{}, fmt.Errorf("store session: %w", err)
+	}
+	return api.Session{Token: token, IsNewDriver: !isRegistered}, nil
+}
+
+// Authenticate returns the account ID of a current token. Only an invalid or revoked token gives
+// unauthorized, which makes the app sign out; a database failure gives a plain error.
+func (s *Service) Authenticate(ctx context.Context, token string) (uuid.UUID, error) {
+	hash := sha256.Sum256([]byte(token))
+	return s.sessions.getOrLoad(hash, func() (uuid.UUID, error) {
+		accountID, err := s.parseToken(token)
+		if err != nil {
+			return uuid.Nil, apperror.New(api.ErrorCodeUnauthorized, "session token is invalid")
+		}
+		isCurrent, err := s.queries.HasSession(ctx, db.HasSessionParams{AccountID: accountID, TokenHash: hash[:]})
+		if err != nil {
+			return uuid.Nil, fmt.Errorf("read session: %w", err)
+		}
+		if !isCurrent {
+			return uuid.Nil, apperror.New(api.ErrorCodeUnauthorized, "session token was revoked")
+		}
+		return accountID, nil
+	})
+}
+
+// EvictSession drops an account's cached session and closes its sockets. It must follow every
+// change to the account's sessions row, also a failed one, whose commit may have succeeded.
+func (s *Service) EvictSession(accountID uuid.UUID) {
+	s.sessions.evict(accountID)
+	s.disconnector.DisconnectDriver(accountID)
+}
+
+func (s *Service) parseToken(token string) (uuid.UUID, error) {
+	var claims jwt.RegisteredClaims
+	getKey := func(*jwt.Token) (any, error) { return s.secret, nil }
+	_, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return uuid.Parse(claims.Subject)
+}

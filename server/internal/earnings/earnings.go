@@ -1,0 +1,108 @@
+// Package earnings reports what a driver earned and the commission that the driver owes.
+package earnings
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/pagination"
+)
+
+// Service is safe for concurrent use.
+type Service struct {
+	pool  *pgxpool.Pool
+	clock clock.Clock
+}
+
+// New returns a Service.
+func New(pool *pgxpool.Pool, clock clock.Clock) *Service {
+	return &Service{pool: pool, clock: clock}
+}
+
+// GetEarnings returns the totals of the current period and one page of its trips.
+func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params api.GetEarningsParams) (api.Earnings, error) {
+	period, err := getPeriod(params.Range, s.clock.Now())
+	if err != nil {
+		return api.Earnings{}, err
+	}
+	page, err := pagination.Parse(params.Cursor, params.Limit)
+	if err != nil {
+		return api.Earnings{}, err
+	}
+	var earnings api.Earnings
+	err = s.readSnapshot(ctx, func(queries *db.Queries) (err error) {
+		if earnings, err = getTotals(ctx, queries, driverID, period); err != nil {
+			return err
+		}
+		earnings.Trips, earnings.NextCursor, err = listTrips(ctx, queries, driverID, period, page)
+		return err
+	})
+	return earnings, err
+}
+
+// readSnapshot gives all queries of read the same snapshot, so that totals agree with rows.
+func (s *Service) readSnapshot(ctx context.Context, read func(*db.Queries) error) error {
+	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	return pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
+}
+
+func getTotals(ctx context.Context, queries *db.Queries, driverID uuid.UUID, period period) (api.Earnings, error) {
+	rows, err := queries.ListEarningsBuckets(ctx, db.ListEarningsBucketsParams{
+		DriverID:    driverID,
+		StartsAt:    period.startsAt,
+		EndsAt:      period.endsAt,
+		BucketHours: period.bucketHours,
+	})
+	if err != nil {
+		return api.Earnings{}, fmt.Errorf("list earnings buckets: %w", err)
+	}
+	totals := api.Earnings{StartsAt: period.startsAt, EndsAt: period.endsAt, Buckets: make([]api.EarningsBucket, len(rows))}
+	for index, row := range rows {
+		totals.Buckets[index] = api.EarningsBucket{StartsAt: row.StartsAt, NetLkr: row.NetLkr, TripCount: row.TripCount}
+		totals.GrossLkr += row.GrossLkr
+		totals.CommissionLkr += row.CommissionLkr
+		totals.NetLkr += row.NetLkr
+		totals.TripCount += row.TripCount
+		totals.DrivenKm += row.DrivenKm
+	}
+	return totals, nil
+}
+
+func listTrips(
+	ctx context.Context, queries *db.Queries, driverID uuid.UUID, period period, page pagination.Page,
+) (trips []api.EarningsTrip, nextCursor *string, err error) {
+	rows, err := queries.ListEarningsTrips(ctx, db.ListEarningsTripsParams{
+		DriverID:   driverID,
+		StartsAt:   period.startsAt,
+		EndsAt:     period.endsAt,
+		BeforeTime: page.Before.Time,
+		BeforeID:   page.Before.ID,
+		RowLimit:   page.RowLimit,
+	})
+	if err != nil {
+		return nil, nil, fmt.Errorf("list earnings trips: %w", err)
+	}
+	rows, nextCursor = pagination.Trim(page, rows, func(row db.ListEarningsTripsRow) pagination.Cursor {
+		return pagination.Cursor{Time: *row.EndedAt, ID: row.ID}
+	})
+	trips = make([]api.EarningsTrip, len(rows))
+	for index, row := range rows {
+		trips[index] = api.EarningsTrip{
+			ID:            row.ID,
+			State:         row.State,
+			DropoffLabel:  row.DropoffLabel,
+			FareLkr:       row.CommissionLkr + row.NetLkr, // Unlike fare_lkr, this is 0 for a cancelled trip.
+			CommissionLkr: row.CommissionLkr,
+			NetLkr:        row.NetLkr,
+			EndedAt:       *row.EndedAt,
+		}
+	}
+	return trips, nextCursor, nil
+}

@@ -1,0 +1,70 @@
+// Command server runs the production AkuHire server. docs/operation.md lists its settings.
+package main
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"strings"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"akuhire/server/internal/app"
+	"akuhire/server/internal/auth"
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/ratelimit"
+	"akuhire/server/internal/routing"
+	"akuhire/server/internal/sms"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := run(ctx, env.ToMap(os.Environ()), os.Stdout)
+	stop()
+	if err != nil {
+		// pgx reports each address that it tried on a line of its own.
+		fmt.Fprintln(os.Stderr, "akuhire:", strings.Join(strings.Fields(err.Error()), " "))
+		os.Exit(1)
+	}
+}
+
+func run(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
+	config, err := app.LoadConfig(environment)
+	if err != nil {
+		return err
+	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: config.LogLevel})))
+	sender, err := sms.NewGateway(config.SMSGatewayURL, config.SMSGatewayMethod)
+	if err != nil {
+		return fmt.Errorf("correct SMS_GATEWAY_URL or SMS_GATEWAY_METHOD: %w", err)
+	}
+	pool, err := app.OpenDatabase(ctx, config.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	server, err := app.New(ctx, app.Dependencies{
+		Config:     config,
+		Pool:       pool,
+		Clock:      clock.System{},
+		Logger:     slog.Default(),
+		Sender:     sender,
+		Router:     routing.NewValhallaRouter(config.ValhallaURL),
+		CodeLimits: auth.DefaultLimits(),
+		RateLimits: ratelimit.DefaultLimits(),
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", config.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	return server.Serve(ctx, listener, server.Handler)
+}

@@ -1,0 +1,152 @@
+// Package app wires the services and transports together and runs them.
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/internal/account"
+	"akuhire/server/internal/auth"
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/dispatch"
+	"akuhire/server/internal/earnings"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/httpapi"
+	"akuhire/server/internal/photo"
+	"akuhire/server/internal/postgres"
+	"akuhire/server/internal/ratelimit"
+	"akuhire/server/internal/realtime"
+	"akuhire/server/internal/routing"
+	"akuhire/server/internal/settings"
+	"akuhire/server/internal/sms"
+	"akuhire/server/internal/transport"
+)
+
+// Dependencies holds everything that differs between entry points.
+type Dependencies struct {
+	Config     Config
+	Pool       *pgxpool.Pool
+	Clock      clock.Clock
+	Logger     *slog.Logger
+	Sender     sms.Sender
+	Router     routing.Router
+	CodeLimits auth.Limits
+	RateLimits ratelimit.Limits
+	// AllowedOrigin lets browsers on one other origin, or on any with "*", open a socket.
+	AllowedOrigin string
+}
+
+// App is the assembled server.
+type App struct {
+	httpapi.Services
+	// Handler serves the HTTP API and Socket.IO.
+	Handler   http.Handler
+	Pool      *pgxpool.Pool
+	Publisher events.Publisher
+
+	hub            *realtime.Hub
+	logger         *slog.Logger
+	metrics        *metrics
+	metricsAddress string
+}
+
+// OpenDatabase connects to the database and applies the pending migrations.
+func OpenDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	pool, err := postgres.Open(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("start PostgreSQL or correct DATABASE_URL: %w", err)
+	}
+	if err := postgres.Migrate(databaseURL); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return pool, nil
+}
+
+// New assembles the server on a migrated database. Serve starts it.
+func New(ctx context.Context, dependencies Dependencies) (*App, error) {
+	config := dependencies.Config
+	hub := realtime.NewHub(dependencies.AllowedOrigin)
+	services, err := newServices(ctx, dependencies, hub)
+	if err != nil {
+		return nil, err
+	}
+	metrics := newMetrics(dependencies.Pool, hub)
+	observer := transport.NewObserver(dependencies.Logger, metrics.registry)
+
+	hub.AcceptDrivers(realtime.Dependencies{
+		Auth:          services.Auth,
+		Dispatch:      services.Dispatch,
+		Observer:      observer,
+		PacketLimiter: ratelimit.New[uuid.UUID](dependencies.RateLimits.Socket, dependencies.Clock),
+	})
+	handler := httpapi.NewHandler(httpapi.Dependencies{
+		Services:        services,
+		SocketHandler:   hub.Handler,
+		Pool:            dependencies.Pool,
+		Clock:           dependencies.Clock,
+		Logger:          dependencies.Logger,
+		Observer:        observer,
+		RateLimits:      dependencies.RateLimits,
+		TrustedProxies:  config.TrustedProxies,
+		OperatorAPIKey:  config.OperatorAPIKey,
+		PassengerAPIKey: config.PassengerAPIKey,
+	})
+	return &App{
+		Services:       services,
+		Handler:        handler,
+		Pool:           dependencies.Pool,
+		Publisher:      hub,
+		hub:            hub,
+		logger:         dependencies.Logger,
+		metrics:        metrics,
+		metricsAddress: config.MetricsAddress,
+	}, nil
+}
+
+func newServices(ctx context.Context, dependencies Dependencies, hub *realtime.Hub) (httpapi.Services, error) {
+	pool, clock := dependencies.Pool, dependencies.Clock
+	photos, err := photo.NewStore(dependencies.Config.PhotoDirectory)
+	if err != nil {
+		return httpapi.Services{}, fmt.Errorf("open PHOTO_DIRECTORY: %w", err)
+	}
+	settingsService, err := settings.NewService(ctx, pool, hub)
+	if err != nil {
+		return httpapi.Services{}, err
+	}
+	services := httpapi.Services{
+		Settings: settingsService,
+		Earnings: earnings.New(pool, clock),
+		Routing:  routing.NewService(pool, dependencies.Router, settingsService, clock, hub),
+	}
+	services.Auth = auth.New(auth.Dependencies{
+		Pool:         pool,
+		Clock:        clock,
+		Sender:       dependencies.Sender,
+		Disconnector: hub,
+		Secret:       dependencies.Config.JWTSecret,
+		Limits:       dependencies.CodeLimits,
+	})
+	services.Dispatch = dispatch.NewService(dispatch.Dependencies{
+		Pool:      pool,
+		Clock:     clock,
+		Publisher: hub,
+		Settings:  services.Settings,
+		Routing:   services.Routing,
+		Logger:    dependencies.Logger,
+	})
+	services.Account = account.New(account.Dependencies{
+		Pool:      pool,
+		Clock:     clock,
+		Publisher: hub,
+		Auth:      services.Auth,
+		Dispatch:  services.Dispatch,
+		Photos:    photos,
+	})
+	return services, nil
+}

@@ -1,0 +1,49 @@
+package httpapi
+
+import (
+	"context"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/routing"
+)
+
+func (s *server) GetRoute(ctx context.Context, request api.GetRouteRequestObject) (api.GetRouteResponseObject, error) {
+	from, err := parseLocation("from", request.Params.From)
+	if err != nil {
+		return nil, err
+	}
+	to, err := parseLocation("to", request.Params.To)
+	if err != nil {
+		return nil, err
+	}
+	vehicleType, err := s.Account.GetVehicleType(ctx, getDriverID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	route, err := s.Routing.ComputeRoute(ctx, routing.Query{From: from, To: to, VehicleType: vehicleType, Heading: request.Params.Heading})
+	return api.GetRoute200JSONResponse(route), err
+}
+
+func parseLocation(field, text string) (api.Location, error) {
+	location, err := geo.ParseLocation(text)
+	if err != nil {
+		return api.Location{}, apperror.NewForField(api.ErrorCodeInvalidValue, field, "%s: %v", field, err)
+	}
+	return location, nil
+}
+
+func (s *server) ListRoadClosures(ctx context.Context, _ api.ListRoadClosuresRequestObject) (api.ListRoadClosuresResponseObject, error) {
+	closures, err := s.Routing.ListRoadClosures(ctx)
+	return api.ListRoadClosures200JSONResponse{RoadClosures: closures}, err
+}
+
+func (s *server) CreateRoadClosure(ctx context.Context, request api.CreateRoadClosureRequestObject) (api.CreateRoadClosureResponseObject, error) {
+	closure, err := s.Routing.CreateRoadClosure(ctx, *request.Body)
+	return api.CreateRoadClosure201JSONResponse(closure), err
+}
+
+func (s *server) DeleteRoadClosure(ctx context.Context, request api.DeleteRoadClosureRequestObject) (api.DeleteRoadClosureResponseObject, error) {
+	return api.DeleteRoadClosure204Response{}, s.Routing.DeleteRoadClosure(ctx, request.ID)
+}

@@ -1,0 +1,96 @@
+import type { Location, RouteStep } from '@/core/http/generated/types.gen';
+
+import type { Motion } from './motion';
+import type { AnnouncementPhase, NavigationState, Tracker } from './navigationState';
+
+const MIN_REROUTE_INTERVAL_S = 5;
+const AHEAD_LEAD_TIME_S = 30;
+const MIN_AHEAD_DISTANCE_M = 250;
+/** The interval between fixes with the screen off. */
+const MAX_FIX_INTERVAL_S = 5;
+/** The time that an instruction takes to say. */
+const SPEECH_DURATION_S = 3;
+/** How far the vehicle can be ahead of its matched position. */
+const POSITION_ERROR_M = 20;
+
+/** Speak a maneuver. The `arrive` step has only the phase `ahead`; ArriveEffect follows it. */
+export interface AnnounceEffect {
+  type: 'announce';
+  phase: AnnouncementPhase;
+  step: RouteStep;
+  distanceM: number;
+  thenStep: RouteStep | null;
+}
+
+/** Fetch a new route. It repeats while the vehicle is off route, which retries a failed fetch. */
+export interface RerouteEffect {
+  type: 'reroute';
+  from: Location;
+  headingDeg: number | null;
+}
+
+export interface ArriveEffect {
+  type: 'arrive';
+}
+
+export type NavigationEffect = AnnounceEffect | RerouteEffect | ArriveEffect;
+
+export interface NavigationUpdate {
+  state: NavigationState;
+  effects: NavigationEffect[];
+}
+
+/** Returns the effects that are due, with a state that records them so that none repeats. */
+export function emitDueEffects(state: NavigationState, motion: Motion): NavigationUpdate {
+  const { tracker, location } = state;
+  if (state.isOffRoute && tracker.secondsSinceRouteRequest >= MIN_REROUTE_INTERVAL_S) {
+    return emitEffect(
+      state,
+      { type: 'reroute', from: location, headingDeg: motion.headingDeg },
+      { secondsSinceRouteRequest: 0 },
+    );
+  }
+  if (state.hasArrived && !tracker.arrivalLocation) {
+    return emitEffect(state, { type: 'arrive' }, { arrivalLocation: location });
+  }
+  const phase = findDuePhase(state, motion);
+  if (phase) {
+    const { nextStep, nextStepIndex, nextStepDistanceM, thenStep } = state;
+    return emitEffect(
+      state,
+      { type: 'announce', phase, step: nextStep, distanceM: nextStepDistanceM, thenStep },
+      { lastAnnouncement: { stepIndex: nextStepIndex, phase } },
+    );
+  }
+  return { state, effects: [] };
+}
+
+function emitEffect(
+  state: NavigationState,
+  effect: NavigationEffect,
+  record: Partial<Tracker>,
+): NavigationUpdate {
+  return { state: { ...state, tracker: { ...state.tracker, ...record } }, effects: [effect] };
+}
+
+function findDuePhase(state: NavigationState, motion: Motion): AnnouncementPhase | null {
+  const { lastAnnouncement, offRouteFixCount } = state.tracker;
+  if (state.hasArrived || offRouteFixCount > 0) {
+    return null;
+  }
+  const phase = getPhase(state, motion);
+  const spokenPhase =
+    lastAnnouncement?.stepIndex === state.nextStepIndex ? lastAnnouncement.phase : null;
+  return spokenPhase === 'now' || spokenPhase === phase ? null : phase;
+}
+
+function getPhase(state: NavigationState, motion: Motion): AnnouncementPhase | null {
+  // The instruction is due if waiting for one more fix would leave too little time to say it.
+  const leadTimeS = SPEECH_DURATION_S + Math.min(motion.intervalS, MAX_FIX_INTERVAL_S);
+  const nowDistanceM = POSITION_ERROR_M + motion.speedMps * leadTimeS;
+  const aheadDistanceM = Math.max(MIN_AHEAD_DISTANCE_M, motion.speedMps * AHEAD_LEAD_TIME_S);
+  if (state.nextStepDistanceM <= nowDistanceM && state.nextStep.maneuver !== 'arrive') {
+    return 'now';
+  }
+  return state.nextStepDistanceM <= aheadDistanceM ? 'ahead' : null;
+}

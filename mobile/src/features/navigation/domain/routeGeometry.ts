@@ -1,0 +1,62 @@
+import { decodePolyline, ruler, toPoint, type Point } from '@/core/geo/geometry';
+import type { Route, RouteStep } from '@/core/http/generated/types.gen';
+
+export interface Segment {
+  start: Point;
+  end: Point;
+  /** The distance along the route to `start`. */
+  startM: number;
+  lengthM: number;
+  bearingDeg: number;
+}
+
+export interface MeasuredStep {
+  step: RouteStep;
+  /** The index of `step` in the route's steps. */
+  index: number;
+  /** The distance along the route to the maneuver. */
+  progressM: number;
+}
+
+/** A route's measurements, computed once so that no fix has to walk the whole route. */
+export interface RouteGeometry {
+  start: Point;
+  /** Empty for a route of length 0. */
+  segments: Segment[];
+  steps: MeasuredStep[];
+  arrival: MeasuredStep;
+  lengthM: number;
+}
+
+export function measureRoute(route: Route): RouteGeometry {
+  const points = decodePolyline(route.polyline).map(toPoint);
+  const segments: Segment[] = [];
+  const vertexProgressM: number[] = [];
+  let totalM = 0;
+  for (const [index, end] of points.entries()) {
+    const start = points[index - 1] ?? end;
+    const lengthM = ruler.distance(start, end);
+    if (lengthM > 0) {
+      segments.push({ start, end, startM: totalM, lengthM, bearingDeg: getBearingDeg(start, end) });
+    }
+    totalM += lengthM;
+    vertexProgressM.push(totalM);
+  }
+
+  const steps = route.steps.map((step, index) => ({
+    step,
+    index,
+    progressM: vertexProgressM[step.polylineIndex] ?? totalM,
+  }));
+  const [start] = points;
+  const arrival = steps.at(-1);
+  if (!start || !arrival) {
+    throw new Error(`route has ${points.length} vertices and ${steps.length} steps`);
+  }
+  return { start, segments, steps, arrival, lengthM: totalM };
+}
+
+/** Returns degrees clockwise from north, from 0 to 360. */
+export function getBearingDeg(from: Point, to: Point): number {
+  return (ruler.bearing(from, to) + 360) % 360;
+}

@@ -5,7 +5,7 @@ SELECT * FROM bids WHERE id = @id;
 -- Locks the driver's row and reads every precondition of a bid in the same round trip.
 SELECT
     drivers.status AS driver_status,
-    drivers.block_reason,
+    drivers.block_kind,
     drivers.is_online,
     requests.status AS request_status,
     requests.expires_at AS request_expires_at,

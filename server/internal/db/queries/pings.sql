@@ -22,23 +22,26 @@ WITH driver AS (
         fixes_counted_until = greatest(fixes_counted_until, @recorded_at)
     WHERE drivers.id = @driver_id AND deleted_at IS NULL
     RETURNING drivers.id, status, blocked_until, mocked_fix_count
-), trip AS (
-    SELECT trips.id, trips.driver_id, state = 'arrived' AND wait_started_at IS NULL AS is_wait_pending
-    FROM trips
-    WHERE trips.id = sqlc.narg(trip_id) AND trips.driver_id = (SELECT driver.id FROM driver)
 ), ping AS (
     INSERT INTO pings (driver_id, recorded_at, trip_id, lat, lng, speed, accuracy_m, is_mocked)
     SELECT
-        trip.driver_id, @recorded_at, trip.id, @lat, @lng,
+        trips.driver_id, @recorded_at, trips.id, @lat, @lng,
         sqlc.narg(speed)::double precision, sqlc.narg(accuracy_m)::double precision, @is_mocked
-    FROM trip
+    FROM trips
+    WHERE trips.id = sqlc.narg(trip_id) AND trips.driver_id = (SELECT driver.id FROM driver)
     ON CONFLICT DO NOTHING
 )
 SELECT
     driver.status,
     driver.blocked_until,
     driver.mocked_fix_count,
-    EXISTS (SELECT 1 FROM trip WHERE trip.is_wait_pending) AS is_wait_pending
+    EXISTS (
+        SELECT 1 FROM trips
+        WHERE trips.driver_id = @driver_id
+            AND trips.ended_at IS NULL
+            AND trips.state = 'arrived'
+            AND trips.wait_started_at IS NULL
+    ) AS is_wait_pending
 FROM driver;
 
 -- name: ListTripPings :many

@@ -1,0 +1,112 @@
+package dispatch
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+)
+
+// GoOnline makes an approved driver eligible for requests. On an emulator it blocks the driver.
+func (s *Service) GoOnline(ctx context.Context, driverID uuid.UUID, body api.GoOnlineBody) (api.Driver, error) {
+	s.RecordPacket(driverID)
+	driver, err := s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
+		driver.IsRooted = body.Integrity.IsRooted
+		if body.Integrity.IsEmulator {
+			blockForIntegrity(driver, emulatorBlockReason, tx.now)
+		}
+		if driver.Status == api.DriverStatusApproved {
+			setOnline(driver)
+			driver.LastLat, driver.LastLng, driver.LastLocationAt = &body.Location.Lat, &body.Location.Lng, &tx.now
+		}
+		return nil
+	})
+	if apperror.GetCode(err) == api.ErrorCodeNotFound {
+		return api.Driver{}, newUnregisteredError()
+	}
+	if err != nil {
+		return api.Driver{}, err
+	}
+	// The refusal follows the commit, because an error inside the transaction would undo a new block.
+	if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
+		return api.Driver{}, err
+	}
+	return driver, nil
+}
+
+// GoOffline sets the driver offline and withdraws the open bids. It is refused during a trip.
+func (s *Service) GoOffline(ctx context.Context, driverID uuid.UUID) (api.Driver, error) {
+	return s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
+		return tx.setIdleDriverOffline(ctx, driver, nil)
+	})
+}
+
+// RunWithDriverOffline does what GoOffline does and then runs operation in the same transaction,
+// with the driver's row locked, so that no bid can win in between. An account without a
+// registration only runs operation.
+func (s *Service) RunWithDriverOffline(
+	ctx context.Context, driverID uuid.UUID, operation func(context.Context, *db.Queries) error,
+) error {
+	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+		driver, err := tx.queries.LockDriver(ctx, driverID)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return operation(ctx, tx.queries)
+		}
+		if err != nil {
+			return fmt.Errorf("lock driver: %w", err)
+		}
+		if err := tx.setIdleDriverOffline(ctx, &driver, nil); err != nil {
+			return err
+		}
+		if err := tx.saveDriver(ctx, &driver); err != nil {
+			return err
+		}
+		return operation(ctx, tx.queries)
+	})
+}
+
+// setIdleDriverOffline is setOffline for a driver without an active trip, and refuses any other.
+func (tx *transaction) setIdleDriverOffline(ctx context.Context, driver *db.Driver, reason *api.OfflineReason) error {
+	if err := tx.checkIdle(ctx, driver.ID); err != nil {
+		return err
+	}
+	setOffline(driver, reason)
+	return nil
+}
+
+func (tx *transaction) checkIdle(ctx context.Context, driverID uuid.UUID) error {
+	hasActiveTrip, err := tx.queries.HasActiveTrip(ctx, driverID)
+	if err != nil {
+		return fmt.Errorf("find active trip: %w", err)
+	}
+	if hasActiveTrip {
+		return newActiveTripError()
+	}
+	return nil
+}
+
+func setOnline(driver *db.Driver) {
+	driver.IsOnline, driver.OfflineReason = true, nil
+}
+
+// setOffline takes a nil reason when going offline was the driver's own choice.
+func setOffline(driver *db.Driver, reason *api.OfflineReason) {
+	driver.IsOnline, driver.OfflineReason = false, reason
+}
+
+func checkApproved(status api.DriverStatus, blockKind *api.BlockKind) error {
+	switch status {
+	case api.DriverStatusApproved:
+		return nil
+	case api.DriverStatusBlocked:
+		return apperror.New(api.ErrorCodeDriverBlocked, "driver is blocked with blockKind %s", *blockKind)
+	default:
+		return apperror.New(api.ErrorCodeDriverNotApproved, "driver status is %s, not approved", status)
+	}
+}

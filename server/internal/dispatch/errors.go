@@ -1,0 +1,44 @@
+package dispatch
+
+import (
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+)
+
+func newNotFoundError(entity string, id uuid.UUID) error {
+	return apperror.New(api.ErrorCodeNotFound, "%s %s not found", entity, id)
+}
+
+// wrapLookupError converts the error of a query by ID. A missing row becomes not_found.
+func wrapLookupError(err error, entity string, id uuid.UUID) error {
+	if errors.Is(err, pgx.ErrNoRows) {
+		return newNotFoundError(entity, id)
+	}
+	return fmt.Errorf("get %s %s: %w", entity, id, err)
+}
+
+func newUnregisteredError() error {
+	return apperror.New(api.ErrorCodeDriverNotApproved, "account has no driver registration")
+}
+
+func newDriverTransitionError(action string, status api.DriverStatus) error {
+	return apperror.New(api.ErrorCodeInvalidTransition, "%s is invalid for a driver with status %s", action, status)
+}
+
+func newTripTransitionError(action api.TripAction, state api.TripState) error {
+	return apperror.New(api.ErrorCodeInvalidTransition, "%s is invalid for a trip in state %s", action, state)
+}
+
+func newActiveTripError() error {
+	return apperror.New(api.ErrorCodeTripActive, "driver has an active trip")
+}
+
+func newBlankFieldError(field string) error {
+	return apperror.NewForField(api.ErrorCodeInvalidValue, field, "%s must not be blank", field)
+}

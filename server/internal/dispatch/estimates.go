@@ -1,0 +1,81 @@
+package dispatch
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"time"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/routing"
+)
+
+const (
+	// routingTimeout limits how long a stalled routing engine can delay a request.
+	routingTimeout = time.Second
+	// roadDistanceFactor is the median ratio of road distance to straight line in Akurana.
+	roadDistanceFactor = 1.7
+	estimatedSpeedKmh  = 22
+
+	medianFarePeriod         = 30 * 24 * time.Hour
+	medianFareMinTripCount   = 10
+	medianFareMinDriverCount = 3
+)
+
+// planRoute returns the road route of a request, or an estimate from the straight line.
+func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (route api.Route, isApproximate bool) {
+	pickup := api.Location{Lat: body.Pickup.Lat, Lng: body.Pickup.Lng}
+	dropoff := api.Location{Lat: body.Dropoff.Lat, Lng: body.Dropoff.Lng}
+
+	routingCtx, cancel := context.WithTimeout(ctx, routingTimeout)
+	defer cancel()
+	route, err := s.routing.ComputeRoute(routingCtx, routing.Query{From: pickup, To: dropoff, VehicleType: body.VehicleType})
+	if err == nil {
+		return route, false
+	}
+
+	s.logger.WarnContext(ctx, "routing failed; using the straight line",
+		"ride_request_id", body.ID, "code", apperror.GetCode(err))
+	distanceKm := estimateRoadKm(pickup, dropoff)
+	return api.Route{
+		Polyline:    geo.EncodePolyline([]api.Location{pickup, dropoff}),
+		DistanceKm:  distanceKm,
+		DurationMin: distanceKm / estimatedSpeedKmh * 60,
+	}, true
+}
+
+func estimateRoadKm(from, to api.Location) float64 {
+	return convertToKm(geo.MeasureDistanceM(from, to) * roadDistanceFactor)
+}
+
+// convertToKm rounds to whole metres.
+func convertToKm(distanceM float64) float64 {
+	return math.Round(distanceM) / 1000
+}
+
+// RefreshMedianFares recomputes the in-memory table from which new requests take medianFareLkr.
+func (s *Service) RefreshMedianFares(ctx context.Context) error {
+	rows, err := s.queries.ListMedianFares(ctx, db.ListMedianFaresParams{
+		Since:          s.clock.Now().Add(-medianFarePeriod),
+		MinTripCount:   medianFareMinTripCount,
+		MinDriverCount: medianFareMinDriverCount,
+	})
+	if err != nil {
+		return fmt.Errorf("list median fares: %w", err)
+	}
+	s.medianFares.Store(&rows)
+	return nil
+}
+
+// findMedianFare returns nil if there are too few similar trips.
+func (s *Service) findMedianFare(vehicleType api.VehicleType, distanceKm float64) *int {
+	for _, row := range *s.medianFares.Load() {
+		if row.VehicleType == vehicleType && row.MinDistanceKm <= distanceKm && distanceKm < row.MaxDistanceKm {
+			return &row.FareLkr
+		}
+	}
+	return nil
+}

@@ -1,0 +1,152 @@
+package dispatch
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/geo"
+)
+
+const (
+	pingRetention = 90 * 24 * time.Hour
+	// maxClockSkew is how far ahead of the server's clock a valid ping can be.
+	maxClockSkew        = 15 * time.Minute
+	pingDeleteBatchSize = 10_000
+)
+
+// RecordPings updates the driver's last location and adds each ping of one of the driver's trips to
+// that trip's track. Other pings are not stored. Invalid and repeated pings are skipped.
+func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
+	now := s.clock.Now()
+	pings = slices.DeleteFunc(slices.Clone(pings), func(ping api.Ping) bool { return !isValidPing(ping, now) })
+	if len(pings) == 0 {
+		return nil
+	}
+	slices.SortStableFunc(pings, func(a, b api.Ping) int { return a.At.Compare(b.At) })
+
+	state, err := s.storePings(ctx, driverID, pings, now)
+	if err != nil {
+		return err
+	}
+	// If either step fails, the app sends the batch again and storePings returns the same state.
+	if state.IsWaitPending {
+		if err := s.startWaitAtPickup(ctx, driverID, pings); err != nil {
+			return err
+		}
+	}
+	if state.MockedFixCount >= mockedFixLimit && canBlockForIntegrity(state.Status, state.BlockedUntil) {
+		return s.blockForMockedFixes(ctx, driverID)
+	}
+	return nil
+}
+
+func isValidPing(ping api.Ping, now time.Time) bool {
+	return geo.IsValidLocation(api.Location{Lat: ping.Lat, Lng: ping.Lng}) &&
+		ping.At.After(now.Add(-pingRetention)) &&
+		ping.At.Before(now.Add(maxClockSkew))
+}
+
+// storePings writes pings in one round trip and one transaction, and returns the driver's state
+// after the last of them.
+func (s *Service) storePings(
+	ctx context.Context, driverID uuid.UUID, pings []api.Ping, now time.Time,
+) (db.RecordPingRow, error) {
+	params := make([]db.RecordPingParams, len(pings))
+	for index, ping := range pings {
+		params[index] = db.RecordPingParams{
+			DriverID:       driverID,
+			TripID:         ping.TripID,
+			Lat:            ping.Lat,
+			Lng:            ping.Lng,
+			Speed:          dropNegative(ping.Speed),
+			AccuracyM:      dropNegative(ping.AccuracyM),
+			IsMocked:       ping.IsMocked != nil && *ping.IsMocked,
+			RecordedAt:     ping.At,
+			LocatedAt:      clampToNow(ping.At, now),
+			MockedFixLimit: mockedFixLimit,
+		}
+	}
+
+	var state db.RecordPingRow
+	var err error
+	results := s.queries.RecordPing(ctx, params)
+	results.QueryRow(func(_ int, row db.RecordPingRow, rowErr error) {
+		state, err = row, cmp.Or(err, rowErr)
+	})
+	// Only Close reports a failed commit.
+	err = cmp.Or(err, results.Close())
+	if errors.Is(err, pgx.ErrNoRows) {
+		return state, newUnregisteredError()
+	}
+	if err != nil {
+		return state, fmt.Errorf("record pings: %w", err)
+	}
+	return state, nil
+}
+
+// dropNegative treats a negative measurement as absent, which is how iOS reports an unknown one.
+func dropNegative(value *float64) *float64 {
+	if value != nil && *value < 0 {
+		return nil
+	}
+	return value
+}
+
+// startWaitAtPickup starts the no-show wait of a driver who arrived from too far away, at the first
+// of pings that is at the pickup.
+func (s *Service) startWaitAtPickup(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
+	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, _ *db.Driver) error {
+		trip, err := tx.queries.GetActiveTrip(ctx, driverID)
+		switch {
+		case errors.Is(err, pgx.ErrNoRows):
+			return nil
+		case err != nil:
+			return fmt.Errorf("get active trip: %w", err)
+		case trip.State != api.TripStateArrived || trip.WaitStartedAt != nil:
+			return nil
+		}
+		for _, ping := range pings {
+			location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
+			if !ping.At.Before(*trip.ArrivedAt) && checkAtPickup(&location, &trip) == nil {
+				trip.WaitStartedAt = new(clampToNow(ping.At, tx.now))
+				return tx.saveTrip(ctx, &trip)
+			}
+		}
+		return nil
+	})
+	return err
+}
+
+func (s *Service) blockForMockedFixes(ctx context.Context, driverID uuid.UUID) error {
+	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
+		if driver.MockedFixCount >= mockedFixLimit {
+			blockForIntegrity(driver, mockedFixBlockReason, tx.now)
+		}
+		return nil
+	})
+	return err
+}
+
+// DeleteExpiredPings deletes the pings older than pingRetention, in batches that stay within the
+// statement timeout.
+func (s *Service) DeleteExpiredPings(ctx context.Context) error {
+	params := db.DeletePingsBeforeParams{Cutoff: s.clock.Now().Add(-pingRetention), RowLimit: pingDeleteBatchSize}
+	for {
+		rowCount, err := s.queries.DeletePingsBefore(ctx, params)
+		if err != nil {
+			return fmt.Errorf("delete expired pings: %w", err)
+		}
+		if rowCount < pingDeleteBatchSize {
+			return nil
+		}
+	}
+}

@@ -1,0 +1,136 @@
+package dispatch
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/pricing"
+	"akuhire/server/internal/record"
+)
+
+const (
+	requestLifetime = 90 * time.Second
+	dispatchRadiusM = 3000
+)
+
+// recipients maps each driver who is sent a request to the straight-line distance to its pickup, in km.
+type recipients map[uuid.UUID]float64
+
+// CreateRequest stores a request and sends it to the eligible drivers. Repeating an ID returns the
+// stored request and sends nothing.
+func (s *Service) CreateRequest(ctx context.Context, body api.CreateRequestBody) (api.RideRequest, error) {
+	request, err := s.queries.GetRequest(ctx, body.ID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		request, err = s.dispatchRequest(ctx, body)
+	}
+	if err != nil {
+		return api.RideRequest{}, err
+	}
+	return record.RideRequest(request), nil
+}
+
+func (s *Service) dispatchRequest(ctx context.Context, body api.CreateRequestBody) (db.Request, error) {
+	params, err := s.prepareRequest(ctx, body)
+	if err != nil {
+		return db.Request{}, err
+	}
+
+	var request db.Request
+	var selected recipients
+	err = s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+		params.CreatedAt, params.ExpiresAt = tx.now, tx.now.Add(requestLifetime)
+		if request, err = tx.queries.InsertRequest(ctx, params); err != nil {
+			return fmt.Errorf("insert request: %w", err)
+		}
+		selected, err = tx.selectRecipients(ctx, request)
+		return err
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		// A concurrent call with the same ID committed first.
+		return s.queries.GetRequest(ctx, body.ID)
+	}
+	if err != nil {
+		return db.Request{}, err
+	}
+	return request, s.sendRequest(context.WithoutCancel(ctx), record.RideRequest(request), selected)
+}
+
+// prepareRequest validates, routes and prices a request, before the dispatch lock is taken.
+func (s *Service) prepareRequest(ctx context.Context, body api.CreateRequestBody) (db.InsertRequestParams, error) {
+	passenger, err := s.parseVerifiedPassenger(ctx, body.Passenger)
+	if err != nil {
+		return db.InsertRequestParams{}, err
+	}
+	route, isApproximate := s.planRoute(ctx, body)
+	fare := pricing.SuggestFare(s.settings.Get(), body.VehicleType, route.DistanceKm)
+	return db.InsertRequestParams{
+		ID:                 body.ID,
+		VehicleType:        body.VehicleType,
+		PassengerFirstName: passenger.firstName,
+		PassengerPhone:     passenger.phone,
+		ContactPhone:       passenger.contactPhone,
+		PickupLat:          body.Pickup.Lat,
+		PickupLng:          body.Pickup.Lng,
+		PickupLabel:        strings.TrimSpace(body.Pickup.Label),
+		DropoffLat:         body.Dropoff.Lat,
+		DropoffLng:         body.Dropoff.Lng,
+		DropoffLabel:       strings.TrimSpace(body.Dropoff.Label),
+		DistanceKm:         route.DistanceKm,
+		DurationMin:        route.DurationMin,
+		Polyline:           route.Polyline,
+		IsApproximate:      isApproximate,
+		MinFareLkr:         fare.MinLkr,
+		MaxFareLkr:         fare.MaxLkr,
+		DefaultFareLkr:     fare.DefaultLkr,
+		MedianFareLkr:      s.findMedianFare(body.VehicleType, route.DistanceKm),
+	}, nil
+}
+
+func (tx *transaction) selectRecipients(ctx context.Context, request db.Request) (recipients, error) {
+	drivers, err := tx.queries.ListIdleDriverLocations(ctx, request.VehicleType)
+	if err != nil {
+		return nil, fmt.Errorf("list idle drivers: %w", err)
+	}
+	pickup := api.Location{Lat: request.PickupLat, Lng: request.PickupLng}
+	selected := recipients{}
+	params := db.InsertRecipientsParams{RequestID: request.ID}
+	for _, driver := range drivers {
+		distanceM := geo.MeasureDistanceM(api.Location{Lat: driver.Lat, Lng: driver.Lng}, pickup)
+		if distanceM <= dispatchRadiusM {
+			selected[driver.ID] = convertToKm(distanceM)
+			params.DriverIds = append(params.DriverIds, driver.ID)
+		}
+	}
+	if err := tx.queries.InsertRecipients(ctx, params); err != nil {
+		return nil, fmt.Errorf("insert recipients: %w", err)
+	}
+	return selected, nil
+}
+
+// sendRequest publishes a committed request, and records which recipients had no connection so that
+// it does not count in their decline streaks.
+func (s *Service) sendRequest(ctx context.Context, request api.RideRequest, selected recipients) error {
+	undelivered := db.MarkRecipientsUndeliveredParams{RequestID: request.ID}
+	for driverID, pickupDistanceKm := range selected {
+		request.PickupDistanceKm = &pickupDistanceKm
+		if !s.publisher.Publish(driverID, events.RequestNew, request) {
+			undelivered.DriverIds = append(undelivered.DriverIds, driverID)
+		}
+	}
+	if len(undelivered.DriverIds) == 0 {
+		return nil
+	}
+	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+		return tx.queries.MarkRecipientsUndelivered(ctx, undelivered)
+	})
+}

@@ -1,0 +1,82 @@
+package dispatch
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/pagination"
+	"akuhire/server/internal/record"
+)
+
+// GetTrip returns one of the driver's trips.
+func (s *Service) GetTrip(ctx context.Context, driverID, tripID uuid.UUID) (api.Trip, error) {
+	trip, err := getDriverTrip(ctx, s.queries, driverID, tripID)
+	if err != nil {
+		return api.Trip{}, err
+	}
+	return record.Trip(trip), nil
+}
+
+// getDriverTrip gives the same error for another driver's trip as for an unknown ID.
+func getDriverTrip(ctx context.Context, queries *db.Queries, driverID, tripID uuid.UUID) (db.Trip, error) {
+	trip, err := queries.GetTrip(ctx, tripID)
+	if err != nil {
+		return db.Trip{}, wrapLookupError(err, "trip", tripID)
+	}
+	if trip.DriverID != driverID {
+		return db.Trip{}, newNotFoundError("trip", tripID)
+	}
+	return trip, nil
+}
+
+// ListTrips returns one page of all drivers' trips, most recently accepted first.
+func (s *Service) ListTrips(ctx context.Context, params api.ListTripsParams) (api.TripPage, error) {
+	page, err := pagination.Parse(params.Cursor, params.Limit)
+	if err != nil {
+		return api.TripPage{}, err
+	}
+	query := db.ListTripsParams{BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit}
+	if params.State != nil && *params.State == api.TripStateFilterActive {
+		query.IsActiveOnly = true
+	} else {
+		query.State = (*api.TripState)(params.State)
+	}
+	rows, err := s.queries.ListTrips(ctx, query)
+	if err != nil {
+		return api.TripPage{}, fmt.Errorf("list trips: %w", err)
+	}
+
+	rows, nextCursor := pagination.Trim(page, rows, func(row db.Trip) pagination.Cursor {
+		return pagination.Cursor{Time: row.AcceptedAt, ID: row.ID}
+	})
+	trips := make([]api.Trip, len(rows))
+	for index, row := range rows {
+		trips[index] = record.Trip(row)
+	}
+	return api.TripPage{Trips: trips, NextCursor: nextCursor}, nil
+}
+
+// ListTripPings returns the unfiltered track of any trip, oldest ping first.
+func (s *Service) ListTripPings(ctx context.Context, tripID uuid.UUID) (api.Track, error) {
+	if _, err := s.queries.GetTrip(ctx, tripID); err != nil {
+		return api.Track{}, wrapLookupError(err, "trip", tripID)
+	}
+	pings, err := s.listPings(ctx, tripID)
+	return api.Track{Pings: pings}, err
+}
+
+func (s *Service) listPings(ctx context.Context, tripID uuid.UUID) ([]api.Ping, error) {
+	rows, err := s.queries.ListTripPings(ctx, tripID)
+	if err != nil {
+		return nil, fmt.Errorf("list trip pings: %w", err)
+	}
+	pings := make([]api.Ping, len(rows))
+	for index, row := range rows {
+		pings[index] = record.Ping(row)
+	}
+	return pings, nil
+}

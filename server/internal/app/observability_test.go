@@ -1,0 +1,70 @@
+package app_test
+
+import (
+	"io"
+	"net/http"
+	"regexp"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/internal/app"
+)
+
+func TestLogHoldsNoCodeTokenPhoneNumberOrPosition(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+	trip := server.createTrip(t, driver)
+	server.connectSocket(t, driver.token).emitEvent(t, "ping", server.newPingBatch(trip, driverLocation))
+	server.call(t, driver.token, "GET", "/route?from=7.36812,80.61934&to=7.36511,80.61722", nil)
+	server.send(t, driver.token, "GET", "/route?from=7.36812,80.61934,1&to=80.61722", nil)
+	server.send(t, driver.token, "GET", "/unknown/"+driverPhone, nil)
+	server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone + "0"})
+	server.driveTrip(t, driver, trip)
+
+	require.NoError(t, server.stop())
+
+	actual := server.log.String()
+	require.Contains(t, actual, `"operation":"GET /route"`)
+	require.NotRegexp(t, `\b`+server.getSentCode(t, driverPhone)+`\b`, actual)
+	for _, secret := range []string{driver.token, operatorKey, passengerKey, driverPhone[3:], passengerPhone[3:], "80.61"} {
+		require.NotContains(t, actual, secret)
+	}
+}
+
+func TestResponseNamesItsLogEntry(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	requestID := server.send(t, "", "GET", "/me", nil).header.Get("X-Request-Id")
+
+	require.NotEmpty(t, requestID)
+	require.Contains(t, server.log.String(), `"request_id":"`+requestID+`","operation":"GET /me","status":401`)
+}
+
+func TestAppErrorReportIsLogged(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	server.call(t, server.signIn(t, driverPhone), "POST", "/diagnostics", appErrorReport)
+
+	require.Contains(t, server.log.String(), `"stack":"at renderFare"`)
+}
+
+func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.Config.MetricsAddress = "127.0.0.1:0" })
+	server.connectSocket(t, server.signIn(t, driverPhone))
+	address := regexp.MustCompile(`"serving metrics","address":"(.+?)"`).FindStringSubmatch(server.log.String())[1]
+
+	metrics, err := server.client.Get("http://" + address + "/metrics")
+	require.NoError(t, err)
+	defer metrics.Body.Close()
+	actual, err := io.ReadAll(metrics.Body)
+
+	require.NoError(t, err)
+	require.Contains(t, string(actual), `akuhire_call_duration_seconds_count{operation="POST /auth/code",status="200"} 1`)
+	require.Contains(t, string(actual), "akuhire_connected_sockets 1")
+	require.Equal(t, http.StatusNotFound, server.send(t, "", "GET", "/metrics", nil).status)
+}

@@ -1,0 +1,64 @@
+package app_test
+
+import (
+	"errors"
+	"testing"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/require"
+)
+
+// isOnlineAfterContact runs makeContact in the middle of 80 s, which exceed the presence timeout.
+func (s *testServer) isOnlineAfterContact(t *testing.T, driver testDriver, makeContact func()) bool {
+	t.Helper()
+	s.clock.Advance(40 * time.Second)
+	makeContact()
+	s.clock.Advance(40 * time.Second)
+	require.NoError(t, s.Dispatch.ExpirePresence(t.Context()))
+	return s.getSnapshot(t, driver).Driver.Online
+}
+
+// waitForServerRead uses a WebSocket control frame, which Socket.IO does not see as a packet.
+func waitForServerRead(t *testing.T, connection *websocket.Conn) {
+	t.Helper()
+	errPongReceived := errors.New("pong received")
+	connection.SetPongHandler(func(string) error { return errPongReceived })
+	require.NoError(t, connection.WriteMessage(websocket.PingMessage, nil))
+	_, _, err := connection.ReadMessage()
+	require.ErrorIs(t, err, errPongReceived)
+}
+
+func TestDriverWithASilentSocketGoesOffline(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+	server.connectSocket(t, driver.token)
+
+	require.False(t, server.isOnlineAfterContact(t, driver, func() {}))
+}
+
+func TestAnyRequestKeepsTheDriverOnline(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+
+	require.True(t, server.isOnlineAfterContact(t, driver, func() {
+		server.call(t, driver.token, "GET", "/commission-balance", nil)
+	}))
+}
+
+func TestHeartbeatKeepsTheDriverOnline(t *testing.T) {
+	t.Parallel()
+	const heartbeatPacket = "3"
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+	connection, _ := server.dialWebSocket(t, server.url)
+	writePacket(t, connection, "40"+encodeJSON(t, object{"token": driver.token}))
+	readPacketWithPrefix(t, connection, "40")
+
+	require.True(t, server.isOnlineAfterContact(t, driver, func() {
+		writePacket(t, connection, heartbeatPacket)
+		waitForServerRead(t, connection)
+	}))
+}

@@ -1,0 +1,72 @@
+package app_test
+
+import (
+	"net"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/app"
+)
+
+func (s *testServer) isListenerClosed() bool {
+	connection, err := net.Dial("tcp", strings.TrimPrefix(s.url, "http://"))
+	if err == nil {
+		connection.Close()
+	}
+	return err != nil
+}
+
+func TestScheduleExpiresRequests(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driverSocket := server.connectSocket(t, server.createOnlineDriver(t, driverPhone).token)
+	request := server.createRequest(t)
+
+	server.clock.Set(request.ExpiresAt)
+
+	expected := api.ClosedRequest{ID: request.ID, Status: api.RequestStatusExpired}
+	require.Equal(t, expected, waitForEvent[api.ClosedRequest](t, driverSocket, "request:closed"))
+}
+
+func TestEveryJobSucceedsOnAnEmptyDatabase(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	require.NoError(t, server.stop())
+
+	require.NotContains(t, server.log.String(), "job failed")
+}
+
+func TestShutdownLetsARunningRequestFinish(t *testing.T) {
+	t.Parallel()
+	servers := make(chan *testServer, 1)
+	server := startServer(t, func(dependencies *app.Dependencies) {
+		dependencies.Sender = fakeSenderFunc(func() {
+			server := <-servers
+			go func() { _ = server.stop() }()
+			assert.Eventually(t, server.isListenerClosed, eventTimeout, time.Millisecond)
+		})
+	})
+	servers <- server
+
+	actual := server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+
+	require.Equal(t, http.StatusOK, actual.status)
+}
+
+// The client library reconnects after a lost transport, but not after "io server disconnect".
+func TestShutdownClosesSocketsSoThatClientsReconnect(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driverSocket := server.connectSocket(t, server.signIn(t, driverPhone))
+
+	require.NoError(t, server.stop())
+
+	require.Contains(t, receiveValue(t, driverSocket.payloads["disconnect"]), "transport")
+}

@@ -1,0 +1,115 @@
+package app_test
+
+import (
+	"bytes"
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/internal/app"
+	"akuhire/server/internal/auth"
+	"akuhire/server/internal/clock/clocktest"
+	"akuhire/server/internal/postgres/postgrestest"
+	"akuhire/server/internal/ratelimit"
+	"akuhire/server/internal/routing/routingtest"
+	"akuhire/server/internal/sms/smstest"
+)
+
+const (
+	operatorKey  = "operator-key-for-tests"
+	passengerKey = "passenger-key-for-tests"
+)
+
+// testServer is the whole server on a loopback port, with its own database.
+type testServer struct {
+	*app.App
+	url    string
+	client *http.Client
+	clock  *clocktest.FakeClock
+	sender *smstest.FakeSender
+	log    *logBuffer
+	// stop shuts the server down and returns the result of Serve.
+	stop func() error
+	// responses holds the JSON responses so far, by schema name.
+	responses map[string][]any
+}
+
+func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
+	t.Helper()
+	server := &testServer{
+		client:    &http.Client{Transport: &http.Transport{}},
+		clock:     clocktest.New(),
+		sender:    &smstest.FakeSender{},
+		log:       &logBuffer{},
+		responses: map[string][]any{},
+	}
+	dependencies := app.Dependencies{
+		Config: app.Config{
+			JWTSecret:       "jwt-secret-for-tests",
+			OperatorAPIKey:  operatorKey,
+			PassengerAPIKey: passengerKey,
+			PhotoDirectory:  t.TempDir(),
+		},
+		Pool:       postgrestest.NewPool(t),
+		Clock:      server.clock,
+		Logger:     slog.New(slog.NewJSONHandler(server.log, &slog.HandlerOptions{Level: slog.LevelDebug})),
+		Sender:     server.sender,
+		Router:     &routingtest.FakeRouter{},
+		CodeLimits: auth.DefaultLimits(),
+		RateLimits: ratelimit.DefaultLimits(),
+	}
+	for _, applyOption := range options {
+		applyOption(&dependencies)
+	}
+	var err error
+	server.App, err = app.New(t.Context(), dependencies)
+	require.NoError(t, err)
+	server.listen(t)
+	return server
+}
+
+func (s *testServer) listen(t testing.TB) {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	s.url = "http://" + listener.Addr().String()
+
+	ctx, cancel := context.WithCancel(context.Background())
+	served := make(chan error)
+	go func() { served <- s.Serve(ctx, listener, s.Handler) }()
+	s.stop = sync.OnceValue(func() error {
+		cancel()
+		return <-served
+	})
+	t.Cleanup(func() { require.NoError(t, s.stop()) })
+}
+
+// fakeSenderFunc runs inside POST /auth/code, where a test can panic or block.
+type fakeSenderFunc func()
+
+func (run fakeSenderFunc) Send(context.Context, string, string) error {
+	run()
+	return nil
+}
+
+type logBuffer struct {
+	mutex  sync.Mutex
+	buffer bytes.Buffer
+}
+
+func (b *logBuffer) Write(line []byte) (int, error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.buffer.Write(line)
+}
+
+func (b *logBuffer) String() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.buffer.String()
+}

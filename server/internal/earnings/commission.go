@@ -24,7 +24,7 @@ var errDriverNotFound = apperror.New(api.ErrorCodeNotFound, "driver does not exi
 func (s *Service) GetCommissionBalance(ctx context.Context, driverID uuid.UUID) (api.CommissionBalance, error) {
 	var totals db.GetCommissionTotalsRow
 	var rows []db.Payment
-	err := s.readSnapshot(ctx, func(queries *db.Queries) (err error) {
+	err := db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) (err error) {
 		if totals, err = queries.GetCommissionTotals(ctx, driverID); err != nil {
 			return err
 		}

@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"akuhire/server/api"
@@ -37,7 +36,7 @@ func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params ap
 		return api.Earnings{}, err
 	}
 	var earnings api.Earnings
-	err = s.readSnapshot(ctx, func(queries *db.Queries) (err error) {
+	err = db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) (err error) {
 		if earnings, err = getTotals(ctx, queries, driverID, period); err != nil {
 			return err
 		}
@@ -45,12 +44,6 @@ func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params ap
 		return err
 	})
 	return earnings, err
-}
-
-// readSnapshot gives all queries of read the same snapshot, so that totals agree with rows.
-func (s *Service) readSnapshot(ctx context.Context, read func(*db.Queries) error) error {
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	return pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error { return read(db.New(tx)) })
 }
 
 func getTotals(ctx context.Context, queries *db.Queries, driverID uuid.UUID, period period) (api.Earnings, error) {

@@ -1,0 +1,76 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/db"
+)
+
+const phoneHashRetention = 90 * 24 * time.Hour
+
+// Delete removes the account and its personal data. Trips and payments keep their amounts and
+// timestamps. It is refused during a trip.
+func (s *Service) Delete(ctx context.Context, accountID uuid.UUID) error {
+	err := s.endSession(ctx, accountID, func(ctx context.Context, queries *db.Queries) error {
+		// This waits for a concurrent registration, whose driver row is then visible below.
+		if err := queries.DeleteAccount(ctx, accountID); err != nil {
+			return fmt.Errorf("delete account: %w", err)
+		}
+		driver, err := queries.LockDriver(ctx, accountID)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return nil
+		}
+		if err != nil {
+			return fmt.Errorf("lock driver: %w", err)
+		}
+		return s.anonymiseDriver(ctx, queries, driver)
+	})
+	if err != nil {
+		return err
+	}
+	s.tryDeleteOrphanedPhotos(ctx)
+	return nil
+}
+
+// DeleteExpiredPhoneHashes deletes the hashes that Delete stored over 90 days ago.
+func (s *Service) DeleteExpiredPhoneHashes(ctx context.Context) error {
+	return s.queries.DeleteExpiredPhoneHashes(ctx, s.clock.Now())
+}
+
+func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driver db.Driver) error {
+	if err := s.flagBlockOrDebt(ctx, queries, driver); err != nil {
+		return fmt.Errorf("flag block or debt: %w", err)
+	}
+	if err := queries.InsertOrphanedPhoto(ctx, driver.ID); err != nil {
+		return fmt.Errorf("record orphaned photo: %w", err)
+	}
+	if err := queries.AnonymiseTrips(ctx, driver.ID); err != nil {
+		return fmt.Errorf("anonymise trips: %w", err)
+	}
+	return queries.AnonymiseDriver(ctx, db.AnonymiseDriverParams{ID: driver.ID, Now: s.clock.Now()})
+}
+
+// flagBlockOrDebt lets the operator recognise a driver who registers again to evade either.
+func (s *Service) flagBlockOrDebt(ctx context.Context, queries *db.Queries, driver db.Driver) error {
+	totals, err := queries.GetCommissionTotals(ctx, driver.ID)
+	if err != nil {
+		return err
+	}
+	now := s.clock.Now()
+	hasDebt := totals.CommissionLkr > totals.PaidLkr
+	isBlocked := driver.Status == api.DriverStatusBlocked && (driver.BlockedUntil == nil || driver.BlockedUntil.After(now))
+	if !hasDebt && !isBlocked {
+		return nil
+	}
+	return queries.UpsertFlaggedPhoneHash(ctx, db.UpsertFlaggedPhoneHashParams{
+		PhoneHash: s.auth.HashPhone(driver.Phone),
+		ExpiresAt: now.Add(phoneHashRetention),
+	})
+}

@@ -1,0 +1,73 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"log/slog"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+)
+
+// convertedPhoto is a valid photo that has not been written yet.
+type convertedPhoto struct {
+	id      uuid.UUID
+	content []byte
+}
+
+// ReadPhoto returns a driver's vehicle photo as a JPEG. The caller checks who may see it.
+func (s *Service) ReadPhoto(ctx context.Context, driverID uuid.UUID) ([]byte, error) {
+	driver, err := s.queries.GetDriver(ctx, driverID)
+	if err != nil {
+		return nil, convertDriverError(err)
+	}
+	errPhotoNotFound := apperror.New(api.ErrorCodeNotFound, "driver has no photo file")
+	if driver.PhotoID == nil {
+		return nil, errPhotoNotFound
+	}
+	content, err := s.photos.Read(*driver.PhotoID)
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, errPhotoNotFound
+	}
+	return content, err
+}
+
+// DeleteOrphanedPhotos deletes the files of replaced photos and of deleted drivers.
+func (s *Service) DeleteOrphanedPhotos(ctx context.Context) error {
+	photoIDs, err := s.queries.ListOrphanedPhotoIDs(ctx)
+	if err != nil {
+		return fmt.Errorf("list orphaned photos: %w", err)
+	}
+	var errs []error
+	for _, photoID := range photoIDs {
+		err := s.photos.Delete(photoID)
+		if err == nil {
+			err = s.queries.DeleteOrphanedPhoto(ctx, photoID)
+		}
+		errs = append(errs, err)
+	}
+	return errors.Join(errs...)
+}
+
+// tryDeleteOrphanedPhotos follows a commit, so a failure is only logged; the scheduler retries.
+func (s *Service) tryDeleteOrphanedPhotos(ctx context.Context) {
+	if err := s.DeleteOrphanedPhotos(ctx); err != nil {
+		slog.ErrorContext(ctx, "delete orphaned photos", "error", err)
+	}
+}
+
+func (s *Service) convertUpload(ctx context.Context, file api.PhotoFile) (*convertedPhoto, error) {
+	upload, err := file.Bytes()
+	if err != nil {
+		return nil, fmt.Errorf("read photo upload: %w", err)
+	}
+	content, err := s.photos.Convert(ctx, upload)
+	if err != nil {
+		return nil, err
+	}
+	return &convertedPhoto{id: uuid.New(), content: content}, nil
+}

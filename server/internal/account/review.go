@@ -1,0 +1,72 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/pagination"
+	"akuhire/server/internal/record"
+)
+
+// ListDrivers returns one page of drivers with their review flags, for the operator.
+func (s *Service) ListDrivers(ctx context.Context, params api.ListDriversParams) (api.DriverPage, error) {
+	page, err := pagination.Parse(params.Cursor, params.Limit)
+	if err != nil {
+		return api.DriverPage{}, err
+	}
+	rows, err := s.queries.ListDrivers(ctx, db.ListDriversParams{
+		Status:     params.Status,
+		BeforeTime: page.Before.Time,
+		BeforeID:   page.Before.ID,
+		RowLimit:   page.RowLimit,
+	})
+	if err != nil {
+		return api.DriverPage{}, fmt.Errorf("list drivers: %w", err)
+	}
+	rows, nextCursor := pagination.Trim(page, rows, func(row db.Driver) pagination.Cursor {
+		return pagination.Cursor{Time: row.CreatedAt, ID: row.ID}
+	})
+	drivers, err := s.convertWithReviewFlags(ctx, rows)
+	return api.DriverPage{Drivers: drivers, NextCursor: nextCursor}, err
+}
+
+// GetDriver returns a driver with review flags, for the operator.
+func (s *Service) GetDriver(ctx context.Context, driverID uuid.UUID) (api.Driver, error) {
+	row, err := s.queries.GetDriver(ctx, driverID)
+	if err != nil {
+		return api.Driver{}, convertDriverError(err)
+	}
+	drivers, err := s.convertWithReviewFlags(ctx, []db.Driver{row})
+	if err != nil {
+		return api.Driver{}, err
+	}
+	return drivers[0], nil
+}
+
+func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.Driver) ([]api.Driver, error) {
+	duplicatePlateKeys, err := s.queries.ListDuplicatePlateKeys(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list duplicate plates: %w", err)
+	}
+	drivers := make([]api.Driver, len(rows))
+	for index, row := range rows {
+		flags := []api.ReviewFlag{}
+		if slices.Contains(duplicatePlateKeys, row.PlateKey) {
+			flags = append(flags, api.ReviewFlagDuplicatePlate)
+		}
+		if row.IsRooted {
+			flags = append(flags, api.ReviewFlagRootedDevice)
+		}
+		if row.WasDeletedWithBlockOrDebt {
+			flags = append(flags, api.ReviewFlagDeletedWithBlockOrDebt)
+		}
+		drivers[index] = record.Driver(row)
+		drivers[index].ReviewFlags = &flags
+	}
+	return drivers, nil
+}

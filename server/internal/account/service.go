@@ -1,0 +1,47 @@
+// Package account manages a driver's registration and profile, sign-out and deletion.
+package account
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/internal/auth"
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/dispatch"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/photo"
+)
+
+// Dependencies are the arguments of New.
+type Dependencies struct {
+	Pool      *pgxpool.Pool
+	Clock     clock.Clock
+	Publisher events.Publisher
+	Auth      *auth.Service
+	Dispatch  *dispatch.Service
+	Photos    *photo.Store
+}
+
+// Service is safe for concurrent use.
+type Service struct {
+	pool      *pgxpool.Pool
+	queries   *db.Queries
+	clock     clock.Clock
+	publisher events.Publisher
+	auth      *auth.Service
+	dispatch  *dispatch.Service
+	photos    *photo.Store
+}
+
+// New returns a Service.
+func New(dependencies Dependencies) *Service {
+	return &Service{
+		pool:      dependencies.Pool,
+		queries:   db.New(dependencies.Pool),
+		clock:     dependencies.Clock,
+		publisher: dependencies.Publisher,
+		auth:      dependencies.Auth,
+		dispatch:  dependencies.Dispatch,
+		photos:    dependencies.Photos,
+	}
+}

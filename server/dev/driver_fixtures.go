@@ -1,0 +1,156 @@
+package main
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"math/rand/v2"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/record"
+)
+
+// driverOptions describes a driver to create. Every field has a default.
+type driverOptions struct {
+	VehicleType api.VehicleType  `json:"vehicleType"`
+	Status      api.DriverStatus `json:"status"`
+	Name        string           `json:"name"`
+	Plate       string           `json:"plate"`
+}
+
+type signedInDriver struct {
+	Driver api.Driver `json:"driver"`
+	Token  string     `json:"token"`
+}
+
+type cancellationOptions struct {
+	Count int `json:"count"`
+}
+
+func (f *fixtures) createDriverWithNewPhone(ctx context.Context, options driverOptions) (signedInDriver, error) {
+	for {
+		number := fmt.Sprintf("+9476%07d", rand.IntN(10_000_000))
+		existingID, err := f.findDriverID(ctx, number)
+		if err != nil {
+			return signedInDriver{}, err
+		}
+		if existingID == nil {
+			return f.createDriver(ctx, number, options)
+		}
+	}
+}
+
+// createDriver signs in, registers and reviews a driver through the production services.
+func (f *fixtures) createDriver(ctx context.Context, number string, options driverOptions) (signedInDriver, error) {
+	status := cmp.Or(options.Status, api.DriverStatusApproved)
+	if !status.Valid() {
+		return signedInDriver{}, apperror.NewForField(api.ErrorCodeInvalidValue, "status", "status %q is unknown", status)
+	}
+	form := api.RegistrationForm{
+		Name:        cmp.Or(options.Name, "Mohamed Rifkan"),
+		Plate:       cmp.Or(options.Plate, "CP AAB-4821"),
+		VehicleType: cmp.Or(options.VehicleType, api.VehicleTypeTuk),
+	}
+	photo, err := drawVehiclePhoto(form.VehicleType)
+	if err != nil {
+		return signedInDriver{}, err
+	}
+	form.Photo.InitFromBytes(photo, "vehicle.jpg")
+
+	session, err := f.Auth.CreateSession(ctx, number)
+	if err != nil {
+		return signedInDriver{}, err
+	}
+	accountID, err := f.Auth.Authenticate(ctx, session.Token)
+	if err != nil {
+		return signedInDriver{}, err
+	}
+	driver, err := f.Account.Register(ctx, accountID, form)
+	if err != nil {
+		return signedInDriver{}, err
+	}
+	driver, err = f.reviewDriver(ctx, driver, status)
+	return signedInDriver{Driver: driver, Token: session.Token}, err
+}
+
+func (f *fixtures) reviewDriver(ctx context.Context, pending api.Driver, status api.DriverStatus) (api.Driver, error) {
+	switch status {
+	case api.DriverStatusApproved:
+		return f.Dispatch.ApproveDriver(ctx, pending.ID)
+	case api.DriverStatusRejected:
+		return f.Dispatch.RejectDriver(ctx, pending.ID, "The number plate is not readable in the photo.")
+	case api.DriverStatusBlocked:
+		if _, err := f.Dispatch.ApproveDriver(ctx, pending.ID); err != nil {
+			return api.Driver{}, err
+		}
+		return f.Dispatch.BlockDriver(ctx, pending.ID, "Your insurance has expired. Bring the new card to the office.")
+	default:
+		return pending, nil
+	}
+}
+
+// addCancellations records cancellations 30 minutes apart. It never blocks the driver.
+func (f *fixtures) addCancellations(ctx context.Context, driverID uuid.UUID, options cancellationOptions) error {
+	if err := validateRange("count", options.Count, 0, 24); err != nil {
+		return err
+	}
+	err := f.updateRow(ctx, `
+		UPDATE drivers SET version = version + 1, cancellation_times = ARRAY(
+			SELECT unnest(cancellation_times)
+			UNION ALL
+			SELECT $2::timestamptz - generate_series(1, $3::integer) * interval '30 minutes'
+			ORDER BY 1
+		)
+		WHERE id = $1 AND deleted_at IS NULL`,
+		driverID, f.clock.Now(), options.Count)
+	if err != nil {
+		return err
+	}
+	return f.publishDriver(ctx, driverID)
+}
+
+// expirePresence has the effect of 60 s without a packet: none on a driver who is offline or on a trip.
+func (f *fixtures) expirePresence(ctx context.Context, driverID uuid.UUID, _ struct{}) error {
+	snapshot, err := f.Dispatch.GetSnapshot(ctx, driverID)
+	if err != nil {
+		return err
+	}
+	if snapshot.Driver == nil {
+		return errRowNotFound
+	}
+	if !snapshot.Driver.Online || snapshot.ActiveTrip != nil {
+		return nil
+	}
+	for _, bid := range snapshot.OpenBids {
+		if _, err := f.Dispatch.WithdrawBid(ctx, driverID, bid.ID); err != nil {
+			return err
+		}
+	}
+	err = f.updateRow(ctx,
+		`UPDATE drivers SET is_online = false, offline_reason = 'connection_lost', version = version + 1 WHERE id = $1`,
+		driverID)
+	if err != nil {
+		return err
+	}
+	return f.publishDriver(ctx, driverID)
+}
+
+func (f *fixtures) publishDriver(ctx context.Context, driverID uuid.UUID) error {
+	row, err := db.New(f.Pool).GetDriver(ctx, driverID)
+	if err != nil {
+		return err
+	}
+	f.Publisher.Publish(driverID, events.DriverUpdate, record.Driver(row))
+	return nil
+}
+
+// findDriverID returns nil if no driver has the number.
+func (f *fixtures) findDriverID(ctx context.Context, number string) (driverID *uuid.UUID, err error) {
+	err = f.Pool.QueryRow(ctx, `SELECT (SELECT id FROM drivers WHERE phone = $1)`, number).Scan(&driverID)
+	return driverID, err
+}

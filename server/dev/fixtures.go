@@ -1,0 +1,75 @@
+package main
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/app"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/clock"
+	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/record"
+)
+
+var errRowNotFound = apperror.New(api.ErrorCodeNotFound, "id matches no record")
+
+// fixtures creates states that take minutes or days to reach through the API.
+type fixtures struct {
+	*app.App
+	clock     clock.Clock
+	landmarks landmarkList
+}
+
+type durationOptions struct {
+	Seconds float64 `json:"seconds"`
+}
+
+func (o durationOptions) getDuration() time.Duration {
+	return time.Duration(o.Seconds * float64(time.Second))
+}
+
+func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options durationOptions) error {
+	err := f.updateRow(ctx, `
+		UPDATE trips SET
+			accepted_at = accepted_at - $2::interval,
+			arrived_at = arrived_at - $2::interval,
+			wait_started_at = wait_started_at - $2::interval,
+			started_at = started_at - $2::interval,
+			ended_at = ended_at - $2::interval,
+			version = version + 1
+		WHERE id = $1`,
+		tripID, options.getDuration())
+	if err != nil {
+		return err
+	}
+	row, err := db.New(f.Pool).GetTrip(ctx, tripID)
+	if err != nil {
+		return err
+	}
+	f.Publisher.Publish(row.DriverID, events.TripUpdate, record.Trip(row))
+	return nil
+}
+
+func (f *fixtures) setRequestExpiry(ctx context.Context, requestID uuid.UUID, options durationOptions) error {
+	expiresAt := f.clock.Now().Add(options.getDuration())
+	return f.updateRow(ctx, `UPDATE requests SET expires_at = $2 WHERE id = $1`, requestID, expiresAt)
+}
+
+func (f *fixtures) updateRow(ctx context.Context, statement string, args ...any) error {
+	result, err := f.Pool.Exec(ctx, statement, args...)
+	if err == nil && result.RowsAffected() == 0 {
+		return errRowNotFound
+	}
+	return err
+}
+
+func validateRange(field string, value, minimum, maximum int) error {
+	if value < minimum || value > maximum {
+		return apperror.NewForField(api.ErrorCodeInvalidValue, field, "%s must be from %d to %d", field, minimum, maximum)
+	}
+	return nil
+}

@@ -1,0 +1,112 @@
+package main
+
+import (
+	"cmp"
+	"context"
+	"math/rand/v2"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/earnings"
+	"akuhire/server/internal/pricing"
+	"akuhire/server/internal/routing"
+)
+
+const (
+	shiftStart = 6*time.Hour + 30*time.Minute
+	shiftEnd   = 21 * time.Hour
+)
+
+type historyOptions struct {
+	DayCount int `json:"dayCount"`
+	// TripsPerDay counts completed trips. From 3 on, today and every third day also get a cancelled one.
+	TripsPerDay int `json:"tripsPerDay"`
+	// FareLkr defaults to a fare near the suggestion for each route.
+	FareLkr int `json:"fareLkr"`
+}
+
+// addTripHistory inserts finished trips on each of the last DayCount days, today included.
+func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, options historyOptions) error {
+	if err := cmp.Or(
+		validateRange("dayCount", options.DayCount, 0, 366),
+		validateRange("tripsPerDay", options.TripsPerDay, 1, 200),
+		validateRange("fareLkr", cmp.Or(options.FareLkr, pricing.MinFareLkr), pricing.MinFareLkr, pricing.MaxFareLkr),
+	); err != nil {
+		return err
+	}
+	driver, err := f.Account.GetDriver(ctx, driverID)
+	if err != nil {
+		return err
+	}
+	// The fixed seed gives the same stops and fares in every screenshot run.
+	random := rand.New(rand.NewPCG(1, 1))
+	trips := scheduleTrips(random, f.clock.Now(), options)
+	for index := range trips {
+		if err := f.routeTrip(ctx, random, driver.VehicleType, &trips[index]); err != nil {
+			return err
+		}
+		trips[index].fareLkr = cmp.Or(options.FareLkr, trips[index].fareLkr)
+	}
+
+	basisPoints := pricing.ConvertToBasisPoints(f.Settings.Get().CommissionRate)
+	err = pgx.BeginFunc(ctx, f.Pool, func(tx pgx.Tx) error {
+		for _, trip := range trips {
+			if err := insertPastTrip(ctx, tx, driver, basisPoints, trip); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	return f.Dispatch.RefreshMedianFares(ctx)
+}
+
+// scheduleTrips returns trips of which only endedAt and cancelledBy are set.
+func scheduleTrips(random *rand.Rand, now time.Time, options historyOptions) []pastTrip {
+	var trips []pastTrip
+	for daysAgo := range options.DayCount {
+		start, duration := getShift(now, daysAgo)
+		interval := duration / time.Duration(options.TripsPerDay)
+		getTime := func(intervalCount float64) time.Time {
+			return start.Add(time.Duration(intervalCount * float64(interval))).Truncate(time.Second)
+		}
+		for index := range options.TripsPerDay {
+			trips = append(trips, pastTrip{endedAt: getTime(float64(index) + 0.4 + 0.5*random.Float64())})
+		}
+		if options.TripsPerDay >= 3 && daysAgo%3 == 0 {
+			cancelledBy := []api.CancelledBy{api.CancelledByPassenger, api.CancelledByDriver}[daysAgo%2]
+			trips = append(trips, pastTrip{endedAt: getTime(float64(options.TripsPerDay-2) + 0.1), cancelledBy: &cancelledBy})
+		}
+	}
+	return trips
+}
+
+// getShift returns the working hours of a day up to now. Early in the day, they start at midnight.
+func getShift(now time.Time, daysAgo int) (start time.Time, duration time.Duration) {
+	midnight := earnings.GetDayStart(now).AddDate(0, 0, -daysAgo)
+	elapsed := min(now.Sub(midnight), shiftEnd)
+	if elapsed < shiftStart+2*time.Hour {
+		return midnight, elapsed
+	}
+	return midnight.Add(shiftStart), elapsed - shiftStart
+}
+
+// routeTrip sets the trip's passenger, stops, route and fare.
+func (f *fixtures) routeTrip(ctx context.Context, random *rand.Rand, vehicleType api.VehicleType, trip *pastTrip) (err error) {
+	trip.passenger = chooseElement(random, passengers)
+	trip.pickup = chooseElement(random, f.landmarks)
+	trip.dropoff = f.landmarks.chooseDropoff(random, trip.pickup)
+	query := routing.Query{From: getLocation(trip.pickup), To: getLocation(trip.dropoff), VehicleType: vehicleType}
+	if trip.route, err = f.Routing.ComputeRoute(ctx, query); err != nil {
+		return err
+	}
+	trip.pickupDistanceKm = float64(3+random.IntN(12)) / 10
+	trip.suggestedFare = pricing.SuggestFare(f.Settings.Get(), vehicleType, trip.route.DistanceKm)
+	trip.fareLkr = min(trip.suggestedFare.DefaultLkr+10*random.IntN(6), pricing.MaxFareLkr)
+	return nil
+}

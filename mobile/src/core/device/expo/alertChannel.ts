@@ -1,0 +1,174 @@
+import notifee, {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidVisibility,
+  EventType,
+  type Event,
+  type Notification,
+  type NotificationAndroid,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { RideRequest } from '@/core/http/generated/types.gen';
+import { zRideRequest } from '@/core/http/generated/zod.gen';
+import { i18n } from '@/core/i18n/i18n';
+import { createEmitter } from '@/core/services/createEmitter';
+import { lightColors } from '@/core/theme/colors';
+
+import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
+import type { AlertChannel, NotificationText } from '../adapters';
+
+/** Android fixes a channel's sound and importance at creation, so a change needs a new version. */
+export const REQUEST_CHANNEL_ID = 'requests-v1';
+const NOTICE_CHANNEL_ID = 'notices-v1';
+
+const ALERT_NOTIFICATION_ID = 'alert';
+const NOTICE_NOTIFICATION_ID = 'notice';
+
+/** Notifee launches the main activity for the ID `default`. */
+const OPEN_APP_ACTION = { id: 'default' };
+
+const ANDROID_DEFAULTS: NotificationAndroid = {
+  // The expo-notifications plugin generates this drawable.
+  smallIcon: 'notification_icon',
+  color: lightColors.brand,
+  pressAction: OPEN_APP_ACTION,
+};
+
+const messages = createEmitter<RideRequest>();
+const dismissals = createEmitter();
+
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** Runs operations in call order, so that a dismissal cannot overtake the alert that it ends. */
+function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  const result = lastOperation.then(operation, operation);
+  lastOperation = result;
+  return result;
+}
+
+/** Notifee parses text as HTML on Android, and passengers type the names and labels. */
+function escapeMarkup(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+/** Returns null for a notification without a valid request, such as one from another version. */
+function parseRequest(notification: Notification | undefined): RideRequest | null {
+  try {
+    return zRideRequest.parse(JSON.parse(String(notification?.data?.request)));
+  } catch {
+    return null;
+  }
+}
+
+/** Android reports a timeout as a dismissal too, when the next alert may already be ringing. */
+function isUnexpiredAlert(notification: Notification | undefined): boolean {
+  return Date.now() < Number(notification?.data?.deviceDeadline);
+}
+
+async function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
+  const request = type === EventType.PRESS && parseRequest(notification);
+  if (request) messages.emit(request);
+  if (type === EventType.DISMISSED && isUnexpiredAlert(notification)) dismissals.emit();
+}
+
+/** Call this once, while the entry module loads: Notifee keeps a single background handler. */
+export function registerNotificationHandlers(): void {
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+}
+
+async function displayAlert(
+  { title, body }: NotificationText,
+  timeoutMs: number,
+  data?: Notification['data'],
+): Promise<void> {
+  // Android launches the full-screen intent for a new notification, not for an update.
+  await notifee.cancelDisplayedNotification(ALERT_NOTIFICATION_ID);
+  if (timeoutMs <= 0) return;
+  if (Platform.OS === 'android') await getAlarmModule().enableLockScreenDisplay(timeoutMs);
+  await notifee.displayNotification({
+    id: ALERT_NOTIFICATION_ID,
+    title: escapeMarkup(title),
+    body: escapeMarkup(body),
+    data: { ...data, deviceDeadline: String(Date.now() + timeoutMs) },
+    android: {
+      ...ANDROID_DEFAULTS,
+      channelId: REQUEST_CHANNEL_ID,
+      category: AndroidCategory.ALARM,
+      // Android 7 has no channels and reads the importance here.
+      importance: AndroidImportance.HIGH,
+      visibility: AndroidVisibility.PUBLIC,
+      fullScreenAction: OPEN_APP_ACTION,
+      timeoutAfter: timeoutMs,
+    },
+    ios: {
+      interruptionLevel: 'timeSensitive',
+      // iOS may refuse to start the ringtone from the background.
+      sound: 'horn.wav',
+    },
+  });
+}
+
+async function cancelAlert(): Promise<void> {
+  if (Platform.OS === 'android') await getAlarmModule().disableLockScreenDisplay();
+  await notifee.cancelDisplayedNotification(ALERT_NOTIFICATION_ID);
+}
+
+export const alertChannel: AlertChannel = {
+  // Neither channel has a sound: SoundPlayer plays them all.
+  register: () =>
+    notifee.createChannels([
+      {
+        id: REQUEST_CHANNEL_ID,
+        name: i18n.t('notifications.requestChannel'),
+        importance: AndroidImportance.HIGH,
+        visibility: AndroidVisibility.PUBLIC,
+      },
+      {
+        id: NOTICE_CHANNEL_ID,
+        name: i18n.t('notifications.noticeChannel'),
+        importance: AndroidImportance.HIGH,
+      },
+    ]),
+
+  onMessage(listener) {
+    // A tap that launched the app came before any listener existed.
+    void notifee.getInitialNotification().then((initial) => {
+      const request = parseRequest(initial?.notification);
+      if (request) messages.emit(request);
+    });
+    return messages.subscribe(listener);
+  },
+
+  onDismiss: dismissals.subscribe,
+
+  show(request, timeoutMs) {
+    const { passengerFirstName, pickup, dropoff } = request;
+    const text = {
+      title: i18n.t('notifications.requestTitle', { name: passengerFirstName }),
+      body: i18n.t('notifications.requestBody', { pickup: pickup.label, dropoff: dropoff.label }),
+    };
+    const data = { request: JSON.stringify(request) };
+    return enqueueOperation(() => displayAlert(text, timeoutMs, data));
+  },
+
+  showTest(timeoutMs) {
+    const text = {
+      title: i18n.t('notifications.testTitle'),
+      body: i18n.t('notifications.testBody'),
+    };
+    return enqueueOperation(() => displayAlert(text, timeoutMs));
+  },
+
+  dismiss: () => enqueueOperation(cancelAlert),
+
+  async showNotice({ title, body }) {
+    await notifee.displayNotification({
+      id: NOTICE_NOTIFICATION_ID,
+      title: escapeMarkup(title),
+      body: escapeMarkup(body),
+      android: { ...ANDROID_DEFAULTS, channelId: NOTICE_CHANNEL_ID },
+    });
+  },
+};

@@ -1,0 +1,117 @@
+import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Circle } from 'react-native-maps';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { useTheme } from '@/core/theme/useTheme';
+
+import type { MapViewProps } from '../../mapView';
+import { createGoogleMapStyle } from './googleMapStyle';
+import { MARKERS } from './markers';
+import { FIX_ANIMATION_MS, toLatLng, toNativeCamera } from './nativeCamera';
+import { NativeMarker, NativeVehicleMarker } from './NativeMarkers';
+import { NativeRoute } from './NativeRoute';
+import { useViewport } from './useViewport';
+import type { Viewport } from './viewport';
+
+const FIT_ANIMATION_MS = 400;
+
+/** Google Maps on Android and Apple Maps on iOS. */
+export function NativeMapView(props: MapViewProps): ReactNode {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const { size, viewport, handleLayout } = useViewport(props.camera, props.padding);
+  return (
+    <View
+      aria-hidden
+      style={[styles.container, !props.onGesture && styles.noninteractive]}
+      onLayout={handleLayout}
+    >
+      {/* Android reads userInterfaceStyle only when it creates the map. */}
+      {size && <MeasuredMap key={scheme} {...props} viewport={viewport} heightDp={size.height} />}
+    </View>
+  );
+}
+
+interface MeasuredMapProps extends MapViewProps {
+  viewport: Viewport;
+  heightDp: number;
+}
+
+function MeasuredMap(props: MeasuredMapProps): ReactNode {
+  const { camera, padding, viewport, heightDp, onGesture } = props;
+  const { top, right, bottom, left } = padding;
+  const theme = useTheme();
+  const mapRef = useRef<MapView>(null);
+  // Android rebuilds the map, and reports it ready again, each time its screen is reattached.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
+
+  // A padding change cancels the running animation, so it starts a new one.
+  useEffect(() => {
+    if (readyCount === 0 || camera.mode === 'free') return;
+    const duration = camera.mode === 'follow' ? FIX_ANIMATION_MS : FIT_ANIMATION_MS;
+    mapRef.current?.animateCamera(toNativeCamera(viewport, heightDp), { duration });
+  }, [readyCount, camera.mode, viewport, heightDp, top, right, bottom, left]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialCamera={toNativeCamera(viewport, heightDp)}
+      // Android dereferences a null map if the padding arrives before the map is ready.
+      mapPadding={isReady ? padding : undefined}
+      userInterfaceStyle={theme.scheme}
+      customMapStyle={createGoogleMapStyle(theme.map)}
+      // Only `viewport` should turn the map, but without this Apple Maps ignores its heading.
+      rotateEnabled={Platform.OS === 'ios'}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      showsBuildings={false}
+      showsCompass={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      onMapReady={() => setReadyCount((count) => count + 1)}
+      // Apple Maps reports a drag but never sets isGesture.
+      onPanDrag={() => onGesture?.()}
+      onRegionChangeStart={(_region, { isGesture }) => isGesture && onGesture?.()}
+    >
+      {isReady && <Overlays key={readyCount} {...props} />}
+    </MapView>
+  );
+}
+
+function Overlays({
+  roadClosures,
+  route,
+  pickup,
+  dropoff,
+  vehicle,
+  viewport,
+}: MeasuredMapProps): ReactNode {
+  const colors = useTheme().map;
+  return (
+    <>
+      {roadClosures?.map(({ id, location, radiusM }) => (
+        <Fragment key={id}>
+          <Circle
+            center={toLatLng(location)}
+            radius={radiusM}
+            fillColor={colors.closureFill}
+            strokeColor={colors.closure}
+          />
+          <NativeMarker location={location} image={MARKERS.closure} />
+        </Fragment>
+      ))}
+      {route && <NativeRoute {...route} />}
+      {pickup && <NativeMarker location={pickup} image={MARKERS.pickup} />}
+      {dropoff && <NativeMarker location={dropoff} image={MARKERS.dropoff} />}
+      {vehicle && <NativeVehicleMarker vehicle={vehicle} mapHeadingDeg={viewport.headingDeg} />}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ map }) => ({
+  container: { ...StyleSheet.absoluteFill, backgroundColor: map.land },
+  noninteractive: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/core/theme/theme';
+
+import { InitialAvatar } from './InitialAvatar';
+import { Text } from './Text';
+import { VerifiedBadge } from './VerifiedBadge';
+
+interface PassengerRowProps {
+  name: string;
+  isVerified: boolean;
+  detail?: string;
+  trailing?: ReactNode;
+}
+
+export function PassengerRow({ name, isVerified, detail, trailing }: PassengerRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <InitialAvatar name={name} />
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          {isVerified && <VerifiedBadge />}
+        </View>
+        {detail !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

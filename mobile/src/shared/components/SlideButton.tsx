@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { Pressable, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, spacing } from '@/core/theme/theme';
+
+import { playHaptic } from '../haptics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const THUMB_SIZE = 52;
+const TRACK_PADDING = 6;
+const CONFIRM_FRACTION = 0.75;
+
+interface SlideButtonProps {
+  label: string;
+  /** The action's name for screen readers, without the instruction to slide. */
+  'aria-label': string;
+  onConfirm: () => void;
+}
+
+/** Confirms after a slide across the track. Screen readers and keyboards use it as a button. */
+export function SlideButton({
+  label,
+  'aria-label': ariaLabel,
+  onConfirm,
+}: SlideButtonProps): ReactNode {
+  const styles = useStyles();
+  const maxOffset = useSharedValue(THUMB_SIZE);
+  const offset = useSharedValue(0);
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - (2 * offset.get()) / maxOffset.get()),
+  }));
+
+  function handleConfirm(): void {
+    playHaptic('impact');
+    onConfirm();
+  }
+
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    // Only a press from a keyboard or a switch has no coordinates.
+    if (nativeEvent.pageX === undefined) handleConfirm();
+  }
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    maxOffset.set(nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING);
+  }
+
+  const panGesture = Gesture.Pan()
+    .withTestId('slide-button')
+    .activeOffsetX(spacing.sm)
+    .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, maxOffset.get())))
+    .onEnd(({ translationX }, isReleased) => {
+      if (isReleased && translationX >= maxOffset.get() * CONFIRM_FRACTION) {
+        scheduleOnRN(handleConfirm);
+      }
+    })
+    .onFinalize(() => offset.set(withTiming(0)));
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <Pressable
+        role="button"
+        aria-label={ariaLabel}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={handleConfirm}
+        onAccessibilityTap={handleConfirm}
+        onPress={handlePress}
+        onLayout={handleLayout}
+        style={styles.track}
+      >
+        <Animated.View style={labelStyle}>
+          <Text variant="largeStrong" color="onAccent" align="center">
+            {label}
+          </Text>
+        </Animated.View>
+        <Animated.View style={[styles.thumb, thumbStyle]}>
+          <Icon name="arrow-forward" size={26} color="onThumb" />
+        </Animated.View>
+      </Pressable>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  track: {
+    justifyContent: 'center',
+    minHeight: THUMB_SIZE + 2 * TRACK_PADDING,
+    paddingVertical: TRACK_PADDING,
+    paddingLeft: THUMB_SIZE + 2 * TRACK_PADDING,
+    paddingRight: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    position: 'absolute',
+    left: TRACK_PADDING,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.thumb,
+    boxShadow: shadows.control,
+  },
+}));

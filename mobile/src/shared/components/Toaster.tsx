@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown, FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, spacing } from '@/core/theme/theme';
+import { dismissToast, toastStore, type ToastTone } from '@/core/toast/toastStore';
+
+import { overlayStore } from '../overlayStore';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export const TOAST_DURATION_MS = 5000;
+
+const TONE_ICONS: Record<ToastTone, IconName> = {
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  error: 'warning',
+};
+
+/** Shows the current toast. Mount it once, after everything that it must cover. */
+export function Toaster(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useStore(toastStore, (state) => state.toast);
+  const bottomOffset = useStore(overlayStore, (state) =>
+    state.modalCount > 0 ? null : state.toastBottomOffset,
+  );
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(dismissToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  const isAtTop = bottomOffset === null;
+  return (
+    <View style={[styles.container, isAtTop ? { top: insets.top } : { bottom: bottomOffset }]}>
+      <Animated.View
+        role="status"
+        entering={isAtTop ? FadeInUp : FadeInDown}
+        exiting={FadeOut}
+        style={styles.toast}
+      >
+        <Icon name={TONE_ICONS[toast.tone]} color="accent" />
+        <Text color="onToast" style={styles.message}>
+          {toast.message}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingVertical: spacing.md,
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1 },
+}));

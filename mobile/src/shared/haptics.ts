@@ -1,0 +1,8 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+/** `selection` marks a changed value, and `impact` a decisive action. */
+export type Haptic = 'selection' | 'impact';
+
+export function playHaptic(haptic: Haptic): void {
+  void (haptic === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium));
+}

@@ -20,7 +20,7 @@ import (
 // active.
 func (s *Service) GetRequest(ctx context.Context, requestID uuid.UUID) (api.RequestDetail, error) {
 	var detail api.RequestDetail
-	err := s.readSnapshot(ctx, func(queries *db.Queries) error {
+	err := db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) error {
 		request, err := queries.GetRequest(ctx, requestID)
 		if err != nil {
 			return wrapLookupError(err, "request", requestID)
@@ -113,11 +113,19 @@ func (s *Service) expireRequest(ctx context.Context, requestID uuid.UUID) error 
 	})
 }
 
-// closeRequest ends an open request and its open bids, and tells every recipient. It needs the
-// exclusive lock.
+// closeRequest ends an open request and its open bids under the exclusive lock. request:closed
+// precedes bid:update, because the app explains a lost bid by the status of its request.
 func (tx *transaction) closeRequest(ctx context.Context, requestID uuid.UUID, status api.RequestStatus) error {
 	if err := tx.setRequestStatus(ctx, requestID, status); err != nil {
 		return err
+	}
+
+	driverIDs, err := tx.queries.ReleaseRecipients(ctx, requestID)
+	if err != nil {
+		return fmt.Errorf("release recipients: %w", err)
+	}
+	for _, driverID := range driverIDs {
+		tx.queueEvent(driverID, events.RequestClosed, api.ClosedRequest{ID: requestID, Status: status})
 	}
 
 	bidStatus := api.BidStatusLost
@@ -129,14 +137,6 @@ func (tx *transaction) closeRequest(ctx context.Context, requestID uuid.UUID, st
 		return fmt.Errorf("close request bids: %w", err)
 	}
 	tx.queueBidUpdates(bids...)
-
-	driverIDs, err := tx.queries.ReleaseRecipients(ctx, requestID)
-	if err != nil {
-		return fmt.Errorf("release recipients: %w", err)
-	}
-	for _, driverID := range driverIDs {
-		tx.queueEvent(driverID, events.RequestClosed, api.ClosedRequest{ID: requestID, Status: status})
-	}
 	return nil
 }
 

@@ -26,7 +26,7 @@ func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snap
 		Settings:     s.settings.Get(),
 		RoadClosures: roadClosures,
 	}
-	err = s.readSnapshot(ctx, func(queries *db.Queries) error {
+	err = db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) error {
 		snapshot.ServerTime = s.clock.Now()
 		return addDriverState(ctx, queries, driverID, &snapshot)
 	})

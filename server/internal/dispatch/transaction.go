@@ -72,14 +72,6 @@ func (s *Service) runTransaction(ctx context.Context, mode lockMode, operation f
 	return nil
 }
 
-// readSnapshot runs read with queries that all see the same committed state.
-func (s *Service) readSnapshot(ctx context.Context, read func(*db.Queries) error) error {
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	return pgx.BeginTxFunc(ctx, s.pool, options, func(databaseTx pgx.Tx) error {
-		return read(db.New(databaseTx))
-	})
-}
-
 // updateDriver locks a driver, lets change modify the row, and stores and publishes the result.
 func (s *Service) updateDriver(
 	ctx context.Context, driverID uuid.UUID, change func(*transaction, *db.Driver) error,

@@ -1,0 +1,133 @@
+package dispatch_test
+
+import (
+	"math"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+)
+
+func convertToTimedLocation(ping api.Ping) *api.TimedLocation {
+	return &api.TimedLocation{Lat: ping.Lat, Lng: ping.Lng, At: ping.At}
+}
+
+func TestTrackListsPingsInTimeOrder(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	expected := f.newDrivePings(trip, 100, 0)
+
+	f.recordPings(trip.DriverID, expected[2], expected[1])
+	f.recordPings(trip.DriverID, expected[0])
+
+	assert.Equal(t, expected, f.listPings(trip))
+}
+
+func TestRepeatedPingsAreStoredOnce(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	expected := f.newDrivePings(trip, 100, 0)
+
+	f.recordPings(trip.DriverID, expected[0], expected[0], expected[1])
+	f.recordPings(trip.DriverID, expected...)
+
+	assert.Equal(t, expected, f.listPings(trip))
+}
+
+func TestInvalidPingsAreSkippedWithoutTheirBatch(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	expected := f.newPing(&trip.ID, pickup)
+
+	f.recordPings(trip.DriverID,
+		f.newPing(&trip.ID, api.Location{Lat: 91, Lng: 80}),
+		f.newPing(&trip.ID, api.Location{Lat: 7, Lng: math.NaN()}),
+		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: time.Time{}},
+		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: f.clock.Now().AddDate(1, 0, 0)},
+		expected,
+	)
+
+	assert.Equal(t, []api.Ping{expected}, f.listPings(trip))
+}
+
+func TestNegativeSpeedIsStoredAsUnknown(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	ping := f.newPing(&trip.ID, pickup)
+	ping.Speed = new(-1.0)
+
+	f.recordPings(trip.DriverID, ping)
+
+	assert.Nil(t, f.listPings(trip)[0].Speed)
+}
+
+func TestPingWithAnotherDriversTripIDOnlyMovesItsSender(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	senderID := f.addOnlineDriver()
+	ping := f.newPing(&trip.ID, dropoff)
+
+	f.recordPings(senderID, ping)
+
+	assert.Empty(t, f.listPings(trip))
+	assert.Equal(t, convertToTimedLocation(ping), f.getDriver(senderID).LastLocation)
+}
+
+func TestQueuedPingsOfACancelledTripAreStored(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	expected := f.newDrivePings(trip, 100, 0)
+	f.cancelRequest(trip.RequestID)
+
+	f.recordPings(trip.DriverID, expected...)
+
+	assert.Equal(t, expected, f.listPings(trip))
+}
+
+func TestLastLocationNeverMovesBackInTime(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	older, newer := f.newPing(nil, pickup), f.newPing(nil, dropoff)
+
+	f.recordPings(driverID, newer)
+	f.recordPings(driverID, older)
+
+	assert.Equal(t, convertToTimedLocation(newer), f.getDriver(driverID).LastLocation)
+}
+
+func TestPingWithAFutureTimeDoesNotHideLaterPings(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	future := f.newPing(nil, pickup)
+	future.At = future.At.Add(10 * time.Minute)
+	f.recordPings(driverID, future)
+	later := f.newPing(nil, dropoff)
+
+	f.recordPings(driverID, later)
+
+	assert.Equal(t, convertToTimedLocation(later), f.getDriver(driverID).LastLocation)
+}
+
+func TestPingsOfAnUnregisteredAccountAreRefused(t *testing.T) {
+	f := newFixture(t)
+
+	err := f.service.RecordPings(t.Context(), uuid.New(), []api.Ping{f.newPing(nil, pickup)})
+
+	assertCode(t, api.ErrorCodeDriverNotApproved, err)
+}
+
+func TestPingsAreDeletedAfter90Days(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	older, newer := f.newPing(&trip.ID, pickup), f.newPing(&trip.ID, pickup)
+	f.recordPings(trip.DriverID, older, newer)
+	f.clock.Set(newer.At.AddDate(0, 0, 90))
+
+	require.NoError(t, f.service.DeleteExpiredPings(t.Context()))
+
+	assert.Equal(t, []api.Ping{newer}, f.listPings(trip))
+}

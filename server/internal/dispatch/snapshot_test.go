@@ -1,0 +1,68 @@
+package dispatch_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"akuhire/server/api"
+)
+
+func TestSnapshotBeforeRegistrationHasNoDriver(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.getSnapshot(uuid.New())
+
+	expected := api.Snapshot{
+		OpenBids:     []api.Bid{},
+		BidRequests:  []api.RideRequest{},
+		RoadClosures: []api.RoadClosure{},
+		Settings:     f.settings.Get(),
+		ServerTime:   f.clock.Now(),
+	}
+	assert.Equal(t, expected, actual)
+}
+
+func TestSnapshotListsOpenBidsWithTheirRequests(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	f.withdrawBid(f.bidOnNewRequest(driverID))
+	request := f.createRequest()
+	bid := f.createBid(driverID, request.ID)
+
+	actual := f.getSnapshot(driverID)
+
+	assert.Equal(t, []api.Bid{bid}, actual.OpenBids)
+	assert.Equal(t, []api.RideRequest{request}, actual.BidRequests)
+}
+
+func TestSnapshotOmitsABidPastItsDeadline(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+
+	f.clock.Advance(90 * time.Second)
+
+	assert.Empty(t, f.getSnapshot(bid.DriverID).OpenBids)
+}
+
+func TestSnapshotShowsAWinThatHappenedWhileDisconnected(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+	f.publisher.DisconnectDriver(bid.DriverID)
+
+	expected := f.acceptBid(bid)
+
+	assert.Equal(t, &expected, f.getSnapshot(bid.DriverID).ActiveTrip)
+}
+
+func TestSnapshotOmitsATripCancelledWhileDisconnected(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	f.publisher.DisconnectDriver(trip.DriverID)
+
+	f.cancelRequest(trip.RequestID)
+
+	assert.Nil(t, f.getSnapshot(trip.DriverID).ActiveTrip)
+}

@@ -1,0 +1,92 @@
+package settings_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/events/eventstest"
+	"akuhire/server/internal/postgres/postgrestest"
+	"akuhire/server/internal/settings"
+)
+
+var defaults = api.Settings{CommissionRate: 0.1, BaseFareLkr: 100, TukRatePerKmLkr: 80, BikeRatePerKmLkr: 50, DurationFactor: 1.7}
+
+func newService(t *testing.T, pool *pgxpool.Pool) (*settings.Service, *eventstest.FakePublisher) {
+	publisher := eventstest.New()
+	service, err := settings.NewService(t.Context(), pool, publisher)
+	require.NoError(t, err)
+	return service, publisher
+}
+
+func applyPatch(t *testing.T, service *settings.Service, patch api.SettingsPatch) api.Settings {
+	updated, err := service.Update(t.Context(), patch)
+	require.NoError(t, err)
+	return updated
+}
+
+func TestNewDatabaseHasTheDefaults(t *testing.T) {
+	service, _ := newService(t, postgrestest.NewPool(t))
+
+	assert.Equal(t, defaults, service.Get())
+}
+
+func TestUpdateChangesOnlyTheGivenSettings(t *testing.T) {
+	service, _ := newService(t, postgrestest.NewPool(t))
+
+	applyPatch(t, service, api.SettingsPatch{CommissionRate: new(0.175), BaseFareLkr: new(0)})
+
+	expected := defaults
+	expected.CommissionRate, expected.BaseFareLkr = 0.175, 0
+	assert.Equal(t, expected, service.Get())
+}
+
+func TestUpdateSurvivesARestart(t *testing.T) {
+	pool := postgrestest.NewPool(t)
+	service, _ := newService(t, pool)
+	expected := applyPatch(t, service, api.SettingsPatch{TukRatePerKmLkr: new(95)})
+
+	restarted, _ := newService(t, pool)
+
+	assert.Equal(t, expected, restarted.Get())
+}
+
+func TestUpdateBroadcastsTheSettings(t *testing.T) {
+	service, publisher := newService(t, postgrestest.NewPool(t))
+
+	expected := applyPatch(t, service, api.SettingsPatch{DurationFactor: new(2.0)})
+
+	assert.Equal(t, []any{expected}, publisher.ListPayloads(uuid.Nil, events.SettingsUpdate))
+}
+
+func TestUpdateRefusesAFractionOfABasisPoint(t *testing.T) {
+	service, _ := newService(t, postgrestest.NewPool(t))
+
+	_, err := service.Update(t.Context(), api.SettingsPatch{CommissionRate: new(0.12345), BaseFareLkr: new(120)})
+
+	assert.Equal(t, api.ErrorCodeInvalidValue, apperror.GetCode(err))
+	assert.Equal(t, defaults, service.Get())
+}
+
+func TestUpdateNormalizesALandlineOfficePhone(t *testing.T) {
+	service, _ := newService(t, postgrestest.NewPool(t))
+
+	actual := applyPatch(t, service, api.SettingsPatch{OfficePhone: new("081 230 0000")})
+
+	assert.Equal(t, new("+94812300000"), actual.OfficePhone)
+}
+
+func TestUpdateRemovesTheOfficePhoneWhenItIsEmpty(t *testing.T) {
+	service, _ := newService(t, postgrestest.NewPool(t))
+	applyPatch(t, service, api.SettingsPatch{OfficePhone: new("081 230 0000")})
+
+	actual := applyPatch(t, service, api.SettingsPatch{OfficePhone: new("")})
+
+	assert.Nil(t, actual.OfficePhone)
+}

@@ -10,14 +10,14 @@ UPDATE drivers SET
 WHERE id = @id;
 
 -- name: AnonymiseTrips :exec
--- Also anonymises the trips' requests and deletes the trips' pings.
+-- Also anonymises the trips' requests and deletes the trips' pings. The driver has no active trip.
 WITH anonymised_trips AS (
     UPDATE trips SET
         passenger_first_name = '', contact_phone = '',
         pickup_lat = 0, pickup_lng = 0, pickup_label = '',
         dropoff_lat = 0, dropoff_lng = 0, dropoff_label = '',
         route_polyline = '', version = version + 1
-    WHERE trips.driver_id = @driver_id
+    WHERE trips.driver_id = @driver_id AND ended_at IS NOT NULL
     RETURNING request_id
 ), deleted_pings AS (
     DELETE FROM pings WHERE pings.driver_id = @driver_id

@@ -23,10 +23,11 @@ ORDER BY ended_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: GetCommissionTotals :one
+-- The condition on ended_at selects the partial index trips_driver_ended.
 SELECT
     (
         SELECT coalesce(sum(commission_lkr), 0) FROM trips
-        WHERE trips.driver_id = drivers.id AND state = 'completed'
+        WHERE trips.driver_id = drivers.id AND state = 'completed' AND ended_at IS NOT NULL
     )::integer AS commission_lkr,
     (SELECT coalesce(sum(amount_lkr), 0) FROM payments WHERE payments.driver_id = drivers.id)::integer AS paid_lkr
 FROM drivers

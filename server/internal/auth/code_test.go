@@ -1,0 +1,201 @@
+package auth_test
+
+import (
+	"context"
+	"errors"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/sms"
+)
+
+var errGateway = errors.New("gateway failure")
+
+func TestSendCodeSendsSixDigitsInRequestedLanguage(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.SendCode(t.Context(), api.SendCodeBody{Phone: "077 123 4567", Language: new(api.LanguageTa)}, clientAddress)
+
+	require.NoError(t, err)
+	actual, _ := f.sender.GetLastMessage(number)
+	assert.Len(t, actual.Code, 6)
+	assert.Equal(t, sms.FormatCodeMessage(api.LanguageTa, actual.Code), actual.Text)
+}
+
+func TestSendCodeAnswersAlikeForKnownAndUnknownNumbers(t *testing.T) {
+	f := newFixture(t)
+	f.signIn(number)
+	f.clock.Advance(time.Minute)
+
+	for _, phone := range []string{number, otherNumber} {
+		actual, err := f.SendCode(t.Context(), api.SendCodeBody{Phone: phone}, clientAddress)
+
+		require.NoError(t, err)
+		assert.Equal(t, api.SentCode{ResendAfterSeconds: 60}, actual)
+	}
+}
+
+func TestSendCodeHoldsNoConnectionDuringGatewayCall(t *testing.T) {
+	f := newFixture(t)
+	connectionCount := int32(-1)
+	f.dependencies.Sender = senderFunc(func(context.Context) error {
+		connectionCount = f.dependencies.Pool.Stat().AcquiredConns()
+		return nil
+	})
+	f.restartService()
+
+	require.NoError(t, f.requestCode(number))
+
+	assert.Zero(t, connectionCount)
+}
+
+func TestClientDisconnectDoesNotCancelGatewayCall(t *testing.T) {
+	f := newFixture(t)
+	clientCtx, disconnectClient := context.WithCancel(t.Context())
+	f.dependencies.Sender = senderFunc(func(ctx context.Context) error {
+		disconnectClient()
+		return ctx.Err()
+	})
+	f.restartService()
+
+	_, err := f.SendCode(clientCtx, api.SendCodeBody{Phone: number}, clientAddress)
+
+	assert.NoError(t, err)
+}
+
+func TestGatewayFailuresDoNotCountAgainstLimits(t *testing.T) {
+	f := newFixture(t)
+	f.sender.SetError(errGateway)
+	for range f.dependencies.Limits.PerNumberPerHour {
+		requireRefusal(t, api.ErrorCodeSmsUnavailable, f.requestCode(number))
+	}
+	f.sender.SetError(nil)
+
+	assert.NoError(t, f.requestCode(number))
+}
+
+func TestGatewayFailureKeepsPreviousCodeValid(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+	f.clock.Advance(time.Minute)
+	f.sender.SetError(errGateway)
+	requireRefusal(t, api.ErrorCodeSmsUnavailable, f.requestCode(number))
+
+	assert.NoError(t, f.submitCode(code))
+}
+
+func TestNewCodeVoidsPreviousCode(t *testing.T) {
+	f := newFixture(t)
+	previousCode := f.receiveCode(number)
+	for code := previousCode; code == previousCode; code = f.receiveCode(number) {
+		f.clock.Advance(time.Minute)
+	}
+
+	requireRefusal(t, api.ErrorCodeCodeIncorrect, f.submitCode(previousCode))
+}
+
+func TestCodeIsValidForFiveMinutes(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+
+	f.clock.Advance(5*time.Minute - time.Millisecond)
+
+	assert.NoError(t, f.submitCode(code))
+}
+
+func TestCodeExpiresAfterFiveMinutes(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+
+	f.clock.Advance(5 * time.Minute)
+
+	requireRefusal(t, api.ErrorCodeCodeExpired, f.submitCode(code))
+}
+
+func TestVerifyCodeIgnoresPastedSpaces(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+
+	assert.NoError(t, f.submitCode(" "+code[:3]+"\u00a0"+code[3:]+"\n"))
+}
+
+func TestIncorrectCodeReportsRemainingAttempts(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCode(number)
+
+	for _, expected := range []int{4, 3, 2, 1} {
+		actual := requireRefusal(t, api.ErrorCodeCodeIncorrect, f.submitCode(incorrectCode))
+
+		assert.Equal(t, &expected, actual.RemainingAttemptCount)
+	}
+}
+
+func TestCorrectCodeSucceedsOnFifthAttempt(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+	countConcurrentResults(4, func() error { return f.submitCode(incorrectCode) })
+
+	assert.NoError(t, f.submitCode(code))
+}
+
+func TestCorrectCodeIsRefusedOnSixthAttempt(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+	countConcurrentResults(5, func() error { return f.submitCode(incorrectCode) })
+
+	requireRefusal(t, api.ErrorCodeCodeAttemptsExhausted, f.submitCode(code))
+}
+
+func TestNewCodeResetsAttempts(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCode(number)
+	countConcurrentResults(5, func() error { return f.submitCode(incorrectCode) })
+	f.clock.Advance(time.Minute)
+
+	assert.NoError(t, f.submitCode(f.receiveCode(number)))
+}
+
+func TestConcurrentGuessesShareFiveAttempts(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCode(number)
+
+	actual := countConcurrentResults(10, func() error { return f.submitCode(incorrectCode) })
+
+	assert.Equal(t, map[api.ErrorCode]int{api.ErrorCodeCodeIncorrect: 4, api.ErrorCodeCodeAttemptsExhausted: 6}, actual)
+}
+
+func TestCodeSignsInOnlyOnce(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+
+	actual := countConcurrentResults(4, func() error { return f.submitCode(code) })
+
+	assert.Equal(t, map[api.ErrorCode]int{"ok": 1, api.ErrorCodeCodeExpired: 3}, actual)
+}
+
+func TestDeleteExpiredCodesKeepsCurrentCode(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCode(otherNumber)
+	f.clock.Advance(24 * time.Hour)
+	code := f.receiveCode(number)
+
+	require.NoError(t, f.DeleteExpiredCodes(t.Context()))
+
+	assert.Equal(t, 1, f.countRows("sign_in_codes"))
+	assert.Equal(t, 1, f.countRows("code_sends"))
+	assert.NoError(t, f.submitCode(code))
+}
+
+func TestCodeIsNotStoredInPlainText(t *testing.T) {
+	f := newFixture(t)
+	code := f.receiveCode(number)
+
+	var actual []byte
+	require.NoError(t, f.dependencies.Pool.QueryRow(t.Context(), "SELECT code_hash FROM sign_in_codes").Scan(&actual))
+
+	assert.NotContains(t, string(actual), code)
+}

@@ -1,0 +1,127 @@
+package auth_test
+
+import (
+	"context"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/auth"
+	"akuhire/server/internal/clock/clocktest"
+	"akuhire/server/internal/postgres/postgrestest"
+	"akuhire/server/internal/sms/smstest"
+)
+
+const (
+	number        = "+94771234567"
+	otherNumber   = "+94719876543"
+	clientAddress = "192.0.2.1"
+	// incorrectCode has seven digits, so it never equals a generated code.
+	incorrectCode = "0000000"
+)
+
+type FakeDisconnector struct {
+	mutex     sync.Mutex
+	driverIDs []uuid.UUID
+}
+
+func (d *FakeDisconnector) DisconnectDriver(driverID uuid.UUID) {
+	d.mutex.Lock()
+	defer d.mutex.Unlock()
+	d.driverIDs = append(d.driverIDs, driverID)
+}
+
+type senderFunc func(context.Context) error
+
+func (f senderFunc) Send(ctx context.Context, _, _ string) error { return f(ctx) }
+
+type fixture struct {
+	*auth.Service
+	t            *testing.T
+	dependencies auth.Dependencies
+	clock        *clocktest.FakeClock
+	sender       *smstest.FakeSender
+	disconnector *FakeDisconnector
+}
+
+func newFixture(t *testing.T) *fixture {
+	t.Parallel()
+	f := &fixture{t: t, clock: clocktest.New(), sender: &smstest.FakeSender{}, disconnector: &FakeDisconnector{}}
+	f.dependencies = auth.Dependencies{
+		Pool:         postgrestest.NewPool(t),
+		Clock:        f.clock,
+		Sender:       f.sender,
+		Disconnector: f.disconnector,
+		Secret:       "test-secret",
+		Limits:       auth.DefaultLimits(),
+	}
+	f.restartService()
+	return f
+}
+
+// restartService applies changes to dependencies and empties the session cache.
+func (f *fixture) restartService() {
+	f.Service = auth.New(f.dependencies)
+}
+
+func (f *fixture) requestCode(number string) error {
+	_, err := f.SendCode(f.t.Context(), api.SendCodeBody{Phone: number}, clientAddress)
+	return err
+}
+
+func (f *fixture) receiveCode(number string) string {
+	f.t.Helper()
+	require.NoError(f.t, f.requestCode(number))
+	message, _ := f.sender.GetLastMessage("")
+	return message.Code
+}
+
+func (f *fixture) submitCode(code string) error {
+	_, err := f.VerifyCode(f.t.Context(), api.VerifyCodeBody{Phone: number, Code: code})
+	return err
+}
+
+func (f *fixture) signIn(number string) (api.Session, uuid.UUID) {
+	f.t.Helper()
+	f.clock.Advance(f.dependencies.Limits.ResendInterval)
+	session, err := f.VerifyCode(f.t.Context(), api.VerifyCodeBody{Phone: number, Code: f.receiveCode(number)})
+	require.NoError(f.t, err)
+	accountID, err := f.Authenticate(f.t.Context(), session.Token)
+	require.NoError(f.t, err)
+	return session, accountID
+}
+
+func (f *fixture) countRows(table string) (rowCount int) {
+	f.t.Helper()
+	require.NoError(f.t, f.dependencies.Pool.QueryRow(f.t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
+	return rowCount
+}
+
+func requireRefusal(t *testing.T, expected api.ErrorCode, err error) *apperror.Error {
+	t.Helper()
+	var refusal *apperror.Error
+	require.ErrorAs(t, err, &refusal)
+	require.Equal(t, expected, refusal.Code)
+	return refusal
+}
+
+// countConcurrentResults calls operation callCount times at once. A success counts under "ok".
+func countConcurrentResults(callCount int, operation func() error) map[api.ErrorCode]int {
+	results := make(chan error)
+	for range callCount {
+		go func() { results <- operation() }()
+	}
+	counts := map[api.ErrorCode]int{}
+	for range callCount {
+		if err := <-results; err != nil {
+			counts[apperror.GetCode(err)]++
+		} else {
+			counts["ok"]++
+		}
+	}
+	return counts
+}

@@ -15,68 +15,62 @@ import (
 	"akuhire/server/internal/transport"
 )
 
-// endpoints serves /dev/, without authentication, to the simulator panel and end-to-end tests.
-type endpoints struct {
-	fixtures  *fixtures
-	sender    *FakeSender
-	simulator *passengerSimulator
-}
-
 type simulatorState struct {
 	IsEnabled bool `json:"isEnabled"`
 }
 
-// newHandler returns the /dev/ endpoints in front of the production handler.
-func (e *endpoints) newHandler() http.Handler {
+// newHandler adds the /dev/ endpoints, for the simulator panel and the end-to-end tests, to the
+// production handler. They need no authentication.
+func (s *server) newHandler() http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("/", e.fixtures.Handler)
-	mux.Handle("GET /dev/sms", jsonHandler(e.getLastSMS))
-	mux.Handle("GET /dev/landmarks", newConstantHandler("landmarks", e.fixtures.landmarks))
+	mux.Handle("/", s.app.Handler)
+	mux.Handle("GET /dev/sms", jsonHandler(s.getLastSMS))
+	mux.Handle("GET /dev/landmarks", newConstantHandler("landmarks", s.fixtures.landmarks))
 	mux.Handle("GET /dev/test-logins", newConstantHandler("testLogins", testLogins))
-	mux.Handle("GET /dev/passenger-simulator", jsonHandler(e.getSimulatorState))
-	mux.Handle("PUT /dev/passenger-simulator", jsonHandler(e.setSimulatorState))
-	mux.Handle("POST /dev/drivers", jsonHandler(e.createDriver))
-	mux.Handle("POST /dev/drivers/{id}/cancellations", newFixtureHandler(e.fixtures.addCancellations))
-	mux.Handle("POST /dev/drivers/{id}/trips", newFixtureHandler(e.fixtures.addTripHistory))
-	mux.Handle("POST /dev/drivers/{id}/presence-timeout", newFixtureHandler(e.fixtures.expirePresence))
-	mux.Handle("POST /dev/trips/{id}/backdate", newFixtureHandler(e.fixtures.backdateTrip))
-	mux.Handle("POST /dev/requests/{id}/expiry", newFixtureHandler(e.fixtures.setRequestExpiry))
-	return mux
+	mux.Handle("GET /dev/passenger-simulator", jsonHandler(s.getSimulatorState))
+	mux.Handle("PUT /dev/passenger-simulator", jsonHandler(s.setSimulatorState))
+	mux.Handle("POST /dev/drivers", jsonHandler(s.createDriver))
+	mux.Handle("POST /dev/drivers/{id}/cancellations", newFixtureHandler(s.fixtures.addCancellations))
+	mux.Handle("POST /dev/drivers/{id}/trips", newFixtureHandler(s.fixtures.addTripHistory))
+	mux.Handle("POST /dev/drivers/{id}/presence-timeout", newFixtureHandler(s.fixtures.expirePresence))
+	mux.Handle("POST /dev/trips/{id}/backdate", newFixtureHandler(s.fixtures.backdateTrip))
+	mux.Handle("POST /dev/requests/{id}/expiry", newFixtureHandler(s.fixtures.setRequestExpiry))
+	return allowAnyOrigin(mux)
 }
 
-func (e *endpoints) getLastSMS(r *http.Request) (_ any, err error) {
+func (s *server) getLastSMS(r *http.Request) (_ any, err error) {
 	number := r.URL.Query().Get("phone")
 	if number != "" {
 		if number, err = phone.ParseMobile("phone", number); err != nil {
 			return nil, err
 		}
 	}
-	message, ok := e.sender.GetLastMessage(number)
+	message, ok := s.sender.GetLastMessage(number)
 	if !ok {
 		return nil, apperror.New(api.ErrorCodeNotFound, "no SMS has been sent")
 	}
 	return message, nil
 }
 
-func (e *endpoints) getSimulatorState(*http.Request) (any, error) {
-	return simulatorState{IsEnabled: e.simulator.isEnabled.Load()}, nil
+func (s *server) getSimulatorState(*http.Request) (any, error) {
+	return simulatorState{IsEnabled: s.simulator.isEnabled.Load()}, nil
 }
 
-func (e *endpoints) setSimulatorState(r *http.Request) (any, error) {
+func (s *server) setSimulatorState(r *http.Request) (any, error) {
 	state, err := decodeBody[simulatorState](r)
 	if err != nil {
 		return nil, err
 	}
-	e.simulator.isEnabled.Store(state.IsEnabled)
+	s.simulator.isEnabled.Store(state.IsEnabled)
 	return state, nil
 }
 
-func (e *endpoints) createDriver(r *http.Request) (any, error) {
+func (s *server) createDriver(r *http.Request) (any, error) {
 	options, err := decodeBody[driverOptions](r)
 	if err != nil {
 		return nil, err
 	}
-	return e.fixtures.createDriverWithNewPhone(r.Context(), options)
+	return s.fixtures.createDriverWithNewPhone(r.Context(), options)
 }
 
 // jsonHandler answers with the returned value as JSON, or with 204 if it is nil.

@@ -5,30 +5,18 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"net"
 	"os"
 	"os/signal"
 	"path/filepath"
 	"syscall"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/errgroup"
 
 	"akuhire/server/internal/app"
-	"akuhire/server/internal/auth"
 	"akuhire/server/internal/clock"
-	"akuhire/server/internal/ratelimit"
-	"akuhire/server/internal/routing"
-)
-
-const (
-	operatorAPIKey  = "dev-operator-key"
-	passengerAPIKey = "dev-passenger-key"
-	jwtSecret       = "dev-jwt-secret"
-	generousLimit   = 100_000
 )
 
 type config struct {
@@ -80,61 +68,20 @@ func run() (err error) {
 
 // serve seeds the database and serves on listener until ctx is done.
 func serve(ctx context.Context, config config, pool *pgxpool.Pool, listener net.Listener) error {
-	landmarks, err := loadLandmarks()
+	server, err := newServer(ctx, config, pool, clock.System{}, listener.Addr())
 	if err != nil {
 		return err
 	}
-	sender := &FakeSender{}
-	application, err := newApplication(ctx, config, pool, sender)
-	if err != nil {
-		return err
-	}
-	fixtures := &fixtures{App: application, clock: clock.System{}, landmarks: landmarks}
-	if err := fixtures.seedDatabase(ctx); err != nil {
+	if err := server.fixtures.seedDatabase(ctx); err != nil {
 		return fmt.Errorf("seed database: %w", err)
 	}
-	simulator := newPassengerSimulator(pool, "http://"+listener.Addr().String(), landmarks)
-	simulator.isEnabled.Store(config.IsSimulatorEnabled)
-	endpoints := &endpoints{fixtures: fixtures, sender: sender, simulator: simulator}
 	printBanner(listener.Addr().(*net.TCPAddr).Port)
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return application.Serve(ctx, listener, allowAnyOrigin(endpoints.newHandler())) })
-	group.Go(func() error { simulator.run(ctx); return nil })
-	group.Go(func() error { fixtures.seedHistoryWithRetry(ctx); return nil })
+	group.Go(func() error { return server.app.Serve(ctx, listener, server.newHandler()) })
+	group.Go(func() error { server.simulator.run(ctx); return nil })
+	group.Go(func() error { server.fixtures.seedHistoryWithRetry(ctx); return nil })
 	return group.Wait()
-}
-
-func newApplication(ctx context.Context, config config, pool *pgxpool.Pool, sender *FakeSender) (*app.App, error) {
-	var router routing.Router = FakeRouter{}
-	if config.ValhallaURL != "" {
-		router = routing.NewValhallaRouter(config.ValhallaURL)
-	}
-	rateLimit := ratelimit.Limit{PerSecond: generousLimit, Burst: generousLimit}
-	return app.New(ctx, app.Dependencies{
-		Config: app.Config{
-			JWTSecret:       jwtSecret,
-			OperatorAPIKey:  operatorAPIKey,
-			PassengerAPIKey: passengerAPIKey,
-			PhotoDirectory:  config.PhotoDirectory,
-		},
-		Pool:   pool,
-		Clock:  clock.System{},
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Sender: sender,
-		Router: router,
-		CodeLimits: auth.Limits{
-			ResendInterval:    5 * time.Second, // Long enough to see the sign-in screen's resend timer.
-			PerNumberPerHour:  generousLimit,
-			PerNumberPerDay:   generousLimit,
-			PerAddressPerHour: generousLimit,
-			TotalPerDay:       generousLimit,
-		},
-		RateLimits: ratelimit.Limits{
-			Address: rateLimit, Driver: rateLimit, Socket: rateLimit, Upload: rateLimit, Diagnostics: rateLimit,
-		},
-		AllowedOrigin: "*",
-	})
 }
 
 func printBanner(port int) {

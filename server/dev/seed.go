@@ -53,14 +53,18 @@ func (f *fixtures) seedDatabase(ctx context.Context) error {
 			return err
 		}
 	}
-	for _, passenger := range passengers {
-		verification := api.PassengerVerification{Phone: passenger.Phone, IsVerified: true}
-		if _, err := f.Dispatch.SetPassengerVerification(ctx, verification); err != nil {
+	for _, login := range testLogins {
+		if err := f.seedDriver(ctx, login); err != nil {
 			return err
 		}
 	}
-	for _, login := range testLogins {
-		if err := f.seedDriver(ctx, login); err != nil {
+	return f.seedPassengers(ctx)
+}
+
+func (f *fixtures) seedPassengers(ctx context.Context) error {
+	for _, passenger := range passengers {
+		verification := api.PassengerVerification{Phone: passenger.Phone, IsVerified: true}
+		if _, err := f.Dispatch.SetPassengerVerification(ctx, verification); err != nil {
 			return err
 		}
 	}

@@ -1,0 +1,55 @@
+package main
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+)
+
+func TestSimulatorSendsRequestForDriversVehicleType(t *testing.T) {
+	actual := startTestServer(t).receiveFirstRequests(api.VehicleTypeBike)
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, api.VehicleTypeBike, actual[0].VehicleType)
+}
+
+func TestDisabledSimulatorSendsNoRequest(t *testing.T) {
+	s := startTestServer(t)
+
+	s.callAPI(http.MethodPut, "/dev/passenger-simulator", simulatorState{IsEnabled: false}, nil)
+
+	assert.Empty(t, s.receiveFirstRequests(api.VehicleTypeTuk))
+}
+
+func TestSimulatorAcceptsBidWithinSuggestedRange(t *testing.T) {
+	s := startTestServer(t)
+	s.bidAboveSuggestedMaximum(0)
+
+	s.runSimulatorAfter(acceptanceDelay)
+
+	assert.NotNil(t, s.getSnapshot().ActiveTrip)
+}
+
+func TestSimulatorIgnoresBidAboveSuggestedRange(t *testing.T) {
+	s := startTestServer(t)
+	s.bidAboveSuggestedMaximum(1)
+
+	s.runSimulatorAfter(cancellationDelay)
+
+	assert.Len(t, s.getSnapshot().OpenBids, 1)
+}
+
+func TestSimulatorCancelsRequestAfterExcessiveBid(t *testing.T) {
+	s := startTestServer(t)
+	bid := s.bidAboveSuggestedMaximum(5000)
+
+	s.runSimulatorAfter(cancellationDelay)
+
+	actual, err := s.app.Dispatch.GetRequest(t.Context(), bid.RequestID)
+	require.NoError(t, err)
+	assert.Equal(t, api.RequestStatusCancelled, actual.Request.Status)
+}

@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
+
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/bundles');
 
@@ -16,7 +18,12 @@ function exportBundles(): void {
   execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
     cwd: path.join(REPOSITORY_ROOT, 'mobile'),
     // The configuration requires an address. Nothing connects to it.
-    env: { ...process.env, APP_ENV: 'production', API_URL: 'https://api.invalid' },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      APP_ENV: 'production',
+      API_URL: 'https://api.invalid',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { useTheme } from '@/core/theme/useTheme';
 
-import type { MapRoute, MapViewProps } from '../../mapView';
+import type { MapPadding, MapRoute, MapViewProps } from '../../mapView';
 import { getVehicleMarker, MARKERS, type MarkerImage } from './markers';
 import { createProjection, toPathData, type Projection, type ScreenPoint } from './projection';
 import { APPROXIMATE_ROUTE_DASHES, ROUTE_CASING_WIDTH_DP, ROUTE_WIDTH_DP } from './routeStyle';
@@ -13,10 +13,19 @@ import { SchematicGrid } from './SchematicGrid';
 import { useViewport } from './useViewport';
 import type { MapSize, Viewport } from './viewport';
 
+const LEGEND_HEIGHT_DP = 40;
+
+/** Keeps the fitted locations clear of the compass and the scale bar. */
+function getCameraPadding({ camera, padding }: MapViewProps): MapPadding {
+  return camera.mode === 'fit'
+    ? { ...padding, bottom: padding.bottom + LEGEND_HEIGHT_DP }
+    : padding;
+}
+
 /** Draws the route to scale without a base map. It ignores touches. */
 export function SchematicMapView(props: MapViewProps): ReactNode {
   const styles = useStyles();
-  const { size, viewport, handleLayout } = useViewport(props.camera, props.padding);
+  const { size, viewport, handleLayout } = useViewport(props.camera, getCameraPadding(props));
   return (
     <View aria-hidden style={styles.container} onLayout={handleLayout}>
       {size && <MeasuredSchematic {...props} size={size} viewport={viewport} />}
@@ -32,7 +41,7 @@ interface MeasuredSchematicProps extends MapViewProps {
 function MeasuredSchematic(props: MeasuredSchematicProps): ReactNode {
   const { size, viewport, padding, roadClosures, route, pickup, dropoff, vehicle } = props;
   const colors = useTheme().map;
-  const projection = createProjection(viewport, size, padding);
+  const projection = createProjection(viewport, size, getCameraPadding(props));
   const { toScreenPoint, metersPerDp } = projection;
   return (
     <>

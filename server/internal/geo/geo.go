@@ -9,6 +9,8 @@ import (
 
 	"github.com/paulmach/orb"
 	orbgeo "github.com/paulmach/orb/geo"
+	"github.com/paulmach/orb/planar"
+	"github.com/paulmach/orb/project"
 
 	"akuhire/server/api"
 )
@@ -25,6 +27,12 @@ func MeasurePathM(path []api.Location) float64 {
 		lengthM += MeasureDistanceM(path[index-1], path[index])
 	}
 	return lengthM
+}
+
+// MeasureDistanceToPathM returns the distance from location to the nearest point of the path.
+func MeasureDistanceToPathM(location api.Location, path []api.Location) float64 {
+	distance := planar.DistanceFrom(projectPath(path), projectLocation(location))
+	return distance / project.MercatorScaleFactor(convertToPoint(location))
 }
 
 // OffsetLocation returns the location distanceM from origin at bearingDeg, clockwise from north.
@@ -58,4 +66,17 @@ func convertToPoint(location api.Location) orb.Point {
 
 func convertToLocation(point orb.Point) api.Location {
 	return api.Location{Lat: point.Lat(), Lng: point.Lon()}
+}
+
+// projectLocation uses the Mercator projection, where plane geometry holds over short distances.
+func projectLocation(location api.Location) orb.Point {
+	return project.WGS84.ToMercator(convertToPoint(location))
+}
+
+func projectPath(path []api.Location) orb.LineString {
+	points := make(orb.LineString, len(path))
+	for index, location := range path {
+		points[index] = projectLocation(location)
+	}
+	return points
 }

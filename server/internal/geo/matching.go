@@ -26,27 +26,23 @@ type match struct {
 }
 
 type plannedRoute struct {
-	path []api.Location
-	// points is path in the Mercator projection, where plane geometry holds over short distances.
-	points          []orb.Point
+	path            []api.Location
+	points          orb.LineString
 	vertexProgressM []float64
 }
 
 func newPlannedRoute(path []api.Location) plannedRoute {
-	route := plannedRoute{path: path, points: make([]orb.Point, len(path)), vertexProgressM: make([]float64, len(path))}
-	for index, location := range path {
-		route.points[index] = project.WGS84.ToMercator(convertToPoint(location))
-		if index > 0 {
-			route.vertexProgressM[index] = route.vertexProgressM[index-1] + MeasureDistanceM(path[index-1], location)
-		}
+	vertexProgressM := make([]float64, len(path))
+	for index := 1; index < len(path); index++ {
+		vertexProgressM[index] = vertexProgressM[index-1] + MeasureDistanceM(path[index-1], path[index])
 	}
-	return route
+	return plannedRoute{path: path, points: projectPath(path), vertexProgressM: vertexProgressM}
 }
 
 // findCandidates returns each local minimum of the distance from location to the route, so a fix
 // between the legs of a hairpin has a candidate on both.
 func (r plannedRoute) findCandidates(location api.Location) []match {
-	point := project.WGS84.ToMercator(convertToPoint(location))
+	point := projectLocation(location)
 	scale := project.MercatorScaleFactor(convertToPoint(location))
 	measureOffsetM := func(segmentIndex int) float64 {
 		if segmentIndex < 0 || segmentIndex >= len(r.points)-1 {

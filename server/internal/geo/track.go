@@ -14,6 +14,9 @@ const (
 	maxSpeedMps = 25
 	// maxJitterM is how far apart two fixes of a parked vehicle can be.
 	maxJitterM = 50
+	// minDrivingStepM spaces the fixes of a moving vehicle: wider cuts bends, narrower adds noise.
+	minDrivingStepM    = 20
+	minDrivingSpeedMps = 2.5
 	// maxPingInterval separates normal tracking, one ping every 5 s, from a gap.
 	maxPingInterval = 15 * time.Second
 	// maxOutlierRunLength is the most consecutive fixes that keepReachableFixes can skip.
@@ -29,8 +32,9 @@ type Track struct {
 }
 
 type fix struct {
-	location api.Location
-	at       time.Time
+	location  api.Location
+	at        time.Time
+	isDriving bool
 	// candidates has one entry for each pass of the planned route near the fix.
 	candidates []match
 }
@@ -62,7 +66,8 @@ func selectAccurateFixes(pings []api.Ping) []fix {
 	for _, ping := range pings {
 		location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
 		if IsValidLocation(location) && (ping.AccuracyM == nil || *ping.AccuracyM <= maxAccuracyM) {
-			fixes = append(fixes, fix{location: location, at: ping.At})
+			isDriving := ping.Speed != nil && *ping.Speed >= minDrivingSpeedMps
+			fixes = append(fixes, fix{location: location, at: ping.At, isDriving: isDriving})
 		}
 	}
 	return fixes
@@ -168,8 +173,12 @@ func isOffRoute(current fix) bool {
 func dropJitter(fixes []fix) []fix {
 	var kept []fix
 	for index, current := range fixes {
+		minStepM := float64(maxJitterM)
+		if current.isDriving {
+			minStepM = minDrivingStepM
+		}
 		if index == 0 || index == len(fixes)-1 ||
-			MeasureDistanceM(kept[len(kept)-1].location, current.location) > maxJitterM {
+			MeasureDistanceM(kept[len(kept)-1].location, current.location) > minStepM {
 			kept = append(kept, current)
 		}
 	}

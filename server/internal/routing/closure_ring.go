@@ -2,6 +2,7 @@ package routing
 
 import (
 	"math"
+	"slices"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
@@ -33,6 +34,14 @@ func measureRingRadiusM(closure api.RoadClosure) float64 {
 
 func containsLocation(closure api.RoadClosure, location api.Location) bool {
 	return geo.MeasureDistanceM(closure.Location, location) <= measureRingRadiusM(closure)
+}
+
+// crossesClosure reports whether the path enters a closure that contains neither of its ends.
+func crossesClosure(path []api.Location, closures []api.RoadClosure) bool {
+	return slices.ContainsFunc(closures, func(closure api.RoadClosure) bool {
+		return !containsLocation(closure, path[0]) && !containsLocation(closure, path[len(path)-1]) &&
+			geo.MeasureDistanceToPathM(closure.Location, path) < float64(closure.RadiusM)
+	})
 }
 
 // checkClosureLimits refuses a set of closures with which every route request would fail.

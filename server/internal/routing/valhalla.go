@@ -6,23 +6,19 @@ import (
 	"encoding/json"
 	"fmt"
 	"io"
-	"math"
 	"net/http"
 	"strings"
 	"time"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/geo"
 )
 
 const (
 	valhallaTimeout = 3 * time.Second
 	// maxIdleConnectionCount replaces net/http's default of 2, which reconnects under any load.
 	maxIdleConnectionCount = 64
-	// searchCutoffM stops Valhalla from snapping a location to a road up to 35 km away.
-	searchCutoffM = 500
-	// costingModel never takes an expressway, where tuks and motorbikes are banned.
-	costingModel = "motor_scooter"
 )
 
 // Valhalla's error codes that describe the query rather than a fault.
@@ -33,30 +29,6 @@ const (
 	valhallaUnreachable        = 441
 	valhallaNoPath             = 442
 )
-
-// topSpeedsKmh holds the speed limits in built-up areas.
-var topSpeedsKmh = map[api.VehicleType]int{api.VehicleTypeTuk: 40, api.VehicleTypeBike: 50}
-
-type valhallaRequest struct {
-	Locations       []valhallaLocation         `json:"locations"`
-	Costing         string                     `json:"costing"`
-	CostingOptions  map[string]valhallaCosting `json:"costing_options"`
-	DirectionsType  string                     `json:"directions_type"`
-	ExcludePolygons [][][2]float64             `json:"exclude_polygons,omitempty"`
-}
-
-type valhallaLocation struct {
-	Lat          float64 `json:"lat"`
-	Lon          float64 `json:"lon"`
-	SearchCutoff int     `json:"search_cutoff"`
-	Heading      *int    `json:"heading,omitempty"`
-}
-
-type valhallaCosting struct {
-	TopSpeed           int     `json:"top_speed"`
-	SpeedPenaltyFactor float64 `json:"speed_penalty_factor"`
-	UsePrimary         float64 `json:"use_primary"`
-}
 
 type valhallaResponse struct {
 	ErrorCode int `json:"error_code"`
@@ -84,7 +56,35 @@ func NewValhallaRouter(baseURL string) *ValhallaRouter {
 
 // ComputeRoute implements Router.
 func (r *ValhallaRouter) ComputeRoute(ctx context.Context, query Query, closures []api.RoadClosure) (api.Route, error) {
-	response, err := r.sendRequest(ctx, buildRequest(query, closures))
+	request := buildRequest(query)
+	if len(closures) == 0 {
+		return r.fetchRoute(ctx, request)
+	}
+	// A polygon closes each road that it touches from junction to junction. With an endpoint on such
+	// a road, Valhalla finds no path to it, or leaves it through the closure. So the exclusions are
+	// relaxed, first to single points and then to none, until a route avoids the closures themselves.
+	attempts := []valhallaRequest{excludePolygons(request, closures), excludeLocations(request, closures), request}
+	for _, attempt := range attempts {
+		route, err := r.fetchRoute(ctx, attempt)
+		if apperror.GetCode(err) == api.ErrorCodeNoRoute {
+			continue
+		}
+		if err != nil {
+			return api.Route{}, err
+		}
+		path, err := geo.DecodePolyline(route.Polyline)
+		if err != nil {
+			return api.Route{}, err
+		}
+		if !crossesClosure(path, closures) {
+			return route, nil
+		}
+	}
+	return api.Route{}, convertErrorCode(valhallaNoPath)
+}
+
+func (r *ValhallaRouter) fetchRoute(ctx context.Context, request valhallaRequest) (api.Route, error) {
+	response, err := r.sendRequest(ctx, request)
 	if err != nil {
 		return api.Route{}, newUnavailableError(err)
 	}
@@ -96,30 +96,6 @@ func (r *ValhallaRouter) ComputeRoute(ctx context.Context, query Query, closures
 		return api.Route{}, newUnavailableError(err)
 	}
 	return route, nil
-}
-
-func buildRequest(query Query, closures []api.RoadClosure) valhallaRequest {
-	origin := valhallaLocation{Lat: query.From.Lat, Lon: query.From.Lng, SearchCutoff: searchCutoffM}
-	if query.Heading != nil {
-		origin.Heading = new(int(math.Round(*query.Heading)) % 360)
-	}
-	request := valhallaRequest{
-		Locations: []valhallaLocation{origin, {Lat: query.To.Lat, Lon: query.To.Lng, SearchCutoff: searchCutoffM}},
-		Costing:   costingModel,
-		// With the default speed penalty and use_primary, routes leave the A9 for back lanes.
-		CostingOptions: map[string]valhallaCosting{
-			costingModel: {TopSpeed: topSpeedsKmh[query.VehicleType], SpeedPenaltyFactor: 0, UsePrimary: 1},
-		},
-		DirectionsType: "maneuvers",
-	}
-	for _, closure := range closures {
-		var ring [][2]float64
-		for _, vertex := range buildClosureRing(closure) {
-			ring = append(ring, [2]float64{vertex.Lng, vertex.Lat})
-		}
-		request.ExcludePolygons = append(request.ExcludePolygons, ring)
-	}
-	return request
 }
 
 // sendRequest uses POST, so that coordinates appear in no URL and therefore in no error or log.

@@ -1,0 +1,185 @@
+package routing_test
+
+import (
+	"context"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/clock/clocktest"
+	"akuhire/server/internal/events"
+	"akuhire/server/internal/events/eventstest"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/postgres/postgrestest"
+	"akuhire/server/internal/routing"
+	"akuhire/server/internal/routing/routingtest"
+	"akuhire/server/internal/settings"
+)
+
+// FakeRecordingRouter keeps the closures of the latest call.
+type FakeRecordingRouter struct {
+	routingtest.FakeRouter
+	closures []api.RoadClosure
+}
+
+func (r *FakeRecordingRouter) ComputeRoute(ctx context.Context, query routing.Query, closures []api.RoadClosure) (api.Route, error) {
+	r.closures = closures
+	return r.FakeRouter.ComputeRoute(ctx, query, closures)
+}
+
+type fixture struct {
+	t         *testing.T
+	pool      *pgxpool.Pool
+	router    *FakeRecordingRouter
+	settings  *settings.Service
+	clock     *clocktest.FakeClock
+	publisher *eventstest.FakePublisher
+	service   *routing.Service
+}
+
+func newFixture(t *testing.T) *fixture {
+	f := &fixture{t: t, pool: postgrestest.NewPool(t), router: &FakeRecordingRouter{}, clock: clocktest.New(), publisher: eventstest.New()}
+	var err error
+	f.settings, err = settings.NewService(t.Context(), f.pool, f.publisher)
+	require.NoError(t, err)
+	f.startService()
+	return f
+}
+
+func (f *fixture) startService() {
+	f.service = routing.NewService(f.pool, f.router, f.settings, f.clock, f.publisher)
+}
+
+func (f *fixture) buildClosureBody(radiusM int) api.CreateRoadClosureBody {
+	return api.CreateRoadClosureBody{Location: a9Closures[0].Location, RadiusM: radiusM, Label: "Flood", ExpiresAt: f.clock.Now().Add(time.Hour)}
+}
+
+func (f *fixture) createClosure(body api.CreateRoadClosureBody) api.RoadClosure {
+	closure, err := f.service.CreateRoadClosure(f.t.Context(), body)
+	require.NoError(f.t, err)
+	return closure
+}
+
+func (f *fixture) listClosures() []api.RoadClosure {
+	closures, err := f.service.ListRoadClosures(f.t.Context())
+	require.NoError(f.t, err)
+	return closures
+}
+
+func (f *fixture) listAppliedClosures() []api.RoadClosure {
+	_, err := f.service.ComputeRoute(f.t.Context(), tukQuery)
+	require.NoError(f.t, err)
+	return f.router.closures
+}
+
+func TestComputeRouteScalesTheDuration(t *testing.T) {
+	f := newFixture(t)
+	_, err := f.settings.Update(t.Context(), api.SettingsPatch{DurationFactor: new(2.5)})
+	require.NoError(t, err)
+	unscaled, err := f.router.ComputeRoute(t.Context(), tukQuery, nil)
+	require.NoError(t, err)
+
+	actual, err := f.service.ComputeRoute(t.Context(), tukQuery)
+
+	require.NoError(t, err)
+	assert.InEpsilon(t, 2.5*unscaled.DurationMin, actual.DurationMin, 1e-9)
+}
+
+func TestComputeRouteAppliesAClosureUntilItExpires(t *testing.T) {
+	f := newFixture(t)
+	closure := f.createClosure(f.buildClosureBody(30))
+	assert.Equal(t, []api.RoadClosure{closure}, f.listAppliedClosures())
+
+	f.clock.Set(closure.ExpiresAt)
+
+	assert.Empty(t, f.listAppliedClosures())
+}
+
+func TestComputeRouteIgnoresOnlyClosuresThatContainAnEndpoint(t *testing.T) {
+	f := newFixture(t)
+	for _, endpoint := range []api.Location{tukQuery.From, tukQuery.To} {
+		body := f.buildClosureBody(30)
+		body.Location = geo.OffsetLocation(endpoint, 0, 25)
+		f.createClosure(body)
+	}
+	expected := []api.RoadClosure{f.createClosure(f.buildClosureBody(30))}
+
+	assert.Equal(t, expected, f.listAppliedClosures())
+	assert.Len(t, f.listClosures(), 3)
+}
+
+func TestClosuresSurviveARestart(t *testing.T) {
+	f := newFixture(t)
+	expected := []api.RoadClosure{f.createClosure(f.buildClosureBody(30))}
+	require.NoError(t, f.service.DeleteRoadClosure(t.Context(), f.createClosure(f.buildClosureBody(50)).ID))
+
+	f.startService()
+
+	assert.Equal(t, expected, f.listClosures())
+}
+
+func TestEachChangeBroadcastsTheClosureList(t *testing.T) {
+	f := newFixture(t)
+	closure := f.createClosure(f.buildClosureBody(30))
+	require.NoError(t, f.service.DeleteRoadClosure(t.Context(), closure.ID))
+
+	expected := []any{
+		api.RoadClosureList{RoadClosures: []api.RoadClosure{closure}},
+		api.RoadClosureList{RoadClosures: []api.RoadClosure{}},
+	}
+	assert.Equal(t, expected, f.publisher.ListPayloads(uuid.Nil, events.RoadClosuresUpdate))
+}
+
+func TestDeleteUnknownClosureIsNotFound(t *testing.T) {
+	err := newFixture(t).service.DeleteRoadClosure(t.Context(), uuid.New())
+	assert.Equal(t, api.ErrorCodeNotFound, apperror.GetCode(err))
+}
+
+func TestCreateClosureRefusesToExceedThePerimeterLimit(t *testing.T) {
+	f := newFixture(t)
+	for range 3 {
+		f.createClosure(f.buildClosureBody(500))
+	}
+
+	_, err := f.service.CreateRoadClosure(t.Context(), f.buildClosureBody(50))
+
+	assert.ErrorContains(t, err, "invalid_value: the perimeters")
+	assert.Len(t, f.listClosures(), 3)
+}
+
+func TestCreateClosureRefusesToExceedTheVertexLimit(t *testing.T) {
+	f := newFixture(t)
+	for range 11 {
+		f.createClosure(f.buildClosureBody(10))
+	}
+
+	_, err := f.service.CreateRoadClosure(t.Context(), f.buildClosureBody(10))
+
+	assert.ErrorContains(t, err, "invalid_value: at most 11 road closures")
+}
+
+func TestCreateClosureRefusesAnInvalidExpiry(t *testing.T) {
+	f := newFixture(t)
+	for _, expiresAt := range []time.Time{f.clock.Now(), time.Date(10000, time.January, 1, 0, 0, 0, 0, time.UTC)} {
+		body := f.buildClosureBody(30)
+		body.ExpiresAt = expiresAt
+		_, err := f.service.CreateRoadClosure(t.Context(), body)
+		assert.ErrorContains(t, err, "invalid_value: expiresAt")
+	}
+}
+
+func TestCreateClosureRefusesAnInvalidLabel(t *testing.T) {
+	f := newFixture(t)
+	for _, label := range []string{"  ", "Flood\x00"} {
+		body := f.buildClosureBody(30)
+		body.Label = label
+		_, err := f.service.CreateRoadClosure(t.Context(), body)
+		assert.ErrorContains(t, err, "invalid_value: label")
+	}
+}

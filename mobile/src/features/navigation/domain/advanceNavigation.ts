@@ -13,6 +13,7 @@ import {
 
 const MAX_ACCURACY_M = 30;
 const OFF_ROUTE_FIX_COUNT = 3;
+const MAX_SPIKE_COUNT = 2;
 /** A fix older than the last by more than this means that the clock was set back. */
 const MAX_FIX_DELAY_MS = 60_000;
 /** The server starts a route at a road up to this far from the vehicle. */
@@ -30,9 +31,9 @@ export function advanceNavigation(state: NavigationState, fix: LocationFix): Nav
     return { state: { ...state, isGpsWeak: true }, effects: [] };
   }
   const previousFix = tracker.lastFix ?? fix;
-  const jumpFix = isJump(previousFix, fix) ? fix : null;
-  if (jumpFix && !confirmsJump(tracker, fix)) {
-    return { state: { ...state, tracker: { ...tracker, jumpFix } }, effects: [] };
+  const jump = isJump(previousFix, fix) ? { fix, count: (tracker.jump?.count ?? 0) + 1 } : null;
+  if (jump && !confirmsJump(tracker.jump, fix)) {
+    return { state: { ...state, tracker: { ...tracker, jump } }, effects: [] };
   }
 
   const motion = estimateMotion(previousFix, fix);
@@ -42,7 +43,7 @@ export function advanceNavigation(state: NavigationState, fix: LocationFix): Nav
     tracker: {
       ...tracker,
       lastFix: fix,
-      jumpFix,
+      jump,
       reachM: tracker.reachM + motion.maxTravelM,
       secondsSinceRouteRequest: tracker.secondsSinceRouteRequest + motion.intervalS,
     },
@@ -59,11 +60,12 @@ function isOutOfOrder({ lastFix }: Tracker, fix: LocationFix): boolean {
   return lastFix !== null && fix.at <= lastFix.at && lastFix.at - fix.at < MAX_FIX_DELAY_MS;
 }
 
-/** One jump is a GPS spike. A second fix on the same side shows that the vehicle really moved. */
-function confirmsJump({ lastFix, jumpFix }: Tracker, fix: LocationFix): boolean {
-  return (
-    lastFix !== null && jumpFix !== null && getDistanceM(jumpFix, fix) <= getDistanceM(lastFix, fix)
-  );
+/**
+ * One jump is a GPS spike. The vehicle really moved if the next fix agrees with it, or if the jumps
+ * continue, as they do when the provider reports no speed.
+ */
+function confirmsJump(jump: Tracker['jump'], fix: LocationFix): boolean {
+  return jump !== null && (jump.count >= MAX_SPIKE_COUNT || !isJump(jump.fix, fix));
 }
 
 function findPosition(

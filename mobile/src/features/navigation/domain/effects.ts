@@ -84,13 +84,18 @@ function findDuePhase(state: NavigationState, motion: Motion): AnnouncementPhase
   return spokenPhase === 'now' || spokenPhase === phase ? null : phase;
 }
 
-function getPhase(state: NavigationState, motion: Motion): AnnouncementPhase | null {
+function getPhase(
+  { nextStep, nextStepDistanceM }: NavigationState,
+  { speedMps, intervalS }: Motion,
+): AnnouncementPhase | null {
+  const speechDistanceM = speedMps * SPEECH_DURATION_S;
+  const nextFixDistanceM = speedMps * Math.min(intervalS || MAX_FIX_INTERVAL_S, MAX_FIX_INTERVAL_S);
+  const availableDistanceM = nextStepDistanceM - POSITION_ERROR_M;
   // The instruction is due if waiting for one more fix would leave too little time to say it.
-  const leadTimeS = SPEECH_DURATION_S + Math.min(motion.intervalS, MAX_FIX_INTERVAL_S);
-  const nowDistanceM = POSITION_ERROR_M + motion.speedMps * leadTimeS;
-  const aheadDistanceM = Math.max(MIN_AHEAD_DISTANCE_M, motion.speedMps * AHEAD_LEAD_TIME_S);
-  if (state.nextStepDistanceM <= nowDistanceM && state.nextStep.maneuver !== 'arrive') {
-    return 'now';
+  if (availableDistanceM <= nextFixDistanceM + speechDistanceM) {
+    return nextStep.maneuver === 'arrive' ? null : 'now';
   }
-  return state.nextStepDistanceM <= aheadDistanceM ? 'ahead' : null;
+  const aheadDistanceM = Math.max(MIN_AHEAD_DISTANCE_M, speedMps * AHEAD_LEAD_TIME_S);
+  const hasTimeToSpeakTwice = availableDistanceM > 2 * speechDistanceM;
+  return nextStepDistanceM <= aheadDistanceM && hasTimeToSpeakTwice ? 'ahead' : null;
 }

@@ -15,7 +15,9 @@ const MIN_COURSE_DISPLACEMENT_M = 5;
 
 /** What two consecutive fixes say about the vehicle's movement. */
 export interface Motion {
+  /** 0 at the first fix. */
   intervalS: number;
+  /** Taken from the displacement when the provider reports 0, which some always do. */
   speedMps: number;
   isMoving: boolean;
   /** Null when the vehicle is too slow for its course to mean anything. */
@@ -27,11 +29,12 @@ export interface Motion {
 export function estimateMotion(previousFix: LocationFix, fix: LocationFix): Motion {
   const intervalS = Math.abs(fix.at - previousFix.at) / 1000;
   const expectedTravelM = ((previousFix.speedMps + fix.speedMps) / 2) * intervalS;
-  const steadyTravelM = Math.max(expectedTravelM, getDistanceM(previousFix, fix));
+  const displacementM = getDistanceM(previousFix, fix);
+  const steadyTravelM = Math.max(expectedTravelM, displacementM);
   const isMoving = fix.speedMps >= MIN_MOVING_SPEED_MPS;
   return {
     intervalS,
-    speedMps: fix.speedMps,
+    speedMps: fix.speedMps || Math.min(displacementM / Math.max(intervalS, 1), MAX_SPEED_MPS),
     isMoving,
     headingDeg: isMoving ? (fix.headingDeg ?? estimateCourseDeg(previousFix, fix)) : null,
     expectedTravelM,
@@ -48,8 +51,9 @@ function estimateCourseDeg(previousFix: LocationFix, fix: LocationFix): number |
     : null;
 }
 
-/** Reports whether `fix` is farther from `previousFix` than the reported speeds explain. */
+/** Reports whether `fix` is farther from `previousFix` than the vehicle plausibly drove. */
 export function isJump(previousFix: LocationFix, fix: LocationFix): boolean {
-  const { expectedTravelM } = estimateMotion(previousFix, fix);
-  return getDistanceM(previousFix, fix) > expectedTravelM + JUMP_TOLERANCE_M;
+  const { intervalS, expectedTravelM, maxTravelM } = estimateMotion(previousFix, fix);
+  const plausibleTravelM = intervalS > MAX_STEADY_INTERVAL_S ? maxTravelM : expectedTravelM;
+  return getDistanceM(previousFix, fix) > plausibleTravelM + JUMP_TOLERANCE_M;
 }

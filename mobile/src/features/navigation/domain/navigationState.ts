@@ -32,8 +32,8 @@ export interface Tracker {
   /** How far the vehicle can have driven since it was at `position`. */
   reachM: number;
   lastFix: LocationFix | null;
-  /** The latest fix, if it moved implausibly far. */
-  jumpFix: LocationFix | null;
+  /** The latest fix, if it moved implausibly far, and how many in a row have done so. */
+  jump: { fix: LocationFix; count: number } | null;
   /** The nearest that the vehicle has been to the route's start. */
   minStartDistanceM: number;
   offRouteFixCount: number;
@@ -74,7 +74,7 @@ export function createNavigationState(route: Route): NavigationState {
       hasJoinedRoute: false,
       reachM: 0,
       lastFix: null,
-      jumpFix: null,
+      jump: null,
       minStartDistanceM: Infinity,
       offRouteFixCount: 0,
       secondsSinceRouteRequest: 0,

@@ -44,6 +44,8 @@ export interface AlertChannel {
   register: () => Promise<void>;
   /** Reports a request that reached the app through this channel instead of the socket. */
   onMessage: (listener: (request: RideRequest) => void) => Unsubscribe;
+  /** Reports that the driver swiped the notification away. */
+  onDismiss: (listener: () => void) => Unsubscribe;
   /** Shows the full-screen notification in place of the previous one. */
   show: (request: RideRequest, timeoutMs: number) => Promise<void>;
   /** Shows the same kind of notification without a request. */

@@ -1,0 +1,1 @@
+export { StageRedirect as default } from '@/features/launch/presentation/StageRedirect';

@@ -1,0 +1,1 @@
+export { TripSummaryScreen as default } from '@/features/earnings/presentation/TripSummaryScreen';

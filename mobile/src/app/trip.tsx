@@ -1,0 +1,1 @@
+export { ActiveTripScreen as default } from '@/features/trip/presentation/ActiveTripScreen';

@@ -1,0 +1,78 @@
+import type { KeyValueStorage } from '@/core/device/adapters';
+import type { ApiClient } from '@/core/http/apiClient';
+import type { Driver, RoadClosure, Settings, Snapshot } from '@/core/http/generated/types.gen';
+import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
+import { createServiceContext } from '@/core/services/createServiceContext';
+import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
+import type { AuthService } from '@/features/auth/application/authService';
+
+/** The driver's record and what the operator publishes. Stored, so the app starts without signal. */
+export interface AccountState {
+  /** Null before registration, and for one render after sign-out. */
+  driver: Driver | null;
+  /** Null until the session's first snapshot. */
+  settings: Settings | null;
+  roadClosures: RoadClosure[];
+  /** The registration was approved and the driver has not acknowledged that yet. */
+  isApprovalUnseen: boolean;
+}
+
+export interface AccountService {
+  store: PersistedStore<AccountState>;
+  applyDriver: (driver: Driver) => void;
+  applySettings: (settings: Settings) => void;
+  applyRoadClosures: (roadClosures: RoadClosure[]) => void;
+  applySnapshot: (snapshot: Snapshot) => void;
+  acknowledgeApproval: () => void;
+  deleteAccount: () => Promise<void>;
+  onDeleted: Subscribe;
+}
+
+export const [AccountProvider, useAccount] = createServiceContext<AccountService>('account');
+
+export function createAccountService(
+  storage: KeyValueStorage,
+  api: ApiClient,
+  auth: AuthService,
+): AccountService {
+  const store = createPersistedStore<AccountState>(storage, 'account', {
+    driver: null,
+    settings: null,
+    roadClosures: [],
+    isApprovalUnseen: false,
+  });
+  const deletions = createEmitter();
+
+  function applyDriver(driver: Driver): void {
+    const { driver: knownDriver, isApprovalUnseen } = store.getState();
+    if (knownDriver?.id === driver.id && knownDriver.version >= driver.version) return;
+    const wasUnderReview = knownDriver?.status === 'pending' || knownDriver?.status === 'rejected';
+    store.setState({
+      driver,
+      isApprovalUnseen: driver.status === 'approved' && (wasUnderReview || isApprovalUnseen),
+    });
+  }
+
+  function applySnapshot({ driver, settings, roadClosures }: Snapshot): void {
+    if (driver) applyDriver(driver);
+    store.setState({ settings, roadClosures });
+  }
+
+  function deleteAccount(): Promise<void> {
+    return auth.endSession(async () => {
+      await api.send({ method: 'DELETE', url: '/me' });
+      deletions.emit();
+    });
+  }
+
+  return {
+    store,
+    applyDriver,
+    applySettings: (settings) => void store.setState({ settings }),
+    applyRoadClosures: (roadClosures) => void store.setState({ roadClosures }),
+    applySnapshot,
+    acknowledgeApproval: () => void store.setState({ isApprovalUnseen: false }),
+    deleteAccount,
+    onDeleted: deletions.subscribe,
+  };
+}

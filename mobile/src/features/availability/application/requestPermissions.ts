@@ -1,0 +1,20 @@
+import type { DeviceSettings, Permission } from '@/core/device/adapters';
+import type { TrackingService } from '@/features/tracking/application/trackingService';
+
+import { findUnmetRequirement, type OnlineRequirement } from '../domain/onlineRequirements';
+
+const PERMISSIONS: Permission[] = ['foregroundLocation', 'backgroundLocation', 'notifications'];
+
+/** Prompts for each missing permission until one is refused, and returns what is still unmet. */
+export async function requestPermissions(
+  deviceSettings: DeviceSettings,
+  tracking: TrackingService,
+): Promise<OnlineRequirement | undefined> {
+  let unmetRequirement = findUnmetRequirement(await tracking.refreshDeviceStatus());
+  for (const permission of PERMISSIONS) {
+    if (permission !== unmetRequirement) continue;
+    await deviceSettings.requestPermission(permission);
+    unmetRequirement = findUnmetRequirement(await tracking.refreshDeviceStatus());
+  }
+  return unmetRequirement;
+}

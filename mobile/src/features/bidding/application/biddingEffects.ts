@@ -1,0 +1,34 @@
+import type { DeviceAdapters } from '@/core/device/adapters';
+import { i18n } from '@/core/i18n/i18n';
+import { showToast } from '@/core/toast/toastStore';
+import type { Preferences } from '@/features/settings/application/preferencesService';
+
+import type { BiddingState, RequestAlert } from '../domain/biddingState';
+
+/** Makes the ringtone and the notification match the alert that has just opened or closed. */
+export function signalAlert(
+  device: DeviceAdapters,
+  alert: RequestAlert | null,
+  { ringtone, volume }: Preferences,
+): void {
+  if (!alert?.shouldRing) {
+    device.soundPlayer.stopRingtone();
+    void device.alertChannel.dismiss();
+    return;
+  }
+  const timeoutMs = alert.endsAt - alert.startedAt;
+  device.soundPlayer.startRingtone({ ringtone, volume, timeoutMs });
+  // On screen, a heads-up notification would only cover the alert's countdown.
+  if (!device.appLifecycle.isForeground()) void device.alertChannel.show(alert.request, timeoutMs);
+}
+
+/** Shows a toast for each bid that has just been lost or has expired. */
+export function announceBidOutcomes(state: BiddingState, previousState: BiddingState): void {
+  for (const { id, requestId, status } of Object.values(state.bids)) {
+    const hasChanged = status !== previousState.bids[id]?.status;
+    const name = state.requests[requestId]?.passengerFirstName;
+    if (!hasChanged || !name || (status !== 'lost' && status !== 'expired')) continue;
+    const isCancelled = state.closedRequests[requestId]?.status === 'cancelled';
+    showToast(i18n.t(`events.bid.${isCancelled ? 'cancelled' : status}`, { name }));
+  }
+}

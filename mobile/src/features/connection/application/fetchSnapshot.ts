@@ -1,0 +1,23 @@
+import { zSnapshot } from '@/core/http/generated/zod.gen';
+import { listOpenBids } from '@/features/bidding/domain/biddingState';
+
+import type { ConnectedServices } from './connectedServices';
+
+/** Fetches GET /me and applies it, which makes up for every event that the socket missed. */
+export async function fetchSnapshot(services: ConnectedServices): Promise<void> {
+  const { api, auth, clock, account, syncQueue, trip, bidding } = services;
+  const session = auth.store.getState();
+  const bidsBeforeFetch = listOpenBids(bidding.store.getState());
+  const startedAt = performance.now();
+
+  const snapshot = await api.request(zSnapshot, { url: '/me' });
+  clock.calibrate(snapshot.serverTime, performance.now() - startedAt);
+  if (snapshot.driver) await syncQueue.open(snapshot.driver.id);
+  if (auth.store.getState() !== session) return;
+
+  account.applySnapshot(snapshot);
+  bidding.applySnapshot(snapshot, bidsBeforeFetch);
+  await trip.applySnapshot(snapshot);
+  // After a sign-in, the snapshot's driver ID is what opens the queue.
+  void syncQueue.flush();
+}

@@ -1,0 +1,28 @@
+import type { TrackingMode } from '@/features/tracking/domain/pingSchedule';
+
+import type { ConnectedServices } from './connectedServices';
+
+function getTrackingMode({ account, availability, trip }: ConnectedServices): TrackingMode {
+  const activeTrip = trip.getActiveTrip();
+  if (activeTrip) return { kind: 'trip', tripId: activeTrip.id };
+  if (availability.store.getState().status === 'online') return { kind: 'idle' };
+  const status = account.store.getState().driver?.status;
+  return { kind: status === 'approved' || status === 'blocked' ? 'off_duty' : 'stopped' };
+}
+
+export function isAcceptingRequests(services: ConnectedServices): boolean {
+  return getTrackingMode(services).kind === 'idle';
+}
+
+/** Keeps tracking and alerts in step with whether the driver is off duty, idle or on a trip. */
+export function followDuty(services: ConnectedServices): void {
+  function applyDuty(): void {
+    services.tracking.setMode(getTrackingMode(services));
+    if (!isAcceptingRequests(services)) services.bidding.closeAllAlerts();
+  }
+
+  applyDuty();
+  services.account.store.subscribe(applyDuty);
+  services.availability.store.subscribe(applyDuty);
+  services.trip.store.subscribe(applyDuty);
+}

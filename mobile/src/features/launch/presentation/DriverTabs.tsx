@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useBidding } from '@/features/bidding/application/biddingService';
+import { listOpenBids } from '@/features/bidding/domain/biddingState';
+import { TabBar } from '@/shared/components/TabBar';
+
+export function DriverTabs(): ReactElement {
+  const openBidCount = useStore(useBidding().store, (state) => listOpenBids(state).length);
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="bids" options={{ tabBarBadge: openBidCount || undefined }} />
+      <Tabs.Screen name="earnings" />
+      <Tabs.Screen name="profile" />
+    </Tabs>
+  );
+}

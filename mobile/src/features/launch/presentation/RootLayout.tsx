@@ -1,0 +1,51 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { useDiagnostics } from '@/core/diagnostics/diagnostics';
+import { ThemeProvider } from '@/core/theme/ThemeProvider';
+import { useAppFonts } from '@/core/theme/useAppFonts';
+import { RequestAlertHost } from '@/features/bidding/presentation/RequestAlertHost';
+import { usePreference } from '@/features/settings/application/preferencesService';
+import { ModalUnderlay } from '@/shared/components/ModalUnderlay';
+import { Toaster } from '@/shared/components/Toaster';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { SplashScreen } from './SplashScreen';
+import { StageNavigator } from './StageNavigator';
+
+export function RootLayout(): ReactElement {
+  const appearance = usePreference('appearance');
+  const diagnostics = useDiagnostics();
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider appearance={appearance}>
+          <ErrorBoundary onError={diagnostics.reportError}>
+            <ScreenLayers />
+          </ErrorBoundary>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** From back to front: the screen, its sheets, the request alert and the toast. */
+function ScreenLayers(): ReactElement {
+  const areFontsLoaded = useAppFonts();
+  if (!areFontsLoaded) return <SplashScreen />;
+
+  return (
+    <>
+      <PortalProvider>
+        <ModalUnderlay>
+          <StageNavigator />
+        </ModalUnderlay>
+      </PortalProvider>
+      <RequestAlertHost />
+      <Toaster />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { createFakeStorage } from '@test/fakeDevice';
+import { getToastMessage } from '@test/launchApp';
+
+import { REQUEST_TIMEOUT_MS } from '@/core/http/apiClient';
+import { ApiError } from '@/core/http/apiError';
+
+import { createSyncQueue } from './syncQueue';
+
+function buildPing(at, tripId?) {
+  return { tripId, lat: 7.365, lng: 80.617, at };
+}
+
+function buildCommand(tripId, action) {
+  return { tripId, action, at: '2027-01-08T04:00:00.000Z' };
+}
+
+async function openQueue(driverId = 'driver', storage = createFakeStorage()) {
+  const sendItem = jest.fn(async () => undefined);
+  const queue = createSyncQueue(storage, sendItem);
+  await queue.open(driverId);
+  return { queue, sendItem, storage, getEntries: () => queue.store.getState().entries };
+}
+
+test('the newest idle ping replaces the earlier ones', async () => {
+  const { queue, getEntries } = await openQueue();
+
+  await queue.enqueuePing(buildPing('first'));
+  await queue.enqueuePing(buildPing('second'));
+
+  expect(getEntries()).toMatchObject([{ pings: [{ at: 'second' }] }]);
+});
+
+test('trip pings are stored in rows of at most 100', async () => {
+  const { queue, getEntries } = await openQueue();
+
+  for (let index = 0; index < 250; index++) await queue.enqueuePing(buildPing(`${index}`, 'trip'));
+
+  expect(getEntries().map((entry) => entry.pings.length)).toEqual([100, 100, 50]);
+});
+
+test("a permanent refusal drops that trip's later commands and sends the rest", async () => {
+  const { queue, sendItem } = await openQueue();
+  sendItem.mockRejectedValueOnce(new ApiError(409, { code: 'invalid_transition', message: '' }));
+  await queue.enqueueCommand(buildCommand('refused', 'start'));
+  await queue.enqueueCommand(buildCommand('refused', 'complete'));
+  await queue.enqueueCommand(buildCommand('next', 'arrive'));
+
+  await queue.flush();
+
+  expect(sendItem.mock.calls.map(([item]) => item.command.action)).toEqual(['start', 'arrive']);
+});
+
+test.each([0, 401, 429, 500, 503])('an entry stays queued after status %d', async (status) => {
+  const { queue, sendItem, getEntries } = await openQueue();
+  sendItem.mockRejectedValue(new ApiError(status, { code: 'internal_error', message: '' }));
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+
+  await queue.flush();
+
+  expect(getEntries()).toHaveLength(1);
+});
+
+test('only one upload is in flight', async () => {
+  const { queue, sendItem } = await openQueue();
+  sendItem.mockReturnValue(new Promise(() => {}));
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+
+  void queue.flush();
+  await queue.flush();
+
+  expect(sendItem).toHaveBeenCalledTimes(1);
+});
+
+test('an upload that never settles is repeated after its deadline', async () => {
+  const { queue, sendItem, getEntries } = await openQueue();
+  sendItem.mockReturnValueOnce(new Promise(() => {}));
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+  void queue.flush();
+
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  await queue.flush();
+
+  expect(getEntries()).toEqual([]);
+});
+
+test("another driver does not get the previous driver's queue", async () => {
+  const { queue, storage } = await openQueue('first driver');
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+
+  const { getEntries } = await openQueue('second driver', storage);
+
+  expect(getEntries()).toEqual([]);
+});
+
+test('a failed write is shown to the driver', async () => {
+  const { queue, storage } = await openQueue();
+  storage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+
+  await queue.enqueueCommand(buildCommand('trip', 'start'));
+
+  expect(getToastMessage()).toMatch(/Couldn’t save/);
+});
+
+test('the next write also stores an entry whose write failed', async () => {
+  const { queue, storage } = await openQueue();
+  storage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+  await queue.enqueueCommand(buildCommand('trip', 'start'));
+
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+
+  const { getEntries } = await openQueue('driver', storage);
+  expect(getEntries()).toHaveLength(2);
+});

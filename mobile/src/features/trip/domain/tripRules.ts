@@ -1,0 +1,69 @@
+import { getDistanceM } from '@/core/geo/geometry';
+import { ApiError } from '@/core/http/apiError';
+import type {
+  Location,
+  Trip,
+  TripAction,
+  TripCommand,
+  TripState,
+} from '@/core/http/generated/types.gen';
+
+export const PICKUP_RADIUS_M = 150;
+export const NO_SHOW_WAIT_MS = 5 * 60_000;
+
+/**
+ * The server measures on a sphere, which gives up to 1 m more at the radius. A start that the app
+ * accepted without signal must not be refused when it syncs.
+ */
+const EARTH_MODEL_MARGIN_M = 1;
+
+const ACTIVE_STATES: TripState[] = ['to_pickup', 'arrived', 'in_progress'];
+
+const SOURCE_STATES: Record<TripAction, TripState[]> = {
+  arrive: ['to_pickup'],
+  start: ['arrived'],
+  complete: ['in_progress'],
+  cancel: ACTIVE_STATES,
+};
+
+export function isTripActive(trip: Trip): boolean {
+  return ACTIVE_STATES.includes(trip.state);
+}
+
+export function isActionAllowed(trip: Trip, action: TripAction): boolean {
+  return SOURCE_STATES[action].includes(trip.state);
+}
+
+export function isNearPickup(trip: Trip, location: Location): boolean {
+  return getDistanceM(location, trip.pickup) <= PICKUP_RADIUS_M - EARTH_MODEL_MARGIN_M;
+}
+
+/** Returns when a no-show can be reported, or null if the driver is not waiting at the pickup. */
+export function getNoShowTime(trip: Trip): number | null {
+  if (trip.state !== 'arrived' || !trip.waitStartedAt) return null;
+  return Date.parse(trip.waitStartedAt) + NO_SHOW_WAIT_MS;
+}
+
+function checkPickupDistance(trip: Trip, { location }: TripCommand): ApiError | null {
+  if (!location) {
+    return new ApiError(422, { code: 'location_required', message: 'location is missing.' });
+  }
+  if (isNearPickup(trip, location)) return null;
+  const distanceM = Math.round(getDistanceM(location, trip.pickup));
+  const message = `location is ${distanceM} m from the pickup.`;
+  return new ApiError(422, { code: 'too_far_from_pickup', message, distanceM });
+}
+
+function checkNoShowWait(trip: Trip, { at }: TripCommand): ApiError | null {
+  const noShowTime = getNoShowTime(trip);
+  if (noShowTime !== null && Date.parse(at) >= noShowTime) return null;
+  const message = `at=${at} is less than 5 minutes after waitStartedAt.`;
+  return new ApiError(422, { code: 'no_show_too_early', message });
+}
+
+/** Returns the refusal that the server would give, so that the rules also hold without signal. */
+export function checkCommand(trip: Trip, command: TripCommand): ApiError | null {
+  if (command.action === 'start') return checkPickupDistance(trip, command);
+  if (command.reason !== 'passenger_no_show') return null;
+  return checkPickupDistance(trip, command) ?? checkNoShowWait(trip, command);
+}

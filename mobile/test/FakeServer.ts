@@ -1,0 +1,136 @@
+import type { Network } from '@/core/device/adapters';
+import type { Bid, Driver, ErrorCode, RideRequest, Trip } from '@/core/http/generated/types.gen';
+import { createEmitter } from '@/core/services/createEmitter';
+import { isTripActive } from '@/features/trip/domain/tripRules';
+
+import { FakeSocket } from './FakeSocket';
+import { buildBid, buildDriver, getTimeAfter, SETTINGS } from './records';
+
+interface Call {
+  /** The method and path, such as `POST /bids`. */
+  route: string;
+  body?: any;
+  params?: any;
+  transport: 'http' | 'socket';
+}
+
+interface Reply {
+  status: number;
+  data: unknown;
+}
+
+type Handler = (call: Call) => Reply | Promise<Reply>;
+
+const NEXT_STATES = {
+  arrive: 'arrived',
+  start: 'in_progress',
+  complete: 'completed',
+  cancel: 'cancelled',
+};
+
+export function replyWith(data: unknown = ''): Reply {
+  return { status: data === '' ? 204 : 200, data };
+}
+
+export function refuseWith(status: number, code: ErrorCode, details = {}): Reply {
+  return { status, data: { code, message: code, ...details } };
+}
+
+/** Stands in for the server of one driver. It enforces no rules; a test scripts each refusal. */
+export class FakeServer {
+  driver: Driver | undefined = buildDriver();
+  trip: Trip | undefined;
+  openBids: Bid[] = [];
+  bidRequests: RideRequest[] = [];
+  /** How far the server's clock is ahead of the phone's. */
+  clockOffsetMs = 0;
+  isReachable = true;
+  isTokenValid = true;
+  socket: FakeSocket | undefined;
+
+  private readonly calls: Call[] = [];
+  private readonly networkChanges = createEmitter();
+  private readonly handlers: [RegExp, Handler][] = [
+    [/^GET \/me$/, () => replyWith(this.buildSnapshot())],
+    [/^POST \/online$/, () => replyWith(this.updateDriver({ online: true }))],
+    [/^POST \/offline$/, () => replyWith(this.updateDriver({ online: false }))],
+    [/^POST \/bids$/, ({ body }) => replyWith(buildBid(body))],
+    [/^GET \/trips\//, () => replyWith(this.trip)],
+    [/^POST \/trips\//, (call) => replyWith(this.applyCommand(call))],
+    [/^POST \/(pings|diagnostics|auth\/sign-out)$|^DELETE \/me$/, () => replyWith()],
+    [/./, () => refuseWith(503, 'service_unavailable')],
+  ];
+
+  readonly network = {
+    onChange: this.networkChanges.subscribe,
+    openSocket: () => (this.socket = new FakeSocket(this)),
+    httpAdapter: async ({ method, url, data, params }) => {
+      const route = `${method.toUpperCase()} ${url}`;
+      const body = typeof data === 'string' ? JSON.parse(data) : data;
+      return this.handleCall({ route, body, params, transport: 'http' });
+    },
+  } as unknown as Network;
+
+  /** Answers the routes that match `pattern` with `handler` from now on. */
+  setHandler(pattern: RegExp, handler: Handler) {
+    this.handlers.unshift([pattern, handler]);
+  }
+
+  /** Leaves the routes that match `pattern` unanswered until the returned function is called. */
+  holdReply(pattern: RegExp) {
+    let sendReply: (reply: Reply) => void;
+    const reply = new Promise<Reply>((resolve) => (sendReply = resolve));
+    this.setHandler(pattern, () => reply);
+    return sendReply!;
+  }
+
+  listCalls(pattern: RegExp) {
+    return this.calls.filter(({ route }) => pattern.test(route));
+  }
+
+  async handleCall(call: Call) {
+    if (!this.isReachable) throw new Error('Network Error');
+    this.calls.push(call);
+    if (!this.isTokenValid) return refuseWith(401, 'unauthorized');
+    const [, handler] = this.handlers.find(([pattern]) => pattern.test(call.route))!;
+    return handler(call);
+  }
+
+  sendEvent(name: string, payload: unknown) {
+    if (this.socket?.connected) this.socket.emit('server_event', name, payload);
+  }
+
+  /** Cuts or restores the network, and tells the phone as NetInfo would. */
+  setReachable(isReachable: boolean) {
+    this.isReachable = isReachable;
+    this.networkChanges.emit();
+  }
+
+  updateDriver(changes: Partial<Driver>) {
+    this.driver = { ...this.driver!, ...changes, version: this.driver!.version + 1 };
+    return this.driver;
+  }
+
+  updateTrip(changes: Partial<Trip>) {
+    this.trip = { ...this.trip!, ...changes, version: this.trip!.version + 1 };
+    return this.trip;
+  }
+
+  buildSnapshot() {
+    return {
+      driver: this.driver,
+      openBids: this.openBids,
+      bidRequests: this.bidRequests,
+      activeTrip: this.trip && isTripActive(this.trip) ? this.trip : undefined,
+      settings: SETTINGS,
+      roadClosures: [],
+      serverTime: getTimeAfter(this.clockOffsetMs),
+    };
+  }
+
+  private applyCommand({ route }: Call) {
+    const action = route.split('/').at(-1);
+    const cancelledBy = action === 'cancel' ? 'driver' : undefined;
+    return this.updateTrip({ state: NEXT_STATES[action], cancelledBy });
+  }
+}

@@ -1,0 +1,82 @@
+import type { DeviceAdapters, DeviceStatus, Network } from '@/core/device/adapters';
+import type { LocationFix } from '@/core/geo/locationFix';
+import { createEmitter } from '@/core/services/createEmitter';
+
+import { buildFix, PICKUP } from './records';
+
+/** Returns storage over `rows`. A test restarts the app by passing the same rows again. */
+export function createFakeStorage(rows = new Map<string, string>()) {
+  return {
+    getItem: jest.fn(async (key: string) => rows.get(key) ?? null),
+    setItem: jest.fn(async (key: string, value: string) => void rows.set(key, value)),
+    removeItem: jest.fn(async (key: string) => void rows.delete(key)),
+    getAllKeys: jest.fn(async () => [...rows.keys()]),
+  };
+}
+
+export function createFakeDevice(network: Network, storedRows: Map<string, string>) {
+  const fixes = createEmitter<LocationFix>();
+  const lifecycleChanges = createEmitter();
+  const notificationDismissals = createEmitter();
+  const deviceStatus: DeviceStatus = {
+    foregroundLocation: true,
+    preciseLocation: true,
+    backgroundLocation: true,
+    locationServices: true,
+    notifications: true,
+    fullScreenAlerts: true,
+    alarmVolume: true,
+    batteryExemption: true,
+  };
+  let isForeground = true;
+
+  const device = {
+    configuration: { apiUrl: 'http://127.0.0.1', appVersion: '1.0.0' },
+    MapView: jest.fn(() => null),
+    alertChannel: {
+      register: jest.fn(async () => {}),
+      onMessage: jest.fn(),
+      onDismiss: notificationDismissals.subscribe,
+      show: jest.fn(async () => {}),
+      showTest: jest.fn(async () => {}),
+      dismiss: jest.fn(async () => {}),
+      showNotice: jest.fn(async () => {}),
+    },
+    appLifecycle: { isForeground: () => isForeground, onChange: lifecycleChanges.subscribe },
+    deviceSettings: {
+      getStatus: jest.fn(async () => ({ ...deviceStatus })),
+      requestPermission: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+    },
+    location: {
+      getCurrentFix: jest.fn(async () => buildFix(PICKUP)),
+      watchFixes: fixes.subscribe,
+      startBackgroundUpdates: jest.fn(async () => {}),
+      stopBackgroundUpdates: jest.fn(async () => {}),
+    },
+    network,
+    photoPicker: {
+      pickPhoto: jest.fn(),
+      getPendingPhotoUri: jest.fn(async () => null),
+      appendToForm: jest.fn(async (form, fieldName, uri) => form.append(fieldName, uri)),
+    },
+    secureStorage: createFakeStorage(storedRows),
+    soundPlayer: { startRingtone: jest.fn(), stopRingtone: jest.fn(), playEventSound: jest.fn() },
+    speech: { hasVoice: jest.fn(async () => true), speak: jest.fn(), stop: jest.fn() },
+    storage: createFakeStorage(storedRows),
+    checkIntegrity: jest.fn(async () => ({ isEmulator: false, isRooted: false })),
+    openUrl: jest.fn(async () => {}),
+  } satisfies DeviceAdapters;
+
+  const phone = {
+    deviceStatus,
+    sendFix: fixes.emit,
+    dismissNotification: notificationDismissals.emit,
+    setForeground(nextIsForeground: boolean) {
+      isForeground = nextIsForeground;
+      lifecycleChanges.emit();
+    },
+  };
+
+  return { device, phone };
+}

@@ -15,6 +15,7 @@ import { zAcknowledgement } from '@/core/http/generated/zod.gen';
 import { parseErrorResponse } from '@/core/http/parseErrorResponse';
 import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
 import { createServiceContext } from '@/core/services/createServiceContext';
+import { hasElapsed } from '@/core/time/hasElapsed';
 
 import { parseServerEvent, type ServerEvent } from './serverEvents';
 
@@ -77,7 +78,7 @@ export function createRealtimeClient(
 
   function connect(token: string): void {
     disconnect();
-    attemptedAt = performance.now();
+    attemptedAt = Date.now();
     socket = network.openSocket(apiUrl, token);
     socket.on('connect', () => store.setState({ status: 'connected' }));
     socket.on('connect_error', handleConnectError);
@@ -92,13 +93,12 @@ export function createRealtimeClient(
   }
 
   function restart(): void {
-    attemptedAt = performance.now();
+    attemptedAt = Date.now();
     socket?.disconnect().connect();
   }
 
   function reconnectIfLost(): void {
-    const isDue = performance.now() - attemptedAt >= MIN_RECONNECT_INTERVAL_MS;
-    if (isDue && !socket?.connected) restart();
+    if (!socket?.connected && hasElapsed(attemptedAt, MIN_RECONNECT_INTERVAL_MS)) restart();
   }
 
   async function send(name: string, payload: PingBatch | TripCommand): Promise<Acknowledgement> {

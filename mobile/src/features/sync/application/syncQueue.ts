@@ -6,6 +6,7 @@ import { isPermanentRefusal, type ApiError } from '@/core/http/apiError';
 import type { Ping, Trip, TripCommand } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
 import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
+import { hasElapsed } from '@/core/time/hasElapsed';
 import { showToast } from '@/core/toast/toastStore';
 
 import { createQueueStorage, type QueueStorage } from '../data/queueStorage';
@@ -37,8 +38,8 @@ export interface SyncQueue {
 
 interface Upload {
   entry: QueueEntry;
-  /** A deadline, since a timer does not fire in Android's background. */
-  expiresAt: number;
+  /** Expiry is computed from this, since a timer does not fire in Android's background. */
+  startedAt: number;
 }
 
 export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueItem): SyncQueue {
@@ -94,10 +95,11 @@ export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueIte
   /** Uploads the first entry, and reports whether that removed it from the queue. */
   async function uploadFirstEntry(): Promise<boolean> {
     const entry = store.getState().entries[0];
-    const isUploading = currentUpload !== null && performance.now() < currentUpload.expiresAt;
+    const isUploading =
+      currentUpload !== null && !hasElapsed(currentUpload.startedAt, REQUEST_TIMEOUT_MS);
     if (!entry || isUploading) return false;
 
-    const upload = { entry, expiresAt: performance.now() + REQUEST_TIMEOUT_MS };
+    const upload = { entry, startedAt: Date.now() };
     currentUpload = upload;
     const [result] = await Promise.allSettled([sendItem(entry)]);
     if (currentUpload !== upload) return false;

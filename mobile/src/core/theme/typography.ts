@@ -44,8 +44,9 @@ const TAMIL: Script = {
   display: { font: { fontFamily: 'NotoSansTamil_700Bold' }, sizeRatio: 0.85, lineRatio: 1.45 },
 };
 
+/** The regular weight of Noto Sans Sinhala is too thin to read outdoors. */
 const SINHALA: Script = {
-  regular: { font: { fontFamily: 'NotoSansSinhala_400Regular' }, sizeRatio: 1, lineRatio: 1.5 },
+  regular: { font: { fontFamily: 'NotoSansSinhala_500Medium' }, sizeRatio: 1, lineRatio: 1.5 },
   strong: { font: { fontFamily: 'NotoSansSinhala_700Bold' }, sizeRatio: 0.96, lineRatio: 1.5 },
   display: { font: { fontFamily: 'NotoSansSinhala_700Bold' }, sizeRatio: 0.9, lineRatio: 1.42 },
 };

@@ -93,7 +93,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   shrinkable: { flexShrink: 1 },
   panel: { gap: spacing.xs, marginTop: 0, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.lg },
 }));

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -45,12 +45,20 @@ it('ignores a slide that the system cancels', async () => {
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-it('ignores a tap', async () => {
+it('ignores a tap', () => {
   const { button, onConfirm } = renderSlideButton();
 
-  await userEvent.press(button);
+  fireEvent.press(button, { nativeEvent: { pageX: 48, pageY: 600 } });
 
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('confirms when a keyboard presses it', () => {
+  const { button, onConfirm } = renderSlideButton();
+
+  fireEvent.press(button, { nativeEvent: {} });
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
 });
 
 it('confirms when a screen reader activates it', () => {

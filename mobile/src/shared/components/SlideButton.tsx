@@ -48,7 +48,7 @@ export function SlideButton({
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
     // Only a press from a keyboard or a switch has no coordinates.
-    if (nativeEvent.pageX === undefined) handleConfirm();
+    if (!nativeEvent.pageX) handleConfirm();
   }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {

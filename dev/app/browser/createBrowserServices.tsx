@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { MapViewProps } from '@/core/device/mapView';
+import { createServices, type Services } from '@/createServices';
+
+import { DevApi } from '../api/devApi';
+import { createCuttableNetwork } from '../fakes/cuttableNetwork';
+import { createFakeAlertChannel } from '../fakes/fakeAlertChannel';
+import { createFakeDeviceSettings } from '../fakes/fakeDeviceSettings';
+import { createFakeLocationProvider } from '../fakes/fakeLocationProvider';
+import type { FakePhone } from '../fakes/fakePhone';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { appendLog, watchCondition } from '../fakes/phoneState';
+import { createFakePhotoPicker } from './fakePhotoPicker';
+import { createFakeSoundPlayer } from './fakeSoundPlayer';
+import { FakeMapView } from './map/FakeMapView';
+
+function watchBrowserNetwork(listener: () => void): () => void {
+  window.addEventListener('online', listener);
+  return () => window.removeEventListener('online', listener);
+}
+
+/** Starts the services on a fake of every device adapter. */
+export function createBrowserServices(phone: FakePhone, valhallaUrl: string): Services {
+  const devApi = new DevApi(phone.configuration.apiUrl);
+
+  function MapView(props: MapViewProps): ReactNode {
+    if (useStore(phone.conditions, (conditions) => conditions.isMapFailing)) {
+      throw new Error('The fake map is set to fail.');
+    }
+    return (
+      <FakeMapView
+        {...props}
+        valhallaUrl={valhallaUrl}
+        loadLandmarks={() => devApi.listLandmarks()}
+      />
+    );
+  }
+
+  const services: Services = createServices({
+    configuration: phone.configuration,
+    MapView,
+    alertChannel: createFakeAlertChannel(phone, {
+      onMessage: phone.pushedRequests.subscribe,
+      onDismiss: phone.notificationDismissals.subscribe,
+    }),
+    appLifecycle: {
+      isForeground: () => phone.conditions.getState().isForeground,
+      onChange: (listener) => watchCondition(phone, 'isForeground', listener),
+    },
+    deviceSettings: createFakeDeviceSettings(phone),
+    location: createFakeLocationProvider(phone, phone.vehicle, (fixes) =>
+      services.connection.handleBackgroundFixes(fixes),
+    ),
+    network: createCuttableNetwork(phone, {
+      httpAdapter: getAdapter('xhr'),
+      onChange: watchBrowserNetwork,
+    }),
+    photoPicker: createFakePhotoPicker(phone),
+    secureStorage: createFakeSecureStorage(phone),
+    soundPlayer: createFakeSoundPlayer(phone),
+    speech: {
+      hasVoice: async () => phone.conditions.getState().hasVoice,
+      speak: (text) => appendLog(phone, 'speech', text),
+      stop: () => {},
+    },
+    storage: AsyncStorage,
+    checkIntegrity: phone.checkIntegrity,
+    openUrl: async (url) => appendLog(phone, 'url', url),
+  });
+  return services;
+}

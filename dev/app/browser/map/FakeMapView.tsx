@@ -1,0 +1,121 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './map.css';
+
+import { useQuery } from '@tanstack/react-query';
+import { Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useMemo, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+
+import { getVehicleMarker, MARKERS } from '@/core/device/expo/map/markers';
+import { TOWN_VIEWPORT } from '@/core/device/expo/map/viewport';
+import type { MapViewProps } from '@/core/device/mapView';
+import type { Stop } from '@/core/http/generated/types.gen';
+import { useTheme } from '@/core/theme/useTheme';
+
+import { addLandmarkLabels } from './landmarkLabels';
+import { MapMarker } from './MapMarker';
+import { createMapStyle } from './mapStyle';
+import { FOLLOW_DURATION_MS, toMapLibreZoom, useMapCamera } from './useMapCamera';
+
+interface FakeMapViewProps extends MapViewProps {
+  valhallaUrl: string;
+  loadLandmarks: () => Promise<Stop[]>;
+}
+
+/** Draws Valhalla's road graph with MapLibre, in place of the phone's own map. */
+export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapViewProps): ReactNode {
+  const { route, roadClosures, onGesture } = props;
+  const colors = useTheme().map;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap>();
+  const { data: landmarks } = useQuery({
+    queryKey: ['devLandmarks'],
+    queryFn: loadLandmarks,
+    staleTime: Infinity,
+  });
+  const mapStyle = useMemo(
+    () => createMapStyle(colors, valhallaUrl, route, roadClosures),
+    [colors, valhallaUrl, route, roadClosures],
+  );
+
+  useEffect(() => {
+    const newMap = createMap(containerRef.current as HTMLDivElement);
+    void newMap.once('style.load', () => setMap(newMap));
+    return () => newMap.remove();
+  }, []);
+
+  // MapLibre applies only the difference from the previous style.
+  useEffect(() => void map?.setStyle(mapStyle, { validate: false }), [map, mapStyle]);
+  useEffect(() => map && landmarks && addLandmarkLabels(map, landmarks), [map, landmarks]);
+
+  const style = {
+    '--label-color': colors.label,
+    '--land-color': colors.land,
+    background: colors.land,
+    pointerEvents: onGesture ? 'auto' : 'none',
+  } as CSSProperties;
+
+  return (
+    <div
+      ref={containerRef}
+      className="fake-map"
+      style={style}
+      aria-hidden
+      data-route={route && (route.isApproximate ? 'straight' : 'road')}
+    >
+      {map && <MapContent map={map} {...props} />}
+    </div>
+  );
+}
+
+/** The container has `data-idle` while the map has nothing left to load or draw. */
+function createMap(container: HTMLElement): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: { version: 8, transition: { duration: 0 }, sources: {}, layers: [] },
+    center: TOWN_VIEWPORT.center,
+    zoom: toMapLibreZoom(TOWN_VIEWPORT.zoom),
+    maxPitch: 0,
+    attributionControl: false,
+  });
+  map.on('render', () => container.removeAttribute('data-idle'));
+  map.on('idle', () => container.toggleAttribute('data-idle', map.getLayersOrder().length > 0));
+  return map;
+}
+
+function MapContent({
+  map,
+  camera,
+  padding,
+  vehicle,
+  pickup,
+  dropoff,
+  roadClosures,
+  onGesture,
+}: MapViewProps & { map: MapLibreMap }): ReactNode {
+  useMapCamera(map, camera, padding);
+
+  // Only a movement that the driver caused has an original event.
+  useEffect(
+    () => map.on('movestart', ({ originalEvent }) => originalEvent && onGesture?.()).unsubscribe,
+    [map, onGesture],
+  );
+
+  return (
+    <>
+      {roadClosures?.map(({ id, location }) => (
+        <MapMarker key={id} map={map} image={MARKERS.closure} location={location} />
+      ))}
+      {pickup && <MapMarker map={map} image={MARKERS.pickup} location={pickup} />}
+      {dropoff && <MapMarker map={map} image={MARKERS.dropoff} location={dropoff} />}
+      {vehicle && (
+        <MapMarker
+          map={map}
+          image={getVehicleMarker(vehicle)}
+          location={vehicle.location}
+          headingDeg={vehicle.headingDeg}
+          moveDurationMs={FOLLOW_DURATION_MS}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { DeviceRequirement, DeviceSettings } from '@/core/device/adapters';
+
+import { appendLog, type PhoneState } from './phoneState';
+
+export const REQUIREMENTS: { name: DeviceRequirement; label: string; hasPrompt: boolean }[] = [
+  { name: 'foregroundLocation', label: 'Location', hasPrompt: true },
+  { name: 'backgroundLocation', label: 'Location always', hasPrompt: true },
+  { name: 'notifications', label: 'Notifications', hasPrompt: true },
+  { name: 'preciseLocation', label: 'Precise location', hasPrompt: false },
+  { name: 'locationServices', label: 'GPS on', hasPrompt: false },
+  { name: 'fullScreenAlerts', label: 'Full-screen alerts', hasPrompt: false },
+  { name: 'alarmVolume', label: 'Alarm volume up', hasPrompt: false },
+  { name: 'batteryExemption', label: 'Battery exemption', hasPrompt: false },
+];
+
+export function createFakeDeviceSettings(phone: PhoneState): DeviceSettings {
+  return {
+    async getStatus() {
+      const conditions = phone.conditions.getState();
+      return Object.fromEntries(
+        REQUIREMENTS.map(({ name }) => [name, conditions[name] === 'granted']),
+      );
+    },
+
+    async requestPermission(permission) {
+      if (phone.conditions.getState()[permission] === 'undetermined') {
+        phone.conditions.setState({ [permission]: 'granted' });
+      }
+    },
+
+    openSettings: async (requirement) => appendLog(phone, 'settings', requirement),
+  };
+}

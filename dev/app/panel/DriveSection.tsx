@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+
+import { TOWN_CENTER } from '@/core/geo/geometry';
+import type { Stop } from '@/core/http/generated/types.gen';
+
+import { ConditionChoice, ConditionToggle } from './conditionControls';
+import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
+import { usePanel } from './panelContext';
+
+export function DriveSection({ nextStop }: { nextStop?: Stop }): ReactNode {
+  const { phone } = usePanel();
+  const isDriving = useStore(phone.output, (output) => output.isDriving);
+
+  return (
+    <Section title="Vehicle">
+      {Platform.OS !== 'web' && (
+        <ConditionToggle label="Supply the position" name="isLocationSimulated" />
+      )}
+      <Row label="Next stop">
+        <Label variant="smallStrong">{nextStop?.label ?? 'None'}</Label>
+      </Row>
+      <ButtonGroup>
+        <ActionButton
+          label="Drive the route"
+          action={nextStop && (() => phone.driveTo(nextStop))}
+        />
+        <ActionButton
+          label="Take a wrong turn"
+          action={nextStop && (() => phone.takeWrongTurn(nextStop))}
+        />
+        <ActionButton label="Stop" action={isDriving && phone.stopDriving} />
+        <ActionButton label="Jump to stop" action={nextStop && (() => phone.teleport(nextStop))} />
+        <ActionButton label="To town" action={() => phone.teleport(TOWN_CENTER)} />
+      </ButtonGroup>
+      <ConditionChoice
+        label="Speed, km/h"
+        name="speedKmh"
+        options={[20, 40, 80, 120].map((speedKmh) => [speedKmh, String(speedKmh)])}
+      />
+      <ConditionChoice
+        label="GPS signal"
+        name="gpsSignal"
+        options={[
+          ['good', 'Good'],
+          ['weak', 'Weak'],
+          ['none', 'No fix'],
+        ]}
+      />
+      <ConditionToggle label="Mocked fixes" name="isLocationMocked" />
+    </Section>
+  );
+}

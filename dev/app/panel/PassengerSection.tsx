@@ -1,0 +1,111 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import { getDistanceM } from '@/core/geo/geometry';
+import type { Driver, Location, RideRequest, Stop, Trip } from '@/core/http/generated/types.gen';
+
+import type { RequestOptions } from '../api/passengerApi';
+import { ActionButton, ButtonGroup, Label, Section, Toggle } from './controls';
+import { usePanel } from './panelContext';
+
+const FIRST_NAMES = ['Fathima', 'Nuwan', 'Rizwan', 'Kavitha', 'Dilani'];
+const PICKUP_CANDIDATE_COUNT = 5;
+
+function pickRandom<Item>(items: Item[]): Item | undefined {
+  return items[Math.floor(Math.random() * items.length)];
+}
+
+/** Picks one of the landmarks nearest to `origin` as the pickup, and a farther one as the drop-off. */
+function pickStops(landmarks: Stop[], origin: Location): RequestOptions {
+  const sorted = [...landmarks].sort(
+    (first, second) => getDistanceM(origin, first) - getDistanceM(origin, second),
+  );
+  return {
+    pickup: pickRandom(sorted.slice(0, PICKUP_CANDIDATE_COUNT)),
+    dropoff: pickRandom(sorted.slice(PICKUP_CANDIDATE_COUNT)),
+  };
+}
+
+export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Trip }): ReactNode {
+  const { dev, passenger, phone } = usePanel();
+  const [requestIds, setRequestIds] = useState<string[]>([]);
+  const origin = driver?.online && !trip && driver.lastLocation;
+
+  async function sendRequest(location: Location): Promise<RideRequest> {
+    const request = await passenger.sendRequest({
+      ...pickStops(await dev.listLandmarks(), location),
+      firstName: pickRandom(FIRST_NAMES),
+      vehicleType: driver?.vehicleType,
+    });
+    setRequestIds((ids) => [...ids, request.id]);
+    return request;
+  }
+
+  return (
+    <Section title="Passenger">
+      <SimulatorToggle />
+      {!driver?.online && (
+        <Label variant="caption" color="textSecondary">
+          Go online to receive requests.
+        </Label>
+      )}
+      <ButtonGroup>
+        <ActionButton label="Send a request" action={origin && (() => sendRequest(origin))} />
+        <ActionButton
+          label="Push a test alert"
+          action={origin && (() => sendRequest(origin).then(phone.pushRequest))}
+        />
+        {trip && (
+          <ActionButton
+            label="Cancel the trip"
+            action={() => passenger.cancelRequest(trip.requestId)}
+          />
+        )}
+      </ButtonGroup>
+      {requestIds.map((requestId) => (
+        <OpenRequest key={requestId} requestId={requestId} />
+      ))}
+    </Section>
+  );
+}
+
+function SimulatorToggle(): ReactNode {
+  const { dev } = usePanel();
+  const { data: isEnabled = false } = useQuery({
+    queryKey: ['passengerSimulator'],
+    queryFn: () => dev.isPassengerSimulatorEnabled(),
+  });
+  const { mutate } = useMutation({
+    mutationFn: (value: boolean) => dev.setPassengerSimulatorEnabled(value),
+  });
+  return (
+    <Toggle label="Automatic passengers" value={isEnabled} onChange={(value) => mutate(value)} />
+  );
+}
+
+function OpenRequest({ requestId }: { requestId: string }): ReactNode {
+  const { passenger } = usePanel();
+  const { data } = useQuery({
+    queryKey: ['request', requestId],
+    queryFn: () => passenger.getRequest(requestId),
+    enabled: ({ state }) => !state.data || state.data.request.status === 'open',
+  });
+  if (data?.request.status !== 'open') return null;
+
+  const { passengerFirstName, pickup, dropoff } = data.request;
+  const bid = data.bids.find(({ status }) => status === 'open');
+  return (
+    <>
+      <Label>
+        {passengerFirstName}: {pickup.label} to {dropoff.label}
+      </Label>
+      <ButtonGroup>
+        <ActionButton
+          label={bid ? `Accept Rs. ${bid.fareLkr}` : 'No bid yet'}
+          action={bid && (() => passenger.acceptBid(bid.id))}
+        />
+        <ActionButton label="Cancel" action={() => passenger.cancelRequest(requestId)} />
+      </ButtonGroup>
+    </>
+  );
+}

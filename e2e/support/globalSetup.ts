@@ -1,0 +1,54 @@
+import { execFile } from 'node:child_process';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
+import { requireDatabase, requireGo } from '../../dev/scripts/prerequisites';
+import { isValhallaSupported } from '../../dev/valhalla/support';
+import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
+import { startValhalla, TEST_DATABASE_URL } from './serverProcesses';
+import { startStaticServer } from './staticServer';
+
+async function runCommand(command: string, args: string[]): Promise<void> {
+  const env = { ...process.env, ...EXPO_ENVIRONMENT };
+  await promisify(execFile)(command, args, { cwd: REPOSITORY_ROOT, env });
+}
+
+async function buildDevServer(): Promise<string> {
+  const executablePath = path.join(TEMPORARY_DIRECTORY, 'dev-server');
+  await runCommand('go', ['-C', 'server', 'build', '-o', executablePath, './dev']);
+  return executablePath;
+}
+
+async function serveWebBuild(): Promise<string> {
+  const directory = path.join(TEMPORARY_DIRECTORY, 'web');
+  await runCommand('npx', [
+    'expo',
+    'export',
+    'dev/app',
+    '--platform=web',
+    `--output-dir=${directory}`,
+  ]);
+  return startStaticServer(directory);
+}
+
+/** Prepares what the workers share, and passes it to them in environment variables. */
+export default async function setUpRun(): Promise<() => Promise<void>> {
+  requireGo();
+  await requireDatabase('TEST_DATABASE_URL', TEST_DATABASE_URL);
+
+  const { env } = process;
+  [env.E2E_SERVER_PATH, env.E2E_APP_URL] = await Promise.all([
+    env.E2E_SERVER_PATH || buildDevServer(),
+    env.E2E_APP_URL || serveWebBuild(),
+  ]);
+  const valhalla = isValhallaSupported() ? await startValhalla() : undefined;
+  // An empty URL selects the fake router.
+  env.E2E_VALHALLA_URL = valhalla?.url ?? '';
+
+  return async () => {
+    await valhalla?.stop();
+    await rm(TEMPORARY_DIRECTORY, { recursive: true, force: true });
+  };
+}

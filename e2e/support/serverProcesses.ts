@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
+
+export const TEST_DATABASE_URL =
+  process.env.TEST_DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
+
+const LISTENING_URL_PATTERN = /http:\/\/[\w.]+:(\d+)/;
+
+interface ServerProcess {
+  url: string;
+  stop: () => Promise<void>;
+}
+
+/** Starts a server that picks a free port and prints its URL once it is listening. */
+async function startServerProcess(
+  command: string,
+  args: string[],
+  env: NodeJS.Dict<string>,
+): Promise<ServerProcess> {
+  const server = spawn(command, args, {
+    cwd: REPOSITORY_ROOT,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(server, 'exit');
+  // Covers a run that ends before its teardown.
+  process.once('exit', () => server.kill());
+
+  const port = await new Promise((resolve, reject) => {
+    createInterface(server.stdout).on('line', (line) => {
+      const match = LISTENING_URL_PATTERN.exec(line);
+      if (match) resolve(match[1]);
+    });
+    exited.then(
+      ([code]) => reject(new Error(`${server.spawnargs.join(' ')} exited with code ${code}.`)),
+      reject,
+    );
+  });
+
+  async function stop(): Promise<void> {
+    server.kill();
+    await exited;
+  }
+
+  return { url: `http://127.0.0.1:${port}`, stop };
+}
+
+export function startValhalla(): Promise<ServerProcess> {
+  const args = ['--import', 'tsx', 'dev/valhalla/main.ts'];
+  return startServerProcess(process.execPath, args, { VALHALLA_PORT: '0' });
+}
+
+/** The server creates its own database, and drops it when it stops. */
+export function startDevServer(): Promise<ServerProcess> {
+  return startServerProcess(process.env.E2E_SERVER_PATH ?? '', [], {
+    DATABASE_URL: TEST_DATABASE_URL,
+    LISTEN_ADDRESS: '127.0.0.1:0',
+    PASSENGER_SIMULATOR: 'false',
+    PHOTO_DIRECTORY: path.join(TEMPORARY_DIRECTORY, 'photos'),
+    TEMPORARY_DATABASE: 'true',
+    VALHALLA_URL: process.env.E2E_VALHALLA_URL,
+  });
+}

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as baseTest, expect } from '@playwright/test';
+import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
+
+import type { Language } from '@/core/http/generated/types.gen';
+import { catalogs } from '@/core/i18n/catalogs';
+
+import { DevApi, type DriverOptions } from '../../dev/app/api/devApi';
+import { OperatorApi } from '../../dev/app/api/operatorApi';
+import { PassengerApi } from '../../dev/app/api/passengerApi';
+import { startDevServer } from './serverProcesses';
+import { TestApp } from './TestApp';
+import { TestDriver } from './TestDriver';
+import { TestPhone } from './TestPhone';
+
+export { expect };
+
+export interface TestOptions {
+  /** The phone's language. */
+  language: Language;
+  hasSystemBars: boolean;
+}
+
+interface TestFixtures {
+  app: TestApp;
+  phone: TestPhone;
+  /** A new approved tuk driver, offline. */
+  driver: TestDriver;
+  createDriver: (options?: DriverOptions) => Promise<TestDriver>;
+  passenger: PassengerApi;
+  operator: OperatorApi;
+  dev: DevApi;
+  i18n: I18n;
+  /** Translates with the app's catalogs, in the app's current language. */
+  t: TFunction;
+}
+
+interface WorkerFixtures {
+  /** The worker's own dev server, so that parallel tests never receive each other's requests. */
+  apiUrl: string;
+}
+
+export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
+  language: ['en', { option: true }],
+  hasSystemBars: [false, { option: true }],
+
+  apiUrl: [
+    async ({}, provide) => {
+      const server = await startDevServer();
+      await provide(server.url);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({}, provide) => provide(process.env.E2E_APP_URL),
+  locale: ({ language }, provide) => provide(`${language}-LK`),
+
+  page: async ({ page }, provide) => {
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+    await provide(page);
+    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  i18n: async ({ language }, provide) => {
+    const i18n = createInstance({
+      resources: catalogs,
+      lng: language,
+      interpolation: { escapeValue: false },
+    });
+    await i18n.init();
+    await provide(i18n);
+  },
+  t: ({ i18n }, provide) => provide(i18n.t),
+
+  app: ({ page, i18n, apiUrl, hasSystemBars }, provide) => {
+    const valhallaUrl = process.env.E2E_VALHALLA_URL ?? '';
+    return provide(
+      new TestApp(page, i18n, { apiUrl, valhallaUrl, hasSystemBars, isPanelHidden: true }),
+    );
+  },
+  phone: ({ page }, provide) => provide(new TestPhone(page)),
+
+  dev: ({ apiUrl }, provide) => provide(new DevApi(apiUrl)),
+  passenger: ({ apiUrl }, provide) => provide(new PassengerApi(apiUrl, randomUUID)),
+
+  // Settings and closures apply to the whole server, which the worker's next test also uses.
+  operator: async ({ apiUrl }, provide) => {
+    const operator = new OperatorApi(apiUrl, randomUUID);
+    const originalSettings = await operator.getSettings();
+    await provide(operator);
+    await operator.updateSettings(originalSettings);
+    await operator.deleteRoadClosures();
+  },
+
+  createDriver: ({ apiUrl, dev }, provide) =>
+    provide(async (options) => {
+      const { driver, token } = await dev.createDriver(options);
+      return new TestDriver(apiUrl, driver, token);
+    }),
+  driver: async ({ createDriver }, provide) => provide(await createDriver()),
+});

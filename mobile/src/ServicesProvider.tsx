@@ -11,6 +11,7 @@ import { AuthProvider } from '@/features/auth/application/authService';
 import { AvailabilityProvider } from '@/features/availability/application/availabilityService';
 import { BiddingProvider } from '@/features/bidding/application/biddingService';
 import { ConnectionProvider } from '@/features/connection/application/connectionService';
+import { NavigationProvider } from '@/features/navigation/application/navigationService';
 import { PreferencesProvider } from '@/features/settings/application/preferencesService';
 import { TrackingProvider } from '@/features/tracking/application/trackingService';
 import { TripProvider } from '@/features/trip/application/tripService';
@@ -34,6 +35,7 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
     <AuthProvider key="auth" value={services.auth} />,
     <AccountProvider key="account" value={services.account} />,
     <TrackingProvider key="tracking" value={services.tracking} />,
+    <NavigationProvider key="navigation" value={services.navigation} />,
     <TripProvider key="trip" value={services.trip} />,
     <BiddingProvider key="bidding" value={services.bidding} />,
     <AvailabilityProvider key="availability" value={services.availability} />,

@@ -13,6 +13,7 @@ import {
   startConnectionService,
   type ConnectionService,
 } from '@/features/connection/application/connectionService';
+import { createNavigationService } from '@/features/navigation/application/navigationService';
 import { createPreferencesService } from '@/features/settings/application/preferencesService';
 import { createSyncQueue } from '@/features/sync/application/syncQueue';
 import { createQueueTransport } from '@/features/sync/data/queueTransport';
@@ -41,6 +42,14 @@ export function createServices(device: DeviceAdapters): Services {
     createQueueTransport(api, realtime, device.appLifecycle),
   );
   const tracking = createTrackingService({ device, diagnostics, clock, syncQueue });
+  const navigation = createNavigationService({
+    device,
+    api,
+    realtime,
+    preferences,
+    account,
+    tracking,
+  });
   const trip = createTripService({ device, api, clock, syncQueue, tracking });
   const bidding = createBiddingService({ device, api, clock, preferences });
   const availability = createAvailabilityService({ device, api, account, tracking, trip });
@@ -57,6 +66,7 @@ export function createServices(device: DeviceAdapters): Services {
     account,
     syncQueue,
     tracking,
+    navigation,
     trip,
     bidding,
     availability,

@@ -9,6 +9,7 @@ import type { AccountService } from '@/features/account/application/accountServi
 import type { AuthService } from '@/features/auth/application/authService';
 import type { AvailabilityService } from '@/features/availability/application/availabilityService';
 import type { BiddingService } from '@/features/bidding/application/biddingService';
+import type { NavigationService } from '@/features/navigation/application/navigationService';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
@@ -27,6 +28,7 @@ export interface ConnectedServices {
   account: AccountService;
   syncQueue: SyncQueue;
   tracking: TrackingService;
+  navigation: NavigationService;
   trip: TripService;
   bidding: BiddingService;
   availability: AvailabilityService;

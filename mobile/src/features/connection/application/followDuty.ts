@@ -1,4 +1,5 @@
 import type { TrackingMode } from '@/features/tracking/domain/pingSchedule';
+import { getItinerary } from '@/features/trip/application/getItinerary';
 
 import type { ConnectedServices } from './connectedServices';
 
@@ -14,10 +15,12 @@ export function isAcceptingRequests(services: ConnectedServices): boolean {
   return getTrackingMode(services).kind === 'idle';
 }
 
-/** Keeps tracking and alerts in step with whether the driver is off duty, idle or on a trip. */
+/** Keeps tracking, navigation and alerts in step with the driver: off duty, idle or on a trip. */
 export function followDuty(services: ConnectedServices): void {
   function applyDuty(): void {
+    const activeTrip = services.trip.getActiveTrip();
     services.tracking.setMode(getTrackingMode(services));
+    services.navigation.setItinerary(activeTrip ? getItinerary(activeTrip) : null);
     if (!isAcceptingRequests(services)) services.bidding.closeAllAlerts();
   }
 

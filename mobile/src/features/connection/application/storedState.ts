@@ -9,6 +9,7 @@ export async function loadStoredState(services: ConnectedServices): Promise<void
     diagnostics.load(),
     availability.load(),
     account.store.load(),
+    services.navigation.load(),
   ]);
   // Without its queued commands, a trip that ended without signal would look active.
   const { driver } = account.store.getState();

@@ -1,0 +1,143 @@
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import type { DeviceAdapters } from '@/core/device/adapters';
+import type { ApiClient } from '@/core/http/apiClient';
+import type { RealtimeClient } from '@/core/realtime/realtimeClient';
+import { createServiceContext } from '@/core/services/createServiceContext';
+import type { AccountService } from '@/features/account/application/accountService';
+import type { PreferencesService } from '@/features/settings/application/preferencesService';
+import type { TrackingService } from '@/features/tracking/application/trackingService';
+
+import { advanceNavigation } from '../domain/advanceNavigation';
+import type { NavigationEffect } from '../domain/effects';
+import { estimateMotion } from '../domain/motion';
+import { createNavigationState, type NavigationState } from '../domain/navigationState';
+import type { Itinerary, Leg } from './itinerary';
+import { createRouteLoader, type RouteQuery } from './routeLoader';
+import { createVoiceGuidance } from './voiceGuidance';
+
+/** The state of the active leg. */
+export interface LegState {
+  /** Null without an active leg, and until that leg has a route. */
+  guidance: NavigationState | null;
+  isFetchingRoute: boolean;
+  /** Stays true during a retry. */
+  hasFetchFailed: boolean;
+}
+
+/** Guides along the active leg. Fixes drive it, not timers, so it also runs with the screen off. */
+export interface NavigationService {
+  store: StoreApi<LegState>;
+  load: () => Promise<void>;
+  /** Null ends navigation and removes the stored routes. Call it only after `load`. */
+  setItinerary: (itinerary: Itinerary | null) => void;
+  /** Fetches missing and outdated routes without waiting for the backoff. */
+  retryRoutes: () => void;
+}
+
+export const [NavigationProvider, useNavigationService] =
+  createServiceContext<NavigationService>('navigation');
+
+export function useLegState<Selection>(selector: (state: LegState) => Selection): Selection {
+  return useStore(useNavigationService().store, selector);
+}
+
+interface Dependencies {
+  device: DeviceAdapters;
+  api: ApiClient;
+  realtime: RealtimeClient;
+  preferences: PreferencesService;
+  account: AccountService;
+  tracking: TrackingService;
+}
+
+export function createNavigationService(dependencies: Dependencies): NavigationService {
+  const { device, api, realtime, preferences, account, tracking } = dependencies;
+  const store = createStore<LegState>(() => ({
+    guidance: null,
+    isFetchingRoute: false,
+    hasFetchFailed: false,
+  }));
+  const loader = createRouteLoader(device.storage, api);
+  const voice = createVoiceGuidance(device.speech, preferences);
+  let itinerary: Itinerary | null = null;
+
+  /** Returns null if the leg is over, or has no known origin yet. */
+  function createQuery(leg: Leg): RouteQuery | null {
+    if (!itinerary) return null;
+    const { fix } = tracking.store.getState();
+    const closureIds = account.store.getState().roadClosures.map(({ id }) => id);
+    const target = { to: itinerary[leg], closureKey: closureIds.sort().join() };
+    if (fix && leg === itinerary.activeLeg) {
+      return { ...target, from: fix, headingDeg: estimateMotion(fix, fix).headingDeg };
+    }
+    return leg === 'dropoff' ? { ...target, from: itinerary.pickup, headingDeg: null } : null;
+  }
+
+  function fetchNeededRoutes({ isBackoffIgnored = false } = {}): void {
+    for (const leg of ['pickup', 'dropoff'] as const) {
+      const query = createQuery(leg);
+      if (!query || !loader.needsFetch(leg, query.closureKey)) continue;
+      if (isBackoffIgnored || loader.isRetryDue(leg)) void loader.fetchLeg(leg, query);
+    }
+  }
+
+  function retryRoutes(): void {
+    fetchNeededRoutes({ isBackoffIgnored: true });
+  }
+
+  function performEffect(effect: NavigationEffect, leg: Leg): void {
+    void voice.speakEffect(effect, leg);
+    if (effect.type !== 'reroute') return;
+    const query = createQuery(leg);
+    const { from, headingDeg } = effect;
+    if (query) void loader.fetchLeg(leg, { ...query, from, headingDeg });
+  }
+
+  function applyLatestFix(guidance: NavigationState | null): void {
+    const { fix } = tracking.store.getState();
+    const leg = itinerary?.activeLeg;
+    if (!guidance || !fix || !leg) return store.setState({ guidance });
+    const { state, effects } = advanceNavigation(guidance, fix);
+    store.setState({ guidance: state });
+    effects.forEach((effect) => performEffect(effect, leg));
+  }
+
+  /** Publishes the active leg's fetch status, and restarts guidance if its route has changed. */
+  function deriveState(): void {
+    const leg = itinerary?.activeLeg;
+    const route = leg ? loader.routeStore.getState()[leg]?.route : undefined;
+    if (route !== store.getState().guidance?.route) {
+      applyLatestFix(route ? createNavigationState(route) : null);
+    }
+    const status = leg ? loader.statusStore.getState()[leg] : undefined;
+    store.setState({
+      isFetchingRoute: status?.isFetching ?? false,
+      hasFetchFailed: (status?.failureCount ?? 0) > 0,
+    });
+  }
+
+  function setItinerary(nextItinerary: Itinerary | null): void {
+    if (nextItinerary?.activeLeg !== itinerary?.activeLeg) voice.stopSpeaking();
+    itinerary = nextItinerary;
+    loader.selectTrip(itinerary?.tripId ?? null);
+    deriveState();
+    fetchNeededRoutes();
+  }
+
+  loader.routeStore.subscribe(deriveState);
+  loader.statusStore.subscribe(deriveState);
+  tracking.store.subscribe(({ fix }, previous) => {
+    if (fix === previous.fix) return;
+    applyLatestFix(store.getState().guidance);
+    fetchNeededRoutes();
+  });
+  account.store.subscribe(({ roadClosures }, previous) => {
+    if (roadClosures !== previous.roadClosures) fetchNeededRoutes();
+  });
+  realtime.store.subscribe(({ status }) => {
+    if (status === 'connected') retryRoutes();
+  });
+
+  return { store, load: loader.routeStore.load, setItinerary, retryRoutes };
+}

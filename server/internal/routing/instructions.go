@@ -1,14 +1,18 @@
 package routing
 
 import (
+	"cmp"
 	"fmt"
 	"regexp"
 
 	"akuhire/server/api"
 )
 
-// roadNumberPattern matches an A or B road's number, such as AA009, A9 or B205.
-var roadNumberPattern = regexp.MustCompile(`^(?:A?(A)|(AB|AC|B)) ?0*([1-9]\d*)$`)
+// The patterns match official road numbers, such as AA009 and B070, and their short forms.
+var (
+	aRoadPattern     = regexp.MustCompile(`^AA? ?0*(\d+)$`)
+	minorRoadPattern = regexp.MustCompile(`^(AB|AC|B) ?0*(\d+)$`)
+)
 
 var instructions = map[api.Maneuver]string{
 	api.ManeuverDepart:      "Start",
@@ -27,18 +31,21 @@ var instructions = map[api.Maneuver]string{
 	api.ManeuverArrive:      "Arrive at your destination",
 }
 
-// chooseRoadName prefers the road number as drivers say it, "A9" for AA009, because a main road's
-// name changes from town to town.
-func chooseRoadName(names []string) (roadName string, isNumberedRoad bool) {
+// chooseRoadName returns what drivers call a road. An A road goes by its number, "A9" for AA009,
+// since its name changes from town to town. Any other road goes by its name, if it has one.
+func chooseRoadName(names []string) (roadName string, isARoad bool) {
+	var properName, roadNumber string
 	for _, name := range names {
-		if roadNumberPattern.MatchString(name) {
-			return roadNumberPattern.ReplaceAllString(name, "$1$2$3"), true
+		switch {
+		case aRoadPattern.MatchString(name):
+			return aRoadPattern.ReplaceAllString(name, "A$1"), true
+		case minorRoadPattern.MatchString(name):
+			roadNumber = minorRoadPattern.ReplaceAllString(name, "$1$2")
+		case properName == "":
+			properName = name
 		}
 	}
-	if len(names) == 0 {
-		return "", false
-	}
-	return names[0], false
+	return cmp.Or(properName, roadNumber), false
 }
 
 func formatInstruction(current step) string {

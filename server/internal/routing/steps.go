@@ -14,7 +14,7 @@ const junctionWidthM = 8
 type step struct {
 	maneuver       api.Maneuver
 	roadName       string
-	isNumberedRoad bool
+	isARoad        bool
 	roundaboutExit *int
 	distanceM      float64
 	polylineIndex  int
@@ -30,7 +30,7 @@ func newStep(source valhallaManeuver) step {
 		bearingBefore: source.BearingBefore,
 		bearingAfter:  source.BearingAfter,
 	}
-	converted.roadName, converted.isNumberedRoad = chooseRoadName(slices.Concat(source.BeginStreetNames, source.StreetNames))
+	converted.roadName, converted.isARoad = chooseRoadName(slices.Concat(source.BeginStreetNames, source.StreetNames))
 	if source.RoundaboutExitCount > 0 {
 		converted.roundaboutExit = &source.RoundaboutExitCount
 	}
@@ -64,14 +64,14 @@ func simplifySteps(maneuvers []valhallaManeuver) []step {
 
 func (s *step) continueOnto(next step) {
 	s.distanceM += next.distanceM
-	s.roadName, s.isNumberedRoad, s.bearingAfter = next.roadName, next.isNumberedRoad, next.bearingAfter
+	s.roadName, s.isARoad, s.bearingAfter = next.roadName, next.isARoad, next.bearingAfter
 }
 
-// isNameChange reports whether the driver just follows the road. Going straight off a numbered road
+// isNameChange reports whether the driver just follows the road. Going straight off an A road
 // does not count, because the main road turns away there.
 func isNameChange(maneuverType int, previous, next step) bool {
-	leavesNumberedRoad := previous.isNumberedRoad && previous.roadName != next.roadName
-	return maneuverType == typeBecomes || (maneuverType == typeContinue && !leavesNumberedRoad)
+	leavesARoad := previous.isARoad && previous.roadName != next.roadName
+	return maneuverType == typeBecomes || (maneuverType == typeContinue && !leavesARoad)
 }
 
 // isTurn reports whether an angle describes the maneuver fully, which is not so for a fork.

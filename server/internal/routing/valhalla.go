@@ -130,9 +130,10 @@ func (r *ValhallaRouter) sendRequest(ctx context.Context, payload valhallaReques
 
 func convertErrorCode(errorCode int) error {
 	switch errorCode {
-	case valhallaNoEdgeNearby:
+	case valhallaNoEdgeNearby, valhallaDistanceExceeded:
+		// Only an endpoint outside Sri Lanka can exceed the distance limit of 500 km.
 		return apperror.New(api.ErrorCodeNoRoadNearby, "no road within %d m of an endpoint", searchCutoffM)
-	case valhallaDistanceExceeded, valhallaUnconnectedRegions, valhallaUnreachable, valhallaNoPath:
+	case valhallaUnconnectedRegions, valhallaUnreachable, valhallaNoPath:
 		return apperror.New(api.ErrorCodeNoRoute, "no open road connects the endpoints")
 	default:
 		return newUnavailableError(fmt.Errorf("response has no route and error_code %d", errorCode))

@@ -21,7 +21,7 @@ import (
 func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (api.Bid, error) {
 	if body.FareLkr < pricing.MinFareLkr || body.FareLkr > pricing.MaxFareLkr {
 		return api.Bid{}, apperror.NewForField(api.ErrorCodeInvalidFare, "fareLkr",
-			"fareLkr must be from %d to %d, got %d", pricing.MinFareLkr, pricing.MaxFareLkr, body.FareLkr)
+			"fareLkr must be from %d to %d, not %d", pricing.MinFareLkr, pricing.MaxFareLkr, body.FareLkr)
 	}
 
 	// Overdue bids and repeated IDs are looked for only after a refusal, so that a successful bid

@@ -73,7 +73,7 @@ func parsePatch(patch api.SettingsPatch) (db.UpdateSettingsParams, error) {
 	if rate := patch.CommissionRate; rate != nil {
 		if !pricing.IsValidRate(*rate) {
 			return params, apperror.NewForField(api.ErrorCodeInvalidValue, "commissionRate",
-				"commissionRate must be a multiple of 0.0001 from 0 to 1, got %v", *rate)
+				"commissionRate must be a multiple of 0.0001 from 0 to 1, not %v", *rate)
 		}
 		params.CommissionBasisPoints = new(pricing.ConvertToBasisPoints(*rate))
 	}

@@ -18,7 +18,7 @@ import { createVoiceGuidance } from './voiceGuidance';
 
 /** The state of the active leg. */
 export interface LegState {
-  /** Null without an active leg, and until that leg has a route. */
+  /** Null until there is an active leg, a route for it and a fix. */
   guidance: NavigationState | null;
   isFetchingRoute: boolean;
   /** Stays true during a retry. */
@@ -94,23 +94,23 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
     if (query) void loader.fetchLeg(leg, { ...query, from, headingDeg });
   }
 
-  function applyLatestFix(guidance: NavigationState | null): void {
+  /** Applies the latest fix to the active leg's route. A new route starts a new state. */
+  function updateGuidance(): void {
     const { fix } = tracking.store.getState();
     const leg = itinerary?.activeLeg;
-    if (!guidance || !fix || !leg) return store.setState({ guidance });
-    const { state, effects } = advanceNavigation(guidance, fix);
+    const route = leg && loader.routeStore.getState()[leg]?.route;
+    if (!fix || !route) return store.setState({ guidance: null });
+
+    const { guidance } = store.getState();
+    const previousState = guidance?.route === route ? guidance : createNavigationState(route);
+    const { state, effects } = advanceNavigation(previousState, fix);
     store.setState({ guidance: state });
     effects.forEach((effect) => performEffect(effect, leg));
   }
 
-  /** Publishes the active leg's fetch status, and restarts guidance if its route has changed. */
-  function deriveState(): void {
+  function updateFetchStatus(): void {
     const leg = itinerary?.activeLeg;
-    const route = leg ? loader.routeStore.getState()[leg]?.route : undefined;
-    if (route !== store.getState().guidance?.route) {
-      applyLatestFix(route ? createNavigationState(route) : null);
-    }
-    const status = leg ? loader.statusStore.getState()[leg] : undefined;
+    const status = leg && loader.statusStore.getState()[leg];
     store.setState({
       isFetchingRoute: status?.isFetching ?? false,
       hasFetchFailed: (status?.failureCount ?? 0) > 0,
@@ -118,18 +118,24 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
   }
 
   function setItinerary(nextItinerary: Itinerary | null): void {
-    if (nextItinerary?.activeLeg !== itinerary?.activeLeg) voice.stopSpeaking();
+    const isSameTrip = nextItinerary?.tripId === loader.routeStore.getState().tripId;
+    if (isSameTrip && nextItinerary.activeLeg === itinerary?.activeLeg) return;
+    voice.stopSpeaking();
     itinerary = nextItinerary;
     loader.selectTrip(itinerary?.tripId ?? null);
-    deriveState();
+    updateGuidance();
+    updateFetchStatus();
     fetchNeededRoutes();
   }
 
-  loader.routeStore.subscribe(deriveState);
-  loader.statusStore.subscribe(deriveState);
+  loader.routeStore.subscribe((routes, previous) => {
+    const leg = itinerary?.activeLeg;
+    if (leg && routes[leg] !== previous[leg]) updateGuidance();
+  });
+  loader.statusStore.subscribe(updateFetchStatus);
   tracking.store.subscribe(({ fix }, previous) => {
     if (fix === previous.fix) return;
-    applyLatestFix(store.getState().guidance);
+    updateGuidance();
     fetchNeededRoutes();
   });
   account.store.subscribe(({ roadClosures }, previous) => {

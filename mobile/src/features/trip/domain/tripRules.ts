@@ -9,6 +9,7 @@ import type {
 } from '@/core/http/generated/types.gen';
 
 export const PICKUP_RADIUS_M = 150;
+const DROPOFF_RADIUS_M = 300;
 export const NO_SHOW_WAIT_MS = 5 * 60_000;
 
 /**
@@ -38,13 +39,17 @@ export function isNearPickup(trip: Trip, location: Location): boolean {
   return getDistanceM(location, trip.pickup) <= PICKUP_RADIUS_M - EARTH_MODEL_MARGIN_M;
 }
 
+export function isNearDropoff(trip: Trip, location: Location): boolean {
+  return getDistanceM(location, trip.dropoff) <= DROPOFF_RADIUS_M;
+}
+
 /** Returns when a no-show can be reported, or null if the driver is not waiting at the pickup. */
 export function getNoShowTime(trip: Trip): number | null {
   if (trip.state !== 'arrived' || !trip.waitStartedAt) return null;
   return Date.parse(trip.waitStartedAt) + NO_SHOW_WAIT_MS;
 }
 
-function checkPickupDistance(trip: Trip, { location }: TripCommand): ApiError | null {
+export function checkPickupDistance(trip: Trip, location: Location | undefined): ApiError | null {
   if (!location) {
     return new ApiError(422, { code: 'location_required', message: 'location is missing.' });
   }
@@ -63,7 +68,7 @@ function checkNoShowWait(trip: Trip, { at }: TripCommand): ApiError | null {
 
 /** Returns the refusal that the server would give, so that the rules also hold without signal. */
 export function checkCommand(trip: Trip, command: TripCommand): ApiError | null {
-  if (command.action === 'start') return checkPickupDistance(trip, command);
+  if (command.action === 'start') return checkPickupDistance(trip, command.location);
   if (command.reason !== 'passenger_no_show') return null;
-  return checkPickupDistance(trip, command) ?? checkNoShowWait(trip, command);
+  return checkPickupDistance(trip, command.location) ?? checkNoShowWait(trip, command);
 }

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDistanceM } from '@/core/geo/geometry';
+import type { Stop } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { useServerClock } from '@/core/time/serverClock';
+import { useLocationFix } from '@/features/tracking/application/trackingService';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { Text } from '@/shared/components/Text';
+
+import type { Leg } from '../application/itinerary';
+import { useLegState } from '../application/navigationService';
+
+interface LegSummaryProps {
+  leg: Leg;
+  destination: Stop;
+}
+
+/** The remaining time and distance, and the time of arrival. */
+export function LegSummary({ leg, destination }: LegSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatTime } = useFormatters();
+  const clock = useServerClock();
+  const fix = useLocationFix();
+  const { guidance, hasFetchFailed } = useLegState((state) => state);
+  const stop = destination.label;
+
+  if (guidance?.hasArrived) {
+    return (
+      <SummaryLines
+        title={t(`navigation.summary.arrived.${leg}`)}
+        detail={t(`navigation.summary.prompt.${leg}`)}
+      />
+    );
+  }
+  if (guidance) {
+    const duration = formatDuration(guidance.remainingDurationMin);
+    const distance = formatDistance(guidance.remainingDistanceM);
+    const time = formatTime(clock.now() + guidance.remainingDurationMin * 60_000);
+    return (
+      <SummaryLines
+        title={t('navigation.summary.remaining', { duration, distance })}
+        detail={t('navigation.summary.arrivalTime', { time, stop })}
+      />
+    );
+  }
+  if (hasFetchFailed && fix) {
+    const distance = formatDistance(getDistanceM(fix, destination));
+    return (
+      <SummaryLines
+        title={t('navigation.summary.straightLine', { distance })}
+        detail={t('navigation.summary.straightLineTo', { stop })}
+      />
+    );
+  }
+  return <SummaryLines detail={stop} />;
+}
+
+function SummaryLines({ title, detail }: { title?: string; detail: string }): ReactNode {
+  return (
+    <View accessible style={styles.lines}>
+      {title ? <Text variant="figure">{title}</Text> : <Skeleton width={160} height={29} />}
+      <Text variant="small" color="textSecondary" numberOfLines={2}>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { useDevice } from '@/core/device/deviceContext';
+import { useLocationFix } from '@/features/tracking/application/trackingService';
+
+import type { Itinerary } from '../application/itinerary';
+import { useLegState } from '../application/navigationService';
+import { useRoadClosures } from '../application/useRoadClosures';
+import {
+  getMapCamera,
+  getMapPadding,
+  getMapRoute,
+  getMapVehicle,
+  type CameraMode,
+  type MapLayout,
+} from './mapScene';
+
+interface NavigationMapProps {
+  itinerary: Itinerary;
+  cameraMode: CameraMode;
+  layout: MapLayout;
+  onGesture: () => void;
+}
+
+export function NavigationMap({
+  itinerary,
+  cameraMode,
+  layout,
+  onGesture,
+}: NavigationMapProps): ReactNode {
+  const { MapView } = useDevice();
+  const fix = useLocationFix();
+  const legState = useLegState((state) => state);
+  const roadClosures = useRoadClosures();
+
+  const { guidance } = legState;
+  const isToDropoff = itinerary.activeLeg === 'dropoff';
+  const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
+  const vehicle = getMapVehicle(fix, guidance);
+  const route = getMapRoute(legState, vehicle, destination);
+  const camera = getMapCamera(cameraMode, { guidance, vehicle, route, destination });
+
+  return (
+    <MapView
+      camera={camera}
+      padding={getMapPadding(camera, layout)}
+      vehicle={vehicle}
+      route={route}
+      pickup={isToDropoff ? undefined : itinerary.pickup}
+      dropoff={itinerary.dropoff}
+      roadClosures={roadClosures}
+      onGesture={onGesture}
+    />
+  );
+}

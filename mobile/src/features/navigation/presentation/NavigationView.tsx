@@ -1,0 +1,105 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/core/theme/theme';
+import { BottomPanel } from '@/shared/components/BottomPanel';
+import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+
+import type { Itinerary } from '../application/itinerary';
+import { GuidanceBanner } from './GuidanceBanner';
+import { MapControls } from './MapControls';
+import { MapCredit } from './MapCredit';
+import type { MapLayout } from './mapScene';
+import { NavigationMap } from './NavigationMap';
+import { StatusChips } from './StatusChips';
+import { ThenHint } from './ThenHint';
+import { useCameraMode } from './useCameraMode';
+
+/** The panel shrinks before the uncovered map gets shorter than this. */
+const MIN_UNCOVERED_HEIGHT = 120;
+
+interface NavigationViewProps {
+  itinerary: Itinerary;
+  /** Shown in place of the guidance banner. */
+  banner?: ReactNode;
+  /** The content of the bottom panel. */
+  children: ReactNode;
+}
+
+/** A full-screen map under the guidance banner, the map controls and a bottom panel. */
+export function NavigationView({ itinerary, banner, children }: NavigationViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [cameraMode, changeCameraMode] = useCameraMode();
+  const [layout, setLayout] = useState({ headerHeight: 0, uncoveredHeight: 0, panelHeight: 0 });
+  const leg = itinerary.activeLeg;
+
+  // Releasing the wake lock rejects if Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // Unhandled, Back would close the app in the middle of a trip.
+  useHardwareBack(() => changeCameraMode('follow'));
+
+  function storeHeight(name: keyof MapLayout, { nativeEvent }: LayoutChangeEvent): void {
+    setLayout((previous) => ({ ...previous, [name]: nativeEvent.layout.height }));
+  }
+
+  return (
+    <View style={styles.container}>
+      <NavigationMap
+        itinerary={itinerary}
+        cameraMode={cameraMode}
+        layout={layout}
+        onGesture={() => changeCameraMode('free')}
+      />
+      <View
+        onLayout={(event) => storeHeight('headerHeight', event)}
+        style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
+      >
+        {banner ?? (leg && <GuidanceBanner leg={leg} destination={itinerary[leg]} />)}
+        <View style={styles.chips}>
+          {!banner && leg && <ThenHint leg={leg} />}
+          <StatusChips />
+        </View>
+      </View>
+      <View
+        testID="uncovered-map"
+        onLayout={(event) => storeHeight('uncoveredHeight', event)}
+        style={styles.uncoveredMap}
+      >
+        <MapControls
+          destination={leg && itinerary[leg]}
+          cameraMode={cameraMode}
+          availableHeight={layout.uncoveredHeight}
+          onChangeCameraMode={changeCameraMode}
+        />
+        <MapCredit />
+      </View>
+      <BottomPanel onLayout={(event) => storeHeight('panelHeight', event)} style={styles.panel}>
+        {children}
+      </BottomPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  uncoveredMap: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    minHeight: MIN_UNCOVERED_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  panel: { marginTop: 0 },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, spacing } from '@/core/theme/theme';
+import { Text } from '@/shared/components/Text';
+
+import { describeStep } from '../application/instructions';
+import type { Leg } from '../application/itinerary';
+import { useLegState } from '../application/navigationService';
+import { ManeuverIcon } from './ManeuverIcon';
+
+/** Shows the maneuver that closely follows the one in the banner. */
+export function ThenHint({ leg }: { leg: Leg }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const step = useLegState(({ guidance }) =>
+    guidance && !guidance.isOffRoute && !guidance.hasArrived ? guidance.thenStep : null,
+  );
+  if (!step) return null;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('navigation.thenLabel', { instruction: describeStep(t, step, leg) })}
+      style={styles.hint}
+    >
+      <Text variant="smallStrong" color="onBrand">
+        {t('navigation.then')}
+      </Text>
+      <ManeuverIcon step={step} size={22} color="accent" />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.brand,
+    boxShadow: shadows.floating,
+  },
+}));

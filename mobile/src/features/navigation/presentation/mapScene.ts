@@ -1,0 +1,74 @@
+import type { MapCamera, MapPadding, MapRoute, MapVehicle } from '@/core/device/mapView';
+import type { LocationFix } from '@/core/geo/locationFix';
+import type { Location } from '@/core/http/generated/types.gen';
+
+import type { LegState } from '../application/navigationService';
+import { getRemainingPath, type NavigationState } from '../domain/navigationState';
+
+export type CameraMode = 'follow' | 'overview' | 'free';
+
+/** The measured heights of the screen's three parts, in dp. */
+export interface MapLayout {
+  headerHeight: number;
+  uncoveredHeight: number;
+  panelHeight: number;
+}
+
+const CRUISE_ZOOM = 16.3;
+const TURN_ZOOM = 17;
+const TURN_ZOOM_DISTANCE_M = 300;
+/** The fraction of the uncovered height that stays below the followed vehicle. */
+const REAR_VIEW_FRACTION = 0.24;
+const MIN_REAR_VIEW_DP = 48;
+/** The fit's own margin supplies the rest of a control's width. */
+const CONTROL_INSET_DP = 56;
+
+export function getMapVehicle(
+  fix: LocationFix | null,
+  guidance: NavigationState | null,
+): MapVehicle | undefined {
+  if (!fix) return undefined;
+  // Guidance ignores an inaccurate fix, but a rough position is better than a frozen one.
+  const { lat, lng } = guidance && !guidance.isGpsWeak ? guidance.location : fix;
+  const headingDeg = guidance?.headingDeg ?? fix.headingDeg ?? 0;
+  return { location: { lat, lng }, headingDeg, isOnDuty: true };
+}
+
+export function getMapRoute(
+  { guidance, hasFetchFailed }: LegState,
+  vehicle: MapVehicle | undefined,
+  destination: Location,
+): MapRoute | undefined {
+  if (guidance) return { path: getRemainingPath(guidance), isApproximate: false };
+  if (!hasFetchFailed || !vehicle) return undefined;
+  return { path: [vehicle.location, destination], isApproximate: true };
+}
+
+interface CameraSubjects {
+  guidance: NavigationState | null;
+  vehicle: MapVehicle | undefined;
+  route: MapRoute | undefined;
+  destination: Location;
+}
+
+/** Follows the vehicle while there is a route to drive, and otherwise frames it with its stop. */
+export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCamera {
+  const { guidance, vehicle, route, destination } = subjects;
+  if (mode === 'free') return { mode };
+  if (mode === 'follow' && vehicle && guidance && !guidance.hasArrived) {
+    const zoom = guidance.nextStepDistanceM <= TURN_ZOOM_DISTANCE_M ? TURN_ZOOM : CRUISE_ZOOM;
+    return { mode, center: vehicle.location, headingDeg: vehicle.headingDeg, zoom };
+  }
+  const vehicleLocations = vehicle ? [vehicle.location] : [];
+  return { mode: 'fit', locations: [...vehicleLocations, ...(route?.path ?? []), destination] };
+}
+
+export function getMapPadding(camera: MapCamera, layout: MapLayout): MapPadding {
+  const { headerHeight: top, uncoveredHeight, panelHeight: bottom } = layout;
+  if (camera.mode === 'fit') {
+    return { top, bottom, left: CONTROL_INSET_DP, right: CONTROL_INSET_DP };
+  }
+  // The camera centres on the padded area, so more top padding moves the vehicle down.
+  const rearViewDp = Math.max(uncoveredHeight * REAR_VIEW_FRACTION, MIN_REAR_VIEW_DP);
+  return { top: top + Math.max(0, uncoveredHeight - 2 * rearViewDp), bottom, left: 0, right: 0 };
+}

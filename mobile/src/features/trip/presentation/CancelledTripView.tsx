@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Screen } from '@/shared/components/Screen';
+import { StatusView } from '@/shared/components/StatusView';
+import { StopList } from '@/shared/components/StopList';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { useTapGuard } from '@/shared/hooks/useTapGuard';
+
+import { useTrip } from '../application/tripService';
+
+interface CancelledTripViewProps {
+  trip: Trip;
+  cancelledBy: 'passenger' | 'operator';
+}
+
+export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { dismissEndedTrip } = useTrip();
+  // A tap meant for the trip's main action must not dismiss the notice unread.
+  const isGuarded = useTapGuard(trip.id);
+  const message = t(`events.cancelled.${cancelledBy}`, { name: trip.passengerFirstName });
+  useAnnouncement(message);
+  useHardwareBack(dismissEndedTrip);
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('trip.cancelled.dismiss')}
+          isGuarded={isGuarded}
+          onPress={dismissEndedTrip}
+        />
+      }
+    >
+      <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
+      <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
+      <Card>
+        <StopList pickupLabel={trip.pickup.label} dropoffLabel={trip.dropoff.label} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { useServerTime } from '@/core/time/useServerTime';
+import { useTracking } from '@/features/tracking/application/trackingService';
+import { RadioRow } from '@/shared/components/RadioRow';
+
+import { getNoShowTime, isNearPickup } from '../domain/tripRules';
+
+interface NoShowRowProps {
+  trip: Trip;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+/** The no-show reason, which is locked until the driver has waited at the pickup. */
+export function NoShowRow({ trip, isSelected, onSelect }: NoShowRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCountdown } = useFormatters();
+  const now = useServerTime();
+  const isAtPickup = useStore(useTracking().store, ({ fix }) => fix && isNearPickup(trip, fix));
+
+  function describeLock(): string | undefined {
+    const noShowTime = getNoShowTime(trip);
+    if (noShowTime === null) return t('trip.cancel.noShowNeedsWait');
+    if (now < noShowTime) {
+      return t('trip.cancel.noShowCountdown', { time: formatCountdown(noShowTime - now) });
+    }
+    return isAtPickup ? undefined : t('trip.cancel.noShowNeedsPickup');
+  }
+
+  const lockReason = describeLock();
+  return (
+    <RadioRow
+      title={t('trip.cancel.reason.passenger_no_show')}
+      subtitle={lockReason}
+      isSelected={isSelected}
+      isDisabled={lockReason !== undefined}
+      onSelect={onSelect}
+    />
+  );
+}

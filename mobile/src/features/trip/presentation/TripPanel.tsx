@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { spacing } from '@/core/theme/theme';
+import type { Leg } from '@/features/navigation/application/itinerary';
+import { LegSummary } from '@/features/navigation/presentation/LegSummary';
+import { Button } from '@/shared/components/Button';
+import { useTapGuard } from '@/shared/hooks/useTapGuard';
+
+import { ACTIVE_STATES } from '../domain/tripRules';
+import { CancelSheet } from './CancelSheet';
+import { CashRow } from './CashRow';
+import { RefusalBanner } from './RefusalBanner';
+import { SegmentBar } from './SegmentBar';
+import { TripAction } from './TripAction';
+import { TripPassengerRow } from './TripPassengerRow';
+import { WaitingDetails } from './WaitingDetails';
+
+interface TripPanelProps {
+  trip: Trip;
+  /** Null while the driver waits at the pickup. */
+  leg: Leg | null;
+}
+
+/** The details scroll when space is short; the main action always stays visible. */
+export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const isGuarded = useTapGuard(`${trip.state} ${leg}`);
+  const step = ACTIVE_STATES.indexOf(trip.state) + 1;
+  const stepCount = ACTIVE_STATES.length;
+
+  const cancelButton = (
+    <Button
+      variant="text"
+      color="danger"
+      label={t(leg ? 'common.cancel' : 'trip.cancel.open')}
+      aria-label={t('trip.cancel.open')}
+      isGuarded={isGuarded}
+      onPress={() => setIsCancelSheetOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      <SegmentBar
+        accessible
+        role="img"
+        aria-label={t('trip.progress', { step, stepCount })}
+        filledCount={step}
+        segmentCount={stepCount}
+        color="primary"
+      />
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.details}
+      >
+        {leg && (
+          <View style={styles.summaryRow}>
+            <LegSummary leg={leg} destination={trip[leg]} />
+            {cancelButton}
+          </View>
+        )}
+        {leg === 'pickup' && <TripPassengerRow trip={trip} />}
+        {leg === 'dropoff' && <CashRow fareLkr={trip.fareLkr} />}
+        {!leg && <WaitingDetails trip={trip} />}
+      </ScrollView>
+      <RefusalBanner trip={trip} />
+      <TripAction trip={trip} isGuarded={isGuarded} />
+      {!leg && <View style={styles.footer}>{cancelButton}</View>}
+      {isCancelSheetOpen && <CancelSheet trip={trip} onClose={() => setIsCancelSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md },
+  summaryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  footer: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+});

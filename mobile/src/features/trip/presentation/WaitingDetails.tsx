@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { StopList } from '@/shared/components/StopList';
+
+import { TripPassengerRow } from './TripPassengerRow';
+import { WaitHeader } from './WaitHeader';
+
+export function WaitingDetails({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormatters();
+  const duration = formatDuration(trip.durationMin);
+  const distance = formatDistance(trip.distanceKm * 1000);
+
+  return (
+    <>
+      {trip.waitStartedAt !== undefined && (
+        <WaitHeader passengerName={trip.passengerFirstName} waitStartedAt={trip.waitStartedAt} />
+      )}
+      <TripPassengerRow trip={trip} />
+      <StopList
+        pickupLabel={trip.pickup.label}
+        dropoffLabel={trip.dropoff.label}
+        dropoffDetail={t('navigation.summary.remaining', { duration, distance })}
+      />
+    </>
+  );
+}

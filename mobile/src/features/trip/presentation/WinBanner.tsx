@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeInLeft, FadeOut, ZoomIn } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { useAccount } from '@/features/account/application/accountService';
+import { MapBanner } from '@/features/navigation/presentation/MapBanner';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { VehicleIllustration } from '@/shared/illustrations/VehicleIllustration';
+
+const VEHICLE_DELAY_MS = 200;
+
+export function WinBanner({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const vehicleType = useStore(useAccount().store, ({ driver }) => driver?.vehicleType);
+  const title = t('events.won.title');
+  useAnnouncement(title);
+
+  const vehicle = vehicleType && (
+    <Animated.View entering={FadeInLeft.delay(VEHICLE_DELAY_MS)}>
+      <VehicleIllustration vehicleType={vehicleType} width={76} />
+    </Animated.View>
+  );
+
+  return (
+    <Animated.View entering={ZoomIn} exiting={FadeOut}>
+      <MapBanner
+        fill="pickup"
+        icon={vehicle}
+        title={title}
+        message={t('trip.won', { name: trip.passengerFirstName, fare: formatMoney(trip.fareLkr) })}
+      />
+    </Animated.View>
+  );
+}

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { LocationFix } from '@/core/geo/locationFix';
 import { createServiceContext } from '@/core/services/createServiceContext';
+import { followEarnings } from '@/features/earnings/application/followEarnings';
 
 import { applyServerEvent } from './applyServerEvent';
 import type { ConnectedServices } from './connectedServices';
@@ -97,6 +98,7 @@ export function startConnectionService(services: ConnectedServices): ConnectionS
     device.alertChannel.register().catch(diagnostics.reportError);
     followSession(services);
     followDuty(services);
+    followEarnings(services);
     followServer();
     followDevice();
     setInterval(retryPendingWork, RETRY_INTERVAL_MS);

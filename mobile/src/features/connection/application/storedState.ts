@@ -1,3 +1,5 @@
+import { persistTodayEarnings } from '@/features/earnings/data/persistTodayEarnings';
+
 import type { ConnectedServices } from './connectedServices';
 
 /** Loads what the previous process stored, so that the app resumes without signal. */
@@ -9,6 +11,7 @@ export async function loadStoredState(services: ConnectedServices): Promise<void
     diagnostics.load(),
     availability.load(),
     account.store.load(),
+    persistTodayEarnings(services.device.storage, services.queryClient),
     services.navigation.load(),
   ]);
   // Without its queued commands, a trip that ended without signal would look active.

@@ -6,10 +6,7 @@ import { getDeviceLanguage, i18n } from '@/core/i18n/i18n';
 import { createServiceContext } from '@/core/services/createServiceContext';
 import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
 
-export interface FuelCost {
-  kmPerLitre: number;
-  pricePerLitreLkr: number;
-}
+import type { FuelCost } from '../domain/fuelCost';
 
 export interface EmergencyContact {
   name: string;

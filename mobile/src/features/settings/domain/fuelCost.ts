@@ -1,0 +1,4 @@
+export interface FuelCost {
+  kmPerLitre: number;
+  pricePerLitreLkr: number;
+}

@@ -5,6 +5,7 @@ import type { PhoneConditions, PhoneState } from './fakes/phoneState';
 export interface Preferences {
   language?: Language;
   appearance?: 'system' | 'light' | 'dark';
+  emergencyContact?: { name: string; phone: string };
 }
 
 /** Everything that the simulator panel and the end-to-end tests can do to the phone. */

@@ -1,6 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import './map.css';
-
 import { useQuery } from '@tanstack/react-query';
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useMemo, useRef, useState, type CSSProperties, type ReactNode } from 'react';
@@ -12,6 +9,7 @@ import type { Stop } from '@/core/http/generated/types.gen';
 import { useTheme } from '@/core/theme/useTheme';
 
 import { addLandmarkLabels } from './landmarkLabels';
+import { MAP_CSS } from './mapCss';
 import { MapMarker } from './MapMarker';
 import { createMapStyle } from './mapStyle';
 import { FOLLOW_DURATION_MS, toMapLibreZoom, useMapCamera } from './useMapCamera';
@@ -62,6 +60,7 @@ export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapVie
       aria-hidden
       data-route={route && (route.isApproximate ? 'straight' : 'road')}
     >
+      <style>{MAP_CSS}</style>
       {map && <MapContent map={map} {...props} />}
     </div>
   );

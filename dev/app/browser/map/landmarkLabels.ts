@@ -2,7 +2,9 @@ import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
 
 import type { Stop } from '@/core/http/generated/types.gen';
 
-const MIN_LABEL_ZOOM = 13;
+import { ROUTE_SOURCE } from './mapStyle';
+
+const MIN_LABEL_ZOOM = 13.75;
 const MIN_GAP_PX = 4;
 
 function doOverlap(first: DOMRect, second: DOMRect): boolean {
@@ -25,7 +27,16 @@ function isInPaddedArea(map: MapLibreMap, { left, right, top, bottom }: DOMRect)
   );
 }
 
-/** Shows each label that is whole and touches neither a marker nor an earlier label. */
+function coversRoute(map: MapLibreMap, { left, right, top, bottom }: DOMRect): boolean {
+  const { x, y } = map.getContainer().getBoundingClientRect();
+  const features = map.queryRenderedFeatures([
+    [left - x, top - y],
+    [right - x, bottom - y],
+  ]);
+  return features.some(({ source }) => source === ROUTE_SOURCE);
+}
+
+/** Shows each label that is whole and covers no marker, route or earlier label. */
 function hideCollidingLabels(map: MapLibreMap, labels: HTMLElement[]): void {
   const markers = map.getContainer().querySelectorAll('.map-marker, .map-vehicle');
   const occupiedBoxes = Array.from(markers, (marker) => marker.getBoundingClientRect());
@@ -34,6 +45,7 @@ function hideCollidingLabels(map: MapLibreMap, labels: HTMLElement[]): void {
     const isVisible =
       map.getZoom() >= MIN_LABEL_ZOOM &&
       isInPaddedArea(map, box) &&
+      !coversRoute(map, box) &&
       !occupiedBoxes.some((occupiedBox) => doOverlap(box, occupiedBox));
     label.classList.toggle('is-visible', isVisible);
     if (isVisible) occupiedBoxes.push(box);

@@ -11,7 +11,7 @@ import { ruler, toPoint, type Point } from '@/core/geo/geometry';
 import type { RoadClosure } from '@/core/http/generated/types.gen';
 import type { MapColors } from '@/core/theme/colors';
 
-const ROUTE_SOURCE = 'route';
+export const ROUTE_SOURCE = 'route';
 const CIRCLE_VERTEX_COUNT = 48;
 const CLOSURE_SOURCE = 'closures';
 
@@ -54,7 +54,7 @@ function createRoadLayers(colors: MapColors): LayerSpecification[] {
   const casings = ROAD_GROUPS.map(({ classes, widths }) =>
     createRoadLayer('casing', classes, {
       'line-color': colors.streetCasing,
-      'line-width': scaleWithZoom(widths, 1.4),
+      'line-width': scaleWithZoom(widths, 2),
     }),
   );
   const surfaces = ROAD_GROUPS.map(({ classes, color, widths }) =>
@@ -91,7 +91,7 @@ function createOverlayLayers(colors: MapColors): LayerSpecification[] {
     },
     createRouteLayer('route-casing', false, {
       'line-color': colors.routeCasing,
-      'line-width': scaleWithZoom(ROUTE_WIDTHS, 3.5),
+      'line-width': scaleWithZoom(ROUTE_WIDTHS, 4),
     }),
     createRouteLayer('route', false, {
       'line-color': colors.route,
@@ -134,7 +134,11 @@ export function createMapStyle(
         maxzoom: 14,
       },
       [ROUTE_SOURCE]: createRouteSource(route),
-      [CLOSURE_SOURCE]: { type: 'geojson', data: { type: 'MultiPolygon', coordinates: polygons } },
+      [CLOSURE_SOURCE]: {
+        type: 'geojson',
+        tolerance: 0,
+        data: { type: 'MultiPolygon', coordinates: polygons },
+      },
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
+import which from 'which';
+
+const CONNECT_TIMEOUT_MS = 3000;
+
+/** Prints the message without a stack trace, which would only hide the fix. */
+export function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+export function requireGo(): void {
+  if (!which.sync('go', { nothrow: true })) {
+    exitWithMessage('Go is not on PATH. Install it from https://go.dev/dl.');
+  }
+}
+
+/** Returns the path of the Chromium executable. */
+export function requireChromium(): string {
+  const names = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : ['chromium', 'chromium-browser'];
+  return (
+    names.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ??
+    exitWithMessage(
+      `${names[0]} was not found. Install Chromium, or set CHROMIUM_PATH to its executable.`,
+    )
+  );
+}
+
+/** Checks that the address accepts connections. The server reports any later failure. */
+export async function requireDatabase(variableName: string, databaseUrl: string): Promise<void> {
+  if (!URL.canParse(databaseUrl)) {
+    exitWithMessage(`${variableName} must be a URL such as postgres://user@host:5432/database.`);
+  }
+  const url = new URL(databaseUrl);
+  // A URL without a host names a Unix socket.
+  if (url.hostname === '') return;
+  const port = Number(url.port || 5432);
+  const socket = connect(port, url.hostname.replace(/^\[|\]$/g, ''));
+  await once(socket, 'connect', { signal: AbortSignal.timeout(CONNECT_TIMEOUT_MS) }).catch(() =>
+    exitWithMessage(
+      `PostgreSQL is not reachable at ${url.hostname}:${port}. Start it, or set ${variableName}.`,
+    ),
+  );
+  socket.destroy();
+}

@@ -26,6 +26,7 @@ const TEXT_PAIRS = [
   ...combineColors(['onBrand', 'onBrandSecondary', 'accent'], ['brand', 'brandDeep']),
   ...combineColors(['onStop'], ['pickup', 'dropoff']),
   ...combineColors(['onToast', 'accent'], ['toast']),
+  ['dangerOnBrand', 'brand'],
   ['onAccent', 'accent'],
   ['onPrimary', 'primary'],
   ['onSuccess', 'success'],

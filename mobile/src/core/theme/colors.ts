@@ -6,6 +6,7 @@ const constantColors = {
   brandMuted: '#5A67A7',
   onBrand: '#FFFFFF',
   onBrandSecondary: '#D1D8F5',
+  dangerOnBrand: '#FF7A6E',
   accent: '#FFC41F',
   onAccent: '#2E2300',
   pickup: '#12784A',

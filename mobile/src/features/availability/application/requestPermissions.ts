@@ -1,9 +1,11 @@
-import type { DeviceSettings, Permission } from '@/core/device/adapters';
+import type { DeviceSettings } from '@/core/device/adapters';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
-import { findUnmetRequirement, type OnlineRequirement } from '../domain/onlineRequirements';
-
-const PERMISSIONS: Permission[] = ['foregroundLocation', 'backgroundLocation', 'notifications'];
+import {
+  findUnmetRequirement,
+  PERMISSIONS,
+  type OnlineRequirement,
+} from '../domain/onlineRequirements';
 
 /** Prompts for each missing permission until one is refused, and returns what is still unmet. */
 export async function requestPermissions(

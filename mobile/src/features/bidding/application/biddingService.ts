@@ -31,7 +31,8 @@ export interface BiddingService {
   applySnapshot: (snapshot: Snapshot, bidsBeforeFetch: Bid[]) => void;
   /** Ends an overdue alert whose timer was frozen. */
   expireAlert: () => void;
-  closeAllAlerts: () => void;
+  /** False closes every alert and ignores new requests. */
+  setAcceptingRequests: (isAccepting: boolean) => void;
   skipRequest: (requestId: string) => void;
   /** Opens the alert again, without ringing, to replace a withdrawn bid. */
   reopenRequest: (request: RideRequest) => void;
@@ -133,7 +134,8 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
     applySnapshot: (snapshot, bidsBeforeFetch) =>
       updateState((state) => reducers.mergeSnapshot(state, snapshot, bidsBeforeFetch)),
     expireAlert,
-    closeAllAlerts: () => updateState(reducers.removeAllAlerts),
+    setAcceptingRequests: (isAccepting) =>
+      updateState((state) => reducers.setAcceptingRequests(state, isAccepting)),
     skipRequest,
     reopenRequest: (request) =>
       updateState((state) => reducers.reopenRequest(state, request, clock.now())),

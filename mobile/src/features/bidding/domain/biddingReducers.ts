@@ -25,6 +25,7 @@ export function advanceAlerts(state: BiddingState, now: number): BiddingState {
 }
 
 export function queueRequest(state: BiddingState, request: RideRequest): BiddingState {
+  if (!state.isAcceptingRequests) return state;
   if (request.id in state.requests || request.id in state.closedRequests) return state;
   return {
     ...state,
@@ -38,7 +39,7 @@ export function reopenRequest(
   request: RideRequest,
   now: number,
 ): BiddingState {
-  if (state.alert || request.id in state.closedRequests) return state;
+  if (!state.isAcceptingRequests || state.alert || request.id in state.closedRequests) return state;
   return { ...state, alert: { ...createAlert(request, now), shouldRing: false } };
 }
 
@@ -50,8 +51,12 @@ export function removeAlert(state: BiddingState, requestId: string): BiddingStat
   };
 }
 
-export function removeAllAlerts(state: BiddingState): BiddingState {
-  return { ...state, alert: null, queuedRequests: [] };
+export function setAcceptingRequests(
+  state: BiddingState,
+  isAcceptingRequests: boolean,
+): BiddingState {
+  if (isAcceptingRequests) return { ...state, isAcceptingRequests };
+  return { ...state, isAcceptingRequests, alert: null, queuedRequests: [] };
 }
 
 export function closeRequest(state: BiddingState, closedRequest: ClosedRequest): BiddingState {

@@ -12,6 +12,8 @@ export interface RequestAlert {
 
 /** Closed requests and bids are kept, so that a late event or response cannot reopen them. */
 export interface BiddingState {
+  /** The driver is online and has no active trip. */
+  isAcceptingRequests: boolean;
   /** The request on screen. */
   alert: RequestAlert | null;
   /** The requests that wait for their alert, oldest first. */
@@ -22,6 +24,7 @@ export interface BiddingState {
 }
 
 export const INITIAL_BIDDING_STATE: BiddingState = {
+  isAcceptingRequests: false,
   alert: null,
   queuedRequests: [],
   requests: {},
@@ -43,4 +46,8 @@ export function putRecord<Value extends { id: string }>(
 
 export function listOpenBids(state: BiddingState): Bid[] {
   return Object.values(state.bids).filter((bid) => bid.status === 'open');
+}
+
+export function countOpenBids(state: BiddingState): number {
+  return listOpenBids(state).length;
 }

@@ -1,14 +1,12 @@
 import type { ServerEvent } from '@/core/realtime/serverEvents';
 
 import type { ConnectedServices } from './connectedServices';
-import { isAcceptingRequests } from './followDuty';
 
 export function applyServerEvent(services: ConnectedServices, event: ServerEvent): void {
   const { account, bidding, trip } = services;
   switch (event.name) {
     case 'request:new':
-      if (isAcceptingRequests(services)) bidding.applyRequest(event.payload);
-      return;
+      return bidding.applyRequest(event.payload);
     case 'request:closed':
       return bidding.applyClosedRequest(event.payload);
     case 'bid:update':

@@ -11,17 +11,14 @@ function getTrackingMode({ account, availability, trip }: ConnectedServices): Tr
   return { kind: status === 'approved' || status === 'blocked' ? 'off_duty' : 'stopped' };
 }
 
-export function isAcceptingRequests(services: ConnectedServices): boolean {
-  return getTrackingMode(services).kind === 'idle';
-}
-
 /** Keeps tracking, navigation and alerts in step with the driver: off duty, idle or on a trip. */
 export function followDuty(services: ConnectedServices): void {
   function applyDuty(): void {
     const activeTrip = services.trip.getActiveTrip();
-    services.tracking.setMode(getTrackingMode(services));
+    const trackingMode = getTrackingMode(services);
+    services.tracking.setMode(trackingMode);
     services.navigation.setItinerary(activeTrip ? getItinerary(activeTrip) : null);
-    if (!isAcceptingRequests(services)) services.bidding.closeAllAlerts();
+    services.bidding.setAcceptingRequests(trackingMode.kind === 'idle');
   }
 
   applyDuty();

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useBidding } from '@/features/bidding/application/biddingService';
-import { listOpenBids } from '@/features/bidding/domain/biddingState';
+import { countOpenBids } from '@/features/bidding/domain/biddingState';
 import { TabBar } from '@/shared/components/TabBar';
 
 export function DriverTabs(): ReactElement {
-  const openBidCount = useStore(useBidding().store, (state) => listOpenBids(state).length);
+  const openBidCount = useStore(useBidding().store, countOpenBids);
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, sizes, spacing } from '@/core/theme/theme';
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+
+export function PhoneCheckSummary({ unmetCount }: { unmetCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isReady = unmetCount === 0;
+
+  return (
+    <Card accessible aria-live="polite" variant="brand" style={styles.card}>
+      <View style={[styles.iconCircle, !isReady && styles.failingCircle]}>
+        <Icon name={isReady ? 'notifications' : 'notifications-off'} size={28} color="onAccent" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading" color="onBrand">
+          {isReady
+            ? t('phoneCheck.passing.title')
+            : t('phoneCheck.failing.title', { count: unmetCount })}
+        </Text>
+        <Text variant="small" color="onBrandSecondary">
+          {isReady ? t('phoneCheck.passing.message') : t('phoneCheck.failing.message')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.mainAction,
+    height: sizes.mainAction,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  failingCircle: { backgroundColor: colors.dangerOnBrand },
+  texts: { flex: 1, gap: spacing.xs },
+}));

@@ -1,0 +1,47 @@
+import type { SuggestedFare } from '@/core/http/generated/types.gen';
+import { zFareLkr } from '@/core/http/generated/zod.gen';
+
+export const FARE_STEP_LKR = 10;
+
+const CURRENCY_PATTERN = /(rs|lkr|ரூ|රු)\.?|\/[-=]?$/gi;
+/** Commas must separate thousands, and cents must be zero. */
+const WHOLE_AMOUNT_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.0{0,2})?$/;
+
+function validateFare(fareLkr: number): number | null {
+  return zFareLkr.safeParse(fareLkr).data ?? null;
+}
+
+/** Accepts forms such as "1,250", "350/-" and "Rs. 350". Returns null for an invalid fare. */
+export function parseFare(text: string): number | null {
+  const amount = text.replace(/\s/g, '').replace(CURRENCY_PATTERN, ' ').trim();
+  if (!WHOLE_AMOUNT_PATTERN.test(amount)) return null;
+  return validateFare(Number(amount.replaceAll(',', '')));
+}
+
+/** Returns null if the step would leave the permitted fares. */
+export function stepFare(fareLkr: number, direction: -1 | 1): number | null {
+  return validateFare(fareLkr + direction * FARE_STEP_LKR);
+}
+
+/**
+ * Returns four multiples of `FARE_STEP_LKR` that span the range, the second being the default fare
+ * where there is room. A range that holds fewer than four multiples returns all of them.
+ */
+export function listFarePresets({ minLkr, maxLkr, defaultLkr }: SuggestedFare): number[] {
+  const first = Math.ceil(minLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
+  const fourth = Math.floor(maxLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
+  const second = Math.min(Math.max(defaultLkr, first + FARE_STEP_LKR), fourth - 2 * FARE_STEP_LKR);
+  const third = Math.round((second + fourth) / 2 / FARE_STEP_LKR) * FARE_STEP_LKR;
+  const presets = new Set([first, second, third, fourth]);
+  return [...presets].filter((fareLkr) => fareLkr >= minLkr && fareLkr <= maxLkr);
+}
+
+export type RangePosition = 'below' | 'within' | 'above';
+
+export function getRangePosition(
+  fareLkr: number,
+  { minLkr, maxLkr }: SuggestedFare,
+): RangePosition {
+  if (fareLkr < minLkr) return 'below';
+  return fareLkr > maxLkr ? 'above' : 'within';
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Bid } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { spacing } from '@/core/theme/theme';
+import { splitFare } from '@/features/trip/domain/commission';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { StopList } from '@/shared/components/StopList';
+import { Text } from '@/shared/components/Text';
+
+import { useBidding } from '../application/biddingService';
+import { useCommissionRate } from '../application/useCommissionRate';
+import { useWithdrawBid } from '../application/useWithdrawBid';
+import { BidStatusBar } from './BidStatusBar';
+import { NetFare } from './NetFare';
+
+interface BidCardProps {
+  /** An open bid, or a withdrawn one that can be replaced. */
+  bid: Bid;
+  isGuarded: boolean;
+}
+
+export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const bidding = useBidding();
+  const request = useStore(bidding.store, (state) => state.requests[bid.requestId]);
+  const { netLkr } = splitFare(bid.fareLkr, useCommissionRate());
+  const withdrawal = useWithdrawBid();
+  if (!request) return null;
+
+  const isWithdrawn = bid.status === 'withdrawn';
+
+  return (
+    <Card padding="none">
+      <BidStatusBar request={request} isWithdrawn={isWithdrawn} />
+      <View style={styles.body}>
+        <View accessible style={styles.amounts}>
+          <Text
+            variant="figure"
+            color={isWithdrawn ? 'textSecondary' : 'text'}
+            style={isWithdrawn && styles.withdrawnFare}
+          >
+            {formatMoney(bid.fareLkr)}
+          </Text>
+          {!isWithdrawn && <NetFare netLkr={netLkr} />}
+        </View>
+        <StopList
+          pickupLabel={request.pickup.label}
+          dropoffLabel={request.dropoff.label}
+          maxLineCount={2}
+        />
+        {isWithdrawn ? (
+          <Button
+            isCompact
+            label={t('bids.bidAgain')}
+            isGuarded={isGuarded}
+            onPress={() => bidding.reopenRequest(request)}
+          />
+        ) : (
+          <Button
+            isCompact
+            variant="outline"
+            color="danger"
+            label={withdrawal.isPending ? t('bids.withdrawing') : t('bids.withdraw')}
+            aria-label={t('bids.withdrawLabel', { name: request.passengerFirstName })}
+            haptic="impact"
+            isLoading={withdrawal.isPending}
+            isGuarded={isGuarded}
+            onPress={() => withdrawal.mutate(bid.id)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  withdrawnFare: { textDecorationLine: 'line-through' },
+});

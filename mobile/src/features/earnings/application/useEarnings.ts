@@ -11,7 +11,7 @@ import { buildEarningsReport, type EarningsReport } from '../domain/earningsRepo
 import { getPeriod } from '../domain/period';
 import { useDayStart } from './useDayStart';
 
-interface EarningsResult {
+export interface EarningsResult {
   /** While `query` has no data, it holds only the trips that are stored on the phone. */
   report: EarningsReport;
   query: UseInfiniteQueryResult<EarningsPages>;

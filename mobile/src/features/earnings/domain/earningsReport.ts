@@ -96,7 +96,8 @@ export function buildEarningsReport(
   pages: Earnings[],
   { trips, unsyncedTripIds }: LocalTrips,
 ): EarningsReport {
-  const currentPages = pages.filter(({ startsAt }) => Date.parse(startsAt) === period.startTime);
+  const isCurrent = pages[0] !== undefined && Date.parse(pages[0].startsAt) === period.startTime;
+  const currentPages = isCurrent ? pages : [];
   const [firstPage] = currentPages;
   const missingTrips = trips
     .filter((trip) => hasEndedInPeriod(trip, period))

@@ -19,12 +19,17 @@ export function TodayEarningsPill(): ReactNode {
   const { formatMoney } = useFormatters();
   const styles = useStyles();
   const { report, query } = useEarnings('today');
-  const isUnavailable = query.isLoadingError && report.totals.tripCount === 0;
+  const { netLkr, tripCount } = report.totals;
+  const isUnavailable = query.isLoadingError && tripCount === 0;
+  const caption =
+    query.data && tripCount > 0
+      ? t('earnings.pill.caption', { trips: t('earnings.tripCount', { count: tripCount }) })
+      : t('common.today');
 
   function describeAmount(): string {
     if (query.isPending) return t('common.loading');
     if (isUnavailable) return t('earnings.unavailable');
-    const amount = formatMoney(report.totals.netLkr);
+    const amount = formatMoney(netLkr);
     return query.isLoadingError ? t('earnings.atLeast', { amount }) : amount;
   }
 
@@ -39,7 +44,7 @@ export function TodayEarningsPill(): ReactNode {
       </View>
       <View style={styles.texts}>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {t('common.today')}
+          {caption}
         </Text>
         {query.isPending ? (
           <Skeleton width={72} height={20} />

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, spacing } from '@/core/theme/theme';
+import { useTrip } from '@/features/trip/application/tripService';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+
+interface CashPromptProps {
+  trip: Trip;
+  /** Omits the check mark, for a short screen. */
+  isCompact: boolean;
+}
+
+/** The top of the trip summary: the fare to collect, and whether the server has the trip. */
+export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fare = useFormatters().formatMoney(trip.fareLkr);
+  const isUnsynced = useStore(useTrip().store, (state) => state.unsyncedTripIds.includes(trip.id));
+  const syncColor = isUnsynced ? 'accent' : 'onBrandSecondary';
+  useAnnouncement(t('tripSummary.announcement', { fare }));
+
+  return (
+    <View style={styles.prompt}>
+      {!isCompact && (
+        <Animated.View entering={ZoomIn.springify()} style={styles.mark}>
+          <View style={styles.halo} />
+          <View style={styles.disc}>
+            <Icon name="checkmark-sharp" size={40} color="onAccent" />
+          </View>
+        </Animated.View>
+      )}
+      <View accessible role="heading">
+        <Text color="onBrandSecondary" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {t('tripSummary.collect', { name: trip.passengerFirstName })}
+        </Text>
+        <Text variant="figureHero" color="onBrand" align="center" maxFontSizeMultiplier={1}>
+          {fare}
+        </Text>
+      </View>
+      <View role="status" aria-live="polite" style={styles.syncStatus}>
+        <Icon name={isUnsynced ? 'cloud-offline' : 'cloud-done'} size={16} color={syncColor} />
+        <Text
+          variant="captionStrong"
+          color={syncColor}
+          maxFontSizeMultiplier={1.3}
+          style={styles.syncLabel}
+        >
+          {t(isUnsynced ? 'tripSummary.unsynced' : 'tripSummary.synced')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  prompt: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  mark: { marginBottom: spacing.sm, padding: spacing.sm + 2 },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    opacity: 0.22,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 72,
+    height: 72,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  syncStatus: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + 1,
+    borderRadius: radii.control,
+    backgroundColor: colors.brandDeep,
+  },
+  syncLabel: { flexShrink: 1 },
+}));

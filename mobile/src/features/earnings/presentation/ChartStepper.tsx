@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyleHook } from '@/core/theme/createStyleHook';
+import { radii, spacing } from '@/core/theme/theme';
+import { Icon, type IconName } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+
+interface ChartStepperProps {
+  title: string;
+  value: string;
+  /** Undefined disables the button. */
+  onEarlier?: () => void;
+  onLater?: () => void;
+}
+
+/** The selected bar's figures, between full-size buttons that move the selection. */
+export function ChartStepper({ title, value, onEarlier, onLater }: ChartStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.stepper}>
+      <StepButton icon="chevron-back" label={t('earnings.chart.earlier')} onPress={onEarlier} />
+      <View accessible role="status" aria-live="polite" style={styles.texts}>
+        <Text variant="caption" color="onBrandSecondary" align="center" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <Text variant="smallStrong" color="accent" align="center" maxFontSizeMultiplier={1.5}>
+          {value}
+        </Text>
+      </View>
+      <StepButton icon="chevron-forward" label={t('earnings.chart.later')} onPress={onLater} />
+    </View>
+  );
+}
+
+interface StepButtonProps {
+  icon: IconName;
+  label: string;
+  onPress?: () => void;
+}
+
+function StepButton({ icon, label, onPress }: StepButtonProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      style={styles.button}
+    >
+      <Icon name={icon} size={20} color={onPress ? 'onBrand' : 'brandMuted'} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  stepper: { flexDirection: 'row', borderRadius: radii.inner, backgroundColor: colors.brandDeep },
+  texts: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+  button: { alignItems: 'center', justifyContent: 'center' },
+}));

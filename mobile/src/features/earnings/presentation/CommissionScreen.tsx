@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { CommissionBalance } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { useAccount } from '@/features/account/application/accountService';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Divider } from '@/shared/components/Divider';
+import { Screen } from '@/shared/components/Screen';
+import { Text } from '@/shared/components/Text';
+import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
+
+import { usePullToRefresh } from '../application/usePullToRefresh';
+import { useCommissionBalanceQuery } from '../data/earningsQueries';
+import { BrandFigures } from './BrandFigures';
+import { LoadError } from './LoadError';
+import { PaymentList } from './PaymentList';
+import { RetryBanner } from './RetryBanner';
+import { SkeletonGroup } from './SkeletonGroup';
+
+const BALANCE_CARD_HEIGHT = 162;
+
+export function CommissionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const officePhone = useStore(useAccount().store, (state) => state.settings?.officePhone);
+  const query = useCommissionBalanceQuery();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const refetch = (): void => void query.refetch();
+
+  const callButton = officePhone ? (
+    <Button
+      variant="outline"
+      icon="call"
+      label={t('common.callOffice')}
+      onPress={() => openUrl(`tel:${officePhone}`)}
+    />
+  ) : null;
+
+  return (
+    <Screen
+      title={t('commission.title')}
+      onBack={router.back}
+      footer={callButton}
+      {...pullToRefresh}
+    >
+      {query.isPending && <SkeletonGroup leadHeight={BALANCE_CARD_HEIGHT} rowCount={3} />}
+      {query.isLoadingError && (
+        <LoadError title={t('commission.errorTitle')} error={query.error} onRetry={refetch} />
+      )}
+      {query.isRefetchError && (
+        <RetryBanner
+          message={t('earnings.error.refresh')}
+          isRetrying={query.isFetching}
+          onRetry={refetch}
+        />
+      )}
+      {query.data && (
+        <>
+          <BalanceCard balance={query.data} />
+          <Banner tone="info" message={t('commission.explanation')} />
+          <PaymentList payments={query.data.payments} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function getBalanceStatus(balanceLkr: number): 'owed' | 'settled' | 'credit' {
+  if (balanceLkr === 0) return 'settled';
+  return balanceLkr > 0 ? 'owed' : 'credit';
+}
+
+function BalanceCard({ balance }: { balance: CommissionBalance }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+
+  return (
+    <Card variant="brand">
+      <View accessible role="group">
+        <Text variant="small" color="onBrandSecondary">
+          {t(`commission.${getBalanceStatus(balance.balanceLkr)}`)}
+        </Text>
+        <Text variant="figureLarge" color="onBrand">
+          {formatMoney(Math.abs(balance.balanceLkr))}
+        </Text>
+      </View>
+      <Divider color="brandMuted" />
+      <BrandFigures
+        figures={[
+          { label: t('commission.charged'), amountLkr: balance.commissionLkr },
+          { label: t('commission.paid'), amountLkr: balance.paidLkr },
+        ]}
+      />
+    </Card>
+  );
+}

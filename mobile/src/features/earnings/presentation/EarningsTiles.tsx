@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/core/i18n/formatters';
+import { spacing } from '@/core/theme/theme';
+import { Card } from '@/shared/components/Card';
+import { Icon } from '@/shared/components/Icon';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+
+import { useNetAfterFuel } from '../application/useNetAfterFuel';
+import { useCommissionBalanceQuery } from '../data/earningsQueries';
+import type { EarningsTotals } from '../domain/earningsReport';
+
+/** The after-fuel estimate and the commission balance, each leading to its screen. */
+export function EarningsTiles({ totals }: { totals: EarningsTotals }): ReactNode {
+  return (
+    <View style={styles.tiles}>
+      {totals.tripCount > 0 && <FuelTile totals={totals} />}
+      <CommissionTile />
+    </View>
+  );
+}
+
+function FuelTile({ totals }: { totals: EarningsTotals }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const afterFuelLkr = useNetAfterFuel(totals.netLkr, totals.drivenKm);
+
+  return (
+    <Tile label={t('earnings.afterFuel')} onPress={() => router.navigate('/settings/fuel')}>
+      <Text variant="bodyStrong" color={afterFuelLkr === null ? 'primary' : 'text'}>
+        {afterFuelLkr === null
+          ? t('earnings.addFuelCost')
+          : t('earnings.approximately', { amount: formatMoney(afterFuelLkr) })}
+      </Text>
+    </Tile>
+  );
+}
+
+function CommissionTile(): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { data: balance, isPending } = useCommissionBalanceQuery();
+  const isInCredit = balance !== undefined && balance.balanceLkr < 0;
+
+  return (
+    <Tile
+      label={t(isInCredit ? 'commission.credit' : 'commission.owed')}
+      onPress={() => router.navigate('/commission')}
+    >
+      {isPending ? (
+        <Skeleton height={22} width={72} />
+      ) : (
+        <Text variant="bodyStrong" color={balance ? 'text' : 'textSecondary'}>
+          {balance ? formatMoney(Math.abs(balance.balanceLkr)) : t('earnings.unavailable')}
+        </Text>
+      )}
+    </Tile>
+  );
+}
+
+interface TileProps {
+  label: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function Tile({ label, onPress, children }: TileProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Card style={styles.card}>
+        <View style={styles.texts}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          {children}
+        </View>
+        <Icon name="chevron-forward" size={18} color="outline" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: '46%' },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingVertical: spacing.sm + 2,
+    paddingRight: spacing.sm,
+  },
+  texts: { flexShrink: 1 },
+});

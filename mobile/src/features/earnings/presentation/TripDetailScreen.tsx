@@ -1,0 +1,116 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Trip } from '@/core/http/generated/types.gen';
+import { useFormatters } from '@/core/i18n/formatters';
+import { spacing } from '@/core/theme/theme';
+import { useTrip } from '@/features/trip/application/tripService';
+import { Badge } from '@/shared/components/Badge';
+import { Banner } from '@/shared/components/Banner';
+import { Screen } from '@/shared/components/Screen';
+
+import { useDayStart } from '../application/useDayStart';
+import { useTripQuery } from '../data/earningsQueries';
+import { getEndedAt } from '../domain/earningsReport';
+import { FareBreakdown } from './FareBreakdown';
+import { LoadError } from './LoadError';
+import { SkeletonGroup } from './SkeletonGroup';
+import { TripRouteCard } from './TripRouteCard';
+import { TripStats } from './TripStats';
+import { TripTimeline } from './TripTimeline';
+
+const ROUTE_CARD_HEIGHT = 264;
+
+export function TripDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { trips, unsyncedTripIds } = useStore(useTrip().store);
+  // The phone's copy opens without signal, and is ahead of the server's until it syncs.
+  const localTrip = trips.find((trip) => trip.id === id);
+  const query = useTripQuery(id, localTrip === undefined);
+  const trip = localTrip ?? query.data;
+
+  if (trip) return <LoadedTripScreen trip={trip} isUnsynced={unsyncedTripIds.includes(id)} />;
+
+  return (
+    <Screen title={t('tripDetail.title')} onBack={router.back}>
+      {query.isError ? (
+        <LoadError
+          title={t('tripDetail.errorTitle')}
+          error={query.error}
+          onRetry={() => void query.refetch()}
+        />
+      ) : (
+        <SkeletonGroup leadHeight={ROUTE_CARD_HEIGHT} rowCount={4} />
+      )}
+    </Screen>
+  );
+}
+
+function LoadedTripScreen({ trip, isUnsynced }: { trip: Trip; isUnsynced: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayHeading, formatTime } = useFormatters();
+  const dayStart = useDayStart();
+  const endedAt = getEndedAt(trip);
+  const isCompleted = trip.state === 'completed';
+
+  return (
+    <Screen
+      title={formatDayHeading(endedAt, dayStart)}
+      subtitle={t('tripDetail.subtitle', {
+        time: formatTime(endedAt),
+        passenger: trip.passengerFirstName,
+      })}
+      onBack={router.back}
+      headerTrailing={
+        isCompleted ? (
+          <Badge tone="success" label={t('earnings.completed')} />
+        ) : (
+          <Badge tone="danger" label={t('earnings.cancelled')} />
+        )
+      }
+    >
+      <View style={styles.cards}>
+        {isUnsynced && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            title={t('earnings.unsynced')}
+            message={t('tripDetail.unsyncedHint')}
+          />
+        )}
+        <CancellationBanner trip={trip} />
+        <TripRouteCard trip={trip} />
+        {isCompleted && <TripStats trip={trip} variant="outlined" />}
+        {isCompleted && <FareBreakdown trip={trip} />}
+        <TripTimeline timestamps={trip.timestamps} />
+      </View>
+    </Screen>
+  );
+}
+
+function CancellationBanner({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (!trip.cancelledBy) return null;
+
+  const lines = [
+    trip.cancelReason &&
+      t('tripDetail.cancelReason', { reason: t(`trip.cancel.reason.${trip.cancelReason}`) }),
+    t('tripDetail.nothingOwed', { fare: formatMoney(trip.fareLkr) }),
+  ];
+  return (
+    <Banner
+      tone="info"
+      title={t(`tripDetail.cancelledBy.${trip.cancelledBy}`)}
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+});

@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useState, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MarkerImage } from '@/core/device/expo/map/markers';
@@ -48,12 +47,12 @@ export function MapMarker({
   location: { lat, lng },
   headingDeg,
   moveDurationMs = 0,
-}: MapMarkerProps): ReactNode {
+}: MapMarkerProps): null {
   const durationMs = useReducedMotion() ? 0 : moveDurationMs;
   const [marker] = useState(() => {
     const isVehicle = headingDeg !== undefined;
     return new Marker({
-      element: document.createElement('div'),
+      element: document.createElement('img'),
       className: isVehicle ? 'map-vehicle' : 'map-marker',
       rotationAlignment: isVehicle ? 'map' : 'viewport',
       subpixelPositioning: isVehicle,
@@ -70,9 +69,10 @@ export function MapMarker({
     [marker, lat, lng, headingDeg, durationMs],
   );
 
-  const { uri } = Asset.fromModule(image.source);
-  return createPortal(
-    <img src={uri} width={image.sizeDp} height={image.sizeDp} alt="" />,
-    marker.getElement(),
-  );
+  useEffect(() => {
+    const { uri } = Asset.fromModule(image.source);
+    Object.assign(marker.getElement(), { src: uri, width: image.sizeDp, height: image.sizeDp });
+  }, [marker, image]);
+
+  return null;
 }

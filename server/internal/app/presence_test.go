@@ -50,15 +50,12 @@ func TestAnyRequestKeepsTheDriverOnline(t *testing.T) {
 
 func TestHeartbeatKeepsTheDriverOnline(t *testing.T) {
 	t.Parallel()
-	const heartbeatPacket = "3"
 	server := startServer(t)
 	driver := server.createOnlineDriver(t, driverPhone)
-	connection, _ := server.dialWebSocket(t, server.url)
-	writePacket(t, connection, "40"+encodeJSON(t, object{"token": driver.token}))
-	readPacketWithPrefix(t, connection, "40")
+	driverSocket := server.connectSocket(t, driver.token)
 
 	require.True(t, server.isOnlineAfterContact(t, driver, func() {
-		writePacket(t, connection, heartbeatPacket)
-		waitForServerRead(t, connection)
+		require.NoError(t, driverSocket.writePacket(heartbeatReply))
+		waitForServerRead(t, driverSocket.connection)
 	}))
 }

@@ -102,14 +102,10 @@ func (s *testServer) sampleAccount(t *testing.T, driver testDriver) {
 // collectEvents returns the events so far, which the server sent before the acknowledgement.
 func (s *testSocket) collectEvents(t *testing.T) map[string][]any {
 	s.emitEvent(t, "ping", object{"pings": []any{}})
-	payloads := map[string][]any{}
 	for name := range eventSchemaNames {
-		for len(s.payloads[name]) > 0 {
-			payloads[name] = append(payloads[name], <-s.payloads[name])
-		}
-		require.NotEmpty(t, payloads[name], "no sample of %s", name)
+		require.NotEmpty(t, s.events[name], "no sample of %s", name)
 	}
-	return removeDuplicates(t, payloads)
+	return removeDuplicates(t, s.events)
 }
 
 // removeDuplicates keeps the first of the samples that differ only in IDs, tokens and digits.

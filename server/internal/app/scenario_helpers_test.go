@@ -120,14 +120,13 @@ func (s *testServer) newPingBatch(trip api.Trip, location api.Location) api.Ping
 }
 
 // driveTrip takes a trip to completion over HTTP.
-func (s *testServer) driveTrip(t testing.TB, driver testDriver, trip api.Trip) api.Trip {
+func (s *testServer) driveTrip(t testing.TB, driver testDriver, trip api.Trip) {
 	t.Helper()
 	target := "/trips/" + trip.ID.String()
 	s.call(t, driver.token, "POST", target+"/arrive", s.newCommand(trip, api.TripActionArrive, pickupLocation))
 	s.call(t, driver.token, "POST", target+"/start", s.newCommand(trip, api.TripActionStart, pickupLocation))
 	s.call(t, driver.token, "POST", "/pings", s.newPingBatch(trip, pickupLocation))
-	completed := s.call(t, driver.token, "POST", target+"/complete", s.newCommand(trip, api.TripActionComplete, dropoffLocation))
-	return decodeBody[api.Trip](t, completed)
+	s.call(t, driver.token, "POST", target+"/complete", s.newCommand(trip, api.TripActionComplete, dropoffLocation))
 }
 
 func (s *testServer) listPings(t testing.TB, trip api.Trip) []api.Ping {

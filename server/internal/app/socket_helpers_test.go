@@ -1,21 +1,36 @@
 package app_test
 
 import (
+	"cmp"
+	"encoding/json"
 	"net/http"
+	"os"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
-	"github.com/zishang520/socket.io/clients/socket/v3"
-	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/transport"
 )
 
 const eventTimeout = 30 * time.Second
+
+// The prefixes of Socket.IO's packets on a WebSocket.
+const (
+	openPrefix         = "0"
+	heartbeatRequest   = "2"
+	heartbeatReply     = "3"
+	connectPrefix      = "40"
+	disconnectPrefix   = "41"
+	eventPrefix        = "42"
+	connectErrorPrefix = "44"
+	// Tests wait for one acknowledgement at a time, so its ID is always 1.
+	acknowledgedEventPrefix = "421"
+	acknowledgementPrefix   = "431"
+)
 
 var eventSchemaNames = map[string]string{
 	"request:new":          "RideRequest",
@@ -27,70 +42,119 @@ var eventSchemaNames = map[string]string{
 	"road-closures:update": "RoadClosureList",
 }
 
+// testSocket speaks the protocol directly. The Go client library (3.0.6) subscribes to the open
+// packet after it starts reading, and so hangs on some loopback connections.
 type testSocket struct {
-	client *socket.Socket
-	// payloads queues the first argument of each event, by event name.
-	payloads map[string]chan any
+	connection *websocket.Conn
+	// events holds the payloads that were read and that no test has taken yet, by event name.
+	events map[string][]any
 }
 
-// openSocket starts a connection, which ends in a "connect" or a "connect_error" event.
+// dialSocket opens the transport. The socket is nil unless the status is 101.
+func (s *testServer) dialSocket(t testing.TB, origin string) (*testSocket, int) {
+	t.Helper()
+	address := strings.Replace(s.url, "http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
+	connection, handshake, err := new(websocket.Dialer).DialContext(t.Context(), address, http.Header{"Origin": {origin}})
+	require.NotNil(t, handshake, "%v", err)
+	defer handshake.Body.Close()
+	if connection == nil {
+		return nil, handshake.StatusCode
+	}
+	t.Cleanup(func() { connection.Close() })
+	dialed := &testSocket{connection: connection, events: map[string][]any{}}
+	dialed.readUntil(t, openPrefix)
+	return dialed, handshake.StatusCode
+}
+
+// openSocket sends the token and does not wait for the answer.
 func (s *testServer) openSocket(t testing.TB, token any) *testSocket {
 	t.Helper()
-	options := socket.DefaultOptions()
-	options.SetTransports(types.NewSet(socket.WebSocket))
-	options.SetAuth(object{"token": token})
-	options.SetAutoConnect(false)
-	options.SetReconnection(false)
-	options.SetForceNew(true)
-	client, err := socket.Connect(s.url, options)
-	require.NoError(t, err)
-
-	opened := &testSocket{client: client, payloads: map[string]chan any{}}
-	for name := range eventSchemaNames {
-		opened.subscribe(t, name)
-	}
-	for _, name := range []string{"connect", "connect_error", "disconnect"} {
-		opened.subscribe(t, name)
-	}
-	client.Connect()
-	t.Cleanup(func() { client.Disconnect() })
+	opened, _ := s.dialSocket(t, s.url)
+	require.NoError(t, opened.writePacket(connectPrefix+encodeJSON(t, object{"token": token})))
 	return opened
 }
 
 func (s *testServer) connectSocket(t testing.TB, token string) *testSocket {
 	t.Helper()
 	opened := s.openSocket(t, token)
-	receiveValue(t, opened.payloads["connect"])
+	opened.readUntil(t, connectPrefix)
 	return opened
 }
 
-func (s *testSocket) subscribe(t testing.TB, name string) {
-	payloads := make(chan any, 100)
-	s.payloads[name] = payloads
-	require.NoError(t, s.client.On(types.EventName(name), func(arguments ...any) {
-		payloads <- append(arguments, nil)[0]
-	}))
+func (s *testSocket) writePacket(packet string) error {
+	return s.connection.WriteMessage(websocket.TextMessage, []byte(packet))
+}
+
+func (s *testSocket) readPacket(t testing.TB, deadline time.Time) (string, error) {
+	t.Helper()
+	require.NoError(t, s.connection.SetReadDeadline(deadline))
+	_, packet, err := s.connection.ReadMessage()
+	require.False(t, os.IsTimeout(err), "the expected packet did not arrive within %s", eventTimeout)
+	return string(packet), err
+}
+
+// readUntil returns the data of the next packet with expectedPrefix, and stores every event it reads.
+func (s *testSocket) readUntil(t testing.TB, expectedPrefix string) any {
+	t.Helper()
+	deadline := time.Now().Add(eventTimeout)
+	for {
+		packet, err := s.readPacket(t, deadline)
+		require.NoError(t, err)
+		encodedData := strings.TrimLeft(packet, "0123456789")
+		prefix := strings.TrimSuffix(packet, encodedData)
+		var data any
+		require.NoError(t, json.Unmarshal([]byte(cmp.Or(encodedData, "null")), &data))
+		switch prefix {
+		case heartbeatRequest:
+			require.NoError(t, s.writePacket(heartbeatReply))
+		case eventPrefix:
+			name, payload := data.([]any)[0].(string), data.([]any)[1]
+			s.events[name] = append(s.events[name], payload)
+		}
+		if prefix == expectedPrefix {
+			return data
+		}
+	}
+}
+
+// waitForClose returns the packets that arrived before the server closed the connection.
+func (s *testSocket) waitForClose(t testing.TB) []string {
+	t.Helper()
+	var packets []string
+	deadline := time.Now().Add(eventTimeout)
+	for {
+		packet, err := s.readPacket(t, deadline)
+		if err != nil {
+			return packets
+		}
+		packets = append(packets, packet)
+	}
 }
 
 func (s *testSocket) emitEvent(t testing.TB, name string, payload any) api.Acknowledgement {
 	t.Helper()
-	results := make(chan []any, 1)
-	s.client.EmitWithAck(name, payload)(func(arguments []any, _ error) { results <- arguments })
-	arguments := receiveValue(t, results)
-	require.Len(t, arguments, 1)
-	return decodePayload[api.Acknowledgement](t, "Acknowledgement", arguments[0])
+	require.NoError(t, s.writePacket(encodeEvent(t, name, payload)))
+	return decodePayload[api.Acknowledgement](t, "Acknowledgement", s.readUntil(t, acknowledgementPrefix).([]any)[0])
 }
 
 func (s *testSocket) waitForConnectError(t testing.TB) api.Error {
 	t.Helper()
-	var refusal *types.ExtendedError
-	require.ErrorAs(t, receiveValue(t, s.payloads["connect_error"]).(error), &refusal)
-	return decodePayload[api.Error](t, "Error", refusal.Data)
+	return decodePayload[api.Error](t, "Error", s.readUntil(t, connectErrorPrefix).(object)["data"])
 }
 
 func waitForEvent[Payload any](t testing.TB, driverSocket *testSocket, name string) Payload {
 	t.Helper()
-	return decodePayload[Payload](t, eventSchemaNames[name], receiveValue(t, driverSocket.payloads[name]))
+	for len(driverSocket.events[name]) == 0 {
+		driverSocket.readUntil(t, eventPrefix)
+	}
+	payloads := driverSocket.events[name]
+	driverSocket.events[name] = payloads[1:]
+	return decodePayload[Payload](t, eventSchemaNames[name], payloads[0])
+}
+
+func encodeEvent(t testing.TB, name string, payload any) string {
+	t.Helper()
+	return acknowledgedEventPrefix + encodeJSON(t, []any{name, payload})
 }
 
 func decodePayload[Payload any](t testing.TB, schemaName string, value any) Payload {
@@ -98,46 +162,4 @@ func decodePayload[Payload any](t testing.TB, schemaName string, value any) Payl
 	payload, err := transport.DecodePayload[Payload](schemaName, value)
 	require.NoError(t, err)
 	return payload
-}
-
-func receiveValue[Value any](t testing.TB, values chan Value) (value Value) {
-	t.Helper()
-	select {
-	case value = <-values:
-	case <-time.After(eventTimeout):
-		t.Fatalf("no value within %s", eventTimeout)
-	}
-	return value
-}
-
-// dialWebSocket opens the bare transport, for tests that need control over single packets. The
-// connection is nil unless the status is 101.
-func (s *testServer) dialWebSocket(t testing.TB, origin string) (*websocket.Conn, int) {
-	t.Helper()
-	address := strings.Replace(s.url, "http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
-	connection, handshake, err := websocket.DefaultDialer.DialContext(t.Context(), address, http.Header{"Origin": {origin}})
-	require.NotNil(t, handshake, "%v", err)
-	defer handshake.Body.Close()
-	if connection != nil {
-		t.Cleanup(func() { connection.Close() })
-		require.NoError(t, connection.SetReadDeadline(time.Now().Add(eventTimeout)))
-		readPacketWithPrefix(t, connection, "0")
-	}
-	return connection, handshake.StatusCode
-}
-
-func writePacket(t testing.TB, connection *websocket.Conn, packet string) {
-	t.Helper()
-	require.NoError(t, connection.WriteMessage(websocket.TextMessage, []byte(packet)))
-}
-
-func readPacketWithPrefix(t testing.TB, connection *websocket.Conn, prefix string) string {
-	t.Helper()
-	for {
-		_, packet, err := connection.ReadMessage()
-		require.NoError(t, err)
-		if payload, ok := strings.CutPrefix(string(packet), prefix); ok {
-			return payload
-		}
-	}
 }

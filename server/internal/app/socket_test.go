@@ -40,7 +40,7 @@ func TestRevokedSessionLosesItsSocket(t *testing.T) {
 
 			revokeSession(t, server, token)
 
-			receiveValue(t, driverSocket.payloads["disconnect"])
+			driverSocket.waitForClose(t)
 			require.Equal(t, api.ErrorCodeUnauthorized, server.openSocket(t, token).waitForConnectError(t).Code)
 		})
 	}
@@ -104,19 +104,17 @@ func TestSocketRefusesACommandExactlyAsHTTPDoes(t *testing.T) {
 func TestEventDirectlyAfterTheConnectPacketIsAcknowledged(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
-	connectPacket := "40" + encodeJSON(t, object{"token": server.createOnlineDriver(t, driverPhone).token})
-	connection, _ := server.dialWebSocket(t, server.url)
+	driver := server.createOnlineDriver(t, driverPhone)
 
-	writePacket(t, connection, connectPacket)
-	writePacket(t, connection, `421["ping",{"pings":[]}]`)
+	actual := server.openSocket(t, driver.token).emitEvent(t, "ping", object{"pings": []any{}})
 
-	require.JSONEq(t, `[{"status":204}]`, readPacketWithPrefix(t, connection, "431"))
+	require.Equal(t, http.StatusNoContent, actual.Status)
 }
 
 func TestSocketRefusesAnotherOrigin(t *testing.T) {
 	t.Parallel()
 
-	_, actual := startServer(t).dialWebSocket(t, "https://example.com")
+	_, actual := startServer(t).dialSocket(t, "https://example.com")
 
 	require.Equal(t, http.StatusBadRequest, actual)
 }
@@ -125,7 +123,7 @@ func TestSocketAcceptsAnAllowedOrigin(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.AllowedOrigin = "*" })
 
-	_, actual := server.dialWebSocket(t, "https://example.com")
+	_, actual := server.dialSocket(t, "https://example.com")
 
 	require.Equal(t, http.StatusSwitchingProtocols, actual)
 }

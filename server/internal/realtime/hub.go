@@ -13,8 +13,14 @@ import (
 	"akuhire/server/internal/transport"
 )
 
-// authenticationTimeout closes a connection that has presented no valid token.
-const authenticationTimeout = 20 * time.Second
+const (
+	// authenticationTimeout closes a connection that has presented no valid token.
+	authenticationTimeout = 20 * time.Second
+	heartbeatInterval     = 22 * time.Second
+	// heartbeatTimeout must exceed heartbeatInterval. The library starts the timer after sending a
+	// heartbeat, so a very fast reply cancels nothing, and only the next heartbeat stops that timer.
+	heartbeatTimeout = heartbeatInterval + 3*time.Second
+)
 
 // Hub holds the drivers' sockets and implements events.Publisher.
 type Hub struct {
@@ -29,6 +35,8 @@ func NewHub(allowedOrigin string) *Hub {
 	options := socket.DefaultServerOptions()
 	options.SetMaxHttpBufferSize(transport.MaxMessageBytes)
 	options.SetConnectTimeout(authenticationTimeout)
+	options.SetPingInterval(heartbeatInterval)
+	options.SetPingTimeout(heartbeatTimeout)
 	if allowedOrigin != "" {
 		options.SetCors(&types.Cors{Origin: allowedOrigin})
 	}

@@ -3,6 +3,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Packages that ship only ES modules, which Jest must transform. */
 const ES_MODULE_PACKAGES = ['cheap-ruler', '@notifee', '@shopify/flash-list', '@gorhom'];
 
+// Neither Colombo nor UTC, so that code which depends on the phone's time zone fails its tests.
+process.env.TZ = 'Asia/Dubai';
+
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeLibraries.ts'],

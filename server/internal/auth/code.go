@@ -103,7 +103,7 @@ func (s *Service) consumeCode(ctx context.Context, number, code string) error {
 		case stored.FailedAttemptCount >= maxAttemptCount:
 			return newAttemptError(0)
 		case !hmac.Equal(stored.CodeHash, s.hashCode(number, code)):
-			mismatchErr = newAttemptError(maxAttemptCount - int(stored.FailedAttemptCount) - 1)
+			mismatchErr = newAttemptError(maxAttemptCount - stored.FailedAttemptCount - 1)
 			return queries.RecordFailedCodeAttempt(ctx, phoneHash)
 		default:
 			return queries.DeleteCode(ctx, phoneHash)

@@ -101,12 +101,12 @@ func (f *fixture) countRows(table string) (rowCount int) {
 	return rowCount
 }
 
-func requireRefusal(t *testing.T, expected api.ErrorCode, err error) *apperror.Error {
+func requireRefusal(t *testing.T, expected api.ErrorCode, err error) api.Error {
 	t.Helper()
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, expected, refusal.Code)
-	return refusal
+	return api.Error(*refusal)
 }
 
 // countConcurrentResults calls operation callCount times at once. A success counts under "ok".

@@ -5,9 +5,12 @@ interface OverlayState {
   modalCount: number;
   /** The tab bar's height while toasts belong above it, otherwise null. */
   toastBottomOffset: number | null;
+  /** The height below the status bar that a toast at the top must leave visible. */
+  toastTopOffset: number;
 }
 
 export const overlayStore = createStore<OverlayState>(() => ({
   modalCount: 0,
   toastBottomOffset: null,
+  toastTopOffset: 0,
 }));

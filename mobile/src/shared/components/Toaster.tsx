@@ -25,6 +25,7 @@ export function Toaster(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useStore(toastStore, (state) => state.toast);
+  const top = insets.top + useStore(overlayStore, (state) => state.toastTopOffset);
   const bottomOffset = useStore(overlayStore, (state) =>
     state.modalCount > 0 ? null : state.toastBottomOffset,
   );
@@ -40,7 +41,7 @@ export function Toaster(): ReactNode {
 
   const isAtTop = bottomOffset === null;
   return (
-    <View style={[styles.container, isAtTop ? { top: insets.top } : { bottom: bottomOffset }]}>
+    <View style={[styles.container, isAtTop ? { top } : { bottom: bottomOffset }]}>
       <Animated.View
         role="status"
         entering={isAtTop ? FadeInUp : FadeInDown}

@@ -1,22 +1,26 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
+  interpolate,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { createStyleHook } from '@/core/theme/createStyleHook';
+import { useTheme } from '@/core/theme/useTheme';
 
 const DIAMETER = 340;
+/** A ring starts at the edge of the vehicle's marker. */
+const MIN_SCALE = 0.14;
 const CYCLE_DURATION_MS = 4_500;
-const MAX_OPACITY = 0.26;
-/** With reduced motion, the circles rest at these fractions of `DIAMETER`. */
-const PHASE_OFFSETS = [0.25, 0.53, 0.83];
+/** With reduced motion, the rings rest at these points of the cycle. */
+const PHASE_OFFSETS = [1 / 6, 3 / 6, 5 / 6];
 
-/** Circles that spread from the centre of the parent. */
+/** Rings that spread from the centre of the parent. */
 export function OnlinePulse(): ReactNode {
   const phase = useSharedValue(0);
 
@@ -25,25 +29,35 @@ export function OnlinePulse(): ReactNode {
     phase.set(withRepeat(withTiming(1, timing), -1));
   }, [phase]);
 
-  return PHASE_OFFSETS.map((offset) => <PulseCircle key={offset} phase={phase} offset={offset} />);
+  return PHASE_OFFSETS.map((offset) => <PulseRing key={offset} phase={phase} offset={offset} />);
 }
 
-function PulseCircle({ phase, offset }: { phase: SharedValue<number>; offset: number }): ReactNode {
-  const styles = useStyles();
+function PulseRing({ phase, offset }: { phase: SharedValue<number>; offset: number }): ReactNode {
+  const color = useTheme().map.route;
   const animatedStyle = useAnimatedStyle(() => {
-    const scale = (phase.get() + offset) % 1;
-    return { opacity: MAX_OPACITY * (1 - scale), transform: [{ scale }] };
+    const progress = (phase.get() + offset) % 1;
+    return {
+      opacity: interpolate(progress, [0, 0.15, 1], [0, 1, 0]),
+      transform: [{ scale: interpolate(progress, [0, 1], [MIN_SCALE, 1]) }],
+    };
   });
 
-  return <Animated.View style={[styles.circle, animatedStyle]} />;
+  return (
+    <Animated.View aria-hidden style={[styles.ring, animatedStyle]}>
+      <Svg width={DIAMETER} height={DIAMETER}>
+        <Defs>
+          {/* The centre is clear, because the rings are drawn above the marker. */}
+          <RadialGradient id="pulse">
+            <Stop offset={0.45} stopColor={color} stopOpacity={0} />
+            <Stop offset={1} stopColor={color} stopOpacity={0.32} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx="50%" cy="50%" r="50%" fill="url(#pulse)" />
+      </Svg>
+    </Animated.View>
+  );
 }
 
-const useStyles = createStyleHook(({ map }) => ({
-  circle: {
-    position: 'absolute',
-    width: DIAMETER,
-    height: DIAMETER,
-    borderRadius: DIAMETER / 2,
-    backgroundColor: map.route,
-  },
-}));
+const styles = StyleSheet.create({
+  ring: { position: 'absolute' },
+});

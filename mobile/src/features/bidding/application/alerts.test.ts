@@ -28,6 +28,33 @@ test('a request in the background shows the notification', async () => {
   expect(device.alertChannel.show).toHaveBeenCalledWith(request, 30_000);
 });
 
+describe('after a notification has brought the app over the lock screen', () => {
+  async function launchOverLockScreen() {
+    const app = await launchWithAlert({ prepare: ({ phone }) => phone.setForeground(false) });
+    app.phone.setForeground(true);
+    return app;
+  }
+
+  it('shows the notification for a queued request too', async () => {
+    const { server, device } = await launchOverLockScreen();
+    const queuedRequest = buildRequest();
+    server.sendEvent('request:new', queuedRequest);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(device.alertChannel.show).toHaveBeenLastCalledWith(queuedRequest, 30_000);
+  });
+
+  it('shows none for a request that arrives on screen after the alert has closed', async () => {
+    const { services, server, device, request } = await launchOverLockScreen();
+    services.bidding.skipRequest(request.id);
+
+    server.sendEvent('request:new', buildRequest());
+
+    expect(device.alertChannel.show).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('an alert never outlasts its request', async () => {
   const { services, server } = await launchApp();
 

@@ -5,21 +5,26 @@ import type { Preferences } from '@/features/settings/application/preferencesSer
 
 import type { BiddingState, RequestAlert } from '../domain/biddingState';
 
-/** Makes the ringtone and the notification match the alert that has just opened or closed. */
-export function signalAlert(
-  device: DeviceAdapters,
-  alert: RequestAlert | null,
-  { ringtone, volume }: Preferences,
-): void {
-  if (!alert?.shouldRing) {
-    device.soundPlayer.stopRingtone();
-    void device.alertChannel.dismiss();
-    return;
-  }
-  const timeoutMs = alert.endsAt - alert.startedAt;
-  device.soundPlayer.startRingtone({ ringtone, volume, timeoutMs });
-  // On screen, a heads-up notification would only cover the alert's countdown.
-  if (!device.appLifecycle.isForeground()) void device.alertChannel.show(alert.request, timeoutMs);
+type AlertSignaler = (alert: RequestAlert | null, preferences: Preferences) => void;
+
+/** Returns a function that makes the ringtone and the notification match the current alert. */
+export function createAlertSignaler(device: DeviceAdapters): AlertSignaler {
+  let isNotificationShown = false;
+
+  return function signalAlert(alert, { ringtone, volume }) {
+    if (!alert?.shouldRing) {
+      isNotificationShown = false;
+      device.soundPlayer.stopRingtone();
+      void device.alertChannel.dismiss();
+      return;
+    }
+    const timeoutMs = alert.endsAt - alert.startedAt;
+    device.soundPlayer.startRingtone({ ringtone, volume, timeoutMs });
+    // On screen, a notification would only cover the countdown. But it also keeps the app over the
+    // lock screen until `timeoutMs`, so an alert that directly follows a notified one needs its own.
+    isNotificationShown ||= !device.appLifecycle.isForeground();
+    if (isNotificationShown) void device.alertChannel.show(alert.request, timeoutMs);
+  };
 }
 
 /** Shows a toast for each bid that has just been lost or has expired. */

@@ -20,7 +20,7 @@ import type { PreferencesService } from '@/features/settings/application/prefere
 
 import * as reducers from '../domain/biddingReducers';
 import { INITIAL_BIDDING_STATE, type BiddingState } from '../domain/biddingState';
-import { announceBidOutcomes, signalAlert } from './biddingEffects';
+import { announceBidOutcomes, createAlertSignaler } from './biddingEffects';
 
 export interface BiddingService {
   store: StoreApi<BiddingState>;
@@ -53,6 +53,7 @@ interface Dependencies {
 export function createBiddingService(dependencies: Dependencies): BiddingService {
   const { device, api, clock, preferences } = dependencies;
   const store = createStore(() => INITIAL_BIDDING_STATE);
+  const signalAlert = createAlertSignaler(device);
   let alertTimeoutId: ReturnType<typeof setTimeout> | undefined;
   /** The latest bid without a response. A retry reuses its ID, so it cannot create a second bid. */
   let unconfirmedBid: CreateBidBody | null = null;
@@ -120,7 +121,7 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
   store.subscribe(announceBidOutcomes);
   store.subscribe(({ alert }, previousState) => {
     if (alert === previousState.alert) return;
-    signalAlert(device, alert, preferences.store.getState());
+    signalAlert(alert, preferences.store.getState());
     scheduleAlertExpiry();
   });
   device.alertChannel.onDismiss(() => device.soundPlayer.stopRingtone());

@@ -23,6 +23,10 @@ export function stepFare(fareLkr: number, direction: -1 | 1): number | null {
   return validateFare(fareLkr + direction * FARE_STEP_LKR);
 }
 
+function roundToStep(fareLkr: number): number {
+  return Math.round(fareLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
+}
+
 /**
  * Returns four multiples of `FARE_STEP_LKR` that span the range, the second being the default fare
  * where there is room. A range that holds fewer than four multiples returns all of them.
@@ -30,10 +34,10 @@ export function stepFare(fareLkr: number, direction: -1 | 1): number | null {
 export function listFarePresets({ minLkr, maxLkr, defaultLkr }: SuggestedFare): number[] {
   const first = Math.ceil(minLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
   const fourth = Math.floor(maxLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
-  const second = Math.min(Math.max(defaultLkr, first + FARE_STEP_LKR), fourth - 2 * FARE_STEP_LKR);
-  const third = Math.round((second + fourth) / 2 / FARE_STEP_LKR) * FARE_STEP_LKR;
-  const presets = new Set([first, second, third, fourth]);
-  return [...presets].filter((fareLkr) => fareLkr >= minLkr && fareLkr <= maxLkr);
+  const isDefaultInside = defaultLkr > first && defaultLkr < fourth - FARE_STEP_LKR;
+  const second = isDefaultInside ? defaultLkr : roundToStep(first + (fourth - first) / 3);
+  const third = roundToStep((second + fourth) / 2);
+  return [...new Set([first, second, third, fourth])];
 }
 
 export type RangePosition = 'below' | 'within' | 'above';

@@ -40,6 +40,7 @@ export function AlertActions({
         label={t('alert.skip')}
         isDisabled={isSubmitting}
         onPress={onSkip}
+        style={styles.skip}
       />
       <Button
         variant="accent"
@@ -56,5 +57,6 @@ export function AlertActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  skip: { minWidth: 80 },
   submit: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { spacing } from '@/core/theme/theme';
 import { Text } from '@/shared/components/Text';
+import { overlayStore } from '@/shared/overlayStore';
 
 import { useBidding } from '../application/biddingService';
 import type { RequestAlert } from '../domain/biddingState';
@@ -14,9 +15,19 @@ export function AlertHeader({ alert }: { alert: RequestAlert }): ReactNode {
   const { t } = useTranslation();
   const queuedCount = useStore(useBidding().store, (state) => state.queuedRequests.length);
   const hasQueue = queuedCount > 0;
+  const [height, setHeight] = useState(0);
+
+  // A toast about another bid must not cover the countdown.
+  useEffect(() => {
+    overlayStore.setState({ toastTopOffset: height });
+    return () => overlayStore.setState({ toastTopOffset: 0 });
+  }, [height]);
 
   return (
-    <View style={styles.header}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.header}
+    >
       <View style={styles.texts}>
         <Text role="heading" variant="heading" color="onBrand">
           {t(`alert.title.${alert.request.vehicleType}`)}

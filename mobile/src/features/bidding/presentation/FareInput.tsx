@@ -45,7 +45,7 @@ export function FareInput({ text, isInvalid, ...inputProps }: FareInputProps): R
           aria-label={t('alert.fare')}
           value={text}
           inputMode="numeric"
-          enterKeyHint="done"
+          returnKeyType="done"
           maxLength={MAX_TEXT_LENGTH}
           selectTextOnFocus
           allowFontScaling={false}
@@ -66,8 +66,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexShrink: 1,
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
-    borderBottomWidth: 2,
-    borderColor: colors.divider,
+    marginBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
   },
   invalidField: { borderColor: colors.danger },
   spacer: { paddingHorizontal: spacing.xs, opacity: 0 },

@@ -59,7 +59,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: sizes.mainAction,
+    width: 52,
     height: sizes.mainAction,
     borderWidth: 1,
     borderColor: colors.outline,

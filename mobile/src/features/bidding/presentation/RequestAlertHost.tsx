@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -37,18 +36,17 @@ function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
   }
 
   return (
-    <Animated.View
+    <View
       role="alertdialog"
       aria-modal
       aria-label={t(`alert.title.${alert.request.vehicleType}`)}
-      entering={FadeIn}
       onStartShouldSetResponderCapture={handleTouchCapture}
       style={styles.dialog}
     >
       <StatusBar style="light" />
       {/* The key gives each queued request its own fare, countdown and tap guard. */}
       <AlertContent key={alert.request.id} alert={alert} />
-    </Animated.View>
+    </View>
   );
 }
 

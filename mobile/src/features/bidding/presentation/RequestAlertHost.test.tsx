@@ -1,0 +1,189 @@
+import { refuseWith, replyWith } from '@test/FakeServer';
+import { getToastMessage, launchApp, type LaunchedApp } from '@test/launchApp';
+import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '@test/records';
+import { renderApp } from '@test/renderApp';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
+
+import type { RideRequest } from '@/core/http/generated/types.gen';
+import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
+
+import { ALERT_DURATION_MS } from '../domain/biddingReducers';
+import * as fareControlsModule from './FareControls';
+
+const PICKUP_ROUTE = { polyline: '', distanceKm: 1.9, durationMin: 5, steps: [] };
+
+afterEach(() => jest.restoreAllMocks());
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function sendRequest({ server }: LaunchedApp, overrides?: Partial<RideRequest>) {
+  const request = buildRequest(overrides);
+  await act(async () => server.sendEvent('request:new', request));
+  await advanceTime(TAP_GUARD_MS);
+  return request;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(1);
+}
+
+async function openApp() {
+  const app = await launchApp();
+  const { getPathname } = await renderApp(app);
+  return { ...app, getPathname };
+}
+
+describe('the figures', () => {
+  it('show the pickup distance as approximate until the road route arrives', async () => {
+    const app = await openApp();
+    const sendRoute = app.server.holdReply(/^GET \/route/);
+    await sendRequest(app);
+    expect(screen.getByText('About 700 m to pickup')).toBeOnTheScreen();
+
+    sendRoute(replyWith(PICKUP_ROUTE));
+    await advanceTime(1);
+
+    expect(screen.getByText('1.9 km to pickup · 5 min')).toBeOnTheScreen();
+  });
+
+  it('subtract the fuel for the drive to the pickup and for the trip', async () => {
+    const app = await openApp();
+    app.server.setHandler(/^GET \/route/, () => replyWith(PICKUP_ROUTE));
+    app.services.preferences.update({ fuelCost: { kmPerLitre: 25, pricePerLitreLkr: 300 } });
+
+    await sendRequest(app, { distanceKm: 3.1 });
+
+    expect(screen.getByText('You keep Rs. 315')).toBeOnTheScreen();
+    expect(screen.getByText('About Rs. 255 after fuel')).toBeOnTheScreen();
+  });
+});
+
+describe('a submitted bid', () => {
+  it('opens the Bids tab from a screen above the tabs', async () => {
+    const app = await openApp();
+    await act(async () => router.navigate('/phone-check'));
+    await sendRequest(app);
+
+    await pressButton(/Submit bid/);
+
+    expect(app.getPathname()).toBe('/bids');
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it("opens the Bids tab from the previous trip's summary", async () => {
+    const app = await launchApp({ serverState: { trip: buildTrip({ state: 'in_progress' }) } });
+    app.services.trip.sendCommand('complete');
+    const { getPathname } = await renderApp(app);
+    await sendRequest(app);
+
+    await pressButton(/Submit bid/);
+
+    expect(getPathname()).toBe('/bids');
+  });
+
+  it('leaves the trip open if it won before its response arrived', async () => {
+    const app = await openApp();
+    const sendReply = app.server.holdReply(/^POST \/bids/);
+    const bid = buildBid({ requestId: (await sendRequest(app)).id });
+    await pressButton(/Submit bid/);
+
+    await act(async () => {
+      app.server.sendEvent('bid:update', { ...bid, status: 'won', trip: buildTrip() });
+      sendReply(replyWith(bid));
+    });
+    await advanceTime(1);
+
+    expect(app.getPathname()).toBe('/trip');
+  });
+
+  it('keeps its fare for a retry after a failure', async () => {
+    const app = await openApp();
+    app.server.setHandler(/^POST \/bids/, () => refuseWith(503, 'service_unavailable'));
+    await sendRequest(app);
+    await pressButton(/Raise the fare/);
+
+    await pressButton(/Submit bid/);
+
+    expect(screen.getByRole('button', { name: 'Try again · Rs. 360' })).toBeEnabled();
+  });
+
+  it('reports a failure that arrives after the alert has closed', async () => {
+    const app = await openApp();
+    const sendReply = app.server.holdReply(/^POST \/bids/);
+    await sendRequest(app);
+    await pressButton(/Submit bid/);
+    await advanceTime(ALERT_DURATION_MS);
+
+    sendReply(refuseWith(503, 'service_unavailable'));
+    await advanceTime(1);
+
+    expect(getToastMessage()).toBe('We couldn’t confirm your bid to Fathima.');
+  });
+
+  it('shows no outcome when its countdown ends without a connection', async () => {
+    const app = await openApp();
+    const request = await sendRequest(app);
+    await pressButton(/Submit bid/);
+    await act(async () => app.server.setReachable(false));
+
+    jest.setSystemTime(Date.parse(request.expiresAt));
+    await advanceTime(1000);
+
+    expect(screen.getByText('Checking the result…')).toBeOnTheScreen();
+  });
+});
+
+test('a tap meant for a request that has just closed does not bid on the next one', async () => {
+  const app = await openApp();
+  const { id } = await sendRequest(app);
+  await sendRequest(app);
+
+  await act(async () => app.server.sendEvent('request:closed', { id, status: 'assigned' }));
+  await pressButton(/Submit bid/);
+
+  expect(app.server.listCalls(/^POST \/bids/)).toEqual([]);
+});
+
+test("Android's Back skips the request", async () => {
+  const app = await openApp();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await sendRequest(app);
+  const handleBack = addListener.mock.lastCall![1] as () => boolean;
+
+  await act(async () => handleBack());
+
+  expect(screen.queryByText('New tuk request')).not.toBeOnTheScreen();
+});
+
+describe('the fare controls', () => {
+  async function openAlert() {
+    const FareControls = jest.spyOn(fareControlsModule, 'FareControls');
+    const app = await openApp();
+    await sendRequest(app);
+    expect(FareControls).toHaveBeenCalled();
+    return { ...app, FareControls: FareControls.mockClear() };
+  }
+
+  it('do not render on a countdown tick', async () => {
+    const { FareControls } = await openAlert();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('20');
+    expect(FareControls).not.toHaveBeenCalled();
+  });
+
+  it('do not render on a GPS fix', async () => {
+    const { FareControls, phone } = await openAlert();
+
+    await act(async () => phone.sendFix(buildFix(moveNorth(PICKUP, 50))));
+
+    expect(FareControls).not.toHaveBeenCalled();
+  });
+});

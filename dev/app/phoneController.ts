@@ -1,12 +1,7 @@
-import type { Language, Location, RideRequest } from '@/core/http/generated/types.gen';
+import type { Location, RideRequest } from '@/core/http/generated/types.gen';
+import type { Preferences } from '@/features/settings/application/preferencesService';
 
 import type { PhoneConditions, PhoneState } from './fakes/phoneState';
-
-export interface Preferences {
-  language?: Language;
-  appearance?: 'system' | 'light' | 'dark';
-  emergencyContact?: { name: string; phone: string };
-}
 
 /** Everything that the simulator panel and the end-to-end tests can do to the phone. */
 export interface PhoneController extends PhoneState {
@@ -22,7 +17,7 @@ export interface PhoneController extends PhoneState {
   dismissNotification: () => void;
   /** Returns the app's session token, or null while signed out. */
   getToken: () => string | null;
-  setPreferences: (preferences: Preferences) => void;
+  setPreferences: (preferences: Partial<Preferences>) => void;
 }
 
 export interface LaunchOptions {

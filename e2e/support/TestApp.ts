@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { i18n as I18n } from 'i18next';
 
+import type { Preferences } from '@/features/settings/application/preferencesService';
+
 import type { PhoneConditions } from '../../dev/app/fakes/phoneState';
-import type { LaunchOptions, Preferences } from '../../dev/app/phoneController';
+import type { LaunchOptions } from '../../dev/app/phoneController';
 import type { TestDriver } from './TestDriver';
 import { TestPhone } from './TestPhone';
 
@@ -41,7 +43,7 @@ export class TestApp {
   }
 
   /** Changes the app's own settings. The `t` fixture follows the language. */
-  async setPreferences(preferences: Preferences): Promise<void> {
+  async setPreferences(preferences: Partial<Preferences>): Promise<void> {
     if (preferences.language) await this.i18n.changeLanguage(preferences.language);
     await this.page.evaluate((changes) => window.fakePhone.setPreferences(changes), preferences);
   }

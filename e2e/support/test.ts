@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from that pattern. */
 import { randomUUID } from 'node:crypto';
 
 import { test as baseTest, expect } from '@playwright/test';
@@ -13,6 +14,7 @@ import { startDevServer } from './serverProcesses';
 import { TestApp } from './TestApp';
 import { TestDriver } from './TestDriver';
 import { TestPhone } from './TestPhone';
+import { TripScreen } from './TripScreen';
 
 export { expect };
 
@@ -20,11 +22,13 @@ export interface TestOptions {
   /** The phone's language. */
   language: Language;
   hasSystemBars: boolean;
+  isPanelHidden: boolean;
 }
 
 interface TestFixtures {
   app: TestApp;
   phone: TestPhone;
+  tripScreen: TripScreen;
   /** A new approved tuk driver, offline. */
   driver: TestDriver;
   createDriver: (options?: DriverOptions) => Promise<TestDriver>;
@@ -44,6 +48,7 @@ interface WorkerFixtures {
 export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
   hasSystemBars: [false, { option: true }],
+  isPanelHidden: [true, { option: true }],
 
   apiUrl: [
     async ({}, provide) => {
@@ -75,13 +80,12 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
   },
   t: ({ i18n }, provide) => provide(i18n.t),
 
-  app: ({ page, i18n, apiUrl, hasSystemBars }, provide) => {
+  app: ({ page, i18n, apiUrl, hasSystemBars, isPanelHidden }, provide) => {
     const valhallaUrl = process.env.E2E_VALHALLA_URL ?? '';
-    return provide(
-      new TestApp(page, i18n, { apiUrl, valhallaUrl, hasSystemBars, isPanelHidden: true }),
-    );
+    return provide(new TestApp(page, i18n, { apiUrl, valhallaUrl, hasSystemBars, isPanelHidden }));
   },
   phone: ({ page }, provide) => provide(new TestPhone(page)),
+  tripScreen: ({ page, t }, provide) => provide(new TripScreen(page, t)),
 
   dev: ({ apiUrl }, provide) => provide(new DevApi(apiUrl)),
   passenger: ({ apiUrl }, provide) => provide(new PassengerApi(apiUrl, randomUUID)),

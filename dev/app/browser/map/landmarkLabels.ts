@@ -6,6 +6,8 @@ import { ROUTE_SOURCE } from './mapStyle';
 
 const MIN_LABEL_ZOOM = 13.75;
 const MIN_GAP_PX = 4;
+/** Leaves room for the attribution that the screens draw along the bottom of the map. */
+const BOTTOM_MARGIN_PX = 24;
 
 function doOverlap(first: DOMRect, second: DOMRect): boolean {
   return (
@@ -23,7 +25,7 @@ function isInPaddedArea(map: MapLibreMap, { left, right, top, bottom }: DOMRect)
     left > area.left &&
     right < area.right &&
     top > area.top + topPadding &&
-    bottom < area.bottom - bottomPadding
+    bottom < area.bottom - bottomPadding - BOTTOM_MARGIN_PX
   );
 }
 

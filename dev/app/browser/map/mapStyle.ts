@@ -20,9 +20,9 @@ type Widths = [number, number, number];
 
 /** Valhalla numbers road classes from 0 (motorway) to 7 (service road). */
 const ROAD_GROUPS: { classes: number[]; color: keyof MapColors; widths: Widths }[] = [
-  { classes: [7], color: 'street', widths: [0.3, 1.2, 8] },
-  { classes: [5, 6], color: 'street', widths: [0.5, 2.2, 13] },
-  { classes: [3, 4], color: 'street', widths: [1.2, 4, 18] },
+  { classes: [7], color: 'street', widths: [0.4, 1.3, 8] },
+  { classes: [5, 6], color: 'street', widths: [0.8, 2.4, 13] },
+  { classes: [3, 4], color: 'street', widths: [1.6, 4, 18] },
   { classes: [0, 1, 2], color: 'mainRoad', widths: [2.5, 6.5, 26] },
 ];
 
@@ -30,7 +30,7 @@ const ROUTE_WIDTHS: Widths = [3.5, 5, 12];
 const ROUNDED_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 function scaleWithZoom([far, middle, near]: Widths, extraWidth = 0): ExpressionSpecification {
-  const stops = [11, far + extraWidth, 14, middle + extraWidth, 17, near + extraWidth];
+  const stops = [11, far + extraWidth / 2, 14, middle + extraWidth, 17, near + extraWidth];
   return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops];
 }
 

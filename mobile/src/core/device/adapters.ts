@@ -78,7 +78,7 @@ export interface DeviceSettings {
   /** Shows the system prompt, if the system still allows one. */
   requestPermission: (permission: Permission) => Promise<void>;
   /** Opens the system screen on which the driver can meet the requirement. */
-  openSettings: (requirement: DeviceRequirement) => Promise<void>;
+  openSettings: (requirement: DeviceRequirement | 'camera') => Promise<void>;
 }
 
 /** Fixes are timed by the phone's clock. */

@@ -13,6 +13,8 @@ const ACTIVE_BORDER_WIDTH = 2;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** For a field that the heading above it already names. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   prefix?: string;
   hint?: string;
   /** Shown in place of `hint`. */
@@ -22,6 +24,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   prefix,
   hint,
   error,
@@ -40,7 +43,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <Text variant="smallStrong">{label}</Text>
+      {!isLabelHidden && <Text variant="smallStrong">{label}</Text>}
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {prefix !== undefined && (
           <View style={styles.prefix}>

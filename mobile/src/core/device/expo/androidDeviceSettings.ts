@@ -27,7 +27,8 @@ async function openBatterySettings(): Promise<void> {
   else if (!isOptimized) await openAppDetails();
 }
 
-const SETTINGS_OPENERS: Record<DeviceRequirement, () => Promise<unknown>> = {
+const SETTINGS_OPENERS: Record<DeviceRequirement | 'camera', () => Promise<unknown>> = {
+  camera: openAppDetails,
   foregroundLocation: openAppDetails,
   backgroundLocation: openAppDetails,
   preciseLocation: openAppDetails,

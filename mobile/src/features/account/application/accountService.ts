@@ -1,10 +1,15 @@
 import type { KeyValueStorage } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import type { Driver, RoadClosure, Settings, Snapshot } from '@/core/http/generated/types.gen';
+import { zSnapshot } from '@/core/http/generated/zod.gen';
+import { i18n } from '@/core/i18n/i18n';
 import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
 import { createServiceContext } from '@/core/services/createServiceContext';
 import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
+import { showToast } from '@/core/toast/toastStore';
 import type { AuthService } from '@/features/auth/application/authService';
+
+import type { RegistrationDraft } from '../domain/driverForms';
 
 /** The driver's record and what the operator publishes. Stored, so the app starts without signal. */
 export interface AccountState {
@@ -19,6 +24,10 @@ export interface AccountState {
 
 export interface AccountService {
   store: PersistedStore<AccountState>;
+  /** Stored, because Android may restart the app while its camera is open. */
+  draftStore: PersistedStore<{ draft: RegistrationDraft | null }>;
+  saveDraft: (draft: RegistrationDraft) => void;
+  refreshDriver: () => Promise<void>;
   applyDriver: (driver: Driver) => void;
   applySettings: (settings: Settings) => void;
   applyRoadClosures: (roadClosures: RoadClosure[]) => void;
@@ -41,11 +50,16 @@ export function createAccountService(
     roadClosures: [],
     isApprovalUnseen: false,
   });
+  const draftStore: AccountService['draftStore'] = createPersistedStore(storage, 'registration', {
+    draft: null,
+  });
   const deletions = createEmitter();
 
   function applyDriver(driver: Driver): void {
     const { driver: knownDriver, isApprovalUnseen } = store.getState();
     if (knownDriver?.id === driver.id && knownDriver.version >= driver.version) return;
+    // The record proves that a submission arrived, even if its response was lost.
+    if (driver.submittedAt !== knownDriver?.submittedAt) draftStore.reset();
     const wasUnderReview = knownDriver?.status === 'pending' || knownDriver?.status === 'rejected';
     store.setState({
       driver,
@@ -58,15 +72,28 @@ export function createAccountService(
     store.setState({ settings, roadClosures });
   }
 
+  function saveDraft(draft: RegistrationDraft): void {
+    // A field can report a last change, such as a picked photo, after the session has ended.
+    if (api.hasToken()) draftStore.setState({ draft });
+  }
+
+  async function refreshDriver(): Promise<void> {
+    applySnapshot(await api.request(zSnapshot, { url: '/me' }));
+  }
+
   function deleteAccount(): Promise<void> {
     return auth.endSession(async () => {
       await api.send({ method: 'DELETE', url: '/me' });
       deletions.emit();
+      showToast(i18n.t('account.deletion.done'));
     });
   }
 
   return {
     store,
+    draftStore,
+    saveDraft,
+    refreshDriver,
     applyDriver,
     applySettings: (settings) => void store.setState({ settings }),
     applyRoadClosures: (roadClosures) => void store.setState({ roadClosures }),

@@ -11,6 +11,7 @@ export async function loadStoredState(services: ConnectedServices): Promise<void
     diagnostics.load(),
     availability.load(),
     account.store.load(),
+    account.draftStore.load(),
     persistTodayEarnings(services.device.storage, services.queryClient),
     services.navigation.load(),
   ]);
@@ -23,6 +24,7 @@ export async function loadStoredState(services: ConnectedServices): Promise<void
 /** Removes the driver's data from the phone, except for the unsent queue. */
 export function clearDriverState(services: ConnectedServices): void {
   services.account.store.reset();
+  services.account.draftStore.reset();
   services.trip.reset();
   services.syncQueue.close();
   services.bidding.reset();

@@ -1,0 +1,1 @@
+export { EmergencyContactScreen as default } from '@/features/profile/presentation/EmergencyContactScreen';

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/core/i18n/describeError';
+import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
+import { InfoRow } from '@/shared/components/InfoRow';
+
+import { useAccount } from '../application/accountService';
+
+export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const deletion = useMutation({ mutationFn: useAccount().deleteAccount });
+
+  function closeUnlessPending(): void {
+    // Closing would suggest that the account is kept, although the request cannot be recalled.
+    if (!deletion.isPending) onClose();
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen
+      isDestructive
+      title={t('account.deletion.title')}
+      message={t('account.deletion.message')}
+      confirmLabel={t('account.deletion.action')}
+      cancelLabel={t('account.deletion.keep')}
+      isLoading={deletion.isPending}
+      error={deletion.error ? describeError(deletion.error) : undefined}
+      onConfirm={deletion.mutate}
+      onClose={closeUnlessPending}
+    >
+      <InfoRow
+        icon="trash"
+        iconColor="danger"
+        title={t('account.deletion.removedTitle')}
+        message={t('account.deletion.removed')}
+      />
+      <InfoRow
+        icon="receipt"
+        title={t('account.deletion.keptTitle')}
+        message={t('account.deletion.kept')}
+      />
+      <InfoRow
+        icon="flag"
+        title={t('account.deletion.flaggedTitle')}
+        message={t('account.deletion.flagged')}
+      />
+    </ConfirmationSheet>
+  );
+}

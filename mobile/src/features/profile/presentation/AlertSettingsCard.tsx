@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsPhoneReady } from '@/features/availability/application/useIsPhoneReady';
+import { usePreference } from '@/features/settings/application/preferencesService';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { ListRow } from '@/shared/components/ListRow';
+
+import { useRingtonePreview } from '../application/useRingtonePreview';
+import { VolumeSlider } from './VolumeSlider';
+
+export function AlertSettingsCard(): ReactNode {
+  const { t } = useTranslation();
+  const ringtone = usePreference('ringtone');
+  const preview = useRingtonePreview();
+  const isPhoneReady = useIsPhoneReady();
+
+  return (
+    <Card padding="rows">
+      <ListRow
+        icon="musical-notes"
+        title={t('ringtone.title')}
+        value={t(`ringtone.${ringtone}`)}
+        onPress={() => router.navigate('/settings/ringtone')}
+      />
+      <VolumeSlider onRelease={preview.start} />
+      <ListRow
+        icon="notifications"
+        title={t('phoneCheck.title')}
+        trailing={
+          <View>
+            <Badge
+              tone={isPhoneReady ? 'success' : 'warning'}
+              label={t(isPhoneReady ? 'profile.phoneReady' : 'profile.phoneNotReady')}
+            />
+          </View>
+        }
+        onPress={() => router.navigate('/phone-check')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { revalidateLogic, useSelector } from '@tanstack/react-form';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
+import { fuelCostSchema, type FuelCost } from '@/features/settings/domain/fuelCost';
+import { Button } from '@/shared/components/Button';
+import { useAppForm } from '@/shared/form/useAppForm';
+
+import { FormScreen, type FormOutcome } from './FormScreen';
+import { formatCostPerKm } from './formatCostPerKm';
+import { PurposeCard } from './PurposeCard';
+
+export function FuelCostScreen(): ReactNode {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  const savedCost = usePreference('fuelCost');
+  const [outcome, setOutcome] = useState<FormOutcome | null>(null);
+
+  function saveCost(fuelCost: FuelCost | null): void {
+    preferences.update({ fuelCost });
+    setOutcome(fuelCost ? 'saved' : 'removed');
+  }
+
+  const form = useAppForm({
+    defaultValues: {
+      kmPerLitre: String(savedCost?.kmPerLitre ?? ''),
+      pricePerLitreLkr: String(savedCost?.pricePerLitreLkr ?? ''),
+    },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: fuelCostSchema },
+    onSubmit: ({ value }) => saveCost(fuelCostSchema.parse(value)),
+  });
+  const { values, isDefaultValue } = useSelector(form.store);
+  const typedCost = fuelCostSchema.safeParse(values).data;
+
+  return (
+    <FormScreen
+      title={t('fuel.title')}
+      hasChanges={!isDefaultValue}
+      outcome={outcome}
+      footer={<Button label={t('common.save')} onPress={form.handleSubmit} />}
+    >
+      <PurposeCard
+        icon="speedometer"
+        title={typedCost ? formatCostPerKm(t, typedCost) : t('fuel.summaryTitle')}
+        message={t('fuel.message')}
+      />
+      <form.AppField name="kmPerLitre">
+        {(field) => (
+          <field.TextField
+            label={t('fuel.kmPerLitre')}
+            hint={t('fuel.kmPerLitreHint')}
+            inputMode="decimal"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="pricePerLitreLkr">
+        {(field) => (
+          <field.TextField
+            label={t('fuel.price')}
+            prefix={t('format.currency')}
+            inputMode="decimal"
+          />
+        )}
+      </form.AppField>
+      {savedCost && (
+        <Button
+          variant="text"
+          color="danger"
+          icon="trash-outline"
+          label={t('fuel.remove')}
+          onPress={() => saveCost(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}

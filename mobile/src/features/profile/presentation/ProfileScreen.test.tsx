@@ -1,0 +1,50 @@
+import { flushPromises, launchApp } from '@test/launchApp';
+import { buildRequest, buildTrip } from '@test/records';
+import { renderApp } from '@test/renderApp';
+import { pressControl, typeText } from '@test/userActions';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+async function startVolumePreview(percent: number) {
+  const app = await launchApp();
+  await renderApp(app, '/profile');
+  fireEvent(screen.getByLabelText('Ringtone volume'), 'slidingComplete', percent);
+  await act(flushPromises);
+  app.device.soundPlayer.stopRingtone.mockClear();
+  return app;
+}
+
+test('releasing the slider plays the ringtone at the new volume', async () => {
+  const { device } = await startVolumePreview(60);
+
+  expect(device.soundPlayer.startRingtone).toHaveBeenCalledWith(
+    expect.objectContaining({ ringtone: 'horn', volume: 0.6 }),
+  );
+});
+
+test('leaving Profile stops the preview', async () => {
+  const { device } = await startVolumePreview(60);
+
+  await pressControl('tab', 'Bids');
+
+  expect(device.soundPlayer.stopRingtone).toHaveBeenCalled();
+});
+
+test('the end of a preview does not silence a request that arrived during it', async () => {
+  const { device, server } = await startVolumePreview(60);
+  await act(async () => server.sendEvent('request:new', buildRequest()));
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(device.soundPlayer.startRingtone).toHaveBeenCalledTimes(2);
+  expect(device.soundPlayer.stopRingtone).not.toHaveBeenCalled();
+});
+
+test('unsaved changes do not keep a won trip from opening', async () => {
+  const app = await launchApp();
+  const { getPathname } = await renderApp(app, '/settings/edit');
+  await typeText('Full name', 'Nuwan Perera');
+
+  await act(async () => app.services.trip.applyTrip(buildTrip()));
+
+  expect(getPathname()).toBe('/trip');
+});

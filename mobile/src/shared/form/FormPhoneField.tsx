@@ -1,0 +1,13 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { COUNTRY_CODE } from '@/core/phone/mobilePhone';
+
+import { FormTextField } from './FormTextField';
+
+const NUMBER_TEMPLATE = '7X XXX XXXX';
+
+export function FormPhoneField(props: ComponentProps<typeof FormTextField>): ReactNode {
+  return (
+    <FormTextField prefix={COUNTRY_CODE} placeholder={NUMBER_TEMPLATE} inputMode="tel" {...props} />
+  );
+}

@@ -69,9 +69,10 @@ export function useTripQuery(tripId: string, isEnabled: boolean): UseQueryResult
 
 /** Refetches what is on screen. Later pages are dropped first, or each would be downloaded again. */
 export function invalidateEarnings(queryClient: QueryClient): Promise<void> {
-  queryClient.setQueriesData<EarningsPages>(
-    { queryKey: PAGES_KEY },
-    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-  );
+  queryClient.setQueriesData<EarningsPages>({ queryKey: PAGES_KEY }, (data) => {
+    // Returning undefined leaves the query as it is, with its error.
+    if (!data || data.pages.length === 1) return undefined;
+    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  });
   return queryClient.invalidateQueries({ queryKey: EARNINGS_KEY });
 }

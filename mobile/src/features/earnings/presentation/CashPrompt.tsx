@@ -15,7 +15,7 @@ import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 interface CashPromptProps {
   trip: Trip;
-  /** Omits the check mark, for a short screen. */
+  /** Shrinks the check mark, for a short screen. */
   isCompact: boolean;
 }
 
@@ -30,14 +30,15 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
 
   return (
     <View style={styles.prompt}>
-      {!isCompact && (
-        <Animated.View entering={ZoomIn.springify()} style={styles.mark}>
-          <View style={styles.halo} />
-          <View style={styles.disc}>
-            <Icon name="checkmark-sharp" size={40} color="onAccent" />
-          </View>
-        </Animated.View>
-      )}
+      <Animated.View
+        entering={ZoomIn.springify()}
+        style={isCompact ? styles.compactMark : styles.mark}
+      >
+        <View style={styles.halo} />
+        <View style={styles.disc}>
+          <Icon name="checkmark-sharp" size={isCompact ? 24 : 40} color="onAccent" />
+        </View>
+      </Animated.View>
       <View accessible role="heading">
         <Text color="onBrandSecondary" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {t('tripSummary.collect', { name: trip.passengerFirstName })}
@@ -68,9 +69,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  mark: { marginBottom: spacing.sm, padding: spacing.sm + 2 },
+  mark: { width: 92, height: 92, marginBottom: spacing.sm, padding: 10 },
+  compactMark: { width: 50, height: 50, padding: 5 },
   halo: {
     position: 'absolute',
     inset: 0,
@@ -79,10 +81,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     opacity: 0.22,
   },
   disc: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    width: 72,
-    height: 72,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

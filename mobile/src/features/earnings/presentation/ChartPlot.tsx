@@ -37,7 +37,11 @@ export function ChartPlot({ bars, selectedBar, describeBar }: ChartPlotProps): R
         accessible
         role="img"
         aria-label={describeBar(bar)}
-        style={[styles.bar, bar === selectedBar && styles.selectedBar, { height }]}
+        style={[
+          styles.bar,
+          bar === selectedBar ? styles.selectedBar : styles.filledBar,
+          { height },
+        ]}
       />
     );
   }
@@ -66,5 +70,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: 5,
     backgroundColor: colors.brandMuted,
   },
+  filledBar: { backgroundColor: colors.onBrandSecondary, opacity: 0.55 },
   selectedBar: { backgroundColor: colors.accent },
 }));

@@ -22,8 +22,7 @@ import { LoadError } from './LoadError';
 import { PaymentList } from './PaymentList';
 import { RetryBanner } from './RetryBanner';
 import { SkeletonGroup } from './SkeletonGroup';
-
-const BALANCE_CARD_HEIGHT = 162;
+import { TotalsSkeleton } from './TotalsSkeleton';
 
 export function CommissionScreen(): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +48,11 @@ export function CommissionScreen(): ReactNode {
       footer={callButton}
       {...pullToRefresh}
     >
-      {query.isPending && <SkeletonGroup leadHeight={BALANCE_CARD_HEIGHT} rowCount={3} />}
+      {query.isPending && (
+        <SkeletonGroup rowCount={3}>
+          <TotalsSkeleton />
+        </SkeletonGroup>
+      )}
       {query.isLoadingError && (
         <LoadError title={t('commission.errorTitle')} error={query.error} onRetry={refetch} />
       )}

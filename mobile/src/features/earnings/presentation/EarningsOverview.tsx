@@ -14,8 +14,7 @@ import { LoadError } from './LoadError';
 import { RetryBanner } from './RetryBanner';
 import { SkeletonGroup } from './SkeletonGroup';
 import { TotalsCard } from './TotalsCard';
-
-const TOTALS_CARD_HEIGHT = 316;
+import { TotalsSkeleton } from './TotalsSkeleton';
 
 /** A list's header cannot flex, so this share of the window centres an empty or error state. */
 const STATUS_HEIGHT_FRACTION = 0.56;
@@ -33,7 +32,11 @@ export function EarningsOverview({ range, report, query }: EarningsOverviewProps
   const refetch = (): void => void invalidateEarnings(queryClient);
 
   if (query.isPending) {
-    return <SkeletonGroup leadHeight={TOTALS_CARD_HEIGHT} rowCount={hasRows ? 1 : 4} />;
+    return (
+      <SkeletonGroup rowCount={hasRows ? 1 : 4}>
+        <TotalsSkeleton hasChart />
+      </SkeletonGroup>
+    );
   }
   if (query.isLoadingError && !hasRows) {
     return (

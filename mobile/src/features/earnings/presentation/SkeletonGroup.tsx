@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/theme';
 import { Card } from '@/shared/components/Card';
 import { Skeleton } from '@/shared/components/Skeleton';
 
 interface SkeletonGroupProps {
-  /** The height of the card or map that precedes the rows. */
-  leadHeight?: number;
   rowCount: number;
+  /** The placeholder of the card or map that precedes the rows. */
+  children?: ReactNode;
 }
 
-export function SkeletonGroup({ leadHeight, rowCount }: SkeletonGroupProps): ReactNode {
+export function SkeletonGroup({ rowCount, children }: SkeletonGroupProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.group}>
-      {leadHeight !== undefined && <Skeleton height={leadHeight} radius={radii.card} />}
+      {children}
       <Card style={styles.rows}>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>

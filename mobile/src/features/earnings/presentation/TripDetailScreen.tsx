@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { spacing } from '@/core/theme/theme';
+import { radii, spacing } from '@/core/theme/theme';
 import { useTrip } from '@/features/trip/application/tripService';
 import { Badge } from '@/shared/components/Badge';
 import { Banner } from '@/shared/components/Banner';
 import { Screen } from '@/shared/components/Screen';
+import { Skeleton } from '@/shared/components/Skeleton';
 
 import { useDayStart } from '../application/useDayStart';
 import { useTripQuery } from '../data/earningsQueries';
@@ -44,7 +45,9 @@ export function TripDetailScreen(): ReactNode {
           onRetry={() => void query.refetch()}
         />
       ) : (
-        <SkeletonGroup leadHeight={ROUTE_CARD_HEIGHT} rowCount={4} />
+        <SkeletonGroup rowCount={4}>
+          <Skeleton height={ROUTE_CARD_HEIGHT} radius={radii.card} />
+        </SkeletonGroup>
       )}
     </Screen>
   );
@@ -112,5 +115,5 @@ function CancellationBanner({ trip }: { trip: Trip }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
+  cards: { gap: spacing.md, paddingTop: spacing.xs },
 });

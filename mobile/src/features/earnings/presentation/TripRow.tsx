@@ -36,13 +36,14 @@ export function TripRow({ row, isFirstOfDay, isLastOfDay }: TripRowProps): React
 
   return (
     <View style={[styles.segment, isFirstOfDay && styles.first, isLastOfDay && styles.last]}>
+      {!isFirstOfDay && <View style={styles.divider} />}
       <Touchable
         aria-label={row.isUnsynced ? t('earnings.row.unsynced', { description }) : description}
         onPress={() => router.navigate(`/trips/${row.id}`)}
         style={styles.row}
       >
         <View style={styles.lines}>
-          <View style={styles.line}>
+          <View style={[styles.line, styles.titleLine]}>
             <Text
               variant="bodyStrong"
               color={isCancelled ? 'textSecondary' : 'text'}
@@ -78,7 +79,6 @@ export function TripRow({ row, isFirstOfDay, isLastOfDay }: TripRowProps): React
         </View>
         <Icon name="chevron-forward" size={18} color="outline" />
       </Touchable>
-      {!isLastOfDay && <View style={styles.divider} />}
     </View>
   );
 }
@@ -106,6 +106,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  // Equal for a badge and an amount: FlashList ignores a 1 dp difference, and rows would overlap.
+  titleLine: { minHeight: 26 },
   details: { flexWrap: 'wrap', justifyContent: 'space-between' },
   dropoff: { flex: 1 },
   cancelledBadge: { alignSelf: 'center' },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
 
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useRefreshControl } from '../hooks/useRefreshControl';
 import { ScreenHeader } from './ScreenHeader';
 
 /** Space below the focused field, so that its error shows above the keyboard. */
@@ -46,16 +47,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const backgroundColor = colors[background];
-
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surfaceRaised}
-    />
-  );
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
 
   return (
     <View

@@ -2,18 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { CommissionBalance } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { useAccount } from '@/features/account/application/accountService';
+import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
-import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
 import { usePullToRefresh } from '../application/usePullToRefresh';
 import { useCommissionBalanceQuery } from '../data/earningsQueries';
@@ -26,20 +24,14 @@ import { TotalsSkeleton } from './TotalsSkeleton';
 
 export function CommissionScreen(): ReactNode {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
-  const officePhone = useStore(useAccount().store, (state) => state.settings?.officePhone);
+  const callOffice = useCallOffice();
   const query = useCommissionBalanceQuery();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const refetch = (): void => void query.refetch();
 
-  const callButton = officePhone ? (
-    <Button
-      variant="outline"
-      icon="call"
-      label={t('common.callOffice')}
-      onPress={() => openUrl(`tel:${officePhone}`)}
-    />
-  ) : null;
+  const callButton = callOffice && (
+    <Button variant="outline" icon="call" label={t('common.callOffice')} onPress={callOffice} />
+  );
 
   return (
     <Screen

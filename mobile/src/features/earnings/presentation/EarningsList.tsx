@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
-import { useTheme } from '@/core/theme/useTheme';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
+import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 
 import { useDayStart } from '../application/useDayStart';
 import type { EarningsResult } from '../application/useEarnings';
@@ -26,9 +26,9 @@ interface EarningsListProps extends EarningsResult {
 
 /** The report's trips by day, with paging and pull to refresh. */
 export function EarningsList({ report, query, header }: EarningsListProps): ReactNode {
-  const { colors } = useTheme();
   const queryClient = useQueryClient();
   const { isRefreshing, onRefresh } = usePullToRefresh(() => invalidateEarnings(queryClient));
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
   const items = useMemo(() => groupRowsByDay(report), [report]);
 
   function loadNextPage(): void {
@@ -50,15 +50,7 @@ export function EarningsList({ report, query, header }: EarningsListProps): Reac
       onEndReachedThreshold={1}
       // The totals must stay in view when a new trip is inserted above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );

@@ -42,11 +42,11 @@ export function ManeuverIcon({ step, size, color }: ManeuverIconProps): ReactNod
       </G>
       {step.roundaboutExit !== undefined && (
         <SvgText
-          x={19}
-          y={25}
+          x={22}
+          y={26}
           textAnchor="middle"
           fontFamily={getTextStyle('figure').fontFamily}
-          fontSize={18}
+          fontSize={17}
           fill={colors.onBrand}
         >
           {step.roundaboutExit}

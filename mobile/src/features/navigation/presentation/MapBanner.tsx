@@ -10,7 +10,7 @@ import { Text } from '@/shared/components/Text';
 export const BANNER_ICON_SIZE = 56;
 
 /** Larger text would leave no room for the map. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALES = { title: 1.1, message: 1.3 };
 
 const CONTENT_COLORS = {
   brand: 'onBrand',
@@ -44,15 +44,15 @@ export function MapBanner({
       <View accessible style={styles.content}>
         {icon}
         <View style={styles.texts}>
-          <Text variant={titleVariant} color={color} allowFontScaling={titleVariant === 'heading'}>
+          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
             {title}
           </Text>
           {message !== undefined && (
             <Text
               variant="large"
               color={color}
-              numberOfLines={3}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.message}
             >
               {message}
             </Text>

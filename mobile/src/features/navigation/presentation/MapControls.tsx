@@ -12,43 +12,36 @@ import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 import { createMapsUrl } from '../application/createMapsUrl';
 import type { CameraMode } from './mapScene';
 
-/** The height that a column of three controls and the map credit need. */
-const MIN_COLUMN_HEIGHT = 212;
-
 interface MapControlsProps {
   /** Null without an active leg, which hides the controls that concern the route. */
   destination: Stop | null;
   cameraMode: CameraMode;
-  availableHeight: number;
   onChangeCameraMode: (cameraMode: CameraMode) => void;
 }
 
-/** A column on the right or, on a short screen, a row that leaves its middle to the vehicle. */
+/** Two controls on each side, since a column of more does not fit a short screen. */
 export function MapControls({
   destination,
   cameraMode,
-  availableHeight,
   onChangeCameraMode,
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const isColumn = availableHeight >= MIN_COLUMN_HEIGHT;
 
   return (
     <View style={styles.controls}>
-      <View style={styles.row}>
+      <View style={styles.column}>
+        {destination && <MuteButton />}
         {destination && (
           <IconButton
             variant="floating"
-            icon="open-outline"
+            icon="map"
             label={t('navigation.controls.openMaps')}
             onPress={() => openUrl(createMapsUrl(destination))}
           />
         )}
-        {destination && !isColumn && <MuteButton />}
       </View>
-      <View style={isColumn ? styles.column : styles.row}>
-        {destination && isColumn && <MuteButton />}
+      <View style={styles.column}>
         {cameraMode !== 'follow' && (
           <IconButton
             variant="floating"
@@ -60,7 +53,7 @@ export function MapControls({
         {cameraMode === 'follow' && destination && (
           <IconButton
             variant="floating"
-            icon="map-outline"
+            icon="expand"
             label={t('navigation.controls.overview')}
             onPress={() => onChangeCameraMode('overview')}
           />
@@ -93,6 +86,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
 });

@@ -29,7 +29,7 @@ export function MissingRouteBanner({ destination }: { destination: Stop }): Reac
         <ActivityIndicator aria-hidden size="large" color={colors.accent} style={styles.spinner} />
       }
       title={t(hasFix ? 'navigation.loading' : 'navigation.locating')}
-      message={t('navigation.headTo', { stop: destination.label })}
+      message={destination.label}
     />
   );
 }

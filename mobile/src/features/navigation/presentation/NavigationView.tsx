@@ -1,8 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
 import { BottomPanel } from '@/shared/components/BottomPanel';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
@@ -17,8 +18,8 @@ import { StatusChips } from './StatusChips';
 import { ThenHint } from './ThenHint';
 import { useCameraMode } from './useCameraMode';
 
-/** The panel shrinks before the uncovered map gets shorter than this. */
-const MIN_UNCOVERED_HEIGHT = 120;
+/** Room for the map controls. The panel scrolls rather than take any of it. */
+const MIN_UNCOVERED_HEIGHT = 148;
 
 interface NavigationViewProps {
   itinerary: Itinerary;
@@ -30,6 +31,7 @@ interface NavigationViewProps {
 
 /** A full-screen map under the guidance banner, the map controls and a bottom panel. */
 export function NavigationView({ itinerary, banner, children }: NavigationViewProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [cameraMode, changeCameraMode] = useCameraMode();
   const [layout, setLayout] = useState({ headerHeight: 0, uncoveredHeight: 0, panelHeight: 0 });
@@ -52,6 +54,7 @@ export function NavigationView({ itinerary, banner, children }: NavigationViewPr
         layout={layout}
         onGesture={() => changeCameraMode('free')}
       />
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View
         onLayout={(event) => storeHeight('headerHeight', event)}
         style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
@@ -70,7 +73,6 @@ export function NavigationView({ itinerary, banner, children }: NavigationViewPr
         <MapControls
           destination={leg && itinerary[leg]}
           cameraMode={cameraMode}
-          availableHeight={layout.uncoveredHeight}
           onChangeCameraMode={changeCameraMode}
         />
         <MapCredit />
@@ -82,8 +84,9 @@ export function NavigationView({ itinerary, banner, children }: NavigationViewPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ map }) => ({
   container: { flex: 1 },
+  statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: map.land, opacity: 0.8 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   chips: {
     flexDirection: 'row',
@@ -102,4 +105,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   panel: { marginTop: 0 },
-});
+}));

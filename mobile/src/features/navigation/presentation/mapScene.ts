@@ -1,4 +1,5 @@
 import type { MapCamera, MapPadding, MapRoute, MapVehicle } from '@/core/device/mapView';
+import { ruler, toPoint } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location } from '@/core/http/generated/types.gen';
 
@@ -17,11 +18,14 @@ export interface MapLayout {
 const CRUISE_ZOOM = 16.3;
 const TURN_ZOOM = 17;
 const TURN_ZOOM_DISTANCE_M = 300;
+const LOOKAHEAD_DISTANCE_M = 30;
+const MAX_LOOKAHEAD_TURN_DEG = 45;
 /** The fraction of the uncovered height that stays below the followed vehicle. */
 const REAR_VIEW_FRACTION = 0.24;
 const MIN_REAR_VIEW_DP = 48;
 /** The fit's own margin supplies the rest of a control's width. */
-const CONTROL_INSET_DP = 56;
+const CONTROL_INSET_DP = 60;
+const CREDIT_INSET_DP = 16;
 
 export function getMapVehicle(
   fix: LocationFix | null,
@@ -44,6 +48,19 @@ export function getMapRoute(
   return { path: [vehicle.location, destination], isApproximate: true };
 }
 
+/** Aims at the road ahead, so that the map does not swing with each kink of a hill lane. */
+function getCameraHeadingDeg(
+  { headingDeg, isOffRoute }: NavigationState,
+  path: Location[],
+): number {
+  if (isOffRoute) return headingDeg;
+  const line = path.map(toPoint);
+  const lookaheadDeg = ruler.bearing(ruler.along(line, 0), ruler.along(line, LOOKAHEAD_DISTANCE_M));
+  const turnDeg = ((lookaheadDeg - headingDeg + 540) % 360) - 180;
+  const limitedTurnDeg = Math.sign(turnDeg) * Math.min(Math.abs(turnDeg), MAX_LOOKAHEAD_TURN_DEG);
+  return (headingDeg + limitedTurnDeg + 360) % 360;
+}
+
 interface CameraSubjects {
   guidance: NavigationState | null;
   vehicle: MapVehicle | undefined;
@@ -55,9 +72,10 @@ interface CameraSubjects {
 export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCamera {
   const { guidance, vehicle, route, destination } = subjects;
   if (mode === 'free') return { mode };
-  if (mode === 'follow' && vehicle && guidance && !guidance.hasArrived) {
+  if (mode === 'follow' && vehicle && route && guidance && !guidance.hasArrived) {
     const zoom = guidance.nextStepDistanceM <= TURN_ZOOM_DISTANCE_M ? TURN_ZOOM : CRUISE_ZOOM;
-    return { mode, center: vehicle.location, headingDeg: vehicle.headingDeg, zoom };
+    const headingDeg = getCameraHeadingDeg(guidance, route.path);
+    return { mode, center: vehicle.location, headingDeg, zoom };
   }
   const vehicleLocations = vehicle ? [vehicle.location] : [];
   return { mode: 'fit', locations: [...vehicleLocations, ...(route?.path ?? []), destination] };
@@ -66,7 +84,12 @@ export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCam
 export function getMapPadding(camera: MapCamera, layout: MapLayout): MapPadding {
   const { headerHeight: top, uncoveredHeight, panelHeight: bottom } = layout;
   if (camera.mode === 'fit') {
-    return { top, bottom, left: CONTROL_INSET_DP, right: CONTROL_INSET_DP };
+    return {
+      top,
+      bottom: bottom + CREDIT_INSET_DP,
+      left: CONTROL_INSET_DP,
+      right: CONTROL_INSET_DP,
+    };
   }
   // The camera centres on the padded area, so more top padding moves the vehicle down.
   const rearViewDp = Math.max(uncoveredHeight * REAR_VIEW_FRACTION, MIN_REAR_VIEW_DP);

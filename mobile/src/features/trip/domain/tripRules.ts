@@ -18,7 +18,7 @@ export const NO_SHOW_WAIT_MS = 5 * 60_000;
  */
 const EARTH_MODEL_MARGIN_M = 1;
 
-const ACTIVE_STATES: TripState[] = ['to_pickup', 'arrived', 'in_progress'];
+export const ACTIVE_STATES: TripState[] = ['to_pickup', 'arrived', 'in_progress'];
 
 const SOURCE_STATES: Record<TripAction, TripState[]> = {
   arrive: ['to_pickup'],

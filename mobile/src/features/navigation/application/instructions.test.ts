@@ -1,0 +1,49 @@
+import { zManeuver } from '@/core/http/generated/zod.gen';
+import { i18n, LANGUAGES } from '@/core/i18n/i18n';
+
+import { describeEffect, describeStep } from './instructions';
+
+const t = i18n.getFixedT('en');
+
+function buildStep(maneuver, overrides = {}) {
+  return {
+    maneuver,
+    roadName: '',
+    text: '',
+    distanceM: 0,
+    lat: 0,
+    lng: 0,
+    polylineIndex: 0,
+    ...overrides,
+  };
+}
+
+test.each([
+  ['Turn left', buildStep('left')],
+  ['Turn left onto A9', buildStep('left', { roadName: 'A9' })],
+  ['At the roundabout, take exit 2', buildStep('roundabout', { roundaboutExit: 2 })],
+  ['Enter the roundabout', buildStep('roundabout')],
+  ['Stop at the drop-off', buildStep('arrive', { roadName: 'A9' })],
+])('a step reads "%s"', (expected, step) => {
+  expect(describeStep(t, step, 'dropoff')).toBe(expected);
+});
+
+test.each(LANGUAGES)('each maneuver has its own wording in %s', (language) => {
+  const texts = zManeuver.options.map((maneuver) =>
+    describeStep(i18n.getFixedT(language), buildStep(maneuver), 'pickup'),
+  );
+
+  expect(new Set(texts).size).toBe(zManeuver.options.length);
+});
+
+test('a close second turn is spoken with the first', () => {
+  const effect = {
+    type: 'announce',
+    phase: 'ahead',
+    distanceM: 212,
+    step: buildStep('left'),
+    thenStep: buildStep('right'),
+  } as const;
+
+  expect(describeEffect(t, effect, 'pickup')).toBe('In 200 metres: Turn left. Then: Turn right.');
+});

@@ -1,0 +1,221 @@
+import { refuseWith, replyWith } from '@test/FakeServer';
+import { flushPromises } from '@test/launchApp';
+import {
+  driveThrough,
+  DROPOFF_ROUTE,
+  getLegState,
+  launchOnRoute,
+  parkAt,
+  PICKUP_ROUTE,
+  replyWithRoute,
+  ROUTE_CALLS,
+} from '@test/launchOnRoute';
+import { buildTrip, getTimeAfter, PICKUP } from '@test/records';
+import { randomUUID } from 'expo-crypto';
+
+import { createRoute, TWO_TURN_WAYPOINTS, type Waypoint } from '../domain/__fixtures__/drive';
+
+const WRONG_TURN: Waypoint[] = [
+  [0, 0],
+  [0, 200],
+  [-200, 200],
+];
+const DETOUR = createRoute([-160, 200, 'depart'], [-900, 200, 'right'], [600, 1200, 'arrive']);
+
+const refuseRouting = () => refuseWith(503, 'routing_unavailable');
+
+async function updateTrip({ server }, changes) {
+  server.sendEvent('trip:update', server.updateTrip(changes));
+  await flushPromises();
+}
+
+describe('stored routes', () => {
+  test('each leg is fetched once, at the win', async () => {
+    const app = await launchOnRoute();
+
+    await driveThrough(app, ...TWO_TURN_WAYPOINTS);
+
+    expect(app.server.listCalls(ROUTE_CALLS)).toHaveLength(2);
+  });
+
+  test('a trip that starts without signal is guided to the drop-off', async () => {
+    const app = await launchOnRoute();
+    app.server.setReachable(false);
+    await driveThrough(app, ...TWO_TURN_WAYPOINTS);
+
+    app.services.trip.sendCommand('arrive');
+    await flushPromises();
+    app.services.trip.sendCommand('start');
+    await flushPromises();
+
+    expect(getLegState(app).guidance.route).toEqual(DROPOFF_ROUTE);
+  });
+
+  test('guidance resumes mid-route after a restart without signal', async () => {
+    const app = await launchOnRoute();
+    app.server.setReachable(false);
+
+    const restartedApp = await app.restart();
+    await parkAt(restartedApp, [300, 600]);
+
+    expect(getLegState(restartedApp).guidance.nextStep.maneuver).toBe('left');
+  });
+
+  test.each([
+    ['trip', (app) => updateTrip(app, { state: 'cancelled', cancelledBy: 'passenger' })],
+    ['session', (app) => app.services.auth.expireSession()],
+  ])('the end of the %s removes them', async (_, end) => {
+    const app = await launchOnRoute();
+
+    await end(app);
+    await flushPromises();
+
+    expect(JSON.parse(app.storedRows.get('routes')).state).toEqual({ tripId: null });
+  });
+
+  test('a new road closure refetches both legs', async () => {
+    const app = await launchOnRoute();
+    const closure = {
+      id: randomUUID(),
+      location: PICKUP,
+      radiusM: 50,
+      label: 'Flood',
+      expiresAt: getTimeAfter(60_000),
+    };
+
+    app.server.sendEvent('road-closures:update', { roadClosures: [closure] });
+    await flushPromises();
+
+    expect(app.server.listCalls(ROUTE_CALLS)).toHaveLength(4);
+  });
+
+  test('a snapshot with unchanged closures refetches nothing', async () => {
+    const app = await launchOnRoute();
+
+    await app.services.connection.resync();
+
+    expect(app.server.listCalls(ROUTE_CALLS)).toHaveLength(2);
+  });
+});
+
+describe('a failed fetch', () => {
+  test('is retried from fixes while timers are frozen', async () => {
+    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    app.server.setHandler(ROUTE_CALLS, replyWithRoute);
+
+    await driveThrough(app, [0, 0], [0, 40]);
+
+    expect(getLegState(app)).toMatchObject({
+      hasFetchFailed: false,
+      guidance: { route: PICKUP_ROUTE },
+    });
+  });
+
+  test('is not retried at every fix', async () => {
+    const app = await launchOnRoute({ routeHandler: refuseRouting });
+
+    await parkAt(app, [0, 0]);
+
+    expect(app.server.listCalls(ROUTE_CALLS)).toHaveLength(2);
+  });
+
+  test('is retried at once on reconnect', async () => {
+    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    app.server.setHandler(ROUTE_CALLS, replyWithRoute);
+    app.server.setReachable(false);
+    await flushPromises();
+
+    app.server.setReachable(true);
+    await flushPromises();
+
+    expect(getLegState(app).guidance.route).toEqual(PICKUP_ROUTE);
+  });
+
+  test('is not retried after a restart until the session is restored', async () => {
+    const app = await launchOnRoute({ routeHandler: refuseRouting });
+
+    await app.restart(({ device }) =>
+      device.secureStorage.getItem.mockReturnValue(new Promise(() => {})),
+    );
+
+    expect(app.server.listCalls(ROUTE_CALLS)).toHaveLength(2);
+  });
+});
+
+describe('rerouting', () => {
+  test('a wrong turn fetches one new route with the heading', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR));
+
+    await driveThrough(app, ...WRONG_TURN, [-500, 200]);
+
+    expect(app.server.listCalls(ROUTE_CALLS).slice(2)).toMatchObject([
+      { params: { heading: 270 } },
+    ]);
+    expect(getLegState(app).guidance).toMatchObject({ route: DETOUR, isOffRoute: false });
+  });
+
+  test('a failed reroute keeps the old route', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, refuseRouting);
+
+    await driveThrough(app, ...WRONG_TURN);
+
+    expect(getLegState(app).guidance).toMatchObject({ route: PICKUP_ROUTE, isOffRoute: true });
+  });
+
+  test('a failed reroute is retried', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, refuseRouting);
+    await driveThrough(app, ...WRONG_TURN);
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR));
+
+    await driveThrough(app, [-200, 200], [-240, 200]);
+
+    expect(getLegState(app).guidance.route).toEqual(DETOUR);
+  });
+
+  test('a late reroute to the pickup does not replace the route to the drop-off', async () => {
+    const app = await launchOnRoute();
+    const sendReply = app.server.holdReply(ROUTE_CALLS);
+    await driveThrough(app, ...WRONG_TURN);
+    await updateTrip(app, { state: 'in_progress' });
+
+    sendReply(replyWith(DETOUR));
+    await flushPromises();
+
+    expect(getLegState(app).guidance.route).toEqual(DROPOFF_ROUTE);
+  });
+
+  test('a late reroute of the previous trip is ignored', async () => {
+    const app = await launchOnRoute();
+    const sendReply = app.server.holdReply(ROUTE_CALLS);
+    await driveThrough(app, ...WRONG_TURN);
+    await updateTrip(app, { state: 'cancelled', cancelledBy: 'passenger' });
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(PICKUP_ROUTE));
+    await updateTrip(app, { ...buildTrip(), cancelledBy: undefined });
+
+    sendReply(replyWith(DETOUR));
+    await flushPromises();
+
+    expect(getLegState(app).guidance.route).toEqual(PICKUP_ROUTE);
+  });
+});
+
+test("reaching the pickup leaves the trip's state to the driver", async () => {
+  const app = await launchOnRoute();
+
+  await driveThrough(app, ...TWO_TURN_WAYPOINTS);
+
+  expect(getLegState(app).guidance.hasArrived).toBe(true);
+  expect(app.services.trip.getActiveTrip().state).toBe('to_pickup');
+});
+
+test('guidance continues after an arrival that was reported from afar', async () => {
+  const app = await launchOnRoute();
+
+  app.services.trip.sendCommand('arrive');
+  await flushPromises();
+
+  expect(getLegState(app).guidance.route).toEqual(PICKUP_ROUTE);
+});

@@ -1,0 +1,108 @@
+import { replyWith } from '@test/FakeServer';
+import { flushPromises } from '@test/launchApp';
+import { driveThrough, launchOnRoute } from '@test/launchOnRoute';
+import { getTimeAfter, PICKUP } from '@test/records';
+
+import { i18n } from '@/core/i18n/i18n';
+
+import { createRoute, TWO_TURN_WAYPOINTS, type Waypoint } from '../domain/__fixtures__/drive';
+
+const FIRST_TURN_APPROACH: Waypoint[] = [
+  [0, 0],
+  [0, 400],
+];
+
+function listSpokenTexts({ device }) {
+  return device.speech.speak.mock.calls.map(([text]) => text);
+}
+
+afterEach(() => i18n.changeLanguage('en'));
+
+test('each instruction is spoken once with the screen off', async () => {
+  const app = await launchOnRoute();
+  app.phone.setForeground(false);
+
+  await driveThrough(app, ...TWO_TURN_WAYPOINTS);
+
+  expect(listSpokenTexts(app)).toEqual([
+    'In 250 metres: Turn right.',
+    'Turn right.',
+    'In 250 metres: Turn left.',
+    'Turn left.',
+    'In 250 metres: Stop at the pickup.',
+    'You have arrived at the pickup.',
+  ]);
+});
+
+test('a driver who wins at the pickup is told of the arrival', async () => {
+  const emptyRoute = createRoute([0, 0, 'depart'], [0, 0, 'arrive']);
+
+  const app = await launchOnRoute({ routeHandler: () => replyWith(emptyRoute) });
+
+  expect(listSpokenTexts(app)).toEqual(['You have arrived at the pickup.']);
+});
+
+test("instructions are spoken in the driver's language", async () => {
+  const app = await launchOnRoute();
+  app.services.preferences.update({ language: 'ta' });
+
+  await driveThrough(app, ...FIRST_TURN_APPROACH);
+
+  expect(app.device.speech.speak).toHaveBeenCalledWith('250 மீட்டரில், வலது திரும்புங்கள்.', 'ta');
+});
+
+test('a language without a voice falls back to English', async () => {
+  const app = await launchOnRoute();
+  app.services.preferences.update({ language: 'si' });
+  app.device.speech.hasVoice.mockResolvedValue(false);
+
+  await driveThrough(app, ...FIRST_TURN_APPROACH);
+
+  expect(app.device.speech.speak).toHaveBeenCalledWith('In 250 metres: Turn right.', 'en');
+});
+
+test('muting is remembered after a restart', async () => {
+  const app = await launchOnRoute();
+  app.services.preferences.update({ isVoiceMuted: true });
+
+  const restartedApp = await app.restart();
+  await driveThrough(restartedApp, ...FIRST_TURN_APPROACH);
+
+  expect(listSpokenTexts(restartedApp)).toEqual([]);
+});
+
+test('muting interrupts the current instruction', async () => {
+  const app = await launchOnRoute();
+  await driveThrough(app, ...FIRST_TURN_APPROACH);
+
+  app.services.preferences.update({ isVoiceMuted: true });
+
+  expect(app.device.speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a refetched route does not repeat the last instruction', async () => {
+  const app = await launchOnRoute();
+  await driveThrough(app, ...FIRST_TURN_APPROACH);
+
+  app.services.account.applyRoadClosures([
+    {
+      id: 'closure',
+      location: PICKUP,
+      radiusM: 50,
+      label: 'Flood',
+      expiresAt: getTimeAfter(60_000),
+    },
+  ]);
+  await flushPromises();
+
+  expect(listSpokenTexts(app)).toHaveLength(1);
+});
+
+test('leaving the route is spoken once, however often the reroute is retried', async () => {
+  const app = await launchOnRoute();
+  app.server.setReachable(false);
+
+  await driveThrough(app, [0, 0], [0, 200], [-600, 200]);
+
+  expect(listSpokenTexts(app)).toEqual(['You’re off the route. Finding a new one.']);
+});

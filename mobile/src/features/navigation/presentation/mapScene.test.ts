@@ -1,0 +1,67 @@
+import {
+  createFixes,
+  createParkedFix,
+  createRoute,
+  driveRoute,
+  TWO_TURN_ROUTE,
+  TWO_TURN_WAYPOINTS,
+} from '../domain/__fixtures__/drive';
+import { getMapCamera, getMapPadding, getMapRoute, getMapVehicle } from './mapScene';
+
+function getScene(roadRoute, fixes) {
+  const { state: guidance } = driveRoute(roadRoute, fixes);
+  const destination = roadRoute.steps.at(-1);
+  const vehicle = getMapVehicle(fixes.at(-1), guidance);
+  const route = getMapRoute(
+    { guidance, hasFetchFailed: false, isFetchingRoute: false },
+    vehicle,
+    destination,
+  );
+  return {
+    vehicle,
+    route,
+    camera: getMapCamera('follow', { guidance, vehicle, route, destination }),
+  };
+}
+
+test('the drawn route starts at the vehicle', () => {
+  const { route, vehicle } = getScene(TWO_TURN_ROUTE, createFixes(1, [0, 0], [0, 300]));
+
+  expect(route.path[0]).toEqual(vehicle.location);
+});
+
+test('an inaccurate fix still moves the vehicle', () => {
+  const weakFix = { ...createParkedFix([0, 300], 60), accuracyM: 80 };
+
+  const { vehicle } = getScene(TWO_TURN_ROUTE, [createParkedFix([0, 0], 0), weakFix]);
+
+  expect(weakFix).toMatchObject(vehicle.location);
+});
+
+test('the camera turns at most 45 degrees ahead of the vehicle', () => {
+  const hairpinRoute = createRoute([0, 0, 'depart'], [0, 5], [-20, 5], [-20, -300, 'arrive']);
+
+  const { camera } = getScene(hairpinRoute, [createParkedFix([0, 0], 0)]);
+
+  expect(camera).toMatchObject({ headingDeg: 315 });
+});
+
+test('at the arrival the camera frames the vehicle and the stop', () => {
+  const { camera, vehicle } = getScene(TWO_TURN_ROUTE, createFixes(5, ...TWO_TURN_WAYPOINTS));
+
+  const locations = expect.arrayContaining([vehicle.location, TWO_TURN_ROUTE.steps.at(-1)]);
+  expect(camera).toEqual({ mode: 'fit', locations });
+});
+
+test.each([148, 500])(
+  'the followed vehicle is low in %i dp of uncovered map',
+  (uncoveredHeight) => {
+    const { camera } = getScene(TWO_TURN_ROUTE, [createParkedFix([0, 0], 0)]);
+
+    const { top } = getMapPadding(camera, { headerHeight: 150, uncoveredHeight, panelHeight: 250 });
+
+    const panelClearanceDp = (150 + uncoveredHeight - top) / 2;
+    expect(panelClearanceDp).toBeGreaterThanOrEqual(48);
+    expect(panelClearanceDp).toBeLessThan(uncoveredHeight / 3);
+  },
+);

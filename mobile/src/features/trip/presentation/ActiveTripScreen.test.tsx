@@ -1,0 +1,112 @@
+import { flushPromises } from '@test/launchApp';
+import { driveThrough, launchOnRoute, parkAt, PICKUP_WAYPOINT } from '@test/launchOnRoute';
+import { renderApp } from '@test/renderApp';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
+
+import { RECENTER_DELAY_MS } from '@/features/navigation/presentation/useCameraMode';
+import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
+
+import { WIN_DURATION_MS } from './useIsWinShown';
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function renderTrip(options?: Parameters<typeof launchOnRoute>[0]) {
+  const app = await launchOnRoute(options);
+  await renderApp(app);
+  await advanceTime(WIN_DURATION_MS);
+  return app;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(flushPromises);
+}
+
+function getMapProps({ device }) {
+  return device.MapView.mock.lastCall[0];
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['does not start the trip', TAP_GUARD_MS - 1, 'arrived'],
+  ['starts the trip once the guard has passed', TAP_GUARD_MS, 'in_progress'],
+])('a second tap on the main action %s', async (_, delayMs, expected) => {
+  const app = await renderTrip();
+  await act(() => parkAt(app, PICKUP_WAYPOINT));
+
+  await pressButton('Arrived');
+  await advanceTime(delayMs);
+  await pressButton('Start trip');
+
+  expect(app.services.trip.getActiveTrip().state).toBe(expected);
+});
+
+test("Android's Back is consumed, so the trip stays open", async () => {
+  const app = await launchOnRoute();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { getPathname } = await renderApp(app);
+
+  const isConsumed = await act(async () =>
+    addListener.mock.calls.some(([, listener]) => listener()),
+  );
+
+  expect(isConsumed).toBe(true);
+  expect(getPathname()).toBe('/trip');
+});
+
+test('the wait reads 3:00 after a restart 3 minutes later', async () => {
+  const app = await launchOnRoute();
+  await parkAt(app, PICKUP_WAYPOINT);
+  app.server.setReachable(false);
+  app.services.trip.sendCommand('arrive');
+  await flushPromises();
+  jest.setSystemTime(Date.now() + 180_000);
+
+  await renderApp(await app.restart());
+
+  expect(screen.getByRole('timer')).toHaveTextContent('3:00');
+});
+
+test('the camera turns to the heading of the road', async () => {
+  const app = await renderTrip();
+
+  await act(() => driveThrough(app, [0, 0], [0, 600], [200, 600]));
+
+  expect(getMapProps(app).camera).toMatchObject({
+    mode: 'follow',
+    headingDeg: expect.closeTo(90, 0),
+  });
+});
+
+test('the camera follows again some time after a drag', async () => {
+  const app = await renderTrip();
+  act(() => getMapProps(app).onGesture());
+  expect(getMapProps(app).camera.mode).toBe('free');
+
+  await advanceTime(RECENTER_DELAY_MS);
+
+  expect(getMapProps(app).camera.mode).toBe('follow');
+});
+
+test('20 s without a fix shows the weak GPS chip', async () => {
+  await renderTrip();
+
+  await advanceTime(20_000);
+
+  expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
+});
+
+test('the chip for switched-off GPS opens its setting', async () => {
+  const app = await renderTrip();
+  app.phone.deviceStatus.locationServices = false;
+  await act(app.services.tracking.refreshDeviceStatus);
+
+  await pressButton('GPS is off · turn it on');
+
+  expect(app.device.deviceSettings.openSettings).toHaveBeenCalledWith('locationServices');
+});

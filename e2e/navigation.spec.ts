@@ -1,0 +1,98 @@
+import type { Locator } from '@playwright/test';
+
+import { expect, test } from './support/test';
+import { offsetLocation, ROUTE_URL_PATTERN } from './support/TripScreen';
+
+const MARKER_RADIUS_DP = 26;
+
+function getBounds(locator: Locator): Promise<DOMRect> {
+  return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+}
+
+test('a wrong turn gets a new route', async ({ app, driver, page, phone, t, tripScreen }) => {
+  const trip = await driver.createTrip();
+  await app.open(driver, { speedKmh: 70 });
+  await tripScreen.waitForGuidance();
+  const remainingText = page.getByText(/min · \d/);
+  const originalText = await remainingText.innerText();
+
+  await phone.takeWrongTurn(trip.pickup);
+  const response = await page.waitForResponse(/\/route\?.*heading=/, { timeout: 60_000 });
+  await phone.stopDriving();
+
+  expect(response.ok()).toBe(true);
+  await expect(page.getByText(t('navigation.status.rerouting'))).toBeHidden();
+  await expect(remainingText).not.toHaveText(originalText);
+  expect((await phone.getLog('speech')).join()).toContain(t('navigation.speech.reroute'));
+});
+
+test.describe('with routing stopped', () => {
+  test.beforeEach(async ({ app, driver, page }) => {
+    const json = { code: 'routing_unavailable', message: 'The routing engine did not answer.' };
+    await page.route(ROUTE_URL_PATTERN, (route) => route.fulfill({ status: 503, json }));
+    await driver.createTrip();
+    await app.open(driver);
+  });
+
+  test('the map shows a straight line and offers the maps app', async ({
+    phone,
+    t,
+    tripScreen,
+  }) => {
+    await expect(tripScreen.straightRoute).toBeVisible();
+
+    await tripScreen.pressButton(t('navigation.failed.openMaps'));
+
+    expect(await phone.getLog('url')).toEqual(['geo:7.369782,80.615203?q=7.369782,80.615203']);
+  });
+
+  test('the road route replaces the straight line once routing is back', async ({
+    page,
+    tripScreen,
+  }) => {
+    await expect(tripScreen.straightRoute).toBeVisible();
+
+    await page.unrouteAll();
+
+    await expect(tripScreen.roadRoute).toBeVisible();
+  });
+});
+
+test('a road closure appears on the map', async ({ app, driver, operator, page, tripScreen }) => {
+  const trip = await driver.createTrip('in_progress');
+  await app.open(driver);
+  await tripScreen.waitForGuidance();
+
+  await operator.createRoadClosure({ location: offsetLocation(trip.pickup, 80, 0), radiusM: 20 });
+
+  await expect(page.locator('.map-marker[src*=closure]')).toBeInViewport();
+});
+
+test.describe('on a small phone in Tamil', () => {
+  test.use({ language: 'ta', viewport: { width: 320, height: 640 } });
+
+  test('the panel that grows at the pickup covers neither vehicle nor pin', async ({
+    app,
+    driver,
+    page,
+    t,
+    tripScreen,
+  }) => {
+    const trip = await driver.createTrip();
+    await app.open(driver, { location: offsetLocation(trip.pickup, 20, 110) });
+    await tripScreen.waitForGuidance();
+
+    await tripScreen.pressButton(t('trip.arrive'));
+
+    await expect(page.getByRole('timer')).toBeVisible();
+    await expect(async () => {
+      const mapBounds = await getBounds(page.getByTestId('uncovered-map'));
+      for (const selector of ['.map-vehicle', '.map-marker[src*=pickup]']) {
+        const { top, bottom } = await getBounds(page.locator(selector));
+        const centerY = (top + bottom) / 2;
+        expect(centerY - MARKER_RADIUS_DP).toBeGreaterThanOrEqual(mapBounds.top);
+        expect(centerY + MARKER_RADIUS_DP).toBeLessThanOrEqual(mapBounds.bottom);
+      }
+    }).toPass({ timeout: 15_000 });
+  });
+});

@@ -1,0 +1,68 @@
+import { decodePolyline } from '@/core/geo/geometry';
+
+import { expect, test } from '../support/screenshotTest';
+import { ROUTE_URL_PATTERN } from '../support/TripScreen';
+
+test('without a route', async ({ app, capture, driver, page, phone, t, tripScreen }) => {
+  await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
+  await driver.createTrip();
+  await app.open(driver, { locationServices: 'refused' });
+  await expect(page.getByText(t('navigation.locating'))).toBeVisible();
+  await capture('navigation/gps-off');
+
+  await phone.setConditions({ locationServices: 'granted' });
+  await expect(tripScreen.straightRoute).toBeVisible();
+  await capture('navigation/route-failed', { isMain: true });
+});
+
+test('loading the route', async ({ app, capture, driver, page, t }) => {
+  // An unanswered request keeps this state on screen until the app's request timeout.
+  await page.route(ROUTE_URL_PATTERN, () => {});
+  await driver.createTrip('in_progress');
+  await app.open(driver);
+
+  await capture('navigation/loading-route', {
+    prepare: async () => {
+      await app.restart();
+      await expect(page.getByText(t('navigation.loading'))).toBeVisible();
+    },
+  });
+});
+
+test('on the route', async ({ app, capture, driver, operator, page, phone, t, tripScreen }) => {
+  const trip = await driver.createTrip('in_progress');
+  const path = decodePolyline(trip.routePolyline);
+  await operator.createRoadClosure({ location: path[Math.floor(path.length / 2)] });
+  await app.open(driver);
+  await tripScreen.waitForGuidance();
+
+  await phone.setConditions({ gpsSignal: 'weak' });
+  await expect(page.getByText(t('navigation.status.weakGps'))).toBeVisible();
+  await capture('navigation/weak-gps');
+
+  await phone.setConditions({ gpsSignal: 'good' });
+  await expect(page.getByText(t('navigation.status.weakGps'))).toBeHidden();
+  await tripScreen.pressButton(t('navigation.controls.overview'));
+  await capture('navigation/overview-with-closure');
+});
+
+test('rerouting', async ({ app, capture, driver, page, phone, t, tripScreen }) => {
+  const trip = await driver.createTrip();
+  await app.open(driver, { speedKmh: 70 });
+  await tripScreen.waitForGuidance();
+  await phone.takeWrongTurn(trip.pickup);
+  await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
+
+  await expect(page.getByText(t('navigation.status.rerouting'))).toBeVisible({ timeout: 60_000 });
+  await phone.stopDriving();
+  await capture('navigation/rerouting');
+});
+
+test('the arrival prompt', async ({ app, capture, driver, page, t }) => {
+  const trip = await driver.createTrip();
+  const route = await driver.api.getRoute(driver.location, trip.pickup);
+  await app.open(driver, { location: decodePolyline(route.polyline).at(-2) });
+
+  await expect(page.getByText(t('navigation.arrived'))).toBeVisible();
+  await capture('navigation/arrived');
+});

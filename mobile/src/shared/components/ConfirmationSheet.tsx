@@ -14,6 +14,8 @@ interface ConfirmationSheetProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Ignores presses on the confirm button; see `useTapGuard`. */
+  isGuarded?: boolean;
   /** Why the last attempt failed. */
   error?: string;
   onConfirm: () => void;
@@ -30,6 +32,7 @@ export function ConfirmationSheet({
   cancelLabel,
   isDestructive = false,
   isLoading,
+  isGuarded,
   error,
   onConfirm,
   onClose,
@@ -45,6 +48,7 @@ export function ConfirmationSheet({
         label={confirmLabel}
         haptic="impact"
         isLoading={isLoading}
+        isGuarded={isGuarded}
         onPress={onConfirm}
       />
       <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />

@@ -19,7 +19,7 @@ export function Wordmark({ align = 'left' }: { align?: 'left' | 'center' }): Rea
           {NAME_SUFFIX}
         </Text>
       </Text>
-      <Text variant="large" color="onBrandSecondary" align={align}>
+      <Text color="onBrandSecondary" align={align} allowFontScaling={false}>
         {t('common.tagline')}
       </Text>
     </View>

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/core/i18n/describeError';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { InfoRow } from '@/shared/components/InfoRow';
+import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
 import { useAccount } from '../application/accountService';
 
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const deletion = useMutation({ mutationFn: useAccount().deleteAccount });
+  // The confirm button appears where the row that opens this sheet was.
+  const isGuarded = useTapGuard('deletion');
 
   function closeUnlessPending(): void {
     // Closing would suggest that the account is kept, although the request cannot be recalled.
@@ -25,6 +28,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
       message={t('account.deletion.message')}
       confirmLabel={t('account.deletion.action')}
       cancelLabel={t('account.deletion.keep')}
+      isGuarded={isGuarded}
       isLoading={deletion.isPending}
       error={deletion.error ? describeError(deletion.error) : undefined}
       onConfirm={deletion.mutate}

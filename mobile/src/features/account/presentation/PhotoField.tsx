@@ -98,7 +98,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     width: '100%',
-    aspectRatio: 16 / 10,
+    aspectRatio: 16 / 9,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.track,

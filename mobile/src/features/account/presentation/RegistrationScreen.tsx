@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Driver } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/FieldError';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 import { useAppForm } from '@/shared/form/useAppForm';
@@ -21,6 +21,7 @@ import { FieldGroup } from './FieldGroup';
 import { NameField } from './NameField';
 import { PhotoField } from './PhotoField';
 import { PlateField } from './PlateField';
+import { RejectionBanner } from './RejectionBanner';
 import { UploadStatus } from './UploadStatus';
 import { VehicleField } from './VehicleField';
 
@@ -46,18 +47,22 @@ export function RegistrationScreen(): ReactNode {
   });
 
   // On a short screen an invalid field may be scrolled out of view, so the footer names it.
-  const invalidFieldLabels = useSelector(form.store, ({ fieldMeta }) =>
-    FIELD_NAMES.filter((name) => fieldMeta[name]?.isValid === false)
-      .map((name) => t(`registration.fields.${name}`))
-      .join(', '),
+  const invalidFieldName = useSelector(form.store, ({ fieldMeta }) =>
+    FIELD_NAMES.find((name) => fieldMeta[name]?.isValid === false),
   );
 
   const footer = (
     <>
-      {invalidFieldLabels !== '' && (
-        <FieldError message={t('registration.invalidFields', { fields: invalidFieldLabels })} />
+      {invalidFieldName ? (
+        <Banner
+          tone="danger"
+          message={t('registration.invalidField', {
+            field: t(`registration.fields.${invalidFieldName}`),
+          })}
+        />
+      ) : (
+        <UploadStatus upload={upload} />
       )}
-      <UploadStatus upload={upload} />
       <Button
         label={t(upload.error ? 'common.retry' : 'registration.submit')}
         haptic="impact"
@@ -78,6 +83,7 @@ export function RegistrationScreen(): ReactNode {
       <Text variant="small" color="textSecondary" style={styles.message}>
         {t(previousSubmission ? 'registration.resubmissionMessage' : 'registration.message')}
       </Text>
+      {previousSubmission && <RejectionBanner driver={previousSubmission} />}
       <FieldGroup isDisabled={upload.isPending}>
         <form.AppField name="name">{() => <NameField />}</form.AppField>
         <form.AppField name="vehicleType">{() => <VehicleField />}</form.AppField>

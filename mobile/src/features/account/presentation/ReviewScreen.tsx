@@ -8,7 +8,6 @@ import type { DriverStatus } from '@/core/http/generated/types.gen';
 import { describeError } from '@/core/i18n/describeError';
 import { spacing } from '@/core/theme/theme';
 import { showToast } from '@/core/toast/toastStore';
-import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 
@@ -16,6 +15,7 @@ import { useAccount } from '../application/accountService';
 import { useCallOffice } from '../application/useCallOffice';
 import { useDriver } from '../application/useDriver';
 import { AccountMenu } from './AccountMenu';
+import { RejectionBanner } from './RejectionBanner';
 import { ReviewStatus } from './ReviewStatus';
 import { ReviewTimeline } from './ReviewTimeline';
 
@@ -42,16 +42,8 @@ export function ReviewScreen(): ReactNode {
       footer={<ReviewActions status={driver.status} />}
     >
       <ReviewStatus status={driver.status} vehicleType={driver.vehicleType} />
-      {driver.status === 'rejected' ? (
-        <Banner
-          tone="danger"
-          icon="chatbubble-ellipses"
-          title={t('review.rejected.reason')}
-          message={driver.rejectionReason}
-        />
-      ) : (
-        <ReviewTimeline driver={driver} />
-      )}
+      <RejectionBanner driver={driver} />
+      <ReviewTimeline driver={driver} />
       {driver.status === 'pending' && (
         <Button
           variant="text"

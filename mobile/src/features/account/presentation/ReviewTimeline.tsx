@@ -14,6 +14,7 @@ import { Text } from '@/shared/components/Text';
 const STEP_ICONS = {
   done: { name: 'checkmark-circle', color: 'success' },
   current: { name: 'time', color: 'primary' },
+  failed: { name: 'close-circle', color: 'danger' },
   upcoming: { name: 'ellipse-outline', color: 'outline' },
 } as const;
 
@@ -24,7 +25,9 @@ export function ReviewTimeline({ driver }: { driver: Driver }): ReactNode {
   const { formatDayHeading, formatTime } = useFormatters();
   const styles = useStyles();
   const now = useServerTime(DAY_CHECK_INTERVAL_MS);
+  const isPending = driver.status === 'pending';
   const isApproved = driver.status === 'approved';
+  const decisionState = isApproved ? 'done' : 'failed';
 
   return (
     <Card style={styles.card}>
@@ -37,8 +40,8 @@ export function ReviewTimeline({ driver }: { driver: Driver }): ReactNode {
         })}
       />
       <TimelineStep
-        state={isApproved ? 'done' : 'current'}
-        title={t(isApproved ? 'review.steps.reviewed' : 'review.steps.review')}
+        state={isPending ? 'current' : decisionState}
+        title={t(isPending ? 'review.steps.review' : 'review.steps.reviewed')}
         detail={`${t(`vehicle.${driver.vehicleType}`)} · ${driver.plate}`}
       />
       <TimelineStep

@@ -6,8 +6,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
-import { mobilePhoneSchema, removeCountryCode } from '@/core/phone/mobilePhone';
 import { useFormatters } from '@/core/i18n/formatters';
+import { mobilePhoneSchema, removeCountryCode } from '@/core/phone/mobilePhone';
 import { spacing } from '@/core/theme/theme';
 import { useServerClock } from '@/core/time/serverClock';
 import { LanguageSwitch } from '@/features/settings/presentation/LanguageSwitch';

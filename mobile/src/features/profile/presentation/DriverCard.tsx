@@ -17,6 +17,7 @@ import { VehicleIllustration } from '@/shared/illustrations/VehicleIllustration'
 
 /** Keeps the phone number and the plate on one line each. */
 const MAX_NUMBER_SCALE = 1.3;
+const LONG_NAME_LENGTH = 30;
 
 export function DriverCard({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +37,9 @@ export function DriverCard({ driver }: { driver: Driver }): ReactNode {
           <Image source={savedPhoto} cachePolicy="memory" style={StyleSheet.absoluteFill} />
         </View>
         <View style={styles.details}>
-          <Text variant="largeStrong">{driver.name}</Text>
+          <Text variant={driver.name.length > LONG_NAME_LENGTH ? 'smallStrong' : 'largeStrong'}>
+            {driver.name}
+          </Text>
           <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_NUMBER_SCALE}>
             {formatPhone(driver.phone)}
           </Text>

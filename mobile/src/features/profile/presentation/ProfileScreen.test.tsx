@@ -48,3 +48,13 @@ test('unsaved changes do not keep a won trip from opening', async () => {
 
   expect(getPathname()).toBe('/trip');
 });
+
+test('a double tap on "Delete account" deletes nothing', async () => {
+  const app = await launchApp();
+  await renderApp(app, '/profile');
+
+  await pressControl('button', /Delete account/);
+  await pressControl('button', /Delete account/);
+
+  expect(app.server.listCalls(/^DELETE/)).toEqual([]);
+});

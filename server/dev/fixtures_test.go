@@ -30,7 +30,7 @@ func (s *testServer) signInWithCode(number string) (session api.Session) {
 	s.callAPI(http.MethodPost, "/auth/code", api.SendCodeBody{Phone: number}, nil)
 	s.callAPI(http.MethodGet, "/dev/sms?phone="+number, nil, &message)
 	s.callAPI(http.MethodPost, "/auth/verify", api.VerifyCodeBody{Phone: number, Code: message.Code}, &session)
-	s.client.token = session.Token
+	s.client.Token = session.Token
 	return session
 }
 

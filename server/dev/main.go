@@ -15,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/errgroup"
 
+	"akuhire/server/dev/database"
 	"akuhire/server/internal/app"
 	"akuhire/server/internal/clock"
 )
@@ -48,17 +49,17 @@ func run() (err error) {
 	}
 	defer listener.Close()
 
-	database, err := prepareDatabase(ctx, config.DatabaseURL, config.IsDatabaseTemporary)
+	target, err := database.Prepare(ctx, config.DatabaseURL, config.IsDatabaseTemporary)
 	if err != nil {
 		return err
 	}
 	if config.IsDatabaseTemporary {
-		config.PhotoDirectory = filepath.Join(config.PhotoDirectory, database.name)
+		config.PhotoDirectory = filepath.Join(config.PhotoDirectory, target.Name)
 		defer func() {
-			err = errors.Join(err, database.drop(context.WithoutCancel(ctx)), os.RemoveAll(config.PhotoDirectory))
+			err = errors.Join(err, target.Drop(context.WithoutCancel(ctx)), os.RemoveAll(config.PhotoDirectory))
 		}()
 	}
-	pool, err := app.OpenDatabase(ctx, database.getURL())
+	pool, err := app.OpenDatabase(ctx, target.GetURL())
 	if err != nil {
 		return err
 	}

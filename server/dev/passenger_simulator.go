@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/apiclient"
 	"akuhire/server/internal/geo"
 )
 
@@ -35,7 +36,7 @@ type passengerSimulator struct {
 
 	// Only the goroutine of run uses the fields below.
 	pool           *pgxpool.Pool
-	client         apiClient
+	client         apiclient.Client
 	landmarks      landmarkList
 	random         *rand.Rand
 	nextRequestAt  map[uuid.UUID]time.Time // By driver ID.
@@ -52,7 +53,7 @@ type onlineDriver struct {
 func newPassengerSimulator(pool *pgxpool.Pool, baseURL string, landmarks landmarkList) *passengerSimulator {
 	return &passengerSimulator{
 		pool:           pool,
-		client:         apiClient{baseURL: baseURL, token: passengerAPIKey},
+		client:         apiclient.Client{BaseURL: baseURL, Token: passengerAPIKey},
 		landmarks:      landmarks,
 		random:         rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())),
 		openRequestIDs: map[uuid.UUID]struct{}{},
@@ -131,7 +132,7 @@ func (s *passengerSimulator) createRequest(ctx context.Context, driver onlineDri
 		Dropoff:     s.landmarks.chooseDropoff(s.random, pickup),
 		VehicleType: driver.VehicleType,
 	}
-	if err := s.client.sendRequest(ctx, http.MethodPost, "/passenger/requests", body, nil); err != nil {
+	if err := s.client.SendRequest(ctx, http.MethodPost, "/passenger/requests", body, nil); err != nil {
 		return err
 	}
 	s.openRequestIDs[body.ID] = struct{}{}
@@ -141,7 +142,7 @@ func (s *passengerSimulator) createRequest(ctx context.Context, driver onlineDri
 func (s *passengerSimulator) answerBids(ctx context.Context, requestID uuid.UUID, now time.Time) error {
 	requestPath := "/passenger/requests/" + requestID.String()
 	var detail api.RequestDetail
-	if err := s.client.sendRequest(ctx, http.MethodGet, requestPath, nil, &detail); err != nil {
+	if err := s.client.SendRequest(ctx, http.MethodGet, requestPath, nil, &detail); err != nil {
 		return err
 	}
 	if detail.Request.Status != api.RequestStatusOpen {
@@ -157,9 +158,9 @@ func (s *passengerSimulator) answerBids(ctx context.Context, requestID uuid.UUID
 	bidAge, maxFareLkr := now.Sub(lowestBid.CreatedAt), detail.Request.SuggestedFare.MaxLkr
 	switch {
 	case lowestBid.FareLkr <= maxFareLkr && bidAge >= acceptanceDelay:
-		return s.client.sendRequest(ctx, http.MethodPost, "/passenger/bids/"+lowestBid.ID.String()+"/accept", nil, nil)
+		return s.client.SendRequest(ctx, http.MethodPost, "/passenger/bids/"+lowestBid.ID.String()+"/accept", nil, nil)
 	case lowestBid.FareLkr > 2*maxFareLkr && bidAge >= cancellationDelay:
-		return s.client.sendRequest(ctx, http.MethodPost, requestPath+"/cancel", nil, nil)
+		return s.client.SendRequest(ctx, http.MethodPost, requestPath+"/cancel", nil, nil)
 	default:
 		return nil
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/apiclient"
 	"akuhire/server/internal/clock/clocktest"
 	"akuhire/server/internal/postgres/postgrestest"
 )
@@ -21,7 +22,7 @@ type testServer struct {
 	*server
 	t      *testing.T
 	clock  *clocktest.FakeClock
-	client apiClient
+	client apiclient.Client
 }
 
 func startTestServer(t *testing.T) *testServer {
@@ -34,19 +35,19 @@ func startTestServer(t *testing.T) *testServer {
 	require.NoError(t, server.fixtures.seedPassengers(t.Context()))
 	httpServer.Config.Handler = server.newHandler()
 	httpServer.Start()
-	return &testServer{server: server, t: t, clock: clock, client: apiClient{baseURL: httpServer.URL}}
+	return &testServer{server: server, t: t, clock: clock, client: apiclient.Client{BaseURL: httpServer.URL}}
 }
 
 func (s *testServer) callAPI(method, path string, body, result any) {
 	s.t.Helper()
-	require.NoError(s.t, s.client.sendRequest(s.t.Context(), method, path, body, result))
+	require.NoError(s.t, s.client.SendRequest(s.t.Context(), method, path, body, result))
 }
 
 // signInNewDriver makes later calls use the new driver's token.
 func (s *testServer) signInNewDriver(options driverOptions) api.Driver {
 	var created signedInDriver
 	s.callAPI(http.MethodPost, "/dev/drivers", options, &created)
-	s.client.token = created.Token
+	s.client.Token = created.Token
 	return created.Driver
 }
 

@@ -1,4 +1,5 @@
-package main
+// Package database creates and drops the databases of the development commands.
+package database
 
 import (
 	"context"
@@ -20,21 +21,22 @@ const (
 	databaseURLHint         = "set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/akuhire_dev"
 )
 
-type database struct {
+// Database is one database on a PostgreSQL server.
+type Database struct {
 	serverURL url.URL
-	name      string
+	Name      string
 }
 
-// prepareDatabase creates the database of databaseURL if it is missing. With isTemporary, it creates
+// Prepare creates the database of databaseURL if it is missing. With isTemporary, it creates
 // a uniquely named one on the same server instead.
-func prepareDatabase(ctx context.Context, databaseURL string, isTemporary bool) (database, error) {
+func Prepare(ctx context.Context, databaseURL string, isTemporary bool) (Database, error) {
 	serverURL, err := url.Parse(databaseURL)
 	if err != nil || !strings.HasPrefix(serverURL.Scheme, "postgres") {
-		return database{}, errors.New("the database URL is invalid; " + databaseURLHint)
+		return Database{}, errors.New("the database URL is invalid; " + databaseURLHint)
 	}
-	target := database{serverURL: *serverURL, name: strings.TrimPrefix(serverURL.Path, "/")}
+	target := Database{serverURL: *serverURL, Name: strings.TrimPrefix(serverURL.Path, "/")}
 	if isTemporary {
-		target.name = "akuhire_temporary_" + strings.ToLower(rand.Text())
+		target.Name = "akuhire_temporary_" + strings.ToLower(rand.Text())
 	}
 	err = target.execute(ctx, "SELECT")
 	if serverErr, ok := errors.AsType[*pgconn.PgError](err); ok && serverErr.Code == pgerrcode.InvalidCatalogName {
@@ -43,28 +45,30 @@ func prepareDatabase(ctx context.Context, databaseURL string, isTemporary bool) 
 	return target, err
 }
 
-func (d database) getURL() string {
-	d.serverURL.Path = "/" + d.name
+// GetURL returns the connection URL.
+func (d Database) GetURL() string {
+	d.serverURL.Path = "/" + d.Name
 	return d.serverURL.String()
 }
 
-func (d database) create(ctx context.Context) error {
-	return d.getMaintenanceDatabase().execute(ctx, "CREATE DATABASE "+pgx.Identifier{d.name}.Sanitize())
+func (d Database) create(ctx context.Context) error {
+	return d.getMaintenanceDatabase().execute(ctx, "CREATE DATABASE "+pgx.Identifier{d.Name}.Sanitize())
 }
 
-func (d database) drop(ctx context.Context) error {
-	return d.getMaintenanceDatabase().execute(ctx, "DROP DATABASE "+pgx.Identifier{d.name}.Sanitize()+" WITH (FORCE)")
+// Drop closes the connections to the database and deletes it.
+func (d Database) Drop(ctx context.Context) error {
+	return d.getMaintenanceDatabase().execute(ctx, "DROP DATABASE "+pgx.Identifier{d.Name}.Sanitize()+" WITH (FORCE)")
 }
 
-func (d database) getMaintenanceDatabase() database {
-	return database{serverURL: d.serverURL, name: maintenanceDatabaseName}
+func (d Database) getMaintenanceDatabase() Database {
+	return Database{serverURL: d.serverURL, Name: maintenanceDatabaseName}
 }
 
 // execute runs statement on a new connection. Its error is one line that names the fix.
-func (d database) execute(ctx context.Context, statement string) error {
+func (d Database) execute(ctx context.Context, statement string) error {
 	connectCtx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
-	connection, err := pgx.Connect(connectCtx, d.getURL())
+	connection, err := pgx.Connect(connectCtx, d.GetURL())
 	if err == nil {
 		defer connection.Close(ctx)
 		_, err = connection.Exec(ctx, statement)

@@ -1,4 +1,4 @@
-package main
+package database
 
 import (
 	"net"
@@ -12,11 +12,11 @@ import (
 
 func TestTemporaryDatabaseExistsUntilDropped(t *testing.T) {
 	t.Parallel()
-	database, err := prepareDatabase(t.Context(), postgrestest.GetAdminURL(), true)
+	database, err := Prepare(t.Context(), postgrestest.GetAdminURL(), true)
 	require.NoError(t, err)
 	assert.NoError(t, database.execute(t.Context(), "SELECT"))
 
-	require.NoError(t, database.drop(t.Context()))
+	require.NoError(t, database.Drop(t.Context()))
 
 	assert.ErrorContains(t, database.execute(t.Context(), "SELECT"), "does not exist")
 }
@@ -26,7 +26,7 @@ func TestUnreachableDatabaseGivesOneLineWithFix(t *testing.T) {
 	require.NoError(t, err)
 	require.NoError(t, listener.Close())
 
-	_, err = prepareDatabase(t.Context(), "postgres://postgres@"+listener.Addr().String()+"/akuhire_dev", false)
+	_, err = Prepare(t.Context(), "postgres://postgres@"+listener.Addr().String()+"/akuhire_dev", false)
 
 	require.Error(t, err)
 	assert.Regexp(t, `^PostgreSQL is unreachable at [\d.:]+; start it, or set DATABASE_URL .*$`, err.Error())

@@ -1,7 +1,6 @@
 package dispatch
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -16,12 +15,8 @@ import (
 	"akuhire/server/internal/geo"
 )
 
-const (
-	pingRetention = 90 * 24 * time.Hour
-	// maxClockSkew is how far ahead of the server's clock a valid ping can be.
-	maxClockSkew        = 15 * time.Minute
-	pingDeleteBatchSize = 10_000
-)
+// maxClockSkew is how far ahead of the server's clock a valid ping can be.
+const maxClockSkew = 15 * time.Minute
 
 // RecordPings updates the driver's last location and adds each ping of one of the driver's trips to
 // that trip's track. Other pings are not stored. Invalid and repeated pings are skipped.
@@ -55,8 +50,7 @@ func isValidPing(ping api.Ping, now time.Time) bool {
 		ping.At.Before(now.Add(maxClockSkew))
 }
 
-// storePings writes pings in one round trip and one transaction, and returns the driver's state
-// after the last of them.
+// storePings writes pings in one transaction, and returns the driver's state after the last of them.
 func (s *Service) storePings(
 	ctx context.Context, driverID uuid.UUID, pings []api.Ping, now time.Time,
 ) (db.RecordPingRow, error) {
@@ -73,17 +67,11 @@ func (s *Service) storePings(
 			RecordedAt:     ping.At,
 			LocatedAt:      clampToNow(ping.At, now),
 			MockedFixLimit: mockedFixLimit,
+			LockKey:        lockKey,
 		}
 	}
 
-	var state db.RecordPingRow
-	var err error
-	results := s.queries.RecordPing(ctx, params)
-	results.QueryRow(func(_ int, row db.RecordPingRow, rowErr error) {
-		state, err = row, cmp.Or(err, rowErr)
-	})
-	// Only Close reports a failed commit.
-	err = cmp.Or(err, results.Close())
+	state, err := s.pingWriter.writePings(ctx, params)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return state, newUnregisteredError()
 	}
@@ -134,19 +122,4 @@ func (s *Service) blockForMockedFixes(ctx context.Context, driverID uuid.UUID) e
 		return nil
 	})
 	return err
-}
-
-// DeleteExpiredPings deletes the pings older than pingRetention, in batches that stay within the
-// statement timeout.
-func (s *Service) DeleteExpiredPings(ctx context.Context) error {
-	params := db.DeletePingsBeforeParams{Cutoff: s.clock.Now().Add(-pingRetention), RowLimit: pingDeleteBatchSize}
-	for {
-		rowCount, err := s.queries.DeletePingsBefore(ctx, params)
-		if err != nil {
-			return fmt.Errorf("delete expired pings: %w", err)
-		}
-		if rowCount < pingDeleteBatchSize {
-			return nil
-		}
-	}
 }

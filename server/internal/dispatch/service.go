@@ -35,20 +35,22 @@ type Service struct {
 	routing     *routing.Service
 	logger      *slog.Logger
 	presence    *presence
+	pingWriter  *pingWriter
 	medianFares atomic.Pointer[[]db.ListMedianFaresRow]
 }
 
 // NewService returns a Service that gives every online driver a full presence timeout from now.
 func NewService(dependencies Dependencies) *Service {
 	service := &Service{
-		pool:      dependencies.Pool,
-		queries:   db.New(dependencies.Pool),
-		clock:     dependencies.Clock,
-		publisher: dependencies.Publisher,
-		settings:  dependencies.Settings,
-		routing:   dependencies.Routing,
-		logger:    dependencies.Logger,
-		presence:  newPresence(dependencies.Clock.Now()),
+		pool:       dependencies.Pool,
+		queries:    db.New(dependencies.Pool),
+		clock:      dependencies.Clock,
+		publisher:  dependencies.Publisher,
+		settings:   dependencies.Settings,
+		routing:    dependencies.Routing,
+		logger:     dependencies.Logger,
+		presence:   newPresence(dependencies.Clock.Now()),
+		pingWriter: newPingWriter(db.New(dependencies.Pool)),
 	}
 	service.medianFares.Store(&[]db.ListMedianFaresRow{})
 	return service

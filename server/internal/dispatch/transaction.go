@@ -19,14 +19,17 @@ import (
 //
 // Row locks alone deadlock when two acceptances update each other's bids. So an operation that
 // changes the rows of several drivers takes one advisory lock exclusively, and an operation on one
-// driver takes it in shared mode and then locks that driver's row. Pings and reads do not take it.
+// driver takes it in shared mode and then locks that driver's row. A group of pings locks several
+// rows in shared mode, which is safe because only one group commits at a time. Reads take no lock.
 type lockMode string
 
-const (
-	exclusiveLock lockMode = "BEGIN; SELECT pg_advisory_xact_lock(" + lockKey + ")"
-	sharedLock    lockMode = "BEGIN; SELECT pg_advisory_xact_lock_shared(" + lockKey + ")"
+var (
+	exclusiveLock = lockMode(fmt.Sprintf("BEGIN; SELECT pg_advisory_xact_lock(%d)", lockKey))
+	sharedLock    = lockMode(fmt.Sprintf("BEGIN; SELECT pg_advisory_xact_lock_shared(%d)", lockKey))
+)
 
-	lockKey            = "7101" // Arbitrary; unique among the database's advisory locks.
+const (
+	lockKey            = 7101 // Arbitrary; unique among the database's advisory locks.
 	transactionTimeout = 20 * time.Second
 )
 

@@ -1,7 +1,8 @@
 -- name: RecordPing :batchone
 -- Updates the driver's last location and mocked_fix_count, and stores the ping if trip_id names a
 -- trip of this driver. A count that has reached mocked_fix_limit stays until an unblock, so that
--- the block follows even if the server stops directly after this statement.
+-- the block follows even if the server stops directly after this statement. The join takes the
+-- dispatch lock before the row lock, without another statement.
 WITH driver AS (
     UPDATE drivers SET
         last_lat = CASE
@@ -20,6 +21,7 @@ WITH driver AS (
             ELSE 0
         END,
         fixes_counted_until = greatest(fixes_counted_until, @recorded_at)
+    FROM pg_advisory_xact_lock_shared(@lock_key::bigint)
     WHERE drivers.id = @driver_id AND deleted_at IS NULL
     RETURNING drivers.id, status, blocked_until, mocked_fix_count
 ), ping AS (

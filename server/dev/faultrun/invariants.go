@@ -1,0 +1,100 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"akuhire/server/api"
+)
+
+// invariant is a query whose rows are violations.
+type invariant struct {
+	violation string
+	query     string
+	arguments []any
+}
+
+// findViolations compares the journal with what the server stored and logged.
+func findViolations(ctx context.Context, system *system, journal *journal) ([]string, error) {
+	stored, storedErr := findStoredViolations(ctx, system.Pool, journal)
+	balances, balancesErr := findWrongBalances(ctx, system, journal)
+	// The server logs the status of every HTTP request, socket handshake and socket event.
+	unauthorized, unauthorizedErr := system.FindLogLines(`"status":401`)
+	internalErrors, internalErr := system.FindLogLines(`"status":500`)
+	return slices.Concat(journal.unexpectedResults.getItems(), stored, balances, unauthorized, internalErrors),
+		errors.Join(storedErr, balancesErr, unauthorizedErr, internalErr)
+}
+
+func findStoredViolations(ctx context.Context, pool *pgxpool.Pool, journal *journal) ([]string, error) {
+	commands := journal.commands.getItems()
+	var violations []string
+	for _, invariant := range []invariant{
+		{"driver had two active trips", overlappingTripsSQL, nil},
+		{"request has two winners, or its trip is not its winner's", winnerMismatchesSQL, nil},
+		{"acceptance is missing or doubled", unmatchedAcceptancesSQL, []any{journal.trips.getItems()}},
+		{"bid is missing", missingBidsSQL, []any{journal.bids.getItems()}},
+		{"ping is missing or doubled", unmatchedPingsSQL, []any{journal.pings.getItems()}},
+		{"command is missing", missingCommandsSQL, []any{commands}},
+		{"command was applied twice", doubledCommandsSQL, []any{commands, journal.cancelledRequestIDs.getItems()}},
+		{"trip has wrong amounts", wrongAmountsSQL, nil},
+		{"record is still open", openRecordsSQL, nil},
+	} {
+		found, err := queryViolations(ctx, pool, invariant)
+		if err != nil {
+			return nil, fmt.Errorf("check %q: %w", invariant.violation, err)
+		}
+		violations = append(violations, found...)
+	}
+	return violations, nil
+}
+
+func queryViolations(ctx context.Context, pool *pgxpool.Pool, invariant invariant) ([]string, error) {
+	// CollectRows returns the error of Query.
+	rows, _ := pool.Query(ctx, "SELECT to_json(violation)::text FROM ("+invariant.query+") AS violation", invariant.arguments...)
+	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (string, error) {
+		details, err := pgx.RowTo[string](row)
+		return invariant.violation + ": " + details, err
+	})
+}
+
+func findWrongBalances(ctx context.Context, system *system, journal *journal) ([]string, error) {
+	operator := system.newDirectClient(system.OperatorAPIKey)
+	var violations []string
+	for driverID, expectedLkr := range computeBalances(journal) {
+		var actual api.CommissionBalance
+		path := "/operator/drivers/" + driverID.String() + "/commission-balance"
+		if err := operator.SendRequest(ctx, http.MethodGet, path, nil, &actual); err != nil {
+			return nil, err
+		}
+		if actual.BalanceLkr != expectedLkr {
+			violations = append(violations,
+				fmt.Sprintf("commission balance is wrong: driver %s has %d, expected %d", driverID, actual.BalanceLkr, expectedLkr))
+		}
+	}
+	return violations, nil
+}
+
+// computeBalances returns each driver's commission on acknowledged completions, minus payments.
+func computeBalances(journal *journal) map[uuid.UUID]int {
+	trips := map[uuid.UUID]api.Trip{}
+	for _, trip := range journal.trips.getItems() {
+		trips[trip.ID] = trip
+	}
+	balancesLkr := map[uuid.UUID]int{}
+	for _, command := range journal.commands.getItems() {
+		if trip := trips[command.TripID]; command.Action == api.TripActionComplete {
+			balancesLkr[trip.DriverID] += trip.CommissionLkr
+		}
+	}
+	for _, payment := range journal.payments.getItems() {
+		balancesLkr[payment.driverID] -= payment.AmountLkr
+	}
+	return balancesLkr
+}

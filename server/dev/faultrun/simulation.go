@@ -1,0 +1,92 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"slices"
+	"sync"
+	"sync/atomic"
+	"time"
+
+	"akuhire/server/dev/apiclient"
+	"akuhire/server/dev/harness"
+)
+
+const (
+	// stepInterval replaces the app's 5 s between pings and retries, and is within the rate limit.
+	stepInterval = 40 * time.Millisecond
+	// settleTimeout limits the wait for the drivers' queues and for the server's deadlines.
+	settleTimeout = 30 * time.Second
+)
+
+// simulateHires returns once every fault has been injected and the clients have finished their work.
+func simulateHires(ctx context.Context, system *system, options options) (*journal, error) {
+	clients, err := system.CreateDrivers(ctx, system.getBaseURL(), options.driverCount+1)
+	if err != nil {
+		return nil, err
+	}
+	passengerClient, err := system.CreatePassenger(ctx, system.getBaseURL())
+	if err != nil {
+		return nil, err
+	}
+	journal, generator := &journal{}, harness.NewGenerator(options.seed)
+	injector := &faultInjector{system: system, journal: journal, unusedToken: clients[0].Token, driverToken: clients[1].Token}
+
+	var driverGroup, passengerGroup sync.WaitGroup
+	defer driverGroup.Wait()
+	defer passengerGroup.Wait()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+
+	var drivers []*simulatedDriver
+	for _, client := range clients[1:] {
+		driver := newSimulatedDriver(client, generator.DeriveGenerator(), journal)
+		drivers = append(drivers, driver)
+		driverGroup.Go(func() { driver.run(ctx) })
+	}
+	var isFinishing atomic.Bool
+	operator := apiclient.Client{BaseURL: system.getBaseURL(), Token: system.OperatorAPIKey}
+	for range options.passengerCount {
+		passenger := simulatedPassenger{passengerClient, operator, system.Pool, generator.DeriveGenerator(), journal}
+		passengerGroup.Go(func() { passenger.run(ctx, &isFinishing) })
+	}
+
+	if err := injector.injectFaults(ctx, generator, options); err != nil {
+		return nil, err
+	}
+	isFinishing.Store(true)
+	passengerGroup.Wait()
+	return journal, waitUntilSettled(ctx, system, drivers)
+}
+
+// waitUntilSettled ignores its timeout, because findViolations then reports what is still open.
+func waitUntilSettled(ctx context.Context, system *system, drivers []*simulatedDriver) error {
+	err := harness.WaitUntil(ctx, settleTimeout, func() (bool, error) {
+		openRecords, err := queryViolations(ctx, system.Pool, invariant{query: openRecordsSQL})
+		isAnyBusy := slices.ContainsFunc(drivers, func(driver *simulatedDriver) bool { return driver.isBusy.Load() })
+		return len(openRecords) == 0 && !isAnyBusy, err
+	})
+	if errors.Is(err, harness.ErrWaitTimeout) {
+		return nil
+	}
+	return err
+}
+
+// isTransient reports whether err is a network failure or an outage, after which a client retries.
+func isTransient(err error) bool {
+	status := apiclient.GetStatus(err)
+	return err != nil && (status == 0 || status == http.StatusTooManyRequests || status >= http.StatusInternalServerError)
+}
+
+// retryCall repeats call until it succeeds, is refused or ctx is done.
+func retryCall(ctx context.Context, call func() error) error {
+	for {
+		if err := call(); !isTransient(err) {
+			return err
+		}
+		if err := harness.Sleep(ctx, stepInterval); err != nil {
+			return err
+		}
+	}
+}

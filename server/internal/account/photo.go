@@ -60,11 +60,7 @@ func (s *Service) tryDeleteOrphanedPhotos(ctx context.Context) {
 	}
 }
 
-func (s *Service) convertUpload(ctx context.Context, file api.PhotoFile) (*convertedPhoto, error) {
-	upload, err := file.Bytes()
-	if err != nil {
-		return nil, fmt.Errorf("read photo upload: %w", err)
-	}
+func (s *Service) convertUpload(ctx context.Context, upload api.PhotoFile) (*convertedPhoto, error) {
 	content, err := s.photos.Convert(ctx, upload)
 	if err != nil {
 		return nil, err

@@ -45,9 +45,16 @@ func newRotatedJPEG(t *testing.T) []byte {
 	return slices.Insert(encodeImage(t, source, imaging.JPEG), 2, []byte(exifRotateClockwise)...)
 }
 
+func tryConversion(t *testing.T, content []byte) ([]byte, error) {
+	t.Helper()
+	var upload api.PhotoFile
+	upload.InitFromBytes(content, "vehicle")
+	return newStore(t).Convert(t.Context(), upload)
+}
+
 func convertUpload(t *testing.T, upload []byte) image.Image {
 	t.Helper()
-	content, err := newStore(t).Convert(t.Context(), upload)
+	content, err := tryConversion(t, upload)
 	require.NoError(t, err)
 	decoded, err := jpeg.Decode(bytes.NewReader(content))
 	require.NoError(t, err)
@@ -67,7 +74,7 @@ func TestConvertAppliesEXIFRotation(t *testing.T) {
 }
 
 func TestConvertRemovesEXIF(t *testing.T) {
-	actual, err := newStore(t).Convert(t.Context(), newRotatedJPEG(t))
+	actual, err := tryConversion(t, newRotatedJPEG(t))
 
 	require.NoError(t, err)
 	assert.NotContains(t, string(actual), "Exif")
@@ -94,7 +101,7 @@ func TestConvertRefusesOtherContent(t *testing.T) {
 		"truncated PNG": validPNG[:len(validPNG)/2],
 	}
 	for name, upload := range uploads {
-		_, err := newStore(t).Convert(t.Context(), upload)
+		_, err := tryConversion(t, upload)
 
 		assert.Equal(t, api.ErrorCodeInvalidPhoto, apperror.GetCode(err), name)
 	}
@@ -103,7 +110,7 @@ func TestConvertRefusesOtherContent(t *testing.T) {
 func TestConvertRefusesUploadOverByteLimit(t *testing.T) {
 	upload := append(newRotatedJPEG(t), make([]byte, photo.MaxBytes)...)
 
-	_, err := newStore(t).Convert(t.Context(), upload)
+	_, err := tryConversion(t, upload)
 
 	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
 }
@@ -111,10 +118,16 @@ func TestConvertRefusesUploadOverByteLimit(t *testing.T) {
 func TestConvertRefusesHeaderOverPixelLimitWithoutDecoding(t *testing.T) {
 	upload := newRotatedJPEG(t)
 	frameHeader := upload[bytes.Index(upload, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], 5001)
-	binary.BigEndian.PutUint16(frameHeader[7:], 5000)
+	binary.BigEndian.PutUint16(frameHeader[5:], 4001)
+	binary.BigEndian.PutUint16(frameHeader[7:], 3250)
 
-	_, err := newStore(t).Convert(t.Context(), upload)
+	_, err := tryConversion(t, upload)
+
+	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
+}
+
+func TestConvertRefusesASideOverItsLimit(t *testing.T) {
+	_, err := tryConversion(t, encodeImage(t, imaging.New(10_001, 1, color.White), imaging.PNG))
 
 	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
 }

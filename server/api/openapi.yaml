@@ -707,8 +707,7 @@ components:
     Cursor:
       name: cursor
       in: query
-      description: The nextCursor of the previous page. Empty or absent for the first page.
-      allowEmptyValue: true
+      description: The nextCursor of the previous page. Absent for the first page.
       schema: { type: string, maxLength: 200 }
     Limit:
       name: limit
@@ -863,7 +862,7 @@ components:
     PhotoFile:
       type: string
       format: binary
-      description: A JPEG or PNG of at most 8 MiB and 25 megapixels.
+      description: A JPEG or PNG of at most 8 MiB, 13 megapixels and 10,000 pixels per side.
     DriverStatus: { type: string, enum: [pending, approved, blocked, rejected] }
     BlockKind: { type: string, enum: [cancellations, device_integrity, operator] }
     OfflineReason: { type: string, enum: [connection_lost, blocked] }

@@ -119,6 +119,21 @@ func TestBadQueryParameterIsNamed(t *testing.T) {
 	})
 }
 
+func TestEmptyQueryParameterMeansAbsent(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+
+	for target, token := range map[string]string{
+		"/route?from=7.365,80.617&to=7.351,80.618&heading=": driver.token,
+		"/earnings?range=today&cursor=&limit=":              driver.token,
+		"/operator/drivers?status=":                         operatorKey,
+		"/operator/trips?state=":                            operatorKey,
+	} {
+		require.Equal(t, http.StatusOK, server.send(t, token, "GET", target, nil).status, target)
+	}
+}
+
 func TestBadRegistrationChangesNothing(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
@@ -136,6 +151,8 @@ func TestBadRegistrationChangesNothing(t *testing.T) {
 		{"no photo", "POST /drivers", withPhoto(nil), 422, "invalid_photo", "photo"},
 		{"photo is no image", "POST /drivers", withPhoto([]byte("text")), 422, "invalid_photo", "photo"},
 		{"oversized photo", "POST /drivers", withPhoto(make([]byte, photo.MaxBytes+transport.MaxMessageBytes)), 413, "photo_too_large", "photo"},
+		{"name of 100 kB", "POST /drivers", withField("name", strings.Repeat("a", 100_000)), 413, "payload_too_large", ""},
+		{"photo without a filename", "PATCH /me", newForm(t, map[string]string{"photo": string(createPhoto(t))}, nil), 422, "invalid_photo", "photo"},
 		{"JSON instead of a form", "POST /drivers", newRegistrationFields(), 400, "malformed_request", ""},
 		{"truncated form", "POST /drivers", rawBody{"multipart/form-data; boundary=b", "--b\r\nContent-"}, 400, "malformed_request", ""},
 	})
@@ -167,9 +184,11 @@ func TestBadOperatorInputChangesNothing(t *testing.T) {
 
 	server.requireRefusedWithoutChange(t, operatorKey, []badInput{
 		{"rate as a percentage", "PATCH /operator/settings", object{"commissionRate": 12}, 422, "invalid_value", "commissionRate"},
+		{"rate beyond float64", "PATCH /operator/settings", newRawJSON(`{"commissionRate": 1e999}`), 422, "invalid_value", "commissionRate"},
 		{"misspelt setting", "PATCH /operator/settings", object{"comissionRate": 0.12}, 422, "invalid_value", ""},
 		{"NUL in a reason", "POST " + driverPath + "/reject", object{"reason": "\x00"}, 422, "invalid_value", "reason"},
 		{"negative payment", "POST " + driverPath + "/payments", object{"id": uuid.New(), "amountLkr": -1}, 422, "invalid_value", "amountLkr"},
+		{"payment over the limit", "POST " + driverPath + "/payments", object{"id": uuid.New(), "amountLkr": 1_000_001}, 422, "invalid_value", "amountLkr"},
 		{"time past year 9999 in UTC", "POST /operator/road-closures", closure, 422, "invalid_value", "expiresAt"},
 		{"unknown status", "GET /operator/drivers?status=asleep", nil, 422, "invalid_value", "status"},
 		{"NUL cursor", "GET /operator/passengers?cursor=%00", nil, 422, "invalid_value", "cursor"},

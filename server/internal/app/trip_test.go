@@ -1,6 +1,7 @@
 package app_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"testing"
 
@@ -16,7 +17,7 @@ func TestTripOverHTTPReachesTheEarnings(t *testing.T) {
 
 	server.driveTrip(t, driver, server.createTrip(t, driver))
 
-	actual := decodeBody[api.Earnings](t, server.call(t, driver.token, "GET", "/earnings?range=today&cursor=", nil))
+	actual := decodeBody[api.Earnings](t, server.call(t, driver.token, "GET", "/earnings?range=today", nil))
 	require.Equal(t, []int{500, 50, 450}, []int{actual.GrossLkr, actual.CommissionLkr, actual.NetLkr})
 }
 
@@ -61,6 +62,7 @@ func TestInvalidPingsDoNotFailTheirBatch(t *testing.T) {
 		object{"tripId": trip.ID, "lat": 91, "lng": 80.6, "at": now},
 		object{"tripId": trip.ID, "lat": 7.3, "lng": 80.6, "at": "yesterday"},
 		object{"tripId": "none", "lat": 7.3, "lng": 80.6, "at": now},
+		object{"tripId": trip.ID, "lat": json.Number("1e999"), "lng": 80.6, "at": now},
 		"ping",
 		object{"tripId": trip.ID, "lat": 7.365, "lng": 80.617, "speed": nil, "at": now},
 	}})

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"bytes"
 	"context"
-	"mime/multipart"
 
 	"github.com/google/uuid"
 
@@ -73,11 +72,4 @@ func (s *server) GetEarnings(ctx context.Context, request api.GetEarningsRequest
 func (s *server) GetCommissionBalance(ctx context.Context, _ api.GetCommissionBalanceRequestObject) (api.GetCommissionBalanceResponseObject, error) {
 	balance, err := s.Earnings.GetCommissionBalance(ctx, getDriverID(ctx))
 	return api.GetCommissionBalance200JSONResponse(balance), err
-}
-
-func (s *server) readUpload(ctx context.Context, reader *multipart.Reader, form any) (removeFiles func(), err error) {
-	if err := s.uploadLimiter.TakeToken(getDriverID(ctx)); err != nil {
-		return nil, err
-	}
-	return readForm(reader, form)
 }

@@ -93,7 +93,7 @@ type guardedMux struct {
 func (m guardedMux) HandleFunc(pattern string, handler func(http.ResponseWriter, *http.Request)) {
 	method, path, _ := strings.Cut(pattern, " ")
 	operation := transport.GetSpec().Paths.Value(path).GetOperation(method)
-	m.Handle(pattern, gzhttp.GzipHandler(m.server.observe(m.server.guard(operation, handler))))
+	m.Handle(pattern, gzhttp.GzipHandler(dropEmptyParameters(m.server.observe(m.server.guard(operation, handler)))))
 }
 
 func refuseUnknownRoute(http.ResponseWriter, *http.Request) error {

@@ -5,26 +5,20 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
-	"mime/multipart"
 	"net/http"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
-	"akuhire/server/internal/photo"
 	"akuhire/server/internal/transport"
 )
 
 const (
 	jsonMediaType      = "application/json"
 	multipartMediaType = "multipart/form-data"
-	maxFormBytes       = photo.MaxBytes + transport.MaxMessageBytes
-	// maxFormMemoryBytes sends a larger photo to a temporary file while it uploads.
-	maxFormMemoryBytes = 1 << 20
 )
 
 func validateParameters(operation *openapi3.Operation, r *http.Request) error {
@@ -80,25 +74,15 @@ func readJSON(reader io.Reader) (any, error) {
 		return nil, apperror.New(api.ErrorCodeServiceUnavailable, "the body did not arrive completely")
 	}
 	var value any
-	if err := json.Unmarshal(body, &value); err != nil {
+	err = json.Unmarshal(body, &value)
+	if _, isOverflow := errors.AsType[*json.UnmarshalTypeError](err); isOverflow {
+		// As a json.Number, a number beyond float64 invalidates only its own field or ping.
+		decoder := json.NewDecoder(bytes.NewReader(body))
+		decoder.UseNumber()
+		err = decoder.Decode(&value)
+	}
+	if err != nil {
 		return nil, apperror.New(api.ErrorCodeMalformedRequest, "the body is not valid JSON")
 	}
 	return value, nil
-}
-
-// readForm decodes a multipart body into form. The caller runs removeFiles after using form.
-func readForm(reader *multipart.Reader, form any) (removeFiles func(), err error) {
-	parts, err := reader.ReadForm(maxFormMemoryBytes)
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return nil, apperror.NewForField(api.ErrorCodePhotoTooLarge, "photo", "photo exceeds %d bytes", photo.MaxBytes)
-	}
-	if err != nil {
-		return nil, apperror.New(api.ErrorCodeMalformedRequest, "the body is not valid multipart/form-data")
-	}
-	removeFiles = func() { _ = parts.RemoveAll() }
-	if err := runtime.BindForm(form, parts.Value, parts.File, nil); err != nil {
-		removeFiles()
-		return nil, apperror.New(api.ErrorCodeMalformedRequest, "the form's fields do not fit the operation")
-	}
-	return removeFiles, nil
 }

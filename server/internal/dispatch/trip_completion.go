@@ -44,7 +44,7 @@ func (s *Service) completeTrip(ctx context.Context, driverID uuid.UUID, command 
 	})
 }
 
-// setCompletion replaces the trip's estimates with its tracks. A leg without a usable ping keeps its
+// setCompletion replaces the trip's estimates with its tracks. A leg without a track keeps its
 // estimate.
 func setCompletion(trip *db.Trip, completedAt time.Time, toPickup, toDropoff geo.Track) {
 	trip.State, trip.EndedAt = api.TripStateCompleted, &completedAt

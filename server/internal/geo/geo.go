@@ -17,7 +17,12 @@ import (
 
 // MeasureDistanceM returns the great-circle distance between two locations.
 func MeasureDistanceM(from, to api.Location) float64 {
-	return orbgeo.DistanceHaversine(convertToPoint(from), convertToPoint(to))
+	distanceM := orbgeo.DistanceHaversine(convertToPoint(from), convertToPoint(to))
+	// For some antipodal locations, rounding makes orb take the square root of a negative number.
+	if math.IsNaN(distanceM) {
+		return math.Pi * orb.EarthRadius
+	}
+	return distanceM
 }
 
 // MeasurePathM returns the length of the line through the locations.

@@ -23,6 +23,11 @@ func TestMeasureDistanceOfOneDegreeOfLatitude(t *testing.T) {
 	assert.InDelta(t, 111_319, actual, 1)
 }
 
+func TestMeasureDistanceOfAntipodesIsHalfTheCircumference(t *testing.T) {
+	actual := geo.MeasureDistanceM(api.Location{Lat: 10, Lng: 20}, api.Location{Lat: -10, Lng: -160})
+	assert.InDelta(t, 20_037_508, actual, 1)
+}
+
 func TestMeasurePathSumsItsSegments(t *testing.T) {
 	actual := geo.MeasurePathM([]api.Location{townCenter, getLocation(0, 400), getLocation(300, 400)})
 	assert.InDelta(t, 700, actual, 0.1)

@@ -27,7 +27,7 @@ const (
 type Track struct {
 	DistanceKm float64
 	Polyline   string
-	// IsPlanned is set when no ping was usable, so that the track is the planned route.
+	// IsPlanned is set when under two pings were usable, so that the track is the planned route.
 	IsPlanned bool
 }
 
@@ -50,7 +50,7 @@ func FilterTrack(pings []api.Ping, plannedPolyline string, startedAt, endedAt ti
 	route := newPlannedRoute(plannedPath)
 
 	fixes := dropSpikes(keepReachableFixes(selectAccurateFixes(pings)))
-	if len(fixes) == 0 {
+	if len(fixes) < 2 {
 		return Track{DistanceKm: MeasurePathM(plannedPath) / 1000, Polyline: plannedPolyline, IsPlanned: true}, nil
 	}
 	fixes = addMissingEnds(fixes, plannedPath, startedAt, endedAt)

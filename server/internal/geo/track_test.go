@@ -89,6 +89,10 @@ func TestFilterTrackWithoutPingsReturnsThePlannedRoute(t *testing.T) {
 	assert.InDelta(t, 3, actual.DistanceKm, 0.01)
 }
 
+func TestFilterTrackWithOnePingReturnsThePlannedRoute(t *testing.T) {
+	assert.InDelta(t, 3, measureTripKm(t, createPings(plannedPath[:1]), plannedPath), 0.01)
+}
+
 func TestFilterTrackIgnoresInaccuratePings(t *testing.T) {
 	pings := createPings(samplePath(townCenter, getLocation(-800, 0)))
 	for index := range pings {

@@ -8,12 +8,15 @@ import (
 	"unicode"
 
 	"github.com/google/uuid"
+	"github.com/paulmach/orb"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
 )
+
+var sriLankaBound = orb.Bound{Min: orb.Point{79.4, 5.8}, Max: orb.Point{82, 10}}
 
 // ListRoadClosures returns the unexpired closures, oldest first.
 func (s *Service) ListRoadClosures(ctx context.Context) ([]api.RoadClosure, error) {
@@ -38,8 +41,8 @@ func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClos
 	if err := checkClosureLimits(append(slices.Clone(closures), proposed)); err != nil {
 		return api.RoadClosure{}, err
 	}
-	// Cancellation after the commit would leave s.closures behind the database.
-	row, err := s.queries.CreateRoadClosure(context.WithoutCancel(ctx), db.CreateRoadClosureParams{
+	s.invalidateClosures()
+	row, err := s.queries.CreateRoadClosure(ctx, db.CreateRoadClosureParams{
 		ID:        uuid.New(),
 		Lat:       body.Location.Lat,
 		Lng:       body.Location.Lng,
@@ -64,7 +67,8 @@ func (s *Service) DeleteRoadClosure(ctx context.Context, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	deletedCount, err := s.queries.DeleteRoadClosure(context.WithoutCancel(ctx), id)
+	s.invalidateClosures()
+	deletedCount, err := s.queries.DeleteRoadClosure(ctx, id)
 	if err != nil {
 		return fmt.Errorf("delete road closure: %w", err)
 	}
@@ -77,16 +81,16 @@ func (s *Service) DeleteRoadClosure(ctx context.Context, id uuid.UUID) error {
 
 // validateClosureBody checks what the API's schema cannot express.
 func (s *Service) validateClosureBody(body api.CreateRoadClosureBody) error {
+	// This catches swapped coordinates, and a ring across longitude 180, with which every route fails.
+	if !sriLankaBound.Contains(orb.Point{body.Location.Lng, body.Location.Lat}) {
+		return apperror.NewForField(api.ErrorCodeInvalidValue, "location", "location must be in Sri Lanka")
+	}
 	label := strings.TrimSpace(body.Label)
 	if label == "" || strings.ContainsFunc(label, unicode.IsControl) {
 		return apperror.NewForField(api.ErrorCodeInvalidValue, "label", "label must be one line of visible text")
 	}
 	if !body.ExpiresAt.After(s.clock.Now()) {
 		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be in the future")
-	}
-	// JSON cannot encode a later year, so such a closure would break every response that lists it.
-	if body.ExpiresAt.UTC().Year() > 9999 {
-		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be before the year 10000")
 	}
 	return nil
 }
@@ -108,6 +112,11 @@ func (s *Service) loadActiveClosures(ctx context.Context) ([]api.RoadClosure, er
 	return slices.DeleteFunc(slices.Clone(s.closures), isExpired), nil
 }
 
+// invalidateClosures precedes each write, because one that returns an error may still have committed.
+func (s *Service) invalidateClosures() {
+	s.closures = nil
+}
+
 // replaceClosures broadcasts while the caller holds closuresMutex, so that lists arrive in order.
 func (s *Service) replaceClosures(closures []api.RoadClosure) {
 	s.closures = closures
@@ -120,6 +129,6 @@ func convertClosure(row db.RoadClosure) api.RoadClosure {
 		Location:  api.Location{Lat: row.Lat, Lng: row.Lng},
 		RadiusM:   row.RadiusM,
 		Label:     row.Label,
-		ExpiresAt: row.ExpiresAt.UTC(),
+		ExpiresAt: row.ExpiresAt,
 	}
 }

@@ -22,13 +22,13 @@ import (
 	"akuhire/server/internal/settings"
 )
 
-// FakeRecordingRouter keeps the closures of the latest call.
-type FakeRecordingRouter struct {
+// fakeRecordingRouter keeps the closures of the latest call.
+type fakeRecordingRouter struct {
 	routingtest.FakeRouter
 	closures []api.RoadClosure
 }
 
-func (r *FakeRecordingRouter) ComputeRoute(ctx context.Context, query routing.Query, closures []api.RoadClosure) (api.Route, error) {
+func (r *fakeRecordingRouter) ComputeRoute(ctx context.Context, query routing.Query, closures []api.RoadClosure) (api.Route, error) {
 	r.closures = closures
 	return r.FakeRouter.ComputeRoute(ctx, query, closures)
 }
@@ -36,7 +36,7 @@ func (r *FakeRecordingRouter) ComputeRoute(ctx context.Context, query routing.Qu
 type fixture struct {
 	t         *testing.T
 	pool      *pgxpool.Pool
-	router    *FakeRecordingRouter
+	router    *fakeRecordingRouter
 	settings  *settings.Service
 	clock     *clocktest.FakeClock
 	publisher *eventstest.FakePublisher
@@ -44,7 +44,7 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) *fixture {
-	f := &fixture{t: t, pool: postgrestest.NewPool(t), router: &FakeRecordingRouter{}, clock: clocktest.New(), publisher: eventstest.New()}
+	f := &fixture{t: t, pool: postgrestest.NewPool(t), router: &fakeRecordingRouter{}, clock: clocktest.New(), publisher: eventstest.New()}
 	var err error
 	f.settings, err = settings.NewService(t.Context(), f.pool, f.publisher)
 	require.NoError(t, err)
@@ -141,6 +141,17 @@ func TestDeleteUnknownClosureIsNotFound(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeNotFound, apperror.GetCode(err))
 }
 
+func TestRetryOfADeletionThatCommittedUnnoticedReopensTheRoad(t *testing.T) {
+	f := newFixture(t)
+	closure := f.createClosure(f.buildClosureBody(30))
+	_, err := f.pool.Exec(t.Context(), "DELETE FROM road_closures")
+	require.NoError(t, err)
+
+	require.Error(t, f.service.DeleteRoadClosure(t.Context(), closure.ID))
+
+	assert.Empty(t, f.listAppliedClosures())
+}
+
 func TestCreateClosureRefusesToExceedThePerimeterLimit(t *testing.T) {
 	f := newFixture(t)
 	for range 3 {
@@ -164,13 +175,25 @@ func TestCreateClosureRefusesToExceedTheVertexLimit(t *testing.T) {
 	assert.ErrorContains(t, err, "invalid_value: at most 11 road closures")
 }
 
-func TestCreateClosureRefusesAnInvalidExpiry(t *testing.T) {
+func TestCreateClosureRefusesAPastExpiry(t *testing.T) {
 	f := newFixture(t)
-	for _, expiresAt := range []time.Time{f.clock.Now(), time.Date(10000, time.January, 1, 0, 0, 0, 0, time.UTC)} {
+	body := f.buildClosureBody(30)
+	body.ExpiresAt = f.clock.Now()
+
+	_, err := f.service.CreateRoadClosure(t.Context(), body)
+
+	assert.ErrorContains(t, err, "invalid_value: expiresAt")
+}
+
+func TestCreateClosureRefusesALocationOutsideSriLanka(t *testing.T) {
+	f := newFixture(t)
+	for _, location := range []api.Location{{Lat: 80.617, Lng: 7.365}, {Lat: 7.365, Lng: 180}} {
 		body := f.buildClosureBody(30)
-		body.ExpiresAt = expiresAt
+		body.Location = location
+
 		_, err := f.service.CreateRoadClosure(t.Context(), body)
-		assert.ErrorContains(t, err, "invalid_value: expiresAt")
+
+		assert.ErrorContains(t, err, "invalid_value: location")
 	}
 }
 

@@ -28,8 +28,8 @@ var (
 	a9Closures = []api.RoadClosure{{Location: api.Location{Lat: 7.36717, Lng: 80.61697}, RadiusM: 30}}
 )
 
-// FakeValhalla replays responses from testdata, which were recorded on the sample roads.
-type FakeValhalla struct {
+// fakeValhalla replays responses from testdata, which were recorded on the sample roads.
+type fakeValhalla struct {
 	mutex           sync.Mutex
 	requestBodies   []map[string]json.RawMessage
 	clientAddresses []string
@@ -41,8 +41,8 @@ func startServer(t *testing.T, handler http.HandlerFunc) *routing.ValhallaRouter
 	return routing.NewValhallaRouter(server.URL)
 }
 
-func startFakeValhalla(t *testing.T, responseNames ...string) (*routing.ValhallaRouter, *FakeValhalla) {
-	fake := &FakeValhalla{}
+func startFakeValhalla(t *testing.T, responseNames ...string) (*routing.ValhallaRouter, *fakeValhalla) {
+	fake := &fakeValhalla{}
 	return startServer(t, func(writer http.ResponseWriter, request *http.Request) {
 		fake.mutex.Lock()
 		defer fake.mutex.Unlock()

@@ -11,9 +11,11 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
 	"akuhire/server/internal/geo"
+	"akuhire/server/internal/phone"
 	"akuhire/server/internal/pricing"
 	"akuhire/server/internal/record"
 )
@@ -26,7 +28,7 @@ const (
 // recipients maps each driver who is sent a request to the straight-line distance to its pickup, in km.
 type recipients map[uuid.UUID]float64
 
-// CreateRequest stores a request and sends it to the eligible drivers. Repeating an ID returns the
+// CreateRequest stores a request and sends it to the eligible drivers. Repeating the call returns the
 // stored request and sends nothing.
 func (s *Service) CreateRequest(ctx context.Context, body api.CreateRequestBody) (api.RideRequest, error) {
 	request, err := s.queries.GetRequest(ctx, body.ID)
@@ -36,7 +38,18 @@ func (s *Service) CreateRequest(ctx context.Context, body api.CreateRequestBody)
 	if err != nil {
 		return api.RideRequest{}, err
 	}
+	if !isSameRide(request, body) {
+		return api.RideRequest{}, apperror.NewForField(api.ErrorCodeIDConflict, "id",
+			"id %s belongs to a request with another passenger, pickup, dropoff or vehicleType", body.ID)
+	}
 	return record.RideRequest(request), nil
+}
+
+func isSameRide(request db.Request, body api.CreateRequestBody) bool {
+	number, err := phone.ParseMobile("passenger.phone", body.Passenger.Phone)
+	return err == nil && number == request.PassengerPhone && body.VehicleType == request.VehicleType &&
+		body.Pickup.Lat == request.PickupLat && body.Pickup.Lng == request.PickupLng &&
+		body.Dropoff.Lat == request.DropoffLat && body.Dropoff.Lng == request.DropoffLng
 }
 
 func (s *Service) dispatchRequest(ctx context.Context, body api.CreateRequestBody) (db.Request, error) {

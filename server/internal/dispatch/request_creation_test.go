@@ -88,6 +88,24 @@ func TestCreateRequestIsIdempotent(t *testing.T) {
 	assert.Len(t, f.publisher.ListPayloads(driverID, events.RequestNew), 1)
 }
 
+func TestCreateRequestRefusesTheIDOfAnotherRide(t *testing.T) {
+	f := newFixture(t)
+	for name, change := range map[string]func(*api.CreateRequestBody){
+		"passenger":    func(body *api.CreateRequestBody) { body.Passenger.Phone = "0770000001" },
+		"pickup":       func(body *api.CreateRequestBody) { body.Pickup.Lat += 0.01 },
+		"dropoff":      func(body *api.CreateRequestBody) { body.Dropoff.Lng += 0.01 },
+		"vehicle type": func(body *api.CreateRequestBody) { body.VehicleType = api.VehicleTypeBike },
+	} {
+		body := newRequestBody()
+		f.createRequestFrom(body)
+		change(&body)
+
+		_, err := f.service.CreateRequest(t.Context(), body)
+
+		assert.ErrorContains(t, err, string(api.ErrorCodeIDConflict), name)
+	}
+}
+
 func TestCreateRequestRefusesAnInvalidPassenger(t *testing.T) {
 	f := newFixture(t)
 	f.setVerification("0770000001", false)

@@ -17,7 +17,8 @@ import (
 )
 
 // AcceptBid creates the trip of an open bid. Rival bids lose, and the winner's other bids are
-// withdrawn. Accepting the won bid again returns its trip.
+// withdrawn. Accepting the won bid again returns its trip and repeats the event, which is lost if
+// the database connection fails during the commit.
 func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, error) {
 	var trip db.Trip
 	err := s.runTransaction(ctx, exclusiveLock, func(tx *transaction) error {
@@ -26,8 +27,11 @@ func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, err
 			return wrapLookupError(err, "bid", bidID)
 		}
 		if row.Bid.Status == api.BidStatusWon {
-			trip, err = tx.queries.GetTripByRequest(ctx, row.Request.ID)
-			return err
+			if trip, err = tx.queries.GetTripByRequest(ctx, row.Request.ID); err != nil {
+				return fmt.Errorf("get request trip: %w", err)
+			}
+			tx.queueWinnerBidUpdate(row.Bid, trip)
+			return nil
 		}
 		if err := checkRequestOpen(row.Request.Status, row.Request.ExpiresAt, tx.now); err != nil {
 			return err
@@ -81,11 +85,16 @@ func (tx *transaction) resolveWinnerBids(ctx context.Context, bidID uuid.UUID, t
 		return fmt.Errorf("resolve winner's bids: %w", err)
 	}
 	for _, row := range rows {
-		bid := record.Bid(db.Bid(row))
-		if bid.Status == api.BidStatusWon {
-			bid.Trip = new(record.Trip(trip))
-		}
-		tx.queueEvent(bid.DriverID, events.BidUpdate, bid)
+		tx.queueWinnerBidUpdate(db.Bid(row), trip)
 	}
 	return nil
+}
+
+// queueWinnerBidUpdate attaches trip to the bid that won it.
+func (tx *transaction) queueWinnerBidUpdate(row db.Bid, trip db.Trip) {
+	bid := record.Bid(row)
+	if bid.Status == api.BidStatusWon {
+		bid.Trip = new(record.Trip(trip))
+	}
+	tx.queueEvent(bid.DriverID, events.BidUpdate, bid)
 }

@@ -96,6 +96,17 @@ func TestAcceptBidIsIdempotent(t *testing.T) {
 	assert.Equal(t, expected, f.acceptBid(bid))
 }
 
+func TestRepeatedAcceptancePublishesTheWinAgain(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+	f.acceptBid(bid)
+	expected := f.getLastEvent(bid.DriverID, events.BidUpdate)
+
+	f.acceptBid(bid)
+
+	assert.Equal(t, []any{expected, expected}, f.publisher.ListPayloads(bid.DriverID, events.BidUpdate))
+}
+
 func TestAcceptBidRefusesAWithdrawnBid(t *testing.T) {
 	f := newFixture(t)
 	bid := f.withdrawBid(f.bidOnNewRequest(f.addOnlineDriver()))

@@ -78,7 +78,7 @@ func (s *Service) CancelRequest(ctx context.Context, requestID uuid.UUID) error 
 		switch getRequestStatus(request.Status, request.ExpiresAt, tx.now) {
 		case api.RequestStatusOpen:
 			return tx.closeRequest(ctx, requestID, api.RequestStatusCancelled)
-		case api.RequestStatusAssigned:
+		case api.RequestStatusAssigned, api.RequestStatusCancelled:
 			return tx.cancelTripForPassenger(ctx, requestID)
 		default:
 			return nil

@@ -2,15 +2,17 @@ package dispatch
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
-	"akuhire/server/internal/pricing"
+	"akuhire/server/internal/events"
 	"akuhire/server/internal/record"
 )
 
@@ -55,10 +57,15 @@ func checkNoShow(location *api.Location, cancelledAt time.Time, trip *db.Trip) e
 
 func (tx *transaction) cancelTripForPassenger(ctx context.Context, requestID uuid.UUID) error {
 	trip, err := tx.queries.GetTripByRequest(ctx, requestID)
-	if err != nil {
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return nil
+	case err != nil:
 		return fmt.Errorf("get request trip: %w", err)
-	}
-	if trip.StartedAt != nil {
+	case trip.State == api.TripStateCancelled:
+		tx.repeatTripUpdate(trip)
+		return nil
+	case trip.StartedAt != nil:
 		return newTripTransitionError(api.TripActionCancel, trip.State)
 	}
 	if err := tx.setCancellation(ctx, &trip, api.CancelledByPassenger, tx.now); err != nil {
@@ -76,6 +83,7 @@ func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, er
 		case err != nil:
 			return wrapLookupError(err, "trip", tripID)
 		case trip.State == api.TripStateCancelled:
+			tx.repeatTripUpdate(trip)
 			return nil
 		case trip.State == api.TripStateCompleted:
 			return newTripTransitionError(api.TripActionCancel, trip.State)
@@ -91,43 +99,15 @@ func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, er
 	return record.Trip(trip), nil
 }
 
+// repeatTripUpdate answers a retry. The first event is lost if the database connection fails during
+// the commit.
+func (tx *transaction) repeatTripUpdate(trip db.Trip) {
+	tx.queueEvent(trip.DriverID, events.TripUpdate, record.Trip(trip))
+}
+
 // setCancellation cancels trip, which the caller saves, and its request.
 func (tx *transaction) setCancellation(ctx context.Context, trip *db.Trip, actor api.CancelledBy, at time.Time) error {
 	trip.State, trip.CancelledBy, trip.EndedAt = api.TripStateCancelled, &actor, &at
 	trip.CommissionLkr, trip.NetLkr = 0, 0
 	return tx.setRequestStatus(ctx, trip.RequestID, api.RequestStatusCancelled)
-}
-
-// removeCancellation reverses setCancellation. The caller sets the new state and saves trip.
-func (tx *transaction) removeCancellation(ctx context.Context, trip *db.Trip) error {
-	trip.CancelledBy, trip.EndedAt = nil, nil
-	trip.CommissionLkr, trip.NetLkr = pricing.SplitFare(trip.FareLkr, trip.CommissionBasisPoints)
-	return tx.setRequestStatus(ctx, trip.RequestID, api.RequestStatusAssigned)
-}
-
-// resumeCancelledTrip makes trip active again for a start that was given before its cancellation.
-func (tx *transaction) resumeCancelledTrip(ctx context.Context, driver *db.Driver, trip *db.Trip) error {
-	if err := tx.checkIdle(ctx, driver.ID); err != nil {
-		return err
-	}
-	// The presence timeout applied only because the cancellation made the driver appear idle.
-	if driver.OfflineReason != nil && *driver.OfflineReason == api.OfflineReasonConnectionLost {
-		setOnline(driver)
-	}
-	if err := tx.withdrawDriverBids(ctx, driver.ID); err != nil {
-		return err
-	}
-	return tx.removeCancellation(ctx, trip)
-}
-
-// precedesCancellation reports whether the driver gave command before the passenger or the operator
-// cancelled trip. Such a command was queued without signal and prevails over the cancellation.
-func precedesCancellation(command api.TripCommand, trip *db.Trip) bool {
-	return trip.State == api.TripStateCancelled &&
-		*trip.CancelledBy != api.CancelledByDriver &&
-		command.At.Before(*trip.EndedAt)
-}
-
-func isVoidedByCancellation(command api.TripCommand, trip *db.Trip) bool {
-	return trip.State == api.TripStateCancelled && !precedesCancellation(command, trip)
 }

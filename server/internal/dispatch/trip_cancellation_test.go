@@ -159,3 +159,19 @@ func TestCloseTripRefusesACompletedTrip(t *testing.T) {
 
 	assertCode(t, api.ErrorCodeInvalidTransition, err)
 }
+
+func TestRepeatedCancellationIsPublishedAgain(t *testing.T) {
+	f := newFixture(t)
+	for actor, cancelTrip := range map[string]func(api.Trip){
+		"passenger": func(trip api.Trip) { f.cancelRequest(trip.RequestID) },
+		"operator":  func(trip api.Trip) { f.closeTrip(trip) },
+	} {
+		trip := f.addTrip()
+
+		cancelTrip(trip)
+		cancelTrip(trip)
+
+		expected := f.reloadTrip(trip)
+		assert.Equal(t, []any{expected, expected}, f.publisher.ListPayloads(trip.DriverID, events.TripUpdate), actor)
+	}
+}

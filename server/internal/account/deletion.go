@@ -19,7 +19,6 @@ const phoneHashRetention = 90 * 24 * time.Hour
 // timestamps. It is refused during a trip.
 func (s *Service) Delete(ctx context.Context, accountID uuid.UUID) error {
 	err := s.endSession(ctx, accountID, func(ctx context.Context, queries *db.Queries) error {
-		// This waits for a concurrent registration, whose driver row is then visible below.
 		if err := queries.DeleteAccount(ctx, accountID); err != nil {
 			return fmt.Errorf("delete account: %w", err)
 		}

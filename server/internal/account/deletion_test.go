@@ -200,3 +200,21 @@ func TestPhoneHashIsDeletedAfterNinetyDays(t *testing.T) {
 
 	assert.NotContains(t, f.dumpDatabase(), phoneHash)
 }
+
+func TestDeletionDuringAResubmissionDoesNotDeadlock(t *testing.T) {
+	f := newFixture(t)
+	for range 30 {
+		driverID, form := f.registerDriver(number).ID, f.newForm()
+		resubmissionErrs := make(chan error)
+		go func() {
+			_, err := f.Register(t.Context(), driverID, form)
+			resubmissionErrs <- err
+		}()
+
+		assert.NoError(t, f.Delete(t.Context(), driverID))
+
+		if err := <-resubmissionErrs; err != nil {
+			require.Equal(t, api.ErrorCodeUnauthorized, apperror.GetCode(err), "%v", err)
+		}
+	}
+}

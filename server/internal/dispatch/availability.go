@@ -54,6 +54,10 @@ func (s *Service) RunWithDriverOffline(
 	ctx context.Context, driverID uuid.UUID, operation func(context.Context, *db.Queries) error,
 ) error {
 	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+		// A registration locks the account before the driver, so the opposite order would deadlock.
+		if _, err := tx.queries.LockAccount(ctx, driverID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
+			return fmt.Errorf("lock account: %w", err)
+		}
 		driver, err := tx.queries.LockDriver(ctx, driverID)
 		if errors.Is(err, pgx.ErrNoRows) {
 			return operation(ctx, tx.queries)

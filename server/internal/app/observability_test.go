@@ -43,6 +43,18 @@ func TestResponseNamesItsLogEntry(t *testing.T) {
 	require.Contains(t, server.log.String(), `"request_id":"`+requestID+`","operation":"GET /me","status":401`)
 }
 
+func TestCauseOfAnSMSFailureReachesOnlyTheLog(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.sender.SetError(io.ErrClosedPipe)
+
+	actual := server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+
+	refusal := requireRefusal(t, actual, http.StatusServiceUnavailable, "sms_unavailable")
+	require.NotContains(t, refusal.Message, io.ErrClosedPipe.Error())
+	require.Contains(t, server.log.String(), io.ErrClosedPipe.Error())
+}
+
 func TestAppErrorReportIsLogged(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -42,7 +42,7 @@ func TestSendCodeAnswersAlikeForKnownAndUnknownNumbers(t *testing.T) {
 func TestSendCodeHoldsNoConnectionDuringGatewayCall(t *testing.T) {
 	f := newFixture(t)
 	connectionCount := int32(-1)
-	f.dependencies.Sender = senderFunc(func(context.Context) error {
+	f.dependencies.Sender = fakeSenderFunc(func(context.Context) error {
 		connectionCount = f.dependencies.Pool.Stat().AcquiredConns()
 		return nil
 	})
@@ -56,7 +56,7 @@ func TestSendCodeHoldsNoConnectionDuringGatewayCall(t *testing.T) {
 func TestClientDisconnectDoesNotCancelGatewayCall(t *testing.T) {
 	f := newFixture(t)
 	clientCtx, disconnectClient := context.WithCancel(t.Context())
-	f.dependencies.Sender = senderFunc(func(ctx context.Context) error {
+	f.dependencies.Sender = fakeSenderFunc(func(ctx context.Context) error {
 		disconnectClient()
 		return ctx.Err()
 	})

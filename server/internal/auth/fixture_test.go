@@ -24,20 +24,20 @@ const (
 	incorrectCode = "0000000"
 )
 
-type FakeDisconnector struct {
+type fakeDisconnector struct {
 	mutex     sync.Mutex
 	driverIDs []uuid.UUID
 }
 
-func (d *FakeDisconnector) DisconnectDriver(driverID uuid.UUID) {
+func (d *fakeDisconnector) DisconnectDriver(driverID uuid.UUID) {
 	d.mutex.Lock()
 	defer d.mutex.Unlock()
 	d.driverIDs = append(d.driverIDs, driverID)
 }
 
-type senderFunc func(context.Context) error
+type fakeSenderFunc func(context.Context) error
 
-func (f senderFunc) Send(ctx context.Context, _, _ string) error { return f(ctx) }
+func (f fakeSenderFunc) Send(ctx context.Context, _, _ string) error { return f(ctx) }
 
 type fixture struct {
 	*auth.Service
@@ -45,12 +45,12 @@ type fixture struct {
 	dependencies auth.Dependencies
 	clock        *clocktest.FakeClock
 	sender       *smstest.FakeSender
-	disconnector *FakeDisconnector
+	disconnector *fakeDisconnector
 }
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	f := &fixture{t: t, clock: clocktest.New(), sender: &smstest.FakeSender{}, disconnector: &FakeDisconnector{}}
+	f := &fixture{t: t, clock: clocktest.New(), sender: &smstest.FakeSender{}, disconnector: &fakeDisconnector{}}
 	f.dependencies = auth.Dependencies{
 		Pool:         postgrestest.NewPool(t),
 		Clock:        f.clock,

@@ -13,10 +13,7 @@ import (
 	"akuhire/server/internal/db"
 )
 
-const (
-	listedPaymentCount = 50
-	maxPaymentLkr      = 1_000_000
-)
+const listedPaymentCount = 50
 
 var errDriverNotFound = apperror.New(api.ErrorCodeNotFound, "driver does not exist")
 
@@ -51,10 +48,6 @@ func (s *Service) GetCommissionBalance(ctx context.Context, driverID uuid.UUID) 
 
 // RecordPayment stores a payment. Repeating the same call returns the stored payment.
 func (s *Service) RecordPayment(ctx context.Context, driverID uuid.UUID, body api.RecordPaymentBody) (api.Payment, error) {
-	if body.AmountLkr < 1 || body.AmountLkr > maxPaymentLkr {
-		return api.Payment{}, apperror.NewForField(api.ErrorCodeInvalidValue, "amountLkr",
-			"amountLkr must be from 1 to %d", maxPaymentLkr)
-	}
 	row, err := db.New(s.pool).UpsertPayment(ctx, db.UpsertPaymentParams{
 		ID:        body.ID,
 		DriverID:  driverID,

@@ -16,10 +16,7 @@ import (
 	"akuhire/server/internal/apperror"
 )
 
-const (
-	defaultLimit = 30
-	maxLimit     = 100
-)
+const defaultLimit = 30
 
 // Cursor is the sort key of a row.
 type Cursor struct {
@@ -38,15 +35,12 @@ type Page struct {
 	RowLimit int32
 }
 
-// Parse reads the cursor and limit query parameters, either of which may be nil.
+// Parse reads the cursor and limit query parameters, either of which may be nil. The API's schema
+// bounds limit.
 func Parse(cursor *string, limit *int) (Page, error) {
 	page := Page{Before: firstPageCursor, RowLimit: defaultLimit + 1}
 	if limit != nil {
-		pageSize := *limit
-		if pageSize < 1 || pageSize > maxLimit {
-			return Page{}, apperror.NewForField(api.ErrorCodeInvalidValue, "limit", "limit must be from 1 to %d", maxLimit)
-		}
-		page.RowLimit = int32(pageSize) + 1
+		page.RowLimit = int32(*limit) + 1
 	}
 	if cursor != nil && *cursor != "" {
 		before, ok := decodeCursor(*cursor)

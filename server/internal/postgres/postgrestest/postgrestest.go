@@ -14,10 +14,15 @@ import (
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 
 	"akuhire/server/internal/postgres"
 	"akuhire/server/migrations"
 )
+
+// databaseSemaphore limits the test databases of one package. `go test` runs more tests at once on
+// more cores, and their pools would exceed PostgreSQL's default of 100 connections.
+var databaseSemaphore = semaphore.NewWeighted(3)
 
 // GetAdminURL returns the address of the superuser connection that creates the test databases.
 func GetAdminURL() string {
@@ -28,6 +33,9 @@ func GetAdminURL() string {
 // test passes.
 func NewDatabase(t testing.TB) string {
 	t.Helper()
+	require.NoError(t, databaseSemaphore.Acquire(t.Context(), 1))
+	t.Cleanup(func() { databaseSemaphore.Release(1) })
+
 	adminURL, err := url.Parse(GetAdminURL())
 	require.NoError(t, err)
 	password, _ := adminURL.User.Password()

@@ -39,54 +39,57 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
     <Card padding="none">
       <BidStatusBar request={request} isWithdrawn={isWithdrawn} />
       <View style={styles.body}>
-        <View accessible style={styles.amounts}>
-          <Text
-            variant="figure"
-            color={isWithdrawn ? 'textSecondary' : 'text'}
-            style={isWithdrawn && styles.withdrawnFare}
-          >
-            {formatMoney(bid.fareLkr)}
-          </Text>
-          {!isWithdrawn && <NetFare netLkr={netLkr} />}
-        </View>
         <StopList
           pickupLabel={request.pickup.label}
           dropoffLabel={request.dropoff.label}
           maxLineCount={2}
         />
-        {isWithdrawn ? (
-          <Button
-            isCompact
-            label={t('bids.bidAgain')}
-            isGuarded={isGuarded}
-            onPress={() => bidding.reopenRequest(request)}
-          />
-        ) : (
-          <Button
-            isCompact
-            variant="outline"
-            color="danger"
-            label={withdrawal.isPending ? t('bids.withdrawing') : t('bids.withdraw')}
-            aria-label={t('bids.withdrawLabel', { name: request.passengerFirstName })}
-            haptic="impact"
-            isLoading={withdrawal.isPending}
-            isGuarded={isGuarded}
-            onPress={() => withdrawal.mutate(bid.id)}
-          />
-        )}
+        <View style={styles.footer}>
+          <View accessible style={styles.amounts}>
+            <Text
+              variant="figure"
+              color={isWithdrawn ? 'textSecondary' : 'text'}
+              style={isWithdrawn && styles.withdrawnFare}
+            >
+              {formatMoney(bid.fareLkr)}
+            </Text>
+            {!isWithdrawn && <NetFare netLkr={netLkr} />}
+          </View>
+          {isWithdrawn ? (
+            <Button
+              isCompact
+              label={t('bids.bidAgain')}
+              isGuarded={isGuarded}
+              onPress={() => bidding.reopenRequest(request)}
+            />
+          ) : (
+            <Button
+              isCompact
+              variant="outline"
+              color="danger"
+              label={t('bids.withdraw')}
+              aria-label={t('bids.withdrawLabel', { name: request.passengerFirstName })}
+              haptic="impact"
+              isLoading={withdrawal.isPending}
+              isGuarded={isGuarded}
+              onPress={() => withdrawal.mutate(bid.id)}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
-  amounts: {
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
+  amounts: { alignItems: 'flex-start' },
   withdrawnFare: { textDecorationLine: 'line-through' },
 });

@@ -57,7 +57,7 @@ function OpenBidRow({ bid }: { bid: Bid }): ReactNode {
       <Button
         variant="text"
         color="danger"
-        label={t('bids.withdrawShort')}
+        label={t('bids.withdraw')}
         aria-label={t('bids.withdrawLabel', { name })}
         haptic="impact"
         isLoading={withdrawal.isPending}

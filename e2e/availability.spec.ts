@@ -1,0 +1,62 @@
+import { expect, test } from './support/test';
+
+test('going online shows on Home and on the server', async ({ app, driver, operator, page, t }) => {
+  await app.open(driver);
+
+  await page.getByRole('switch').click();
+
+  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(page.getByText(t('home.online.title'))).toBeVisible();
+  expect((await operator.getDriver(driver.id)).online).toBe(true);
+});
+
+test('a refused location permission keeps the switch off and offers Settings', async ({
+  app,
+  driver,
+  page,
+  phone,
+  t,
+}) => {
+  await app.open(driver, { foregroundLocation: 'refused' });
+
+  await page.getByRole('switch').click();
+  await page.getByRole('button', { name: t('common.continue') }).click();
+
+  await expect(page.getByText(t('phoneCheck.foregroundLocation.guidance'))).toBeVisible();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+  await page.getByRole('button', { name: t('common.openSettings') }).click();
+  expect(await phone.getLog('settings')).toEqual(['foregroundLocation']);
+});
+
+test('going offline withdraws both open bids', async ({ app, driver, page, passenger, t }) => {
+  const bids = [await driver.createOpenBid(), await driver.createOpenBid({ firstName: 'Nuwan' })];
+  await app.open(driver);
+  await expect(page.getByText(t('home.openBids.title', { count: 2 }))).toBeVisible();
+
+  await page.getByRole('switch').click();
+
+  for (const { requestId } of bids) {
+    await expect
+      .poll(() => passenger.getRequest(requestId))
+      .toMatchObject({ bids: [{ status: 'withdrawn' }] });
+  }
+  await expect(page.getByText(t('home.openBids.message'))).toBeHidden();
+});
+
+test('a driver whom the server set offline goes back online in one tap', async ({
+  app,
+  dev,
+  driver,
+  page,
+  t,
+}) => {
+  await driver.goOnline();
+  await app.open(driver);
+  await expect(page.getByRole('switch')).toBeChecked();
+  await dev.expirePresence(driver.id);
+  await expect(page.getByText(t('events.setOffline.connectionLost'))).toBeVisible();
+
+  await page.getByRole('switch').click();
+
+  await expect(page.getByRole('switch')).toBeChecked();
+});

@@ -1,0 +1,111 @@
+import { ruler, toLocation, toPoint } from '@/core/geo/geometry';
+
+import { expect, test } from './support/test';
+
+test.beforeEach(async ({ app, driver, page }) => {
+  await driver.goOnline();
+  await app.open(driver);
+  await expect(page.getByRole('switch')).toBeChecked();
+});
+
+test('a request 1 km away opens the alert, ringing and counting down from 30', async ({
+  driver,
+  page,
+  passenger,
+  phone,
+  t,
+}) => {
+  const location = toLocation(ruler.destination(toPoint(driver.location), 1000, 0));
+  await page.clock.setFixedTime(Date.now());
+
+  await passenger.sendRequest({ pickup: { ...location, label: 'Matale Road' } });
+
+  await expect(page.getByRole('alertdialog', { name: t('alert.title.tuk') })).toContainText(
+    'Matale Road',
+  );
+  await expect(page.getByRole('timer')).toHaveText('30');
+  expect(await phone.isRinging()).toBe(true);
+});
+
+test('a touch anywhere on the alert stops the ringtone', async ({ page, passenger, phone, t }) => {
+  await passenger.sendRequest();
+  await expect.poll(() => phone.isRinging()).toBe(true);
+
+  await page.getByRole('heading', { name: t('alert.title.tuk') }).click();
+
+  expect(await phone.isRinging()).toBe(false);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+});
+
+test('a fare of 50 is refused, and 350 then creates an open bid', async ({
+  page,
+  passenger,
+  t,
+}) => {
+  const request = await passenger.sendRequest();
+
+  await page.getByRole('textbox', { name: t('alert.fare') }).fill('50');
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+  await expect(page.getByText(t('errors.invalid_fare'))).toBeVisible();
+  expect((await passenger.getRequest(request.id)).bids).toEqual([]);
+
+  await page.getByRole('textbox', { name: t('alert.fare') }).fill('350');
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+  await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
+  expect((await passenger.getRequest(request.id)).bids).toMatchObject([
+    { fareLkr: 350, status: 'open' },
+  ]);
+});
+
+test('one tap bids the default fare', async ({ page, passenger, t }) => {
+  const { id, suggestedFare } = await passenger.sendRequest();
+
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+
+  await expect(page.getByRole('heading', { name: t('bids.title') })).toBeVisible();
+  expect((await passenger.getRequest(id)).bids).toMatchObject([
+    { fareLkr: suggestedFare.defaultLkr },
+  ]);
+});
+
+test('a cancelled request closes the alert with "No longer available"', async ({
+  page,
+  passenger,
+  phone,
+}) => {
+  const request = await passenger.sendRequest();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+
+  await passenger.cancelRequest(request.id);
+
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  expect(await phone.isRinging()).toBe(false);
+});
+
+test('a second request waits until the first is skipped', async ({ page, passenger, t }) => {
+  await passenger.sendRequest({ firstName: 'Fathima' });
+  await passenger.sendRequest({ firstName: 'Nuwan' });
+  await expect(page.getByText(t('alert.queued', { count: 1 }))).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toContainText('Fathima');
+
+  await page.getByRole('button', { name: t('alert.skip') }).click();
+
+  await expect(page.getByRole('alertdialog')).toContainText('Nuwan');
+});
+
+test.describe('in Tamil, in the space that a keyboard leaves on a small phone', () => {
+  test.use({ language: 'ta', viewport: { width: 320, height: 640 } });
+
+  test('the fare and Submit stay visible', async ({ page, passenger, t }) => {
+    await passenger.sendRequest();
+    await page.getByRole('textbox').click();
+
+    await page.setViewportSize({ width: 320, height: 350 });
+
+    await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: t('alert.submit') })).toBeInViewport({
+      ratio: 1,
+    });
+  });
+});

@@ -1,0 +1,116 @@
+import { expect, test } from '../support/screenshotTest';
+
+test('offline and online', async ({ app, capture, dev, driver, operator, page, phone, t }) => {
+  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 7 });
+  await app.open(driver);
+  await expect(page.getByText(t('home.offline.title'))).toBeVisible();
+  await capture('home/offline', { isMain: true });
+
+  await page.getByRole('switch').click();
+  await expect(page.getByText(t('home.online.title'))).toBeVisible();
+  await capture('home/online', { isMain: true });
+
+  await operator.createRoadClosure({ location: { lat: 7.3662, lng: 80.6182 } });
+  await page.locator('.fake-map').dragTo(page.locator('.fake-map'), {
+    sourcePosition: { x: 220, y: 300 },
+    targetPosition: { x: 180, y: 330 },
+    steps: 4,
+  });
+  await expect(page.getByRole('button', { name: t('home.recenter') })).toBeVisible();
+  await capture('home/dragged-to-road-closure');
+  await page.getByRole('button', { name: t('home.recenter') }).click();
+
+  await phone.setConditions({ isNetworkCut: true });
+  await expect(page.getByText(t('common.reconnecting'))).toBeVisible();
+  await capture('home/reconnecting');
+});
+
+test('locating and failed attempts', async ({ apiUrl, app, capture, driver, page, phone, t }) => {
+  await page.clock.install();
+  await app.open(driver, { gpsSignal: 'none' });
+  await page.getByRole('switch').click();
+  await expect(page.getByText(t('home.locating.title'))).toBeVisible();
+  await capture('home/locating');
+
+  await page.clock.fastForward(30_000);
+  await expect(page.getByText(t('home.noFix.title'))).toBeVisible();
+  await capture('home/no-fix');
+
+  await phone.setConditions({ gpsSignal: 'good' });
+  await page.route(`${apiUrl}/online`, (route) => route.abort());
+  await page.getByRole('switch').click();
+  await expect(page.getByText(t('home.callFailed'))).toBeVisible();
+  await capture('home/call-failed');
+});
+
+test('permissions and GPS', async ({ app, capture, driver, page, phone, t }) => {
+  const states = [
+    ['foregroundLocation', 'location-refused'],
+    ['preciseLocation', 'location-approximate'],
+    ['backgroundLocation', 'location-background-refused'],
+    ['notifications', 'notifications-refused'],
+    ['locationServices', 'gps-off'],
+  ] as const;
+  await app.open(
+    driver,
+    Object.fromEntries(states.map(([requirement]) => [requirement, 'refused'])),
+  );
+  await expect(page.getByText(t('home.phoneWarning.title'))).toBeVisible();
+  await capture('home/phone-warning');
+
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('home/permission-explanation', { isMain: true });
+  await page.getByRole('button', { name: t('common.close') }).click();
+
+  for (const [requirement, state] of states) {
+    await page.getByRole('switch').click();
+    if (requirement !== 'locationServices') {
+      await page.getByRole('button', { name: t('common.continue') }).click();
+    }
+    const guidance = page.getByText(t(`home.unmet.${requirement}`));
+    await expect(guidance).toBeVisible();
+    await capture(`home/${state}`, { isMain: requirement === 'backgroundLocation' });
+    await phone.setConditions({ [requirement]: 'granted' });
+    await expect(guidance).toBeHidden();
+  }
+});
+
+test('open bids, then set offline', async ({ app, capture, dev, driver, page, t }) => {
+  await driver.createOpenBid();
+  await driver.createOpenBid({ firstName: 'Nuwan' });
+  await app.open(driver);
+  await expect(page.getByText(t('home.openBids.title', { count: 2 }))).toBeVisible();
+  await capture('home/open-bids');
+
+  await dev.expirePresence(driver.id);
+  await expect(page.getByText(t('events.setOffline.title'))).toBeVisible();
+  await capture('home/set-offline');
+});
+
+test('blocks', async ({ app, capture, dev, driver, operator, page, t }) => {
+  await dev.addCancellations(driver.id, 4);
+  const trip = await driver.createTrip();
+  await driver.api.sendTripCommand({ tripId: trip.id, action: 'cancel', reason: 'other' });
+  await app.open(driver);
+  await expect(page.getByText(t('home.block.cancellations'))).toBeVisible();
+  await capture('home/block-timed', { isMain: true });
+
+  await operator.blockDriver(driver.id);
+  await expect(page.getByText(t('home.block.indefinite'))).toBeVisible();
+  await capture('home/block-indefinite');
+});
+
+test('phone check', async ({ app, capture, driver, page, phone, t }) => {
+  await app.open(driver, { alarmVolume: 'refused', batteryExemption: 'refused' });
+  await page.getByText(t('home.phoneWarning.title')).click();
+  await expect(page.getByText(t('phoneCheck.failing.title', { count: 2 }))).toBeVisible();
+  await capture('phone-check/failing', { isMain: true });
+
+  await phone.setConditions({ alarmVolume: 'granted', batteryExemption: 'granted' });
+  await expect(page.getByText(t('phoneCheck.passing.title'))).toBeVisible();
+  await capture('phone-check/passing', { isMain: true });
+  await capture('phone-check/battery-steps', {
+    prepare: () => page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded(),
+  });
+});

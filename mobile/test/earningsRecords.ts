@@ -22,14 +22,11 @@ export function cancelTrip(trip: Trip): Trip {
 
 /** The server's page for `trips`, which are newest first and each in a bucket of its own. */
 export function buildEarningsPage(period: Period, trips: Trip[]): Earnings {
-  const rows = trips.map(({ id, state, dropoff, commissionLkr, netLkr, timestamps }) => ({
-    id,
-    state,
-    dropoffLabel: dropoff.label,
-    fareLkr: commissionLkr + netLkr,
-    commissionLkr,
-    netLkr,
-    endedAt: timestamps.accepted,
+  const rows = trips.map((trip) => ({
+    ...trip,
+    dropoffLabel: trip.dropoff.label,
+    fareLkr: trip.commissionLkr + trip.netLkr,
+    endedAt: trip.timestamps.accepted,
   }));
   const completedRows = rows.filter(({ state }) => state === 'completed');
   const tripCount = completedRows.length;

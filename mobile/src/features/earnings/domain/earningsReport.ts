@@ -43,15 +43,11 @@ export function getDrivenKm(trip: Trip): number {
 }
 
 function toEarningsTrip(trip: Trip): EarningsTrip {
-  const { id, state, commissionLkr, netLkr } = trip;
   return {
-    id,
-    state,
+    ...trip,
     dropoffLabel: trip.dropoff.label,
     // Unlike `trip.fareLkr`, this is 0 for a cancelled trip.
-    fareLkr: commissionLkr + netLkr,
-    commissionLkr,
-    netLkr,
+    fareLkr: trip.commissionLkr + trip.netLkr,
     endedAt: getEndedAt(trip),
   };
 }

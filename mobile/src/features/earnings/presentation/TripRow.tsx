@@ -106,7 +106,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  // Equal for a badge and an amount: FlashList ignores a 1 dp difference, and rows would overlap.
+  // Equal for a badge and an amount: FlashList ignores a 1 px difference, and rows would overlap.
   titleLine: { minHeight: 26 },
   details: { flexWrap: 'wrap', justifyContent: 'space-between' },
   dropoff: { flex: 1 },

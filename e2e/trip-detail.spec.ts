@@ -1,0 +1,65 @@
+import { EarningsScreens } from './support/EarningsScreens';
+import { expect, test } from './support/test';
+
+test('a completed trip shows its route, breakdown and timestamps', async ({
+  app,
+  driver,
+  page,
+  t,
+}) => {
+  const screens = new EarningsScreens(page, t);
+  await driver.createTrip('completed', { fareLkr: 380 });
+  await app.open(driver);
+  await screens.openTab();
+
+  await screens.completedRows.click();
+
+  await expect(page.locator('.fake-map[data-route=road]')).toBeVisible();
+  await expect(page.getByText(t('navigation.credit')).filter({ visible: true })).toHaveCount(1);
+  await expect(screens.getFigure('Commission (10%)')).toContainText('Rs. 38');
+  await expect(screens.getFigure('Net')).toContainText('Rs. 342');
+  await expect(screens.getFigure(/\d:\d\d\s[ap]m$/)).toContainText([
+    'Accepted',
+    'Arrived',
+    'Started',
+    'Completed',
+  ]);
+});
+
+test('a cancelled trip shows who cancelled it and why', async ({ app, driver, page, t }) => {
+  const screens = new EarningsScreens(page, t);
+  const trip = await driver.createTrip();
+  await driver.api.sendTripCommand({
+    tripId: trip.id,
+    action: 'cancel',
+    reason: 'vehicle_problem',
+  });
+  await app.open(driver);
+  await screens.openTab();
+
+  await screens.cancelledRows.click();
+
+  await expect(page.getByText(t('tripDetail.cancelledBy.driver'))).toBeVisible();
+  await expect(page.getByText(t('trip.cancel.reason.vehicle_problem'))).toBeVisible();
+});
+
+test('a trip that failed to load appears after a retry', async ({
+  apiUrl,
+  app,
+  driver,
+  page,
+  t,
+}) => {
+  const screens = new EarningsScreens(page, t);
+  await driver.createTrip('completed', { fareLkr: 380 });
+  await page.route(`${apiUrl}/trips/*`, (route) => route.abort());
+  await app.open(driver);
+  await screens.openTab();
+  await screens.completedRows.click();
+  await expect(page.getByText(t('tripDetail.errorTitle'))).toBeVisible();
+  await page.unrouteAll();
+
+  await screens.retryButton.click();
+
+  await expect(screens.getFigure('Net')).toContainText('Rs. 342');
+});

@@ -10,26 +10,22 @@ import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
 import { startValhalla, TEST_DATABASE_URL } from './serverProcesses';
 import { startStaticServer } from './staticServer';
 
-async function runCommand(command: string, args: string[]): Promise<void> {
+async function runCommand(directory: string, command: string, args: string[]): Promise<void> {
+  console.log(`Building ${directory}`);
   const env = { ...process.env, ...EXPO_ENVIRONMENT };
-  await promisify(execFile)(command, args, { cwd: REPOSITORY_ROOT, env });
+  await promisify(execFile)(command, args, { cwd: path.join(REPOSITORY_ROOT, directory), env });
 }
 
 async function buildDevServer(): Promise<string> {
   const executablePath = path.join(TEMPORARY_DIRECTORY, 'dev-server');
-  await runCommand('go', ['-C', 'server', 'build', '-o', executablePath, './dev']);
+  await runCommand('server', 'go', ['build', '-o', executablePath, './dev']);
   return executablePath;
 }
 
 async function serveWebBuild(): Promise<string> {
   const directory = path.join(TEMPORARY_DIRECTORY, 'web');
-  await runCommand('npx', [
-    'expo',
-    'export',
-    'dev/app',
-    '--platform=web',
-    `--output-dir=${directory}`,
-  ]);
+  const options = ['--platform', 'web', '--no-minify', '--output-dir', directory];
+  await runCommand('dev/app', 'npx', ['expo', 'export', ...options]);
   return startStaticServer(directory);
 }
 

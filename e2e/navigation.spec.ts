@@ -13,7 +13,7 @@ test('a wrong turn gets a new route', async ({ app, driver, page, phone, t, trip
   const trip = await driver.createTrip();
   await app.open(driver, { speedKmh: 70 });
   await tripScreen.waitForGuidance();
-  const remainingText = page.getByText(/min · \d/);
+  const remainingText = page.getByText(/^[\d.]+\sk?m$/).last();
   const originalText = await remainingText.innerText();
 
   await phone.takeWrongTurn(trip.pickup);

@@ -15,15 +15,17 @@ test('without a route', async ({ app, capture, driver, page, phone, t, tripScree
   await capture('navigation/route-failed', { isMain: true });
 });
 
-test('loading the route', async ({ app, capture, driver, page, t }) => {
+test('loading the route', async ({ app, capture, driver, operator, page, t }) => {
   // An unanswered request keeps this state on screen until the app's request timeout.
   await page.route(ROUTE_URL_PATTERN, () => {});
-  await driver.createTrip('in_progress');
+  let trip = await driver.createTrip();
   await app.open(driver);
 
   await capture('navigation/loading-route', {
     prepare: async () => {
-      await app.restart();
+      await operator.cancelTrip(trip.id);
+      await expect(page.getByText(t('events.cancelled.title'))).toBeVisible();
+      trip = await driver.createTrip('in_progress');
       await expect(page.getByText(t('navigation.loading'))).toBeVisible();
     },
   });

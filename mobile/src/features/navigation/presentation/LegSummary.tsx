@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDistanceM } from '@/core/geo/geometry';
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
+import { spacing } from '@/core/theme/theme';
 import { useServerClock } from '@/core/time/serverClock';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -36,12 +37,11 @@ export function LegSummary({ leg, destination }: LegSummaryProps): ReactNode {
     );
   }
   if (guidance) {
-    const duration = formatDuration(guidance.remainingDurationMin);
-    const distance = formatDistance(guidance.remainingDistanceM);
     const time = formatTime(clock.now() + guidance.remainingDurationMin * 60_000);
     return (
       <SummaryLines
-        title={t('navigation.summary.remaining', { duration, distance })}
+        title={formatDuration(guidance.remainingDurationMin)}
+        distance={formatDistance(guidance.remainingDistanceM)}
         detail={t('navigation.summary.arrivalTime', { time, stop })}
       />
     );
@@ -58,10 +58,24 @@ export function LegSummary({ leg, destination }: LegSummaryProps): ReactNode {
   return <SummaryLines detail={stop} />;
 }
 
-function SummaryLines({ title, detail }: { title?: string; detail: string }): ReactNode {
+interface SummaryLinesProps {
+  /** Absent while the route is loading. */
+  title?: string;
+  distance?: string;
+  detail: string;
+}
+
+function SummaryLines({ title, distance, detail }: SummaryLinesProps): ReactNode {
   return (
     <View accessible style={styles.lines}>
-      {title ? <Text variant="figure">{title}</Text> : <Skeleton width={160} height={29} />}
+      <View style={styles.titleLine}>
+        {title ? <Text variant="figure">{title}</Text> : <Skeleton width={140} height={29} />}
+        {distance !== undefined && (
+          <Text variant="bodyStrong" color="textSecondary">
+            {distance}
+          </Text>
+        )}
+      </View>
       <Text variant="small" color="textSecondary" numberOfLines={2}>
         {detail}
       </Text>
@@ -71,4 +85,10 @@ function SummaryLines({ title, detail }: { title?: string; detail: string }): Re
 
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

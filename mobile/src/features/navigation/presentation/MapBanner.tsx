@@ -9,8 +9,8 @@ import { Text } from '@/shared/components/Text';
 
 export const BANNER_ICON_SIZE = 56;
 
-/** Larger text would leave no room for the map. */
-const MAX_FONT_SCALES = { title: 1.1, message: 1.3 };
+/** The text is large already, and any larger would leave no room for the map. */
+const MAX_FONT_SCALE = 1.1;
 
 const CONTENT_COLORS = {
   brand: 'onBrand',
@@ -44,7 +44,7 @@ export function MapBanner({
       <View accessible style={styles.content}>
         {icon}
         <View style={styles.texts}>
-          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Text>
           {message !== undefined && (
@@ -52,7 +52,7 @@ export function MapBanner({
               variant="large"
               color={color}
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALES.message}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {message}
             </Text>

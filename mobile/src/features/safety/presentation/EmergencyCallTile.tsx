@@ -9,6 +9,9 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
+/** Keeps two tiles side by side at 320 dp, so that the actions below them stay in view. */
+const MAX_FONT_SCALE = 1.15;
+
 interface EmergencyCallTileProps {
   service: string;
   number: string;
@@ -34,7 +37,7 @@ export function EmergencyCallTile({ service, number, icon }: EmergencyCallTilePr
       <Text variant="figureLarge" color="onDanger">
         {number}
       </Text>
-      <Text variant="bodyStrong" color="onDanger">
+      <Text variant="bodyStrong" color="onDanger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {service}
       </Text>
     </Touchable>
@@ -45,7 +48,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
     minWidth: '47%',
-    padding: spacing.lg,
+    padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.danger,
   },

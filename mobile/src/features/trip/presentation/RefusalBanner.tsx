@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
+import type { ApiError } from '@/core/http/apiError';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { describeError } from '@/core/i18n/describeError';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
 import { Banner } from '@/shared/components/Banner';
 
-import { useTrip } from '../application/tripService';
 import { checkPickupDistance } from '../domain/tripRules';
 
 /** Says why the app or the server refused the driver's latest command. */
-export function RefusalBanner({ trip }: { trip: Trip }): ReactNode {
-  const refusal = useStore(useTrip().store, (state) => state.refusal);
-  if (!refusal) return null;
+export function RefusalBanner({ trip, refusal }: { trip: Trip; refusal: ApiError }): ReactNode {
   const isAboutPosition = ['too_far_from_pickup', 'location_required'].includes(refusal.code);
   return isAboutPosition ? (
     <PickupDistanceBanner trip={trip} />

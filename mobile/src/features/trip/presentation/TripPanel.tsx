@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
@@ -9,6 +10,7 @@ import { LegSummary } from '@/features/navigation/presentation/LegSummary';
 import { Button } from '@/shared/components/Button';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
+import { useTrip } from '../application/tripService';
 import { ACTIVE_STATES } from '../domain/tripRules';
 import { CancelSheet } from './CancelSheet';
 import { CashRow } from './CashRow';
@@ -28,6 +30,7 @@ interface TripPanelProps {
 export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
   const { t } = useTranslation();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const refusal = useStore(useTrip().store, (state) => state.refusal);
   const isGuarded = useTapGuard(`${trip.state} ${leg}`);
   const step = ACTIVE_STATES.indexOf(trip.state) + 1;
   const stepCount = ACTIVE_STATES.length;
@@ -54,10 +57,13 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
         color="primary"
       />
       <ScrollView
+        // A new key resets the scroll offset, which brings the refusal into view.
+        key={refusal?.message}
         persistentScrollbar
         alwaysBounceVertical={false}
         contentContainerStyle={styles.details}
       >
+        {refusal && <RefusalBanner trip={trip} refusal={refusal} />}
         {leg && (
           <View style={styles.summaryRow}>
             <LegSummary leg={leg} destination={trip[leg]} />
@@ -68,7 +74,6 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
         {leg === 'dropoff' && <CashRow fareLkr={trip.fareLkr} />}
         {!leg && <WaitingDetails trip={trip} />}
       </ScrollView>
-      <RefusalBanner trip={trip} />
       <TripAction trip={trip} isGuarded={isGuarded} />
       {!leg && <View style={styles.footer}>{cancelButton}</View>}
       {isCancelSheetOpen && <CancelSheet trip={trip} onClose={() => setIsCancelSheetOpen(false)} />}

@@ -23,7 +23,7 @@ export function WaitingDetails({ trip }: { trip: Trip }): ReactNode {
       <StopList
         pickupLabel={trip.pickup.label}
         dropoffLabel={trip.dropoff.label}
-        dropoffDetail={t('navigation.summary.remaining', { duration, distance })}
+        dropoffDetail={t('trip.waiting.tripLength', { duration, distance })}
       />
     </>
   );

@@ -1194,15 +1194,22 @@ components:
         tripCount: { type: integer }
     EarningsTrip:
       type: object
-      description: A completed or cancelled trip. All three amounts of a cancelled trip are 0.
-      required: [id, state, dropoffLabel, fareLkr, commissionLkr, netLkr, endedAt]
+      description: A finished trip without its route. All three amounts of a cancelled trip are 0.
+      required: [id, requestId, driverId, state, dropoffLabel, fareLkr, commissionRate, commissionLkr, netLkr, distanceKm, durationMin, timestamps, endedAt]
       properties:
         id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        driverId: { type: string, format: uuid }
         state: { $ref: '#/components/schemas/TripState' }
         dropoffLabel: { type: string }
         fareLkr: { type: integer }
+        commissionRate: { $ref: '#/components/schemas/CommissionRate' }
         commissionLkr: { type: integer }
         netLkr: { type: integer }
+        cancelReason: { $ref: '#/components/schemas/CancelReason' }
+        distanceKm: { type: number, format: double }
+        durationMin: { type: number, format: double }
+        timestamps: { $ref: '#/components/schemas/TripTimestamps' }
         endedAt: { type: string, format: date-time }
     Earnings:
       type: object

@@ -21,6 +21,17 @@ func TestTripOverHTTPReachesTheEarnings(t *testing.T) {
 	require.Equal(t, []int{500, 50, 450}, []int{actual.GrossLkr, actual.CommissionLkr, actual.NetLkr})
 }
 
+func TestBlockedDriverCanReadEarnings(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driver := server.createOnlineDriver(t, driverPhone)
+	server.call(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/block", api.ReasonBody{Reason: "Complaint"})
+
+	actual := server.send(t, driver.token, "GET", "/earnings?range=today", nil)
+
+	require.Equal(t, http.StatusOK, actual.status)
+}
+
 func TestTripRunsFromRequestToCompletionOverTheSocket(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -12,6 +12,7 @@ import (
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/pagination"
+	"akuhire/server/internal/record"
 )
 
 // Service is safe for concurrent use.
@@ -82,20 +83,32 @@ func listTrips(
 	if err != nil {
 		return nil, nil, fmt.Errorf("list earnings trips: %w", err)
 	}
-	rows, nextCursor = pagination.Trim(page, rows, func(row db.ListEarningsTripsRow) pagination.Cursor {
+	rows, nextCursor = pagination.Trim(page, rows, func(row db.Trip) pagination.Cursor {
 		return pagination.Cursor{Time: *row.EndedAt, ID: row.ID}
 	})
 	trips = make([]api.EarningsTrip, len(rows))
 	for index, row := range rows {
-		trips[index] = api.EarningsTrip{
-			ID:            row.ID,
-			State:         row.State,
-			DropoffLabel:  row.DropoffLabel,
-			FareLkr:       row.CommissionLkr + row.NetLkr, // Unlike fare_lkr, this is 0 for a cancelled trip.
-			CommissionLkr: row.CommissionLkr,
-			NetLkr:        row.NetLkr,
-			EndedAt:       *row.EndedAt,
-		}
+		trips[index] = convertTrip(row)
 	}
 	return trips, nextCursor, nil
+}
+
+func convertTrip(row db.Trip) api.EarningsTrip {
+	trip := record.Trip(row)
+	return api.EarningsTrip{
+		ID:             trip.ID,
+		RequestID:      trip.RequestID,
+		DriverID:       trip.DriverID,
+		State:          trip.State,
+		DropoffLabel:   trip.Dropoff.Label,
+		FareLkr:        trip.CommissionLkr + trip.NetLkr, // Unlike trip.FareLkr, this is 0 if cancelled.
+		CommissionRate: trip.CommissionRate,
+		CommissionLkr:  trip.CommissionLkr,
+		NetLkr:         trip.NetLkr,
+		CancelReason:   trip.CancelReason,
+		DistanceKm:     trip.DistanceKm,
+		DurationMin:    trip.DurationMin,
+		Timestamps:     trip.Timestamps,
+		EndedAt:        *row.EndedAt,
+	}
 }

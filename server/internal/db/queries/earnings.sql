@@ -15,7 +15,7 @@ GROUP BY 1
 ORDER BY 1;
 
 -- name: ListEarningsTrips :many
-SELECT id, state, dropoff_label, commission_lkr, net_lkr, ended_at FROM trips
+SELECT * FROM trips
 WHERE driver_id = @driver_id
     AND ended_at >= @starts_at::timestamptz AND ended_at < @ends_at::timestamptz
     AND (ended_at, id) < (@before_time::timestamptz, @before_id::uuid)

@@ -2,13 +2,11 @@ package dispatch
 
 import (
 	"context"
-	"fmt"
 	"math"
 	"time"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
-	"akuhire/server/internal/db"
 	"akuhire/server/internal/geo"
 	"akuhire/server/internal/routing"
 )
@@ -19,10 +17,6 @@ const (
 	// roadDistanceFactor is the median ratio of road distance to straight line in Akurana.
 	roadDistanceFactor = 1.7
 	estimatedSpeedKmh  = 22
-
-	medianFarePeriod         = 30 * 24 * time.Hour
-	medianFareMinTripCount   = 10
-	medianFareMinDriverCount = 3
 )
 
 // planRoute returns the road route of a request, or an estimate from the straight line.
@@ -54,28 +48,4 @@ func estimateRoadKm(from, to api.Location) float64 {
 // convertToKm rounds to whole metres.
 func convertToKm(distanceM float64) float64 {
 	return math.Round(distanceM) / 1000
-}
-
-// RefreshMedianFares recomputes the in-memory table from which new requests take medianFareLkr.
-func (s *Service) RefreshMedianFares(ctx context.Context) error {
-	rows, err := s.queries.ListMedianFares(ctx, db.ListMedianFaresParams{
-		Since:          s.clock.Now().Add(-medianFarePeriod),
-		MinTripCount:   medianFareMinTripCount,
-		MinDriverCount: medianFareMinDriverCount,
-	})
-	if err != nil {
-		return fmt.Errorf("list median fares: %w", err)
-	}
-	s.medianFares.Store(&rows)
-	return nil
-}
-
-// findMedianFare returns nil if there are too few similar trips.
-func (s *Service) findMedianFare(vehicleType api.VehicleType, distanceKm float64) *int {
-	for _, row := range *s.medianFares.Load() {
-		if row.VehicleType == vehicleType && row.MinDistanceKm <= distanceKm && distanceKm < row.MaxDistanceKm {
-			return &row.FareLkr
-		}
-	}
-	return nil
 }

@@ -47,7 +47,6 @@ test('next page', async ({ app, capture, dev, driver, page, t }) => {
   await app.open(driver);
   await screens.openTab();
   await capture('earnings/next-page-error', {
-    isMain: true,
     prepare: () =>
       screens.scrollUntilVisible(page.getByRole('button', { name: t('common.retry') })),
   });
@@ -145,6 +144,7 @@ test('synced summary', async ({ app, capture, dev, driver, page, t }) => {
   await app.open(driver, { location: trip.dropoff });
   await screens.completeTrip(trip);
   await expect(page.getByText(t('tripSummary.synced'))).toBeVisible();
+  await expect(screens.getFigure('8 hires')).toBeVisible();
   await capture('trip-summary/synced', { isMain: true });
 });
 

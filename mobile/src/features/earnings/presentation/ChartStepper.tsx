@@ -60,6 +60,13 @@ function StepButton({ icon, label, onPress }: StepButtonProps): ReactNode {
 
 const useStyles = createStyleHook(({ colors }) => ({
   stepper: { flexDirection: 'row', borderRadius: radii.inner, backgroundColor: colors.brandDeep },
-  texts: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+  // Extends over the buttons' empty sides, so that an hour range fits on one line at 320 dp.
+  texts: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.md,
+    paddingVertical: spacing.xs,
+    pointerEvents: 'none',
+  },
   button: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
   },
   period: { flexShrink: 1 },
 });

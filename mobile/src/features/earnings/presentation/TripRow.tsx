@@ -55,7 +55,9 @@ export function TripRow({ row, isFirstOfDay, isLastOfDay }: TripRowProps): React
             {isCancelled ? (
               <Badge label={t('earnings.cancelled')} style={styles.cancelledBadge} />
             ) : (
-              <Text variant="figureSmall">{texts.net}</Text>
+              <Text variant="figureSmall" maxFontSizeMultiplier={1.6}>
+                {texts.net}
+              </Text>
             )}
           </View>
           <View style={[styles.line, styles.details]}>

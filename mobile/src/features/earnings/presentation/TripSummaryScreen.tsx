@@ -64,12 +64,13 @@ function TodayTotal(): ReactNode {
   const { report, query } = useEarnings('today');
   const amount = useFormatters().formatMoney(report.totals.netLkr);
   const trips = t('earnings.tripCount', { count: report.totals.tripCount });
+  if (!query.data) return null;
 
   return (
     <ValueRow
       variant="note"
       label={t('tripSummary.todaySoFar', { trips })}
-      value={query.data ? amount : t('earnings.atLeast', { amount })}
+      value={amount}
       style={styles.todayTotal}
     />
   );

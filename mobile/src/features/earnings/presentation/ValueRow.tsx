@@ -9,11 +9,15 @@ import { Text } from '@/shared/components/Text';
 interface TextAppearance {
   variant: TextVariant;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 const VARIANTS = {
   item: { label: { variant: 'body' }, value: { variant: 'bodyStrong' } },
-  total: { label: { variant: 'bodyStrong' }, value: { variant: 'figure', color: 'success' } },
+  total: {
+    label: { variant: 'bodyStrong' },
+    value: { variant: 'figure', color: 'success', maxFontSizeMultiplier: 1.7 },
+  },
   note: {
     label: { variant: 'small', color: 'textSecondary' },
     value: { variant: 'smallStrong', color: 'textSecondary' },

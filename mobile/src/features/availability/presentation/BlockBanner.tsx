@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { Driver } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { useServerTime } from '@/core/time/useServerTime';
-import { useAccount } from '@/features/account/application/accountService';
+import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { Banner } from '@/shared/components/Banner';
-import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
 /** Turns "tomorrow" into "today" soon after midnight. */
 const REFRESH_INTERVAL_MS = 60_000;
@@ -16,17 +14,12 @@ export function BlockBanner({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const now = useServerTime(REFRESH_INTERVAL_MS);
-  const officePhone = useStore(useAccount().store, ({ settings }) => settings?.officePhone);
-  const openUrl = useOpenUrl();
+  const callOffice = useCallOffice();
   const { blockKind = 'operator', blockReason = '', blockedUntil } = driver;
 
   const title = blockedUntil
     ? t('home.block.until', { time: formatRelativeTime(blockedUntil, now) })
     : t('home.block.indefinite');
-  const callAction = {
-    label: t('common.callOffice'),
-    onPress: () => openUrl(`tel:${officePhone}`),
-  };
 
   return (
     <Banner
@@ -34,7 +27,7 @@ export function BlockBanner({ driver }: { driver: Driver }): ReactNode {
       icon="ban"
       title={title}
       message={t(`home.block.${blockKind}`, { reason: blockReason })}
-      action={officePhone ? callAction : undefined}
+      action={callOffice ? { label: t('common.callOffice'), onPress: callOffice } : undefined}
     />
   );
 }

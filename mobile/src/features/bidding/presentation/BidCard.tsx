@@ -60,6 +60,7 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
               isCompact
               label={t('bids.bidAgain')}
               isGuarded={isGuarded}
+              style={styles.action}
               onPress={() => bidding.reopenRequest(request)}
             />
           ) : (
@@ -72,6 +73,7 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
               haptic="impact"
               isLoading={withdrawal.isPending}
               isGuarded={isGuarded}
+              style={styles.action}
               onPress={() => withdrawal.mutate(bid.id)}
             />
           )}
@@ -87,9 +89,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  amounts: { alignItems: 'flex-start' },
+  // The amounts take the free width, unless large text moves the button to its own row.
+  amounts: { flexGrow: 100, alignItems: 'flex-start' },
+  action: { flexGrow: 1 },
   withdrawnFare: { textDecorationLine: 'line-through' },
 });

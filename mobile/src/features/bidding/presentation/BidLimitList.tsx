@@ -24,7 +24,7 @@ export function BidLimitList(): ReactNode {
 
   return (
     <Card padding="none">
-      <Text variant="smallStrong" color="warning" style={styles.notice}>
+      <Text variant="smallStrong" color="warning" maxFontSizeMultiplier={1.3} style={styles.notice}>
         {t('errors.bid_limit_reached')}
       </Text>
       {openBids.map((bid) => (
@@ -47,7 +47,7 @@ function OpenBidRow({ bid }: { bid: Bid }): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="smallStrong" numberOfLines={1}>
+        <Text variant="smallStrong">
           {t('alert.openBid', { amount: formatMoney(bid.fareLkr), name })}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -81,5 +81,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -6,10 +6,12 @@ import { Text } from '@/shared/components/Text';
 
 /** Stands for the amount while the typed fare is invalid, so that the layout does not move. */
 export const UNKNOWN_AMOUNT = '–';
+const NO_BREAK_SPACE = '\u00A0';
 
 export function NetFare({ netLkr }: { netLkr: number | null }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const amount = netLkr === null ? UNKNOWN_AMOUNT : formatMoney(netLkr);
 
   return (
     <Text
@@ -17,7 +19,7 @@ export function NetFare({ netLkr }: { netLkr: number | null }): ReactNode {
       color={netLkr === null ? 'textSecondary' : 'success'}
       align="center"
     >
-      {t('alert.net', { amount: netLkr === null ? UNKNOWN_AMOUNT : formatMoney(netLkr) })}
+      {t('alert.net', { amount: amount.replace(' ', NO_BREAK_SPACE) })}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { decodePolyline } from '@/core/geo/geometry';
+import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry';
 
 import { expect, test } from '../support/screenshotTest';
 import { ROUTE_URL_PATTERN } from '../support/TripScreen';
@@ -63,7 +63,8 @@ test('rerouting', async ({ app, capture, driver, page, phone, t, tripScreen }) =
 test('the arrival prompt', async ({ app, capture, driver, page, t }) => {
   const trip = await driver.createTrip();
   const route = await driver.api.getRoute(driver.location, trip.pickup);
-  await app.open(driver, { location: decodePolyline(route.polyline).at(-2) });
+  const reversedLine = decodePolyline(route.polyline).map(toPoint).reverse();
+  await app.open(driver, { location: toLocation(ruler.along(reversedLine, 25)) });
 
   await expect(page.getByText(t('navigation.arrived'))).toBeVisible();
   await capture('navigation/arrived');

@@ -51,7 +51,6 @@ export interface TripService {
   /** Queues a command for the active trip, with the current time and position. */
   sendCommand: (action: TripAction, reason?: CancelReason) => void;
   dismissEndedTrip: () => void;
-  dismissRefusal: () => void;
 }
 
 export const [TripProvider, useTrip] = createServiceContext<TripService>('trip');
@@ -163,6 +162,5 @@ export function createTripService(dependencies: Dependencies): TripService {
     applySnapshot,
     sendCommand,
     dismissEndedTrip,
-    dismissRefusal,
   };
 }

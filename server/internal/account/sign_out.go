@@ -17,7 +17,7 @@ func (s *Service) SignOut(ctx context.Context, accountID uuid.UUID) error {
 	})
 }
 
-// endSession runs deleteSession under dispatch's lock, so that no bid can win at the same time.
+// endSession runs deleteSession with the driver offline, so that no bid can win at the same time.
 func (s *Service) endSession(
 	ctx context.Context, accountID uuid.UUID, deleteSession func(context.Context, *db.Queries) error,
 ) error {

@@ -47,32 +47,40 @@ func (s *Service) GoOffline(ctx context.Context, driverID uuid.UUID) (api.Driver
 	})
 }
 
-// RunWithDriverOffline does what GoOffline does and then runs operation in the same transaction,
-// with the driver's row locked, so that no bid can win in between. An account without a
-// registration only runs operation.
+// RunWithDriverOffline does what GoOffline does and then runs operation in a transaction that locks
+// the driver's row, so that the driver stays offline and no bid can win. That transaction takes no
+// dispatch lock, so a slow operation delays no hire. An unregistered account only runs operation.
 func (s *Service) RunWithDriverOffline(
 	ctx context.Context, driverID uuid.UUID, operation func(context.Context, *db.Queries) error,
 ) error {
-	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+	if _, err := s.GoOffline(ctx, driverID); err != nil && apperror.GetCode(err) != api.ErrorCodeNotFound {
+		return err
+	}
+	return s.runTransaction(ctx, noLock, func(tx *transaction) error {
 		// A registration locks the account before the driver, so the opposite order would deadlock.
 		if _, err := tx.queries.LockAccount(ctx, driverID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
 			return fmt.Errorf("lock account: %w", err)
 		}
-		driver, err := tx.queries.LockDriver(ctx, driverID)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return operation(ctx, tx.queries)
-		}
-		if err != nil {
-			return fmt.Errorf("lock driver: %w", err)
-		}
-		if err := tx.setIdleDriverOffline(ctx, &driver, nil); err != nil {
-			return err
-		}
-		if err := tx.saveDriver(ctx, &driver); err != nil {
+		if err := tx.lockOfflineDriver(ctx, driverID); err != nil {
 			return err
 		}
 		return operation(ctx, tx.queries)
 	})
+}
+
+// lockOfflineDriver refuses a driver whom a concurrent call has set online or returned to a trip.
+func (tx *transaction) lockOfflineDriver(ctx context.Context, driverID uuid.UUID) error {
+	driver, err := tx.queries.LockDriver(ctx, driverID)
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return nil
+	case err != nil:
+		return fmt.Errorf("lock driver: %w", err)
+	case driver.IsOnline:
+		return apperror.New(api.ErrorCodeInvalidTransition, "driver went online during the call")
+	default:
+		return tx.checkIdle(ctx, driverID)
+	}
 }
 
 // setIdleDriverOffline is setOffline for a driver without an active trip, and refuses any other.

@@ -123,13 +123,27 @@ func TestRunWithDriverOfflineRunsTheOperationOfAnUnregisteredAccount(t *testing.
 	assert.ErrorIs(t, err, assert.AnError)
 }
 
-func TestFailedTransactionStoresAndPublishesNothing(t *testing.T) {
+func TestRunWithDriverOfflineDoesNotBlockAnotherDriversHire(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
 
-	err := f.service.RunWithDriverOffline(t.Context(), bid.DriverID, failOperation)
+	err := f.service.RunWithDriverOffline(t.Context(), f.addOnlineDriver(), func(context.Context, *db.Queries) error {
+		return f.tryAcceptance(bid)
+	})
 
-	require.ErrorIs(t, err, assert.AnError)
-	assert.Equal(t, api.BidStatusOpen, f.getBidStatus(bid))
-	assert.Empty(t, f.publisher.ListPayloads(bid.DriverID, events.BidUpdate))
+	assert.NoError(t, err)
+}
+
+func TestFailedTransactionStoresAndPublishesNothing(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.bidOnNewRequest(f.addOnlineDriver()).DriverID
+	expected := f.publisher.ListPayloads(driverID, events.DriverUpdate)
+	_, err := f.pool.Exec(t.Context(), "ALTER TABLE bids ADD CHECK (status <> 'withdrawn')")
+	require.NoError(t, err)
+
+	_, err = f.service.GoOffline(t.Context(), driverID)
+
+	require.ErrorContains(t, err, "check constraint")
+	assert.True(t, f.getDriver(driverID).Online)
+	assert.Equal(t, expected, f.publisher.ListPayloads(driverID, events.DriverUpdate))
 }

@@ -26,6 +26,7 @@ type lockMode string
 var (
 	exclusiveLock = lockMode(fmt.Sprintf("BEGIN; SELECT pg_advisory_xact_lock(%d)", lockKey))
 	sharedLock    = lockMode(fmt.Sprintf("BEGIN; SELECT pg_advisory_xact_lock_shared(%d)", lockKey))
+	noLock        = lockMode("BEGIN")
 )
 
 const (
@@ -33,7 +34,7 @@ const (
 	transactionTimeout = 20 * time.Second
 )
 
-// transaction is an open database transaction that holds the dispatch lock.
+// transaction is an open database transaction that holds the lock of its lockMode.
 type transaction struct {
 	queries *db.Queries
 	now     time.Time

@@ -3,18 +3,5 @@ import { defineConfig } from '@hey-api/openapi-ts';
 export default defineConfig({
   input: '../server/api/openapi.yaml',
   output: { path: 'src/core/http/generated', entryFile: false },
-  plugins: [
-    '@hey-api/typescript',
-    {
-      name: 'zod',
-      requests: false,
-      responses: false,
-      '~resolvers': {
-        // z.uuid() checks the version bits, which the server does not ask of a client's request ID.
-        string({ schema }) {
-          if (schema.format === 'uuid') schema.format = 'guid';
-        },
-      },
-    },
-  ],
+  plugins: ['@hey-api/typescript', { name: 'zod', requests: false, responses: false }],
 });

@@ -98,6 +98,7 @@ func TestBadTripCommandChangesNothing(t *testing.T) {
 		{"latitude 91", "POST " + ownPath + "/arrive", object{"at": now, "location": object{"lat": 91, "lng": 80}}, 422, "invalid_value", "location.lat"},
 		{"NaN", "POST " + ownPath + "/arrive", newRawJSON(`{"location": {"lat": NaN, "lng": 80}}`), 400, "malformed_request", ""},
 		{"501 pings", "POST /pings", object{"pings": slices.Repeat(pings, 501)}, 422, "invalid_value", "pings"},
+		{"501 invalid pings", "POST /pings", object{"pings": make([]any, 501)}, 422, "invalid_value", "pings"},
 	})
 }
 

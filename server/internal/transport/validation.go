@@ -98,7 +98,8 @@ func normalizeJSON(schema *openapi3.Schema, value any) any {
 	case map[string]any:
 		normalizeObject(schema, value)
 	case []any:
-		if schema.Items != nil {
+		// An array above its limit stays as it is, so that the schema refuses it before any item is checked.
+		if schema.Items != nil && (schema.MaxItems == nil || uint64(len(value)) <= *schema.MaxItems) {
 			return normalizeArray(schema.Items.Value, value)
 		}
 	}

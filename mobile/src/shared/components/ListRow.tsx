@@ -14,7 +14,7 @@ interface ListRowProps {
   icon?: IconName;
   iconColor?: ColorName;
   /** The current setting. It moves below `title` when both do not fit on one line. */
-  value?: string;
+  value?: ReactNode;
   trailing?: ReactNode;
   isDestructive?: boolean;
   /** Makes the row a button with a chevron. */
@@ -39,10 +39,12 @@ export function ListRow({
           <Text color={isDestructive ? 'danger' : 'text'} style={styles.shrinkable}>
             {title}
           </Text>
-          {value !== undefined && (
+          {typeof value === 'string' ? (
             <Text variant="small" color="textSecondary" style={styles.shrinkable}>
               {value}
             </Text>
+          ) : (
+            value
           )}
         </View>
         {subtitle !== undefined && (

@@ -21,6 +21,8 @@ import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { SignInStep } from './SignInStep';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface CodeStepProps {
   delivery: CodeDelivery;
   onCodeSent: (delivery: CodeDelivery) => void;
@@ -106,7 +108,7 @@ function CodeHeading({ phone, onChangeNumber }: CodeHeadingProps): ReactNode {
       </Text>
       <View style={styles.recipient}>
         <Text color="textSecondary" style={styles.phone}>
-          {t('signIn.codeMessage', { phone: formatPhone(phone) })}
+          {t('signIn.codeMessage', { phone: formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE) })}
         </Text>
         <Button
           variant="text"

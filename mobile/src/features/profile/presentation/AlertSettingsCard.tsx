@@ -30,7 +30,7 @@ export function AlertSettingsCard(): ReactNode {
       <ListRow
         icon="notifications"
         title={t('phoneCheck.title')}
-        trailing={
+        value={
           <View>
             <Badge
               tone={isPhoneReady ? 'success' : 'warning'}

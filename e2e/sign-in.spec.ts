@@ -1,0 +1,90 @@
+import { createPhoneNumber } from './support/AccountScreens';
+import { expect, test } from './support/accountTest';
+
+test('a known driver signs in to Home', async ({ account, app, driver, page }) => {
+  await app.openSignedOut();
+  const code = await account.requestCode(driver.profile.phone);
+
+  await page.keyboard.type(code);
+
+  await expect(page.getByRole('switch')).toBeVisible();
+});
+
+test('a landline is refused with its reason', async ({ account, app, page, t }) => {
+  await app.openSignedOut();
+
+  await account.submitPhone('081 230 1234');
+
+  await expect(page.getByRole('alert')).toContainText(t('errors.landline_phone'));
+});
+
+test('a wrong code shows the tries left and allows another', async ({ account, app, page, t }) => {
+  await app.openSignedOut();
+  const code = await account.requestCode();
+
+  await account.enterWrongCode(code);
+  await expect(page.getByRole('alert')).toContainText(t('errors.remainingAttempts', { count: 4 }));
+  await account.enterCode(code);
+
+  await expect(account.getHeading('registration.title')).toBeVisible();
+});
+
+test('after five wrong codes, a new code signs in', async ({ account, app, dev, page, t }) => {
+  const phoneNumber = createPhoneNumber();
+  await app.openSignedOut();
+  const code = await account.requestCode(phoneNumber);
+  for (let attempt = 0; attempt < 5; attempt++) await account.enterWrongCode(code);
+  await expect(page.getByText(t('errors.code_attempts_exhausted'))).toBeVisible();
+
+  await account.pressButton('signIn.resend');
+  await expect(page.getByText(t('signIn.resent'))).toBeVisible();
+  await account.enterCode((await dev.getLastSms(phoneNumber)).code);
+
+  await expect(account.getHeading('registration.title')).toBeVisible();
+});
+
+test('pasting the whole SMS signs in', async ({ account, app, dev }) => {
+  const phoneNumber = createPhoneNumber();
+  await app.openSignedOut();
+  await account.requestCode(phoneNumber);
+
+  await account.enterCode((await dev.getLastSms(phoneNumber)).message);
+
+  await expect(account.getHeading('registration.title')).toBeVisible();
+});
+
+test('the SMS is in the language chosen on the screen', async ({
+  account,
+  app,
+  dev,
+  i18n,
+  page,
+}) => {
+  const phoneNumber = createPhoneNumber();
+  await app.openSignedOut();
+  await page.getByRole('radio', { name: 'தமிழ்' }).click();
+  await i18n.changeLanguage('ta');
+
+  await account.requestCode(phoneNumber);
+
+  expect((await dev.getLastSms(phoneNumber)).message).toMatch(/\p{Script=Tamil}/u);
+});
+
+test('a sign-in on another phone ends this session', async ({
+  apiUrl,
+  app,
+  dev,
+  driver,
+  page,
+  request,
+  t,
+}) => {
+  const { phone } = driver.profile;
+  await app.open(driver);
+
+  await request.post(`${apiUrl}/auth/code`, { data: { phone } });
+  const { code } = await dev.getLastSms(phone);
+  await request.post(`${apiUrl}/auth/verify`, { data: { phone, code } });
+
+  await expect(page.getByText(t('signIn.sessionEnded'))).toBeVisible();
+});

@@ -109,3 +109,19 @@ test.describe('in Tamil, in the space that a keyboard leaves on a small phone', 
     });
   });
 });
+
+test.describe('without reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('the countdown ring moves between ticks', async ({ page, passenger }) => {
+    await page.clock.setFixedTime(Date.now());
+    const arc = page.getByRole('timer').locator('circle').last();
+
+    await passenger.sendRequest();
+
+    await expect
+      .poll(async () => Number(await arc.getAttribute('stroke-dashoffset')))
+      .toBeGreaterThan(0);
+    await expect(page.getByRole('timer')).toHaveText('30');
+  });
+});

@@ -11,12 +11,17 @@ test('offline and online', async ({ app, capture, dev, driver, operator, page, p
   await capture('home/online', { isMain: true });
 
   await operator.createRoadClosure({ location: { lat: 7.3662, lng: 80.6182 } });
-  await page.locator('.fake-map').dragTo(page.locator('.fake-map'), {
-    sourcePosition: { x: 220, y: 300 },
-    targetPosition: { x: 180, y: 330 },
-    steps: 4,
-  });
-  await expect(page.getByRole('button', { name: t('home.recenter') })).toBeVisible();
+  // The camera's adjustment to the restored viewport can cancel a drag.
+  await expect(async () => {
+    await page.locator('.fake-map').dragTo(page.locator('.fake-map'), {
+      sourcePosition: { x: 220, y: 300 },
+      targetPosition: { x: 180, y: 330 },
+      steps: 4,
+    });
+    await expect(page.getByRole('button', { name: t('home.recenter') })).toBeVisible({
+      timeout: 3_000,
+    });
+  }).toPass();
   await capture('home/dragged-to-road-closure');
   await page.getByRole('button', { name: t('home.recenter') }).click();
 

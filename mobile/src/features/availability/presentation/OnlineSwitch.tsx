@@ -79,10 +79,10 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     minHeight: THUMB_SPACE,
     paddingVertical: TRACK_PADDING,
     paddingLeft: THUMB_SPACE,
-    paddingRight: spacing.xxl,
+    paddingRight: spacing.xl,
     borderRadius: radii.pill,
   },
-  onlineTrack: { paddingLeft: spacing.xxl, paddingRight: THUMB_SPACE },
+  onlineTrack: { paddingLeft: spacing.xl, paddingRight: THUMB_SPACE },
   thumb: {
     position: 'absolute',
     left: TRACK_PADDING,

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -6,12 +7,18 @@ import { requireChromium } from '../dev/scripts/prerequisites';
 import { RUN_DIRECTORY } from './support/paths';
 import type { TestOptions } from './support/test';
 
+/** Each worker's server may open 12 of PostgreSQL's default 100 connections. */
+const MAX_WORKER_COUNT = 4;
+/** A worker runs a browser that draws the map in software. */
+const CORES_PER_WORKER = 2;
+
 export default defineConfig<TestOptions>({
   globalSetup: './support/globalSetup.ts',
   outputDir: path.join(RUN_DIRECTORY, 'results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   retries: 0,
+  workers: Math.min(MAX_WORKER_COUNT, Math.ceil(availableParallelism() / CORES_PER_WORKER)),
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 20_000,

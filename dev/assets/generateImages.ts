@@ -1,10 +1,11 @@
-// Writes mobile/assets/{icons,markers}. Run from the repository root: npx tsx dev/assets/generateImages.ts
+// Writes mobile/assets/{icons,markers}. Paths are relative to the repository root.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { chromium, type Browser } from '@playwright/test';
-import which from 'which';
+
+import { requireChromium } from '../scripts/prerequisites';
 
 /** Renders each SVG of the directory at its declared size times `scale`. */
 async function renderDirectory(browser: Browser, directory: string, scale: number): Promise<void> {
@@ -24,7 +25,7 @@ async function renderDirectory(browser: Browser, directory: string, scale: numbe
 }
 
 async function generateImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch({ executablePath: requireChromium() });
   await renderDirectory(browser, 'icons', 1);
   for (const scale of [1, 2, 3]) await renderDirectory(browser, 'markers', scale);
   await browser.close();

@@ -1,4 +1,4 @@
-// Writes mobile/assets/sounds. Run from the repository root: npx tsx dev/assets/generateSounds.ts
+// Writes mobile/assets/sounds. Paths are relative to the repository root.
 import { writeFileSync } from 'node:fs';
 
 import { encodeWav, synthesizeSamples, type Note, type Overtone } from './synthesis';

@@ -25,17 +25,22 @@ export interface Note {
 
 function getNoteSample(note: Note, timeSeconds: number): number {
   const { durationSeconds, frequencyHz, endFrequencyHz = frequencyHz, decayPerSecond = 0 } = note;
-  const elapsed = timeSeconds - note.startSeconds;
-  if (elapsed < 0 || elapsed >= durationSeconds) return 0;
+  const elapsedSeconds = timeSeconds - note.startSeconds;
+  if (elapsedSeconds < 0 || elapsedSeconds >= durationSeconds) return 0;
 
   const sweepHzPerSecond = (endFrequencyHz - frequencyHz) / durationSeconds;
-  const phase = 2 * Math.PI * elapsed * (frequencyHz + (sweepHzPerSecond * elapsed) / 2);
-  const fade = Math.min(1, elapsed / FADE_SECONDS, (durationSeconds - elapsed) / FADE_SECONDS);
+  const phase =
+    2 * Math.PI * elapsedSeconds * (frequencyHz + (sweepHzPerSecond * elapsedSeconds) / 2);
+  const fade = Math.min(
+    1,
+    elapsedSeconds / FADE_SECONDS,
+    (durationSeconds - elapsedSeconds) / FADE_SECONDS,
+  );
   const waveform = note.timbre.reduce(
     (sum, { frequencyRatio, amplitude }) => sum + amplitude * Math.sin(frequencyRatio * phase),
     0,
   );
-  return fade * Math.exp(-decayPerSecond * elapsed) * waveform;
+  return fade * Math.exp(-decayPerSecond * elapsedSeconds) * waveform;
 }
 
 /** Returns the mix of `notes`, normalised to a peak of 1. */

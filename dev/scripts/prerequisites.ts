@@ -4,6 +4,11 @@ import { connect } from 'node:net';
 import which from 'which';
 
 const CONNECT_TIMEOUT_MS = 3000;
+/** In order of preference. The headless shell needs far less CPU time than the full browser. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
+export const TEST_DATABASE_URL =
+  process.env.TEST_DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
 
 /** Prints the message without a stack trace, which would only hide the fix. */
 export function exitWithMessage(message: string): never {
@@ -11,22 +16,28 @@ export function exitWithMessage(message: string): never {
   process.exit(1);
 }
 
+function findExecutable(command: string): string | null {
+  return which.sync(command, { nothrow: true });
+}
+
 export function requireGo(): void {
-  if (!which.sync('go', { nothrow: true })) {
+  if (!findExecutable('go')) {
     exitWithMessage('Go is not on PATH. Install it from https://go.dev/dl.');
   }
 }
 
 /** Returns the path of the Chromium executable. */
 export function requireChromium(): string {
-  const names = process.env.CHROMIUM_PATH
-    ? [process.env.CHROMIUM_PATH]
-    : ['chromium', 'chromium-browser'];
+  const { CHROMIUM_PATH } = process.env;
+  if (CHROMIUM_PATH) {
+    return (
+      findExecutable(CHROMIUM_PATH) ??
+      exitWithMessage(`CHROMIUM_PATH="${CHROMIUM_PATH}" must name Chromium's executable.`)
+    );
+  }
   return (
-    names.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ??
-    exitWithMessage(
-      `${names[0]} was not found. Install Chromium, or set CHROMIUM_PATH to its executable.`,
-    )
+    CHROMIUM_COMMANDS.map(findExecutable).find(Boolean) ??
+    exitWithMessage('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.')
   );
 }
 

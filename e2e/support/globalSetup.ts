@@ -4,13 +4,13 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
-import { requireDatabase, requireGo } from '../../dev/scripts/prerequisites';
+import { requireDatabase, requireGo, TEST_DATABASE_URL } from '../../dev/scripts/prerequisites';
 import { isValhallaSupported } from '../../dev/valhalla/support';
 import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
-import { startValhalla, TEST_DATABASE_URL } from './serverProcesses';
+import { startValhalla } from './serverProcesses';
 import { startStaticServer } from './staticServer';
 
-async function runCommand(directory: string, command: string, args: string[]): Promise<void> {
+async function runBuildCommand(directory: string, command: string, args: string[]): Promise<void> {
   console.log(`Building ${directory}`);
   const env = { ...process.env, ...EXPO_ENVIRONMENT };
   await promisify(execFile)(command, args, { cwd: path.join(REPOSITORY_ROOT, directory), env });
@@ -18,14 +18,14 @@ async function runCommand(directory: string, command: string, args: string[]): P
 
 async function buildDevServer(): Promise<string> {
   const executablePath = path.join(TEMPORARY_DIRECTORY, 'dev-server');
-  await runCommand('server', 'go', ['build', '-o', executablePath, './dev']);
+  await runBuildCommand('server', 'go', ['build', '-o', executablePath, './dev']);
   return executablePath;
 }
 
 async function serveWebBuild(): Promise<string> {
   const directory = path.join(TEMPORARY_DIRECTORY, 'web');
   const options = ['--platform', 'web', '--no-minify', '--output-dir', directory];
-  await runCommand('dev/app', 'npx', ['expo', 'export', ...options]);
+  await runBuildCommand('dev/app', 'npx', ['expo', 'export', ...options]);
   return startStaticServer(directory);
 }
 

@@ -3,10 +3,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { TEST_DATABASE_URL } from '../../dev/scripts/prerequisites';
 import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
-
-export const TEST_DATABASE_URL =
-  process.env.TEST_DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
 
 const LISTENING_URL_PATTERN = /http:\/\/[\w.]+:(\d+)/;
 

@@ -7,6 +7,8 @@ import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/bundles');
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
 type Platform = 'android' | 'ios';
 
@@ -15,7 +17,9 @@ function readJson<Content>(filePath: string): Content {
 }
 
 function exportBundles(): void {
-  execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+  const options = ['--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+  if (!HAS_HERMES_COMPILER) options.push('--no-bytecode');
+  execFileSync('npx', ['expo', 'export', ...options], {
     cwd: path.join(REPOSITORY_ROOT, 'mobile'),
     // The configuration requires an address. Nothing connects to it.
     env: {
@@ -74,4 +78,5 @@ assertNoDevCode('iOS bundle', listBundleSources('ios'), 'mobile/index.tsx');
 assertNoDevCode('server', listServerPackages(), 'server/cmd/server');
 
 const androidMegabytes = statSync(getBundlePath('android')).size / 1e6;
-console.log(`Android Hermes bundle: ${androidMegabytes.toFixed(2)} MB`);
+const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes' : 'JavaScript';
+console.log(`Android ${bundleFormat} bundle: ${androidMegabytes.toFixed(2)} MB`);

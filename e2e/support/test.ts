@@ -10,6 +10,8 @@ import { catalogs } from '@/core/i18n/catalogs';
 import { DevApi, type DriverOptions } from '../../dev/app/api/devApi';
 import { OperatorApi } from '../../dev/app/api/operatorApi';
 import { PassengerApi } from '../../dev/app/api/passengerApi';
+import { AccountScreens } from './AccountScreens';
+import { EarningsScreens } from './EarningsScreens';
 import { startDevServer } from './serverProcesses';
 import { TestApp } from './TestApp';
 import { TestDriver } from './TestDriver';
@@ -28,6 +30,8 @@ export interface TestOptions {
 interface TestFixtures {
   app: TestApp;
   phone: TestPhone;
+  account: AccountScreens;
+  earnings: EarningsScreens;
   tripScreen: TripScreen;
   /** A new approved tuk driver, offline. */
   driver: TestDriver;
@@ -85,6 +89,8 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     return provide(new TestApp(page, i18n, { apiUrl, valhallaUrl, hasSystemBars, isPanelHidden }));
   },
   phone: ({ page }, provide) => provide(new TestPhone(page)),
+  account: ({ page, t, dev }, provide) => provide(new AccountScreens(page, t, dev)),
+  earnings: ({ page, t }, provide) => provide(new EarningsScreens(page, t)),
   tripScreen: ({ page, t }, provide) => provide(new TripScreen(page, t)),
 
   dev: ({ apiUrl }, provide) => provide(new DevApi(apiUrl)),

@@ -47,7 +47,7 @@ func (s *server) getLastSMS(r *http.Request) (_ any, err error) {
 	}
 	message, ok := s.sender.GetLastMessage(number)
 	if !ok {
-		return nil, apperror.New(api.ErrorCodeNotFound, "no SMS has been sent")
+		return nil, nil // The panel polls this, and a browser logs every 404 as an error.
 	}
 	return message, nil
 }

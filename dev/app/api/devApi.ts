@@ -2,13 +2,13 @@ import type { Driver, DriverStatus, Stop, VehicleType } from '@/core/http/genera
 
 import { createJsonClient, type JsonClient } from './jsonClient';
 
-export interface Sms {
+interface Sms {
   phone: string;
   code: string;
   message: string;
 }
 
-export interface TestLogin {
+interface TestLogin {
   phone: string;
   description: string;
 }
@@ -20,7 +20,7 @@ export interface DriverOptions {
   plate?: string;
 }
 
-export interface TripHistoryOptions {
+interface TripHistoryOptions {
   dayCount: number;
   tripsPerDay: number;
   fareLkr?: number;
@@ -28,57 +28,63 @@ export interface TripHistoryOptions {
 
 /** The `/dev` endpoints, which only the dev server has. */
 export class DevApi {
-  private readonly call: JsonClient;
+  private readonly callApi: JsonClient;
 
   constructor(apiUrl: string) {
-    this.call = createJsonClient(`${apiUrl}/dev`);
+    this.callApi = createJsonClient(`${apiUrl}/dev`);
   }
 
   /** Returns the last SMS to `phone`, or to any number if `phone` is empty. */
-  getLastSms(phone = ''): Promise<Sms> {
-    return this.call('GET', `/sms?phone=${encodeURIComponent(phone)}`);
+  async findLastSms(phone = ''): Promise<Sms | null> {
+    return (await this.callApi<Sms | ''>('GET', `/sms?phone=${encodeURIComponent(phone)}`)) || null;
+  }
+
+  async getLastSms(phone: string): Promise<Sms> {
+    const sms = await this.findLastSms(phone);
+    if (!sms) throw new Error(`No SMS has been sent to phone=${phone}.`);
+    return sms;
   }
 
   async listLandmarks(): Promise<Stop[]> {
-    return (await this.call<{ landmarks: Stop[] }>('GET', '/landmarks')).landmarks;
+    return (await this.callApi<{ landmarks: Stop[] }>('GET', '/landmarks')).landmarks;
   }
 
   async listTestLogins(): Promise<TestLogin[]> {
-    return (await this.call<{ testLogins: TestLogin[] }>('GET', '/test-logins')).testLogins;
+    return (await this.callApi<{ testLogins: TestLogin[] }>('GET', '/test-logins')).testLogins;
   }
 
   async isPassengerSimulatorEnabled(): Promise<boolean> {
-    return (await this.call<{ isEnabled: boolean }>('GET', '/passenger-simulator')).isEnabled;
+    return (await this.callApi<{ isEnabled: boolean }>('GET', '/passenger-simulator')).isEnabled;
   }
 
   setPassengerSimulatorEnabled(isEnabled: boolean): Promise<void> {
-    return this.call('PUT', '/passenger-simulator', { isEnabled });
+    return this.callApi('PUT', '/passenger-simulator', { isEnabled });
   }
 
   createDriver(options: DriverOptions = {}): Promise<{ driver: Driver; token: string }> {
-    return this.call('POST', '/drivers', options);
+    return this.callApi('POST', '/drivers', options);
   }
 
   addCancellations(driverId: string, count: number): Promise<void> {
-    return this.call('POST', `/drivers/${driverId}/cancellations`, { count });
+    return this.callApi('POST', `/drivers/${driverId}/cancellations`, { count });
   }
 
   addTripHistory(driverId: string, options: TripHistoryOptions): Promise<void> {
-    return this.call('POST', `/drivers/${driverId}/trips`, options);
+    return this.callApi('POST', `/drivers/${driverId}/trips`, options);
   }
 
   /** Moves the trip's timestamps `seconds` into the past. */
   backdateTrip(tripId: string, seconds: number): Promise<void> {
-    return this.call('POST', `/trips/${tripId}/backdate`, { seconds });
+    return this.callApi('POST', `/trips/${tripId}/backdate`, { seconds });
   }
 
   /** Makes the request expire `seconds` from now. */
   setRequestExpiry(requestId: string, seconds: number): Promise<void> {
-    return this.call('POST', `/requests/${requestId}/expiry`, { seconds });
+    return this.callApi('POST', `/requests/${requestId}/expiry`, { seconds });
   }
 
   /** Sets the driver offline as 60 s without a packet would. */
   expirePresence(driverId: string): Promise<void> {
-    return this.call('POST', `/drivers/${driverId}/presence-timeout`);
+    return this.callApi('POST', `/drivers/${driverId}/presence-timeout`);
   }
 }

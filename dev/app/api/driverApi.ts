@@ -13,36 +13,39 @@ import { createJsonClient, type JsonClient } from './jsonClient';
 
 /** Acts in a driver's session without going through the app. */
 export class DriverApi {
-  private readonly call: JsonClient;
+  private readonly callApi: JsonClient;
 
   constructor(apiUrl: string, token: string) {
-    this.call = createJsonClient(apiUrl, token);
+    this.callApi = createJsonClient(apiUrl, token);
   }
 
   getSnapshot(): Promise<Snapshot> {
-    return this.call('GET', '/me');
+    return this.callApi('GET', '/me');
   }
 
   getTrip(tripId: string): Promise<Trip> {
-    return this.call('GET', `/trips/${tripId}`);
+    return this.callApi('GET', `/trips/${tripId}`);
   }
 
   getRoute(from: Location, to: Location, headingDeg?: number): Promise<Route> {
     const heading = headingDeg === undefined ? '' : `&heading=${Math.floor(headingDeg)}`;
-    return this.call('GET', `/route?from=${from.lat},${from.lng}&to=${to.lat},${to.lng}${heading}`);
+    return this.callApi(
+      'GET',
+      `/route?from=${from.lat},${from.lng}&to=${to.lat},${to.lng}${heading}`,
+    );
   }
 
   goOnline({ lat, lng }: Location): Promise<Driver> {
     const integrity = { isEmulator: false, isRooted: false };
-    return this.call('POST', '/online', { location: { lat, lng }, integrity });
+    return this.callApi('POST', '/online', { location: { lat, lng }, integrity });
   }
 
   createBid(body: CreateBidBody): Promise<Bid> {
-    return this.call('POST', '/bids', body);
+    return this.callApi('POST', '/bids', body);
   }
 
   sendTripCommand({ tripId, action, ...body }: Omit<TripCommand, 'at'>): Promise<Trip> {
-    return this.call('POST', `/trips/${tripId}/${action}`, {
+    return this.callApi('POST', `/trips/${tripId}/${action}`, {
       ...body,
       at: new Date().toISOString(),
     });
@@ -50,6 +53,6 @@ export class DriverApi {
 
   /** Revokes the session. */
   signOut(): Promise<void> {
-    return this.call('POST', '/auth/sign-out');
+    return this.callApi('POST', '/auth/sign-out');
   }
 }

@@ -21,65 +21,65 @@ type RoadClosureOptions = Partial<CreateRoadClosureBody> & Pick<CreateRoadClosur
 
 /** The back office's side of the API. */
 export class OperatorApi {
-  private readonly call: JsonClient;
+  private readonly callApi: JsonClient;
 
   constructor(
     apiUrl: string,
     private readonly createId: () => string,
   ) {
-    this.call = createJsonClient(`${apiUrl}/operator`, 'dev-operator-key');
+    this.callApi = createJsonClient(`${apiUrl}/operator`, 'dev-operator-key');
   }
 
   getDriver(driverId: string): Promise<Driver> {
-    return this.call('GET', `/drivers/${driverId}`);
+    return this.callApi('GET', `/drivers/${driverId}`);
   }
 
   approveDriver(driverId: string): Promise<Driver> {
-    return this.call('POST', `/drivers/${driverId}/approve`);
+    return this.callApi('POST', `/drivers/${driverId}/approve`);
   }
 
   rejectDriver(
     driverId: string,
     reason = 'The plate is not visible in the photo.',
   ): Promise<Driver> {
-    return this.call('POST', `/drivers/${driverId}/reject`, { reason });
+    return this.callApi('POST', `/drivers/${driverId}/reject`, { reason });
   }
 
   blockDriver(driverId: string, reason = 'A complaint is under review.'): Promise<Driver> {
-    return this.call('POST', `/drivers/${driverId}/block`, { reason });
+    return this.callApi('POST', `/drivers/${driverId}/block`, { reason });
   }
 
   unblockDriver(driverId: string): Promise<Driver> {
-    return this.call('POST', `/drivers/${driverId}/unblock`);
+    return this.callApi('POST', `/drivers/${driverId}/unblock`);
   }
 
   recordPayment(driverId: string, amountLkr: number): Promise<Payment> {
     const body: RecordPaymentBody = { id: this.createId(), amountLkr };
-    return this.call('POST', `/drivers/${driverId}/payments`, body);
+    return this.callApi('POST', `/drivers/${driverId}/payments`, body);
   }
 
   verifyPassenger(phone: string): Promise<void> {
-    return this.call('PUT', '/passenger-verification', { phone, isVerified: true });
+    return this.callApi('PUT', '/passenger-verification', { phone, isVerified: true });
   }
 
   getSettings(): Promise<Settings> {
-    return this.call('GET', '/settings');
+    return this.callApi('GET', '/settings');
   }
 
   updateSettings(patch: SettingsPatch): Promise<Settings> {
-    return this.call('PATCH', '/settings', patch);
+    return this.callApi('PATCH', '/settings', patch);
   }
 
   async listActiveTrips(): Promise<Trip[]> {
-    return (await this.call<TripPage>('GET', '/trips?state=active')).trips;
+    return (await this.callApi<TripPage>('GET', '/trips?state=active')).trips;
   }
 
   async listTripPings(tripId: string): Promise<Ping[]> {
-    return (await this.call<Track>('GET', `/trips/${tripId}/pings`)).pings;
+    return (await this.callApi<Track>('GET', `/trips/${tripId}/pings`)).pings;
   }
 
   cancelTrip(tripId: string): Promise<Trip> {
-    return this.call('POST', `/trips/${tripId}/cancel`);
+    return this.callApi('POST', `/trips/${tripId}/cancel`);
   }
 
   createRoadClosure(options: RoadClosureOptions): Promise<RoadClosure> {
@@ -90,11 +90,11 @@ export class OperatorApi {
       expiresAt,
       ...options,
     };
-    return this.call('POST', '/road-closures', body);
+    return this.callApi('POST', '/road-closures', body);
   }
 
   async deleteRoadClosures(): Promise<void> {
-    const { roadClosures } = await this.call<RoadClosureList>('GET', '/road-closures');
-    for (const { id } of roadClosures) await this.call('DELETE', `/road-closures/${id}`);
+    const { roadClosures } = await this.callApi<RoadClosureList>('GET', '/road-closures');
+    for (const { id } of roadClosures) await this.callApi('DELETE', `/road-closures/${id}`);
   }
 }

@@ -23,14 +23,14 @@ export interface RequestOptions {
 
 /** The passenger app's side of the API. */
 export class PassengerApi {
-  private readonly call: JsonClient;
+  private readonly callApi: JsonClient;
   private readonly operator: OperatorApi;
 
   constructor(
     apiUrl: string,
     private readonly createId: () => string,
   ) {
-    this.call = createJsonClient(`${apiUrl}/passenger`, 'dev-passenger-key');
+    this.callApi = createJsonClient(`${apiUrl}/passenger`, 'dev-passenger-key');
     this.operator = new OperatorApi(apiUrl, createId);
   }
 
@@ -50,15 +50,15 @@ export class PassengerApi {
       dropoff,
       vehicleType,
     };
-    return this.call('POST', '/requests', body);
+    return this.callApi('POST', '/requests', body);
   }
 
   getRequest(requestId: string): Promise<RequestDetail> {
-    return this.call('GET', `/requests/${requestId}`);
+    return this.callApi('GET', `/requests/${requestId}`);
   }
 
   acceptBid(bidId: string): Promise<Trip> {
-    return this.call('POST', `/bids/${bidId}/accept`);
+    return this.callApi('POST', `/bids/${bidId}/accept`);
   }
 
   /** Accepts the first open bid on the request. */
@@ -71,6 +71,6 @@ export class PassengerApi {
 
   /** Also cancels the request's trip, until that starts. */
   cancelRequest(requestId: string): Promise<void> {
-    return this.call('POST', `/requests/${requestId}/cancel`);
+    return this.callApi('POST', `/requests/${requestId}/cancel`);
   }
 }

@@ -4,8 +4,9 @@ import type { PhoneState } from '../fakes/phoneState';
 
 const SCENE = { width: 240, height: 180, scale: 4 };
 
-const drawCircle = (x: number, y: number, radius: number): string =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 0-.01z`;
+function createCirclePath(x: number, y: number, radius: number): string {
+  return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 0-.01z`;
+}
 
 /** Fill colours with SVG path data, from back to front. */
 const LANDSCAPE_SHAPES = [
@@ -23,8 +24,11 @@ const TUK_SHAPES = [
     '#D6382C',
     'M12 56H52Q58 56 59 63L61 80H108L114 60Q116 55 122 55H134Q142 62 142 76V90H18Q10 90 10 80z',
   ],
-  ['#151D2E', drawCircle(40, 93, 16) + drawCircle(134, 93, 16)],
-  ['#FFFFFF', drawCircle(40, 93, 6.5) + drawCircle(134, 93, 6.5) + drawCircle(140, 68, 4)],
+  ['#151D2E', createCirclePath(40, 93, 16) + createCirclePath(134, 93, 16)],
+  [
+    '#FFFFFF',
+    createCirclePath(40, 93, 6.5) + createCirclePath(134, 93, 6.5) + createCirclePath(140, 68, 4),
+  ],
 ] as const;
 
 function fillShapes(

@@ -28,13 +28,13 @@ export function createCuttableNetwork(
     private stopWatching?: () => void;
 
     override doOpen(): this {
-      const fail = (): void => void this.onError('The network is cut.', null);
+      const reportCut = (): void => void this.onError('The network is cut.', null);
       if (isCut()) {
         // Socket.IO attaches its error listener after this method returns.
-        queueMicrotask(fail);
+        queueMicrotask(reportCut);
         return this;
       }
-      this.stopWatching = watchCondition(phone, 'isNetworkCut', fail);
+      this.stopWatching = watchCondition(phone, 'isNetworkCut', reportCut);
       return super.doOpen();
     }
 

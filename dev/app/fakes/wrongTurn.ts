@@ -6,7 +6,7 @@ const CANDIDATE_DISTANCE_M = 600;
 /** Twice the distance at which the app's guidance reroutes. */
 const OFF_ROUTE_DISTANCE_M = 100;
 
-export type PathFinder = (destination: Location) => Promise<Location[]>;
+type PathFinder = (destination: Location) => Promise<Location[]>;
 
 /** Returns the distance along `path` at which it is clearly off `route`, or Infinity. */
 function measureDepartureM(path: Location[], route: Location[]): number {

@@ -6,7 +6,7 @@ import { usePanel } from './panelContext';
 
 export function SignInSection(): ReactNode {
   const { dev } = usePanel();
-  const { data: sms } = useQuery({ queryKey: ['sms'], queryFn: () => dev.getLastSms() });
+  const { data: sms } = useQuery({ queryKey: ['sms'], queryFn: () => dev.findLastSms() });
   const { data: testLogins, error } = useQuery({
     queryKey: ['testLogins'],
     queryFn: () => dev.listTestLogins(),
@@ -14,7 +14,11 @@ export function SignInSection(): ReactNode {
 
   return (
     <Section title="Sign-in">
-      {error && <Label color="danger">The dev server is not answering.</Label>}
+      {error && (
+        <Label color="danger">
+          The dev server is not answering. See its output in the terminal.
+        </Label>
+      )}
       <Row label={sms ? `Last SMS code, to ${sms.phone}` : 'No SMS yet'}>
         <Label variant="figure">{sms?.code}</Label>
       </Row>

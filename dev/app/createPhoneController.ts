@@ -34,6 +34,7 @@ export function createPhoneController(phone: FakePhone, services: Services): Pho
   return {
     conditions,
     output,
+    trips: services.trip.store,
     getToken,
     teleport: (location) => vehicle.teleport(location),
     driveTo: async (destination) => vehicle.driveAlong(await findPath(destination)),

@@ -1,10 +1,15 @@
+import type { StoreApi } from 'zustand';
+
 import type { Location, RideRequest } from '@/core/http/generated/types.gen';
 import type { Preferences } from '@/features/settings/application/preferencesService';
+import type { TripsState } from '@/features/trip/application/tripService';
 
 import type { PhoneConditions, PhoneState } from './fakes/phoneState';
 
 /** Everything that the simulator panel and the end-to-end tests can do to the phone. */
 export interface PhoneController extends PhoneState {
+  /** The app's own trips, which are ahead of the server's while the network is cut. */
+  trips: StoreApi<TripsState>;
   teleport: (location: Location) => void;
   /** Starts driving by road at the `speedKmh` condition. Routing needs a signed-in driver. */
   driveTo: (destination: Location) => Promise<void>;

@@ -15,8 +15,9 @@ const MIN_DESKTOP_WIDTH_PX = 820;
 /** Starts the app, or in a wide window the page that frames it. Returns the root element. */
 export function startInBrowser(): ReactNode {
   const options = window.launchOptions ?? getDefaultLaunchOptions(location.hostname);
-  if (window.innerWidth >= MIN_DESKTOP_WIDTH_PX)
+  if (window.innerWidth >= MIN_DESKTOP_WIDTH_PX) {
     return <DesktopSimulator apiUrl={options.apiUrl} />;
+  }
 
   const phone = createFakePhone(options);
   const services = createBrowserServices(phone, options.valhallaUrl);
@@ -24,12 +25,13 @@ export function startInBrowser(): ReactNode {
 
   const isFramed = window.frameElement !== null;
   if (isFramed) window.parent.postMessage(APP_STARTED_MESSAGE, location.origin);
-  const { hasSystemBars = isFramed, isPanelHidden = isFramed } = options;
+  const hasSystemBars = isFramed || options.hasSystemBars;
+  const hasDrawer = !isFramed && !options.isPanelHidden;
   return (
     <>
       <App services={services} />
       {hasSystemBars && <SystemBars />}
-      {!isPanelHidden && <PanelDrawer phone={window.fakePhone} apiUrl={options.apiUrl} />}
+      {hasDrawer && <PanelDrawer phone={window.fakePhone} apiUrl={options.apiUrl} />}
     </>
   );
 }

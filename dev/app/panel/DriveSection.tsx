@@ -3,14 +3,21 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TOWN_CENTER } from '@/core/geo/geometry';
-import type { Stop } from '@/core/http/generated/types.gen';
+import type { Stop, Trip } from '@/core/http/generated/types.gen';
+import { isTripActive } from '@/features/trip/domain/tripRules';
 
 import { ConditionChoice, ConditionToggle } from './conditionControls';
 import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
 import { usePanel } from './panelContext';
 
-export function DriveSection({ nextStop }: { nextStop?: Stop }): ReactNode {
+function getNextStop(trip: Trip | null): Stop | undefined {
+  if (!trip || !isTripActive(trip)) return undefined;
+  return trip.state === 'in_progress' ? trip.dropoff : trip.pickup;
+}
+
+export function DriveSection(): ReactNode {
   const { phone } = usePanel();
+  const nextStop = useStore(phone.trips, ({ currentTrip }) => getNextStop(currentTrip));
   const isDriving = useStore(phone.output, (output) => output.isDriving);
 
   return (

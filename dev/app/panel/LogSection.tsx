@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { LogKind } from '../fakes/phoneState';
-import { Label, Section } from './controls';
+import { ActionButton, Label, Section } from './controls';
 import { usePanel } from './panelContext';
 
 const VISIBLE_ENTRY_COUNT = 8;
@@ -18,7 +18,8 @@ const KIND_LABELS: Record<LogKind, string> = {
 };
 
 export function LogSection(): ReactNode {
-  const { log, ringtone } = useStore(usePanel().phone.output);
+  const { phone } = usePanel();
+  const { alertNotification, log, ringtone } = useStore(phone.output);
 
   return (
     <Section title="Activity">
@@ -26,6 +27,9 @@ export function LogSection(): ReactNode {
         <Label variant="smallStrong" color="success">
           Ringing: {ringtone.ringtone} at {Math.round(ringtone.volume * 100)}%
         </Label>
+      )}
+      {alertNotification && (
+        <ActionButton label="Swipe the notification away" action={phone.dismissNotification} />
       )}
       {log.length === 0 && (
         <Label color="textSecondary">

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { getDistanceM } from '@/core/geo/geometry';
 import type { Driver, Location, RideRequest, Stop, Trip } from '@/core/http/generated/types.gen';
@@ -10,6 +11,9 @@ import { usePanel } from './panelContext';
 
 const FIRST_NAMES = ['Fathima', 'Nuwan', 'Rizwan', 'Kavitha', 'Dilani'];
 const PICKUP_CANDIDATE_COUNT = 5;
+
+/** Outside React, because the drawer unmounts the panel while the driver bids. */
+const sentRequests = createStore<{ ids: string[] }>(() => ({ ids: [] }));
 
 function pickRandom<Item>(items: Item[]): Item | undefined {
   return items[Math.floor(Math.random() * items.length)];
@@ -28,8 +32,9 @@ function pickStops(landmarks: Stop[], origin: Location): RequestOptions {
 
 export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Trip }): ReactNode {
   const { dev, passenger, phone } = usePanel();
-  const [requestIds, setRequestIds] = useState<string[]>([]);
+  const requestIds = useStore(sentRequests, ({ ids }) => ids);
   const origin = driver?.online && !trip && driver.lastLocation;
+  const canCancelTrip = trip && trip.state !== 'in_progress';
 
   async function sendRequest(location: Location): Promise<RideRequest> {
     const request = await passenger.sendRequest({
@@ -37,7 +42,7 @@ export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Tri
       firstName: pickRandom(FIRST_NAMES),
       vehicleType: driver?.vehicleType,
     });
-    setRequestIds((ids) => [...ids, request.id]);
+    sentRequests.setState(({ ids }) => ({ ids: [...ids, request.id] }));
     return request;
   }
 
@@ -55,12 +60,10 @@ export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Tri
           label="Push a test alert"
           action={origin && (() => sendRequest(origin).then(phone.pushRequest))}
         />
-        {trip && (
-          <ActionButton
-            label="Cancel the trip"
-            action={() => passenger.cancelRequest(trip.requestId)}
-          />
-        )}
+        <ActionButton
+          label="Cancel the trip"
+          action={canCancelTrip && (() => passenger.cancelRequest(trip.requestId))}
+        />
       </ButtonGroup>
       {requestIds.map((requestId) => (
         <OpenRequest key={requestId} requestId={requestId} />

@@ -73,7 +73,7 @@ function PanelSections(): ReactNode {
         <OperatorSection driver={driver} trip={trip} />
       </View>
       <View style={styles.column}>
-        <DriveSection nextStop={trip?.state === 'in_progress' ? trip.dropoff : trip?.pickup} />
+        <DriveSection />
         {isBrowser && <LogSection />}
       </View>
       <View style={styles.column}>

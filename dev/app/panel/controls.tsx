@@ -7,6 +7,12 @@ import { radii, sizes, spacing } from '@/core/theme/theme';
 import { getTextStyle, type TextVariant } from '@/core/theme/typography';
 
 const CONTROL_HEIGHT = Platform.OS === 'web' ? 34 : sizes.touchTarget;
+/** Only react-native-web has `activeThumbColor`, and its default is teal. */
+const SWITCH_COLORS = {
+  trackColor: { false: colors.divider, true: colors.primary },
+  thumbColor: colors.textSecondary,
+  activeThumbColor: colors.thumb,
+};
 
 interface LabelProps {
   variant?: TextVariant;
@@ -85,12 +91,7 @@ interface InputProps<Value> {
 export function Toggle({ label, value, onChange }: InputProps<boolean>): ReactNode {
   return (
     <Row label={label}>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: colors.divider, true: colors.success }}
-      />
+      <Switch aria-label={label} value={value} onValueChange={onChange} {...SWITCH_COLORS} />
     </Row>
   );
 }

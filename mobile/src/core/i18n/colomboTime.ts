@@ -17,11 +17,6 @@ export function toColomboTime(time: Instant): Dayjs {
   return dayjs.utc(time).add(COLOMBO_OFFSET_MINUTES, 'minute');
 }
 
-/** Returns the Colombo date of `time` as YYYY-MM-DD. */
-export function toColomboDate(time: Instant): string {
-  return toColomboTime(time).format('YYYY-MM-DD');
-}
-
 /** Counts Colombo calendar days from `now` to `time`: -1 for yesterday, 1 for tomorrow. */
 export function getDayOffset(time: Instant, now: Instant): number {
   return toColomboTime(time).startOf('day').diff(toColomboTime(now).startOf('day'), 'day');

@@ -26,8 +26,8 @@ it.each([
 });
 
 it.each([
-  [42, 'Too many tries. Try again in 42 s.'],
-  [61, 'Too many tries. Try again in 2 min.'],
+  [42, 'Too many tries. Try again in 42\u00A0s.'],
+  [61, 'Too many tries. Try again in 2\u00A0min.'],
 ])('describes a rate limit of %d seconds', (retryAfterSeconds, expected) => {
   expect(describeError(createError('rate_limited', { retryAfterSeconds }))).toBe(expected);
 });
@@ -35,5 +35,5 @@ it.each([
 it('rounds a refused distance up', () => {
   const actual = describeError(createError('too_far_from_pickup', { distanceM: 153 }));
 
-  expect(actual).toBe('You’re 160 m from the pickup. Get within 150 m.');
+  expect(actual).toBe('You’re 160\u00A0m from the pickup. Get within 150\u00A0m.');
 });

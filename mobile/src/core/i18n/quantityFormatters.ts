@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+/** No-break spaces keep each number on one line with its unit. */
 export interface QuantityFormatters {
   /** "1,250" */
   formatNumber: (value: number) => string;
@@ -32,7 +33,7 @@ function formatPercent(fraction: number): string {
 }
 
 function formatPhone(phone: string): string {
-  return phone.replace(/^\+94(\d{2})(\d{3})(\d{4})$/, '+94 $1 $2 $3');
+  return phone.replace(/^\+94(\d{2})(\d{3})(\d{4})$/, '+94\u00A0$1\u00A0$2\u00A0$3');
 }
 
 export function createQuantityFormatters(t: TFunction): QuantityFormatters {

@@ -51,5 +51,5 @@ it('draws a road closure to scale', () => {
 it('labels the scale bar with a round distance', () => {
   renderMap(SchematicMapView);
 
-  expect(screen.UNSAFE_getByType(Text).props.children).toBe('50 m');
+  expect(screen.UNSAFE_getByType(Text).props.children).toBe('50\u00A0m');
 });

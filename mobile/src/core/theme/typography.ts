@@ -63,14 +63,16 @@ function detectScript(text: string): Script {
  * Returns the font of `variant` for the script of `text`. The interface's language does not
  * decide it, because names of people and stops arrive in any script.
  */
-export function getTextStyle(variant: TextVariant, text = ''): TextStyle {
+export function getTextStyle(variant: TextVariant, text = '', scale = 1): TextStyle {
   const { typeface, fontSize: latinFontSize } = VARIANTS[variant];
   const { font, sizeRatio, lineRatio } = detectScript(text)[typeface];
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(latinFontSize * sizeRatio));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(latinFontSize * sizeRatio)) * scale;
   return { ...font, fontSize, lineHeight: Math.round(fontSize * lineRatio) };
 }
 
 /** Headings and figures are large already, so the phone's text size enlarges them less. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return VARIANTS[variant].typeface === 'display' ? 1.3 : 2;
+export function getMaxFontScale(variant: TextVariant, text = ''): number {
+  if (VARIANTS[variant].typeface !== 'display') return 2;
+  // 1.5 keeps a heading larger than body text, but Tamil and Sinhala words would not fit.
+  return variant === 'heading' && detectScript(text) === LATIN ? 1.5 : 1.3;
 }

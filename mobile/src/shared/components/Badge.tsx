@@ -17,6 +17,9 @@ const TONE_COLORS = {
   accent: { fill: 'accent', content: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
+/** A larger floating badge would hide the map under it. */
+const MAX_FLOATING_SCALE = 1.15;
+
 export type BadgeTone = keyof typeof TONE_COLORS;
 
 interface BadgeProps {
@@ -51,6 +54,7 @@ export function Badge({
       <Text
         variant={isFloating ? 'smallStrong' : 'captionStrong'}
         color={content}
+        maxFontSizeMultiplier={isFloating ? MAX_FLOATING_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 22,
     paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
     borderRadius: radii.control,
   },
   floating: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },

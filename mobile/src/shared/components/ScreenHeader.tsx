@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, onBack, trailing }: ScreenHeader
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         )}

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   earnings: 'wallet',
   profile: 'person',
 } as const;
+
+/** At this window width the longest label, in Tamil, fills its tab without any font scaling. */
+const MIN_WINDOW_WIDTH = 320;
 
 type TabName = keyof typeof TAB_ICONS;
 
@@ -77,6 +80,7 @@ function Tab({ name, badge, isSelected, onPress }: TabProps): ReactNode {
   const styles = useStyles();
   const label = t(`tabs.${name}`);
   const icon = TAB_ICONS[name];
+  const maxLabelScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
 
   return (
     <Touchable
@@ -103,8 +107,7 @@ function Tab({ name, badge, isSelected, onPress }: TabProps): ReactNode {
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'text' : 'textSecondary'}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxLabelScale}
       >
         {label}
       </Text>

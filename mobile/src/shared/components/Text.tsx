@@ -1,5 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { ColorName } from '@/core/theme/colors';
 import { getMaxFontScale, getTextStyle, type TextVariant } from '@/core/theme/typography';
@@ -15,19 +19,27 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const plainText = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
+  const maxScale = maxFontSizeMultiplier ?? getMaxFontScale(variant, plainText);
+  // Android limits the font size to `maxScale` but not the line height, so both are scaled here.
+  const isScaleLimited = allowFontScaling && fontScale > maxScale;
+  const textStyle = getTextStyle(variant, plainText, isScaleLimited ? maxScale : 1);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[getTextStyle(variant, plainText), { color: colors[color], textAlign: align }, style]}
+      allowFontScaling={allowFontScaling && !isScaleLimited}
+      maxFontSizeMultiplier={maxScale}
+      style={[textStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >
       {children}

@@ -9,6 +9,7 @@ import { useTheme } from '@/core/theme/useTheme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollFrame } from './ScrollFrame';
 
 /** Space below the focused field, so that its error shows above the keyboard. */
 const FIELD_ERROR_HEIGHT = 64;
@@ -57,15 +58,24 @@ export function Screen({
         <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} trailing={headerTrailing} />
       )}
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
+        <ScrollFrame
+          hasHeader={title !== undefined}
+          hasFooter={Boolean(footer)}
           style={styles.fill}
-          contentContainerStyle={styles.content}
         >
-          {children}
-        </KeyboardAwareScrollView>
+          {(scrollProps) => (
+            <KeyboardAwareScrollView
+              {...scrollProps}
+              bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              style={styles.fill}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          )}
+        </ScrollFrame>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -85,5 +95,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

@@ -14,6 +14,7 @@ import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useModalLayer } from '../hooks/useModalLayer';
 import { BottomPanel } from './BottomPanel';
 import { IconButton } from './IconButton';
+import { ScrollFrame } from './ScrollFrame';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -72,13 +73,18 @@ function SheetDialog({ title, onClose, footer, children }: Omit<SheetProps, 'isO
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <ScrollFrame hasHeader hasFooter={Boolean(footer)} style={styles.scrollFrame}>
+              {(scrollProps) => (
+                <ScrollView
+                  {...scrollProps}
+                  alwaysBounceVertical={false}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </ScrollFrame>
             {footer && <View style={styles.footer}>{footer}</View>}
           </BottomPanel>
         </Animated.View>
@@ -94,6 +100,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   panel: { gap: spacing.xs, marginTop: 0, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1, paddingVertical: spacing.sm },
-  content: { gap: spacing.md },
-  footer: { gap: spacing.sm, paddingTop: spacing.lg },
+  // Extends over the panel's padding, so that the scroll indicator does not cover the content.
+  scrollFrame: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
 }));

@@ -15,7 +15,7 @@ test('overview and confirmations', async ({ account, capture, page, phone, t }) 
   await account.pressButton('account.signOut.action');
   await expect(account.getHeading('account.signOut.title')).toBeVisible();
   await capture('profile/sign-out');
-  await account.pressButton('common.cancel');
+  await account.pressButton('common.notNow');
 
   await account.pressButton('account.deletion.action');
   await expect(account.getHeading('account.deletion.title')).toBeVisible();

@@ -16,10 +16,8 @@ const TONES = {
   danger: { fill: 'dangerTint', content: 'danger', defaultIcon: 'alert-circle' },
 } satisfies Record<string, { fill: ColorName; content: ColorName; defaultIcon: IconName }>;
 
-export type BannerTone = keyof typeof TONES;
-
 interface BannerProps {
-  tone: BannerTone;
+  tone: keyof typeof TONES;
   title?: string;
   message?: string;
   icon?: IconName;

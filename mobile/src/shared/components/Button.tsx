@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'accent' | 'success' | 'danger' | 'outline' | 'text';
+type ButtonVariant = 'primary' | 'accent' | 'success' | 'danger' | 'outline' | 'text';
 
 interface ButtonColors {
   fill?: ColorName;
@@ -74,7 +74,7 @@ export function Button({
         styles.button,
         !isCompact && styles.mainAction,
         variant === 'outline' && styles.outline,
-        variant === 'text' && styles.text,
+        (variant === 'text' || icon) && styles.narrowPadding,
         fill && { backgroundColor: colors[fill] },
         style,
       ]}
@@ -115,6 +115,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   mainAction: { minHeight: sizes.mainAction },
   outline: { borderWidth: 1, borderColor: colors.outline },
-  text: { paddingHorizontal: spacing.sm },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

@@ -4,10 +4,8 @@ import { View, type ViewProps } from 'react-native';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 
-export type CardVariant = 'outlined' | 'muted' | 'brand';
-
 interface CardProps extends ViewProps {
-  variant?: CardVariant;
+  variant?: 'outlined' | 'muted' | 'brand';
   /** `rows` suits ListRow and RadioRow, which bring their own vertical padding. */
   padding?: 'all' | 'rows' | 'none';
 }

@@ -51,7 +51,7 @@ export function ConfirmationSheet({
         isGuarded={isGuarded}
         onPress={onConfirm}
       />
-      <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <Button variant="outline" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
     </>
   );
 

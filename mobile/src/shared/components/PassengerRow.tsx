@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/core/theme/theme';
 
+import { Badge } from './Badge';
 import { InitialAvatar } from './InitialAvatar';
 import { Text } from './Text';
-import { VerifiedBadge } from './VerifiedBadge';
 
 interface PassengerRowProps {
   name: string;
@@ -15,6 +16,8 @@ interface PassengerRowProps {
 }
 
 export function PassengerRow({ name, isVerified, detail, trailing }: PassengerRowProps): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <View style={styles.row}>
       <InitialAvatar name={name} />
@@ -23,7 +26,9 @@ export function PassengerRow({ name, isVerified, detail, trailing }: PassengerRo
           <Text variant="bodyStrong" numberOfLines={1}>
             {name}
           </Text>
-          {isVerified && <VerifiedBadge />}
+          {isVerified && (
+            <Badge tone="success" icon="checkmark-circle" label={t('common.verified')} />
+          )}
         </View>
         {detail !== undefined && (
           <Text variant="small" color="textSecondary">

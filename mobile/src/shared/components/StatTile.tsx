@@ -26,5 +26,5 @@ export function StatTile({ label, value, variant = 'muted' }: StatTileProps): Re
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  tile: { flex: 1, gap: 2, paddingVertical: spacing.md, paddingRight: spacing.xs },
 });

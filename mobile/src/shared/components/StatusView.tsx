@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { VehicleType } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { SceneIllustration, type Scene } from '../illustrations/SceneIllustration';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -25,9 +26,11 @@ export function StatusView({
   message,
   action,
 }: StatusViewProps): ReactNode {
+  const size = useIsShortScreen() ? 128 : 176;
+
   return (
     <View style={styles.container}>
-      <SceneIllustration scene={scene} vehicleType={vehicleType} />
+      <SceneIllustration scene={scene} vehicleType={vehicleType} size={size} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -49,6 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  texts: { gap: spacing.sm, width: '100%', maxWidth: 320 },
+  texts: { gap: spacing.sm, width: '100%', maxWidth: 360 },
   action: { maxWidth: '100%', paddingHorizontal: spacing.xxl },
 });

@@ -49,13 +49,13 @@ const BADGE_SIZE_RATIO = 0.3;
 interface SceneIllustrationProps {
   scene: Scene;
   vehicleType?: VehicleType;
-  size?: number;
+  size: number;
 }
 
 export function SceneIllustration({
   scene,
   vehicleType = 'tuk',
-  size = 176,
+  size,
 }: SceneIllustrationProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();

@@ -10,7 +10,7 @@ export const objectColors = {
   highlight: '#FFFFFF',
 };
 
-export interface LandscapeColors {
+interface LandscapeColors {
   sky: string;
   farHill: string;
   nearHill: string;

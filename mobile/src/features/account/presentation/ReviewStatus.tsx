@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { VehicleType } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 import { SceneIllustration } from '@/shared/illustrations/SceneIllustration';
 
 const SCENES = { pending: 'underReview', rejected: 'rejected', approved: 'approved' } as const;
-
-/** Below this height, a full-size illustration would push the details off the screen. */
-const SHORT_SCREEN_HEIGHT = 720;
 
 interface ReviewStatusProps {
   status: keyof typeof SCENES;
@@ -21,7 +19,7 @@ interface ReviewStatusProps {
 
 export function ReviewStatus({ status, vehicleType }: ReviewStatusProps): ReactNode {
   const { t } = useTranslation();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const title = t(`review.${status}.title`);
   useAnnouncement(title);
 

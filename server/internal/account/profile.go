@@ -48,11 +48,20 @@ func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, form ap
 
 // GetVehicleType returns the vehicle type for which the driver's routes are computed.
 func (s *Service) GetVehicleType(ctx context.Context, driverID uuid.UUID) (api.VehicleType, error) {
+	if vehicleType, ok := s.vehicleTypes.Load(driverID); ok {
+		return vehicleType.(api.VehicleType), nil
+	}
 	driver, err := s.queries.GetDriver(ctx, driverID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return "", apperror.New(api.ErrorCodeDriverNotApproved, "account has no driver registration")
 	}
-	return driver.VehicleType, err
+	if err != nil {
+		return "", err
+	}
+	if driver.Status == api.DriverStatusApproved {
+		s.vehicleTypes.Store(driverID, driver.VehicleType)
+	}
+	return driver.VehicleType, nil
 }
 
 // changeDriver runs change in a transaction and publishes its result. A photo, if there is one, is

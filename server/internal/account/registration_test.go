@@ -126,3 +126,18 @@ func TestBlockedDriverCannotResubmit(t *testing.T) {
 
 	assert.Equal(t, api.ErrorCodeAlreadyRegistered, apperror.GetCode(err))
 }
+
+func TestResubmissionChangesTheVehicleTypeOfRoutes(t *testing.T) {
+	f := newFixture(t)
+	driverID, form := f.registerDriver(number).ID, f.newForm()
+	_, err := f.GetVehicleType(t.Context(), driverID)
+	require.NoError(t, err)
+	form.VehicleType = api.VehicleTypeBike
+	_, err = f.Register(t.Context(), driverID, form)
+	require.NoError(t, err)
+
+	actual, err := f.GetVehicleType(t.Context(), driverID)
+
+	require.NoError(t, err)
+	assert.Equal(t, api.VehicleTypeBike, actual)
+}

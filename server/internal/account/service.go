@@ -2,6 +2,8 @@
 package account
 
 import (
+	"sync"
+
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"akuhire/server/internal/auth"
@@ -31,6 +33,8 @@ type Service struct {
 	auth      *auth.Service
 	dispatch  *dispatch.Service
 	photos    *photo.Store
+	// vehicleTypes caches api.VehicleType by driver ID. An approved registration never changes.
+	vehicleTypes sync.Map
 }
 
 // New returns a Service.

@@ -1,6 +1,7 @@
 package dispatch
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -25,7 +26,7 @@ func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.Cr
 	}
 
 	// Overdue bids and repeated IDs are looked for only after a refusal, so that a successful bid
-	// costs two queries.
+	// costs one round trip.
 	bid, err := s.insertBid(ctx, driverID, body)
 	if apperror.GetCode(err) == api.ErrorCodeBidLimitReached {
 		if err := s.ExpireRequests(ctx); err != nil {
@@ -43,61 +44,61 @@ func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.Cr
 }
 
 func (s *Service) insertBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
-	var bid db.Bid
-	err := s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
-		if err := tx.lockEligibleBidder(ctx, driverID, body.RequestID); err != nil {
-			return err
-		}
-		row, err := tx.queries.InsertBid(ctx, db.InsertBidParams{
-			ID:        body.ID,
-			RequestID: body.RequestID,
-			DriverID:  driverID,
-			FareLkr:   body.FareLkr,
-			CreatedAt: tx.now,
-		})
-		if errors.Is(err, pgx.ErrNoRows) {
-			return tx.diagnoseBidConflict(ctx, driverID, body.RequestID)
-		}
-		if err != nil {
-			return fmt.Errorf("insert bid: %w", err)
-		}
-		bid = db.Bid(row)
-		return nil
-	})
-	return bid, err
+	params := db.InsertBidParams{
+		ID:        body.ID,
+		RequestID: body.RequestID,
+		DriverID:  driverID,
+		FareLkr:   body.FareLkr,
+		Now:       s.clock.Now(),
+	}
+	var row db.InsertBidRow
+	var err error
+	results := db.New(driverLockingPool{s.pool, driverID}).InsertBid(ctx, []db.InsertBidParams{params})
+	results.QueryRow(func(_ int, result db.InsertBidRow, resultErr error) { row, err = result, resultErr })
+	// Only Close reports a failed commit.
+	err = cmp.Or(results.Close(), err)
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return db.Bid{}, newUnregisteredError()
+	case err != nil:
+		return db.Bid{}, fmt.Errorf("insert bid: %w", err)
+	case row.BidCreatedAt == nil:
+		return db.Bid{}, s.diagnoseBidRefusal(ctx, params, row)
+	}
+	return db.Bid{
+		ID:        body.ID,
+		RequestID: body.RequestID,
+		DriverID:  driverID,
+		FareLkr:   body.FareLkr,
+		Status:    api.BidStatusOpen,
+		CreatedAt: *row.BidCreatedAt,
+	}, nil
 }
 
-func (tx *transaction) lockEligibleBidder(ctx context.Context, driverID, requestID uuid.UUID) error {
-	bidder, err := tx.queries.LockBidder(ctx, db.LockBidderParams{DriverID: driverID, RequestID: requestID})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return newUnregisteredError()
-	}
-	if err != nil {
-		return fmt.Errorf("lock bidder: %w", err)
-	}
-	if err := checkApproved(bidder.DriverStatus, bidder.BlockKind); err != nil {
+func (s *Service) diagnoseBidRefusal(ctx context.Context, params db.InsertBidParams, row db.InsertBidRow) error {
+	if err := checkApproved(row.DriverStatus, row.BlockKind); err != nil {
 		return err
 	}
-	if bidder.RequestStatus == nil {
-		return newNotFoundError("request", requestID)
+	if row.RequestStatus == nil {
+		return newNotFoundError("request", params.RequestID)
 	}
-	if err := checkRequestOpen(*bidder.RequestStatus, *bidder.RequestExpiresAt, tx.now); err != nil {
+	if err := checkRequestOpen(*row.RequestStatus, *row.RequestExpiresAt, params.Now); err != nil {
 		return err
 	}
 	switch {
-	case !bidder.IsRecipient:
-		return newNotFoundError("request", requestID)
-	case bidder.HasActiveTrip:
+	case !row.IsRecipient:
+		return newNotFoundError("request", params.RequestID)
+	case row.HasActiveTrip:
 		return newActiveTripError()
-	case !bidder.IsOnline:
+	case !row.IsOnline:
 		return apperror.New(api.ErrorCodeDriverOffline, "driver is offline")
 	default:
-		return nil
+		return s.diagnoseBidConflict(ctx, params.DriverID, params.RequestID)
 	}
 }
 
-func (tx *transaction) diagnoseBidConflict(ctx context.Context, driverID, requestID uuid.UUID) error {
-	hasOpenBid, err := tx.queries.HasOpenBid(ctx, db.HasOpenBidParams{DriverID: driverID, RequestID: requestID})
+func (s *Service) diagnoseBidConflict(ctx context.Context, driverID, requestID uuid.UUID) error {
+	hasOpenBid, err := s.queries.HasOpenBid(ctx, db.HasOpenBidParams{DriverID: driverID, RequestID: requestID})
 	if err != nil {
 		return fmt.Errorf("find open bid: %w", err)
 	}

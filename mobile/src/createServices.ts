@@ -35,7 +35,7 @@ export function createServices(device: DeviceAdapters): Services {
   const clock = createServerClock(storage);
 
   const preferences = createPreferencesService(storage);
-  const auth = createAuthService(device.secureStorage, api);
+  const auth = createAuthService(device, api, clock);
   const account = createAccountService(storage, api, auth);
   const syncQueue = createSyncQueue(
     storage,

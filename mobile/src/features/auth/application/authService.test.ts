@@ -22,6 +22,16 @@ test('a verified code stores the token', async () => {
   expect(storedRows.get(SESSION_TOKEN_KEY)).toBe('new token');
 });
 
+test('a verified code removes the stored delivery', async () => {
+  const { services, server, storedRows } = await launchApp({ isSignedIn: false });
+  server.setHandler(/verify$/, () => replyWith({ token: 'new token', isNewDriver: false }));
+  services.auth.recordDelivery('+94771234567', 60);
+
+  await services.auth.verifyCode('+94771234567', '123456');
+
+  expect(storedRows.get('sign-in')).not.toContain('+94771234567');
+});
+
 test.each(Object.entries(STORAGE_FAULTS))(
   'secure storage that %s asks for a retry and keeps the token',
   async (_, getItem) => {

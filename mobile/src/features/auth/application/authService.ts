@@ -1,14 +1,18 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { SecureStorage } from '@/core/device/adapters';
+import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import type { Language, SentCode } from '@/core/http/generated/types.gen';
-import { zSentCode, zSession } from '@/core/http/generated/zod.gen';
 import { hasErrorCode } from '@/core/http/apiError';
+import type { Language } from '@/core/http/generated/types.gen';
+import { zSentCode, zSession } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
 import { createServiceContext } from '@/core/services/createServiceContext';
+import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
 import { rejectAfterTimeout } from '@/core/time/rejectAfterTimeout';
+import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
+
+import type { CodeDelivery } from '../domain/signInCode';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
 
@@ -16,7 +20,7 @@ const STORAGE_TIMEOUT_MS = 5_000;
 /** Exceeds the server's timeout for the SMS gateway, so that its failure reaches the driver. */
 const SEND_CODE_TIMEOUT_MS = 20_000;
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring' }
   | { status: 'restore_failed' }
   | { status: 'signed_out'; hasExpired: boolean }
@@ -24,8 +28,11 @@ export type SessionState =
 
 export interface AuthService {
   store: StoreApi<SessionState>;
+  /** Stored, because Android may kill the app while the driver reads the SMS. */
+  deliveryStore: PersistedStore<{ delivery: CodeDelivery | null }>;
   restoreSession: () => Promise<void>;
-  sendCode: (phone: string, language: Language) => Promise<SentCode>;
+  sendCode: (phone: string, language: Language) => Promise<void>;
+  recordDelivery: (phone: string, resendAfterSeconds: number) => void;
   verifyCode: (phone: string, code: string) => Promise<void>;
   signOut: () => Promise<void>;
   /** Signs out once `revokeToken` has succeeded. */
@@ -36,8 +43,15 @@ export interface AuthService {
 
 export const [AuthProvider, useAuth] = createServiceContext<AuthService>('auth');
 
-export function createAuthService(secureStorage: SecureStorage, api: ApiClient): AuthService {
+export function createAuthService(
+  { secureStorage, storage }: DeviceAdapters,
+  api: ApiClient,
+  clock: ServerClock,
+): AuthService {
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
+  const deliveryStore: AuthService['deliveryStore'] = createPersistedStore(storage, 'sign-in', {
+    delivery: null,
+  });
   let isEndingSession = false;
 
   function setSession(session: SessionState): void {
@@ -61,19 +75,27 @@ export function createAuthService(secureStorage: SecureStorage, api: ApiClient):
     if (status === 'restoring' || status === 'restore_failed') setSession(session);
   }
 
-  function sendCode(phone: string, language: Language): Promise<SentCode> {
-    return api.request(zSentCode, {
+  function recordDelivery(phone: string, resendAfterSeconds: number): void {
+    const sentAt = clock.now();
+    const resendAt = sentAt + resendAfterSeconds * 1000;
+    deliveryStore.setState({ delivery: { phone, sentAt, resendAt } });
+  }
+
+  async function sendCode(phone: string, language: Language): Promise<void> {
+    const { resendAfterSeconds } = await api.request(zSentCode, {
       method: 'POST',
       url: '/auth/code',
       data: { phone, language },
       timeout: SEND_CODE_TIMEOUT_MS,
     });
+    recordDelivery(phone, resendAfterSeconds);
   }
 
   async function verifyCode(phone: string, code: string): Promise<void> {
     const data = { phone, code };
     const { token } = await api.request(zSession, { method: 'POST', url: '/auth/verify', data });
     setSession({ status: 'signed_in', token });
+    deliveryStore.reset();
     secureStorage
       .setItem(SESSION_TOKEN_KEY, token)
       .catch(() => showToast(i18n.t('events.sessionNotSaved'), 'error'));
@@ -107,5 +129,15 @@ export function createAuthService(secureStorage: SecureStorage, api: ApiClient):
     if (store.getState().status === 'signed_in' && !isEndingSession) clearSession(true);
   }
 
-  return { store, restoreSession, sendCode, verifyCode, signOut, endSession, expireSession };
+  return {
+    store,
+    deliveryStore,
+    restoreSession,
+    sendCode,
+    recordDelivery,
+    verifyCode,
+    signOut,
+    endSession,
+    expireSession,
+  };
 }

@@ -2,12 +2,19 @@ import { ApiError } from '@/core/http/apiError';
 
 export const CODE_LENGTH = 6;
 
+const CODE_LIFETIME_MS = 5 * 60_000;
 const WHOLE_CODE_PATTERN = /\d{3}[\s-]?\d{3}/;
 
+/** The latest code that was sent. Its times are server times. */
 export interface CodeDelivery {
   phone: string;
-  /** The server time from which another code may be requested. */
+  sentAt: number;
+  /** The time from which another code may be requested. */
   resendAt: number;
+}
+
+export function isCodeUnexpired(delivery: CodeDelivery | null, now: number): boolean {
+  return delivery !== null && now < delivery.sentAt + CODE_LIFETIME_MS;
 }
 
 /** Returns the digits to show after an edit. A pasted code or SMS replaces `previousCode`. */

@@ -42,12 +42,13 @@ export function CodeInput({ code, isInvalid, isDisabled, onChange }: CodeInputPr
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={t('signIn.codeLabel')}
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance={scheme}
         readOnly={isDisabled}
+        // `caretHidden` would disable the paste menu.
+        selectionColor="transparent"
         value={code}
         onChangeText={(text) => onChange(extractCode(text, code))}
         onFocus={() => setIsFocused(true)}

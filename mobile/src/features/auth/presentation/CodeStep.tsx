@@ -21,21 +21,20 @@ import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { SignInStep } from './SignInStep';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface CodeStepProps {
   delivery: CodeDelivery;
-  onCodeSent: (delivery: CodeDelivery) => void;
   onChangeNumber: () => void;
 }
 
-export function CodeStep({ delivery, onCodeSent, onChangeNumber }: CodeStepProps): ReactNode {
+export function CodeStep({ delivery, onChangeNumber }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const auth = useAuth();
   const [code, setCode] = useState('');
-  const sendCode = useSendCode();
+  const sendCode = useSendCode(() => showToast(t('signIn.resent'), 'success'));
   const verification = useMutation({
     mutationFn: (typedCode: string) => auth.verifyCode(delivery.phone, typedCode),
+    // A failed resend would otherwise hide the result of this attempt.
+    onMutate: sendCode.reset,
     onError: (error) => {
       playHaptic('impact');
       if (isPermanentRefusal(error)) setCode('');
@@ -52,17 +51,12 @@ export function CodeStep({ delivery, onCodeSent, onChangeNumber }: CodeStepProps
     else verification.reset();
   }
 
-  function handleResent(nextDelivery: CodeDelivery): void {
-    showToast(t('signIn.resent'), 'success');
-    onCodeSent(nextDelivery);
-  }
-
   const resendButton = (
     <ResendButton
       resendAt={delivery.resendAt}
       variant={isCodeVoid ? 'primary' : 'text'}
       isLoading={sendCode.isPending}
-      onPress={() => sendCode.mutate(delivery.phone, { onSuccess: handleResent })}
+      onPress={() => sendCode.mutate(delivery.phone)}
     />
   );
   const submitButton = (
@@ -108,7 +102,7 @@ function CodeHeading({ phone, onChangeNumber }: CodeHeadingProps): ReactNode {
       </Text>
       <View style={styles.recipient}>
         <Text color="textSecondary" style={styles.phone}>
-          {t('signIn.codeMessage', { phone: formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE) })}
+          {t('signIn.codeMessage', { phone: formatPhone(phone) })}
         </Text>
         <Button
           variant="text"

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
+import { hasErrorCode } from '@/core/http/apiError';
 import { useFormatters } from '@/core/i18n/formatters';
 import { mobilePhoneSchema, removeCountryCode } from '@/core/phone/mobilePhone';
 import { spacing } from '@/core/theme/theme';
@@ -25,25 +26,31 @@ const phoneFormSchema = z.object({ phone: mobilePhoneSchema });
 
 interface PhoneStepProps {
   lastDelivery: CodeDelivery | null;
-  onCodeSent: (delivery: CodeDelivery) => void;
+  onCodeSent: () => void;
 }
 
 export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNode {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
+  const auth = useAuth();
   const clock = useServerClock();
-  const sendCode = useSendCode();
+  const sendCode = useSendCode(onCodeSent);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasSessionExpired = useStore(
-    useAuth().store,
+    auth.store,
     (session) => session.status === 'signed_out' && session.hasExpired,
   );
 
   function requestCode(phone: string): void {
     // The server would refuse a second code this soon, and the first one is still on its way.
     const isAlreadySent = lastDelivery?.phone === phone && clock.now() < lastDelivery.resendAt;
-    if (isAlreadySent) onCodeSent(lastDelivery);
-    else if (!sendCode.isPending) sendCode.mutate(phone, { onSuccess: onCodeSent });
+    if (isAlreadySent) onCodeSent();
+    else if (!sendCode.isPending) sendCode.mutate(phone);
+  }
+
+  function skipToCode(phone: string): void {
+    auth.recordDelivery(phone, 0);
+    onCodeSent();
   }
 
   const form = useAppForm({
@@ -61,8 +68,14 @@ export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNo
     />
   );
 
+  // An earlier request may have sent a code although its response was lost.
+  const errorAction =
+    sendCode.isError && hasErrorCode(sendCode.error, 'rate_limited')
+      ? { label: t('signIn.enterCode'), onPress: () => skipToCode(sendCode.variables) }
+      : undefined;
+
   return (
-    <SignInStep error={sendCode.error} action={sendButton}>
+    <SignInStep error={sendCode.error} errorAction={errorAction} action={sendButton}>
       {!isKeyboardVisible && (
         <View style={styles.preamble}>
           <LanguageSwitch />

@@ -2,12 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
+import { useServerClock } from '@/core/time/serverClock';
 import { BottomPanel } from '@/shared/components/BottomPanel';
 
-import type { CodeDelivery } from '../domain/signInCode';
+import { useAuth } from '../application/authService';
+import { isCodeUnexpired } from '../domain/signInCode';
 import { CodeStep } from './CodeStep';
 import { PhoneStep } from './PhoneStep';
 import { SignInHero } from './SignInHero';
@@ -15,13 +18,9 @@ import { SignInHero } from './SignInHero';
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
-  const [isChangingNumber, setIsChangingNumber] = useState(false);
-
-  function showCodeStep(nextDelivery: CodeDelivery): void {
-    setDelivery(nextDelivery);
-    setIsChangingNumber(false);
-  }
+  const clock = useServerClock();
+  const { delivery } = useStore(useAuth().deliveryStore);
+  const [isCodeStep, setIsCodeStep] = useState(() => isCodeUnexpired(delivery, clock.now()));
 
   return (
     <KeyboardAvoidingView
@@ -32,16 +31,15 @@ export function SignInScreen(): ReactNode {
       <StatusBar style="light" />
       <SignInHero />
       <BottomPanel style={styles.panel}>
-        {delivery && !isChangingNumber ? (
+        {delivery && isCodeStep ? (
           <CodeStep
             // A new code starts with empty cells and no error.
-            key={delivery.resendAt}
+            key={delivery.sentAt}
             delivery={delivery}
-            onCodeSent={showCodeStep}
-            onChangeNumber={() => setIsChangingNumber(true)}
+            onChangeNumber={() => setIsCodeStep(false)}
           />
         ) : (
-          <PhoneStep lastDelivery={delivery} onCodeSent={showCodeStep} />
+          <PhoneStep lastDelivery={delivery} onCodeSent={() => setIsCodeStep(true)} />
         )}
       </BottomPanel>
     </KeyboardAvoidingView>

@@ -4,16 +4,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { describeError } from '@/core/i18n/describeError';
 import { spacing } from '@/core/theme/theme';
 import { Banner } from '@/shared/components/Banner';
+import type { ButtonProps } from '@/shared/components/Button';
 
 interface SignInStepProps {
   /** A failure that is not the fault of what the driver typed. */
   error: Error | null;
+  errorAction?: ButtonProps;
   action: ReactNode;
   children: ReactNode;
 }
 
 /** Keeps `error` and `action` visible while `children` scroll. */
-export function SignInStep({ error, action, children }: SignInStepProps): ReactNode {
+export function SignInStep({ error, errorAction, action, children }: SignInStepProps): ReactNode {
   return (
     <>
       <ScrollView
@@ -23,7 +25,7 @@ export function SignInStep({ error, action, children }: SignInStepProps): ReactN
       >
         {children}
       </ScrollView>
-      {error && <Banner tone="danger" message={describeError(error)} />}
+      {error && <Banner tone="danger" message={describeError(error)} action={errorAction} />}
       {action}
     </>
   );

@@ -10,6 +10,7 @@ export async function loadStoredState(services: ConnectedServices): Promise<void
     clock.load(),
     diagnostics.load(),
     availability.load(),
+    services.auth.deliveryStore.load(),
     account.store.load(),
     account.draftStore.load(),
     persistTodayEarnings(services.device.storage, services.queryClient),

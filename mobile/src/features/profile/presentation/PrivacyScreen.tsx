@@ -16,10 +16,10 @@ import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
 const MAP_LICENSE_URL = 'https://www.openstreetmap.org/copyright';
 
-/** Their texts state the retention periods of docs/rules.md, and must change with it. */
+/** Their texts state the retention in docs/rules.md and docs/operation.md, and must change with it. */
 const DATA_CATEGORIES = [
   { name: 'details', icon: 'person' },
-  { name: 'position', icon: 'location' },
+  { name: 'location', icon: 'location' },
   { name: 'track', icon: 'navigate' },
   { name: 'trips', icon: 'receipt' },
   { name: 'integrity', icon: 'shield-checkmark' },

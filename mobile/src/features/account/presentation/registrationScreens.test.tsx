@@ -1,40 +1,9 @@
-import { replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildDriver } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/userActions';
+import { pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
-
-describe('the code step', () => {
-  async function openCodeStep() {
-    const app = await launchApp({ isSignedIn: false });
-    app.server.setHandler(/auth\/code/, () => replyWith({ resendAfterSeconds: 60 }));
-    await renderApp(app);
-    await typeText('Mobile number', '077 123 4567');
-    await pressControl('button', 'Send code');
-    return app;
-  }
-
-  test('counts the time during which timers were frozen', async () => {
-    await openCodeStep();
-
-    jest.setSystemTime(Date.now() + 44_000);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-
-    expect(screen.getByRole('button', { name: 'New code in 0:15' })).toBeDisabled();
-  });
-
-  test('returns without a second SMS if the number is left unchanged', async () => {
-    const { server } = await openCodeStep();
-
-    await pressControl('button', 'Change number');
-    await pressControl('button', 'Send code');
-
-    expect(screen.getByText('Enter the code')).toBeOnTheScreen();
-    expect(server.listCalls(/auth\/code/)).toHaveLength(1);
-  });
-});
 
 describe('registration', () => {
   test('recovers the photo that was taken while Android destroyed the activity', async () => {

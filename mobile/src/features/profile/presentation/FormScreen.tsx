@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,7 +19,7 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-/** Asks before the header's button, Android's Back or a swipe discards unsaved changes. */
+/** Asks before any navigation discards unsaved changes. */
 export function FormScreen({
   title,
   hasChanges,
@@ -28,35 +28,35 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
-  const [discardState, setDiscardState] = useState<'idle' | 'asking' | 'confirmed'>('idle');
-  const isClosing = outcome !== null || discardState === 'confirmed';
+  const navigation = useNavigation();
+  const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges && !isClosing, () => {
+  usePreventRemove(hasChanges && !outcome, ({ data }) => {
     Keyboard.dismiss();
-    setDiscardState('asking');
+    setPreventedAction(data.action);
   });
 
   useEffect(() => {
-    if (isClosing) router.back();
-  }, [isClosing]);
-
-  useEffect(() => {
-    if (outcome) showToast(t(`profile.${outcome}`), 'success');
+    if (!outcome) return;
+    showToast(t(`profile.${outcome}`), 'success');
+    router.back();
   }, [outcome, t]);
 
   return (
     <Screen background="surface" title={title} onBack={router.back} footer={footer}>
       {children}
-      <ConfirmationSheet
-        isDestructive
-        isOpen={discardState === 'asking'}
-        title={t('profile.discard.title')}
-        message={t('profile.discard.message')}
-        confirmLabel={t('profile.discard.confirm')}
-        cancelLabel={t('profile.discard.cancel')}
-        onConfirm={() => setDiscardState('confirmed')}
-        onClose={() => setDiscardState('idle')}
-      />
+      {preventedAction && (
+        <ConfirmationSheet
+          isOpen
+          isDestructive
+          title={t('profile.discard.title')}
+          message={t('profile.discard.message')}
+          confirmLabel={t('profile.discard.confirm')}
+          cancelLabel={t('profile.discard.cancel')}
+          onConfirm={() => navigation.dispatch(preventedAction)}
+          onClose={() => setPreventedAction(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { flushPromises, launchApp } from '@test/launchApp';
 import { buildRequest, buildTrip } from '@test/records';
 import { renderApp } from '@test/renderApp';
 import { pressControl, typeText } from '@test/userActions';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 async function startVolumePreview(percent: number) {
@@ -47,6 +48,16 @@ test('unsaved changes do not keep a won trip from opening', async () => {
   await act(async () => app.services.trip.applyTrip(buildTrip()));
 
   expect(getPathname()).toBe('/trip');
+});
+
+test('discarding changes continues to the screen that was requested', async () => {
+  const { getPathname } = await renderApp(await launchApp(), '/settings/edit');
+  await typeText('Full name', 'Nuwan Perera');
+  await act(async () => router.dismissTo('/bids'));
+
+  await pressControl('button', 'Discard');
+
+  expect(getPathname()).toBe('/bids');
 });
 
 test('a double tap on "Delete account" deletes nothing', async () => {

@@ -36,7 +36,8 @@ export function VolumeSlider({ onRelease }: { onRelease: () => void }): ReactNod
         <Icon name={isTooLow ? 'volume-low' : 'volume-high'} color="primary" />
         <Slider
           tapToSeek
-          aria-label={t('ringtone.volume')}
+          // The native slider does not read `aria-label`.
+          accessibilityLabel={t('ringtone.volume')}
           maximumValue={100}
           step={5}
           value={Math.round(volume * 100)}

@@ -5,6 +5,7 @@ import type { Language } from '@/core/http/generated/types.gen';
 import { getDeviceLanguage, i18n } from '@/core/i18n/i18n';
 import { createServiceContext } from '@/core/services/createServiceContext';
 import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
+import type { Appearance } from '@/core/theme/ThemeProvider';
 
 import type { FuelCost } from '../domain/fuelCost';
 
@@ -20,7 +21,7 @@ export interface Preferences {
   volume: number;
   /** Null follows the phone's language. */
   language: Language | null;
-  appearance: 'system' | 'light' | 'dark';
+  appearance: Appearance;
   isVoiceMuted: boolean;
   fuelCost: FuelCost | null;
   emergencyContact: EmergencyContact | null;

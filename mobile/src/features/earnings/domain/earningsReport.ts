@@ -21,7 +21,7 @@ export interface EarningsReport {
   rows: EarningsRow[];
 }
 
-export interface LocalTrips {
+interface LocalTrips {
   trips: Trip[];
   unsyncedTripIds: string[];
 }

@@ -43,7 +43,7 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
         <Text color="onBrandSecondary" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {t('tripSummary.collect', { name: trip.passengerFirstName })}
         </Text>
-        <Text variant="figureHero" color="onBrand" align="center" maxFontSizeMultiplier={1}>
+        <Text variant="figureHero" color="onBrand" align="center" allowFontScaling={false}>
           {fare}
         </Text>
       </View>
@@ -92,6 +92,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + 1,
     borderRadius: radii.control,

@@ -70,7 +70,7 @@ export function EarningsChart({ range, bars }: EarningsChartProps): ReactNode {
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
           <ChartPlot
             bars={bars}

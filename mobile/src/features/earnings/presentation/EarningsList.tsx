@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
 import { Button } from '@/shared/components/Button';
+import { ScrollFrame } from '@/shared/components/ScrollFrame';
 import { Text } from '@/shared/components/Text';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 
@@ -15,10 +16,10 @@ import type { EarningsResult } from '../application/useEarnings';
 import { usePullToRefresh } from '../application/usePullToRefresh';
 import { invalidateEarnings } from '../data/earningsQueries';
 import { groupRowsByDay, type EarningsListItem } from '../domain/groupRowsByDay';
-import { ValueRow } from './ValueRow';
 import { RetryBanner } from './RetryBanner';
 import { SkeletonGroup } from './SkeletonGroup';
 import { TripRow } from './TripRow';
+import { ValueRow } from './ValueRow';
 
 interface EarningsListProps extends EarningsResult {
   header: ReactNode;
@@ -38,21 +39,28 @@ export function EarningsList({ report, query, header }: EarningsListProps): Reac
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={items.length > 0 && query.data ? <NextPageStatus query={query} /> : null}
-      ListFooterComponentStyle={styles.footer}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      // The totals must stay in view when a new trip is inserted above the first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    />
+    <ScrollFrame hasHeader style={styles.frame}>
+      {(scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.kind}
+          ListHeaderComponent={<View style={styles.header}>{header}</View>}
+          ListFooterComponent={
+            items.length > 0 && query.data ? <NextPageStatus query={query} /> : null
+          }
+          ListFooterComponentStyle={styles.footer}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          // The totals must stay in view when a new trip is inserted above the first row.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </ScrollFrame>
   );
 }
 
@@ -95,6 +103,7 @@ function NextPageStatus({ query }: Pick<EarningsResult, 'query'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.sm },
   dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },

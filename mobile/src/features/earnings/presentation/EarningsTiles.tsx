@@ -45,6 +45,7 @@ function CommissionTile(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { data: balance, isPending } = useCommissionBalanceQuery();
+  if (balance?.commissionLkr === 0 && balance.paidLkr === 0) return null;
   const isInCredit = balance !== undefined && balance.balanceLkr < 0;
 
   return (

@@ -40,7 +40,11 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
                 iconColor="success"
                 title={formatDayHeading(createdAt, dayStart)}
                 subtitle={formatTime(createdAt)}
-                trailing={<Text variant="figureSmall">{formatMoney(amountLkr)}</Text>}
+                trailing={
+                  <Text variant="figureSmall" maxFontSizeMultiplier={1.6}>
+                    {formatMoney(amountLkr)}
+                  </Text>
+                }
               />
             </View>
           </Fragment>

@@ -10,15 +10,16 @@ import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 import { useTrip } from '@/features/trip/application/tripService';
 import { Button } from '@/shared/components/Button';
+import { ScrollFrame } from '@/shared/components/ScrollFrame';
 import { StopList } from '@/shared/components/StopList';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
 import { useEarnings } from '../application/useEarnings';
-import { ValueRow } from './ValueRow';
 import { CashPrompt } from './CashPrompt';
 import { FareBreakdown } from './FareBreakdown';
 import { TripStats } from './TripStats';
+import { ValueRow } from './ValueRow';
 
 /** Below this window height, only the compact layout fits without scrolling. */
 const MIN_REGULAR_HEIGHT = 780;
@@ -38,19 +39,23 @@ export function TripSummaryScreen(): ReactNode {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <CashPrompt trip={trip} isCompact={isCompact} />
-        <View style={[styles.panel, isCompact && styles.compactPanel]}>
-          <StopList
-            pickupLabel={trip.pickup.label}
-            dropoffLabel={trip.dropoff.label}
-            maxLineCount={isCompact ? 1 : 2}
-          />
-          <TripStats trip={trip} variant="muted" />
-          <FareBreakdown trip={trip} isCompact={isCompact} />
-          <TodayTotal />
-        </View>
-      </ScrollView>
+      <ScrollFrame hasFooter>
+        {(scrollProps) => (
+          <ScrollView {...scrollProps} bounces={false} contentContainerStyle={styles.content}>
+            <CashPrompt trip={trip} isCompact={isCompact} />
+            <View style={[styles.panel, isCompact && styles.compactPanel]}>
+              <StopList
+                pickupLabel={trip.pickup.label}
+                dropoffLabel={trip.dropoff.label}
+                maxLineCount={isCompact ? 1 : 2}
+              />
+              <TripStats trip={trip} variant="muted" />
+              <FareBreakdown trip={trip} isCompact={isCompact} />
+              <TodayTotal />
+            </View>
+          </ScrollView>
+        )}
+      </ScrollFrame>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
         <Button label={t('common.done')} isGuarded={isGuarded} onPress={dismissEndedTrip} />
       </View>

@@ -1,4 +1,4 @@
-import { expect, test } from './support/accountTest';
+import { expect, test } from './support/test';
 
 test.describe('a new number', () => {
   test.beforeEach(async ({ account, app }) => {

@@ -1,4 +1,4 @@
-import { expect, test } from './support/accountTest';
+import { expect, test } from './support/test';
 
 test.beforeEach(async ({ account, app, driver }) => {
   await app.open(driver);

@@ -1,5 +1,5 @@
 import { createPhoneNumber } from './support/AccountScreens';
-import { expect, test } from './support/accountTest';
+import { expect, test } from './support/test';
 
 test('a known driver signs in to Home', async ({ account, app, driver, page }) => {
   await app.openSignedOut();
@@ -39,6 +39,16 @@ test('after five wrong codes, a new code signs in', async ({ account, app, dev, 
   await account.pressButton('signIn.resend');
   await expect(page.getByText(t('signIn.resent'))).toBeVisible();
   await account.enterCode((await dev.getLastSms(phoneNumber)).code);
+
+  await expect(account.getHeading('registration.title')).toBeVisible();
+});
+
+test('a code that was sent before a restart signs in', async ({ account, app }) => {
+  await app.openSignedOut();
+  const code = await account.requestCode();
+  await app.restart();
+
+  await account.enterCode(code);
 
   await expect(account.getHeading('registration.title')).toBeVisible();
 });

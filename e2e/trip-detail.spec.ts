@@ -1,24 +1,23 @@
-import { EarningsScreens } from './support/EarningsScreens';
 import { expect, test } from './support/test';
 
 test('a completed trip shows its route, breakdown and timestamps', async ({
   app,
   driver,
+  earnings,
   page,
   t,
 }) => {
-  const screens = new EarningsScreens(page, t);
   await driver.createTrip('completed', { fareLkr: 380 });
   await app.open(driver);
-  await screens.openTab();
+  await earnings.openTab();
 
-  await screens.completedRows.click();
+  await earnings.completedRows.click();
 
   await expect(page.locator('.fake-map[data-route=road]')).toBeVisible();
   await expect(page.getByText(t('navigation.credit')).filter({ visible: true })).toHaveCount(1);
-  await expect(screens.getFigure('Commission (10%)')).toContainText('Rs. 38');
-  await expect(screens.getFigure('Net')).toContainText('Rs. 342');
-  await expect(screens.getFigure(/\d:\d\d\s[ap]m$/)).toContainText([
+  await expect(earnings.getFigure('Commission (10%)')).toContainText('Rs. 38');
+  await expect(earnings.getFigure('Net')).toContainText('Rs. 342');
+  await expect(earnings.getFigure(/\d:\d\d\s[ap]m$/)).toContainText([
     'Accepted',
     'Arrived',
     'Started',
@@ -26,8 +25,13 @@ test('a completed trip shows its route, breakdown and timestamps', async ({
   ]);
 });
 
-test('a cancelled trip shows who cancelled it and why', async ({ app, driver, page, t }) => {
-  const screens = new EarningsScreens(page, t);
+test('a cancelled trip shows who cancelled it and why', async ({
+  app,
+  driver,
+  earnings,
+  page,
+  t,
+}) => {
   const trip = await driver.createTrip();
   await driver.api.sendTripCommand({
     tripId: trip.id,
@@ -35,9 +39,9 @@ test('a cancelled trip shows who cancelled it and why', async ({ app, driver, pa
     reason: 'vehicle_problem',
   });
   await app.open(driver);
-  await screens.openTab();
+  await earnings.openTab();
 
-  await screens.cancelledRows.click();
+  await earnings.cancelledRows.click();
 
   await expect(page.getByText(t('tripDetail.cancelledBy.driver'))).toBeVisible();
   await expect(page.getByText(t('trip.cancel.reason.vehicle_problem'))).toBeVisible();
@@ -47,19 +51,19 @@ test('a trip that failed to load appears after a retry', async ({
   apiUrl,
   app,
   driver,
+  earnings,
   page,
   t,
 }) => {
-  const screens = new EarningsScreens(page, t);
   await driver.createTrip('completed', { fareLkr: 380 });
   await page.route(`${apiUrl}/trips/*`, (route) => route.abort());
   await app.open(driver);
-  await screens.openTab();
-  await screens.completedRows.click();
+  await earnings.openTab();
+  await earnings.completedRows.click();
   await expect(page.getByText(t('tripDetail.errorTitle'))).toBeVisible();
   await page.unrouteAll();
 
-  await screens.retryButton.click();
+  await earnings.retryButton.click();
 
-  await expect(screens.getFigure('Net')).toContainText('Rs. 342');
+  await expect(earnings.getFigure('Net')).toContainText('Rs. 342');
 });

@@ -1,4 +1,4 @@
-import { expect, screenshotTest as test } from '../support/accountTest';
+import { expect, test } from '../support/screenshotTest';
 
 const LONG_NAME = 'முஹம்மது அப்துல் ரஹ்மான் முஹம்மது ரிப்கான்';
 

@@ -1,4 +1,4 @@
-import { expect, screenshotTest as test } from '../support/accountTest';
+import { expect, test } from '../support/screenshotTest';
 
 /** Runs in the page. Each multipart request then stays at 62%. */
 function stallUploads() {

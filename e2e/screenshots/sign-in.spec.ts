@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Error as ErrorBody } from '@/core/http/generated/types.gen';
 
-import { expect, screenshotTest as test } from '../support/accountTest';
+import { expect, test } from '../support/screenshotTest';
 
 const KEYBOARD_HEIGHT = 240;
 
@@ -34,7 +34,7 @@ test('phone number', async ({ account, app, capture, page, t }) => {
   await refuseCalls(page, '/auth/code', 429, { code: 'rate_limited', retryAfterSeconds: 1500 });
   await account.pressButton('signIn.sendCode');
   await expect(page.getByText('25 min')).toBeVisible();
-  await capture('sign-in/rate-limited');
+  await capture('sign-in/rate-limited', { isMain: true });
 
   await page.route('**/auth/code', () => {});
   await account.pressButton('signIn.sendCode');

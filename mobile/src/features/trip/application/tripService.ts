@@ -1,8 +1,9 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import type { ApiError } from '@/core/http/apiError';
+import { hasErrorCode, type ApiError } from '@/core/http/apiError';
 import type {
   CancelReason,
   Snapshot,
@@ -11,16 +12,18 @@ import type {
   TripCommand,
 } from '@/core/http/generated/types.gen';
 import { zTrip } from '@/core/http/generated/zod.gen';
+import { i18n } from '@/core/i18n/i18n';
 import { createServiceContext } from '@/core/services/createServiceContext';
 import { createPersistedStore } from '@/core/storage/createPersistedStore';
 import type { ServerClock } from '@/core/time/serverClock';
-import type { SyncQueue } from '@/features/sync/application/syncQueue';
+import { showToast } from '@/core/toast/toastStore';
+import type { CommandRefusal, SyncQueue } from '@/features/sync/application/syncQueue';
 import { isCommandOfTrip } from '@/features/sync/domain/queueEntry';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
 import { applyQueue } from '../domain/applyQueue';
 import { mergeTrip } from '../domain/mergeTrip';
-import { checkCommand, isActionAllowed, isTripActive } from '../domain/tripRules';
+import { checkCommand, clampCommandTime, isActionAllowed, isTripActive } from '../domain/tripRules';
 import { announceTripChange } from './announceTripChange';
 
 interface StoredTrips {
@@ -36,7 +39,7 @@ export interface TripsState {
   /** The active trip, or the ended one whose summary the driver has not dismissed. */
   currentTrip: Trip | null;
   unsyncedTripIds: string[];
-  /** Why the app or the server refused the latest command. */
+  /** Why the app or the server refused the current trip's latest command. */
   refusal: ApiError | null;
 }
 
@@ -85,10 +88,16 @@ export function createTripService(dependencies: Dependencies): TripService {
     const unsyncedTripIds = trips
       .map(({ id }) => id)
       .filter((id) => entries.some((entry) => isCommandOfTrip(entry, id)));
-    store.setState({ trips, currentTrip, unsyncedTripIds });
-    if (currentTrip && currentTrip.id !== currentTripId) {
-      storedTrips.setState({ currentTripId: currentTrip.id });
-    }
+    // Each ping changes the queue. Unchanged trips keep their identity, so that no screen renders.
+    store.setState((state) =>
+      replaceEqualDeep(state, { ...state, trips, currentTrip, unsyncedTripIds }),
+    );
+    if (currentTrip && currentTrip.id !== currentTripId) setCurrentTrip(currentTrip.id);
+  }
+
+  function setCurrentTrip(currentTripId: string | null): void {
+    store.setState({ refusal: null });
+    storedTrips.setState({ currentTripId });
   }
 
   function findTrip(tripId: string): Trip | undefined {
@@ -108,12 +117,25 @@ export function createTripService(dependencies: Dependencies): TripService {
     if (trip) announceTripChange(device, previousTrip, trip);
   }
 
+  async function refetchTrip(tripId: string): Promise<void> {
+    try {
+      applyTrip(await api.request(zTrip, { url: `/trips/${tripId}` }));
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) throw error;
+      // A server that was restored from a backup lacks the trip, so no command could ever end it.
+      storedTrips.setState(({ confirmedTrips }) => ({
+        confirmedTrips: confirmedTrips.filter(({ id }) => id !== tripId),
+      }));
+      showToast(i18n.t('events.tripNotFound'), 'error');
+    }
+  }
+
   async function applySnapshot({ activeTrip }: Snapshot): Promise<void> {
     if (activeTrip) applyTrip(activeTrip);
     const endedTrip = storedTrips
       .getState()
       .confirmedTrips.find((trip) => isTripActive(trip) && trip.id !== activeTrip?.id);
-    if (endedTrip) applyTrip(await api.request(zTrip, { url: `/trips/${endedTrip.id}` }));
+    if (endedTrip) await refetchTrip(endedTrip.id);
   }
 
   function sendCommand(action: TripAction, reason?: CancelReason): void {
@@ -123,7 +145,7 @@ export function createTripService(dependencies: Dependencies): TripService {
     const command: TripCommand = {
       tripId: trip.id,
       action,
-      at: new Date(clock.now()).toISOString(),
+      at: new Date(clampCommandTime(trip, clock.now())).toISOString(),
       location: fix ? { lat: fix.lat, lng: fix.lng } : undefined,
       reason,
     };
@@ -132,35 +154,27 @@ export function createTripService(dependencies: Dependencies): TripService {
     if (!refusal) void syncQueue.enqueueCommand(command).then(syncQueue.flush);
   }
 
-  function dismissRefusal(): void {
-    store.setState({ refusal: null });
-  }
-
-  function dismissEndedTrip(): void {
-    dismissRefusal();
-    storedTrips.setState({ currentTripId: null });
-  }
-
-  function reset(): void {
-    dismissRefusal();
-    storedTrips.reset();
+  /** Shows the reason on the active trip, or else the way in which the refused trip really ended. */
+  function showRefusal({ command, error }: CommandRefusal): void {
+    const activeTrip = getActiveTrip();
+    if (!activeTrip) setCurrentTrip(command.tripId);
+    else if (activeTrip.id === command.tripId) store.setState({ refusal: error });
+    else showToast(i18n.t('events.previousTripRefused'), 'error');
   }
 
   storedTrips.subscribe(deriveState);
   syncQueue.store.subscribe(deriveState);
   syncQueue.onCommandAccepted(applyTrip);
-  syncQueue.onCommandRefused(({ command, error }) => {
-    if (command.tripId === getActiveTrip()?.id) store.setState({ refusal: error });
-  });
+  syncQueue.onCommandRefused(showRefusal);
 
   return {
     store,
     load: storedTrips.load,
-    reset,
+    reset: storedTrips.reset,
     getActiveTrip,
     applyTrip,
     applySnapshot,
     sendCommand,
-    dismissEndedTrip,
+    dismissEndedTrip: () => setCurrentTrip(null),
   };
 }

@@ -8,15 +8,9 @@ import type {
   TripState,
 } from '@/core/http/generated/types.gen';
 
-export const PICKUP_RADIUS_M = 150;
+const PICKUP_RADIUS_M = 150;
 const DROPOFF_RADIUS_M = 300;
 export const NO_SHOW_WAIT_MS = 5 * 60_000;
-
-/**
- * The server measures on a sphere, which gives up to 1 m more at the radius. A start that the app
- * accepted without signal must not be refused when it syncs.
- */
-const EARTH_MODEL_MARGIN_M = 1;
 
 export const ACTIVE_STATES: TripState[] = ['to_pickup', 'arrived', 'in_progress'];
 
@@ -36,11 +30,17 @@ export function isActionAllowed(trip: Trip, action: TripAction): boolean {
 }
 
 export function isNearPickup(trip: Trip, location: Location): boolean {
-  return getDistanceM(location, trip.pickup) <= PICKUP_RADIUS_M - EARTH_MODEL_MARGIN_M;
+  return getDistanceM(location, trip.pickup) <= PICKUP_RADIUS_M;
 }
 
 export function isNearDropoff(trip: Trip, location: Location): boolean {
   return getDistanceM(location, trip.dropoff) <= DROPOFF_RADIUS_M;
+}
+
+/** Returns `time`, or that of the trip's latest transition if the phone's clock was set back. */
+export function clampCommandTime({ timestamps }: Trip, time: number): number {
+  const { started, arrived, accepted } = timestamps;
+  return Math.max(time, Date.parse(started ?? arrived ?? accepted));
 }
 
 /** Returns when a no-show can be reported, or null if the driver is not waiting at the pickup. */

@@ -1,0 +1,108 @@
+import { refuseWith, replyWith } from '@test/FakeServer';
+import { flushPromises, getToastMessage, launchApp } from '@test/launchApp';
+import { buildFix, buildTrip, getTimeAfter, PICKUP } from '@test/records';
+
+const COMMANDS = /^POST \/trips\//;
+
+async function launchAtPickupWithoutSignal() {
+  const app = await launchApp({ serverState: { trip: buildTrip({ state: 'arrived' }) } });
+  app.phone.sendFix(buildFix(PICKUP));
+  await flushPromises();
+  app.server.setReachable(false);
+  return { ...app, trip: app.services.trip };
+}
+
+/** Drives a trip without signal and dismisses its summary, then learns of its cancellation. */
+async function driveCancelledTrip() {
+  const { server, trip } = await launchAtPickupWithoutSignal();
+  server.setHandler(COMMANDS, () => refuseWith(409, 'invalid_transition'));
+  trip.sendCommand('start');
+  trip.sendCommand('complete');
+  trip.dismissEndedTrip();
+  await flushPromises();
+  trip.applyTrip(server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger' }));
+  return { server, trip };
+}
+
+test('a driven trip that had been cancelled comes back on screen as cancelled', async () => {
+  const { server, trip } = await driveCancelledTrip();
+
+  server.setReachable(true);
+  await flushPromises();
+
+  expect(trip.store.getState().currentTrip).toMatchObject({ cancelledBy: 'passenger' });
+});
+
+test("an earlier trip's refusal is a toast during the next trip", async () => {
+  const { server, trip } = await driveCancelledTrip();
+  server.trip = buildTrip();
+  trip.applyTrip(server.trip);
+
+  server.setReachable(true);
+  await flushPromises();
+
+  expect(getToastMessage()).toMatch(/previous hire/);
+});
+
+test('a refusal does not carry over to the next trip', async () => {
+  const { server, trip } = await launchAtPickupWithoutSignal();
+  trip.sendCommand('cancel', 'passenger_no_show');
+  trip.applyTrip(server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger' }));
+
+  trip.applyTrip(buildTrip());
+
+  expect(trip.store.getState().refusal).toBeNull();
+});
+
+test('a trip that the server no longer has leaves the screen', async () => {
+  const { server, trip } = await launchAtPickupWithoutSignal();
+  server.trip = undefined;
+  server.setHandler(/\/trips\//, () => refuseWith(404, 'not_found'));
+
+  server.setReachable(true);
+  await flushPromises();
+
+  expect(trip.store.getState().currentTrip).toBeNull();
+});
+
+test('a clock that is set back without signal does not time the completion before the start', async () => {
+  const { trip } = await launchAtPickupWithoutSignal();
+  const expected = getTimeAfter(0);
+  trip.sendCommand('start');
+
+  jest.setSystemTime(Date.now() - 86_400_000);
+  trip.sendCommand('complete');
+
+  expect(trip.store.getState().currentTrip.timestamps.completed).toBe(expected);
+});
+
+test('a trip whose app is killed after each command syncs whole', async () => {
+  const app = await launchAtPickupWithoutSignal();
+  app.trip.sendCommand('start');
+  await flushPromises();
+  const restartedApp = await app.restart();
+  restartedApp.services.trip.sendCommand('complete');
+  await flushPromises();
+
+  const { server } = await restartedApp.restart();
+  server.setReachable(true);
+  await flushPromises();
+
+  const actual = server.listCalls(COMMANDS).map(({ route }) => route.split('/').at(-1));
+  expect(actual).toEqual(['start', 'complete']);
+});
+
+test('a trip that started without signal resumes as started after a 401 and a new sign-in', async () => {
+  const { services, server, trip } = await launchAtPickupWithoutSignal();
+  trip.sendCommand('start');
+  await flushPromises();
+  services.auth.expireSession();
+  server.holdReply(COMMANDS);
+  server.setHandler(/verify$/, () => replyWith({ token: 'new token', isNewDriver: false }));
+  server.setReachable(true);
+
+  await services.auth.verifyCode('+94771234567', '123456');
+  await flushPromises();
+
+  expect(trip.getActiveTrip().state).toBe('in_progress');
+});

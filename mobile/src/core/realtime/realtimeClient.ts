@@ -98,7 +98,10 @@ export function createRealtimeClient(
   }
 
   function reconnectIfLost(): void {
-    if (!socket?.connected && hasElapsed(attemptedAt, MIN_RECONNECT_INTERVAL_MS)) restart();
+    if (!socket || socket.connected || !hasElapsed(attemptedAt, MIN_RECONNECT_INTERVAL_MS)) return;
+    // A handshake that is restarted before its own timeout reports no connect_error.
+    store.setState({ status: 'reconnecting' });
+    restart();
   }
 
   async function send(name: string, payload: PingBatch | TripCommand): Promise<Acknowledgement> {

@@ -1,4 +1,5 @@
 import { replyWith } from '@test/FakeServer';
+import { FakeSocket } from '@test/FakeSocket';
 import { cancelAllTimers, flushPromises, launchApp } from '@test/launchApp';
 import { buildFix, buildRequest, buildTrip, PICKUP } from '@test/records';
 
@@ -8,6 +9,8 @@ async function freezeTimers({ phone }, durationMs) {
   cancelAllTimers();
   await jest.advanceTimersByTimeAsync(durationMs);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('with frozen timers a background fix uploads its ping over HTTP', async () => {
   const app = await launchApp({ serverState: { trip: buildTrip() } });
@@ -53,6 +56,25 @@ test('losing the network shows as reconnecting at once', async () => {
   server.setReachable(false);
 
   expect(services.realtime.store.getState().status).toBe('reconnecting');
+});
+
+test('a first handshake that never ends shows as reconnecting', async () => {
+  jest.spyOn(FakeSocket.prototype, 'connect').mockReturnThis();
+  const { services } = await launchApp();
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(services.realtime.store.getState().status).toBe('reconnecting');
+});
+
+test("the server's time stays right when the network corrects the phone's clock", async () => {
+  const { services, server } = await launchApp({ serverState: { clockOffsetMs: 600_000 } });
+
+  jest.setSystemTime(Date.now() + 600_000);
+  server.clockOffsetMs = 0;
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(services.clock.now()).toBe(Date.now());
 });
 
 test('a failed snapshot is fetched again', async () => {

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { LocationFix } from '@/core/geo/locationFix';
 import { createServiceContext } from '@/core/services/createServiceContext';
+import { hasElapsed } from '@/core/time/hasElapsed';
 import { followEarnings } from '@/features/earnings/application/followEarnings';
 
 import { applyServerEvent } from './applyServerEvent';
@@ -12,6 +13,7 @@ import { followSession } from './followSession';
 import { loadStoredState } from './storedState';
 
 const RETRY_INTERVAL_MS = 5_000;
+const CLOCK_JUMP_MS = 60_000;
 
 export interface ConnectionService {
   store: StoreApi<{ hasResyncFailed: boolean }>;
@@ -29,6 +31,7 @@ export function startConnectionService(services: ConnectedServices): ConnectionS
   const { device, api, realtime, diagnostics, auth, syncQueue, tracking } = services;
   const store = createStore(() => ({ hasResyncFailed: false }));
   let isResyncDue = false;
+  let clockCheckedAt = Date.now();
 
   function isSignedIn(): boolean {
     return auth.store.getState().status === 'signed_in';
@@ -44,10 +47,17 @@ export function startConnectionService(services: ConnectedServices): ConnectionS
     return !hasResyncFailed;
   }
 
+  /** A change of the phone's clock, as by the mobile network, invalidates the server clock's offset. */
+  function detectClockJump(): void {
+    if (hasElapsed(clockCheckedAt, CLOCK_JUMP_MS)) isResyncDue = true;
+    clockCheckedAt = Date.now();
+  }
+
   /** Repeats whatever the network or a frozen timer left undone. */
   async function retryPendingWork(): Promise<void> {
     services.bidding.expireAlert();
     if (!isSignedIn()) return;
+    detectClockJump();
     realtime.reconnectIfLost();
     await Promise.all([syncQueue.flush(), isResyncDue && resync()]);
     if (realtime.store.getState().status !== 'connected') return;

@@ -30,12 +30,12 @@ test('the newest idle ping replaces the earlier ones', async () => {
   expect(getEntries()).toMatchObject([{ pings: [{ at: 'second' }] }]);
 });
 
-test('trip pings are stored in rows of at most 100', async () => {
+test('trip pings are stored in rows of at most 40', async () => {
   const { queue, getEntries } = await openQueue();
 
-  for (let index = 0; index < 250; index++) await queue.enqueuePing(buildPing(`${index}`, 'trip'));
+  for (let index = 0; index < 100; index++) await queue.enqueuePing(buildPing(`${index}`, 'trip'));
 
-  expect(getEntries().map((entry) => entry.pings.length)).toEqual([100, 100, 50]);
+  expect(getEntries().map((entry) => entry.pings.length)).toEqual([40, 40, 20]);
 });
 
 test("a permanent refusal drops that trip's later commands and sends the rest", async () => {

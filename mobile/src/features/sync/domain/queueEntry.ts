@@ -1,7 +1,7 @@
 import type { Ping, TripCommand } from '@/core/http/generated/types.gen';
 
-/** Keeps a storage row and an upload near 20 kB. */
-const MAX_PINGS_PER_ENTRY = 100;
+/** Keeps an upload under 8 kB, which a 2G uplink of 10 kbit/s sends within the request timeout. */
+const MAX_PINGS_PER_ENTRY = 40;
 
 export type QueueItem =
   { kind: 'pings'; pings: Ping[] } | { kind: 'command'; command: TripCommand };

@@ -29,6 +29,17 @@ test('a batch of background fixes is uploaded in time order', async () => {
   expect(listPings(server).map((ping) => ping.at)).toEqual([-10_000, -5_000, 0].map(getTimeAfter));
 });
 
+test.each([
+  ['the phone', 0],
+  ['the satellites', -600_000],
+])("a fix timed by %s gets the server's time on a phone 10 minutes ahead", async (_, offsetMs) => {
+  const { services, phone } = await launchApp({ serverState: { clockOffsetMs: -600_000 } });
+
+  phone.sendFix(buildFix(PICKUP, { at: Date.now() + offsetMs }));
+
+  expect(services.tracking.store.getState().fix.at).toBe(services.clock.now());
+});
+
 test('an older fix does not move the position back', async () => {
   const { services, phone } = await launchApp();
   const expected = buildFix(DROPOFF);
@@ -53,6 +64,20 @@ test('the foreground service starts only once the app is in the foreground', asy
   expect(device.location.startBackgroundUpdates).not.toHaveBeenCalled();
 
   phone.setForeground(true);
+  await flushPromises();
+
+  expect(device.location.startBackgroundUpdates).toHaveBeenCalled();
+});
+
+test('after a launch on a trip with GPS off, the foreground service starts only once GPS is on', async () => {
+  const { services, device, phone } = await launchApp({
+    serverState: { trip: buildTrip() },
+    prepare: (app) => (app.phone.deviceStatus.locationServices = false),
+  });
+  expect(device.location.startBackgroundUpdates).not.toHaveBeenCalled();
+
+  phone.deviceStatus.locationServices = true;
+  await services.tracking.refreshDeviceStatus();
   await flushPromises();
 
   expect(device.location.startBackgroundUpdates).toHaveBeenCalled();

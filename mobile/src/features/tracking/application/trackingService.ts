@@ -59,12 +59,25 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     const canLocate = foregroundLocation === true && locationServices === true;
     const isMapVisible = mode.kind !== 'stopped' && device.appLifecycle.isForeground();
     updates.setForegroundEnabled(canLocate && isMapVisible);
-    updates.setBackgroundEnabled(isSendingPings(mode) && foregroundLocation !== false);
+    if (!isSendingPings(mode) || foregroundLocation === false) updates.setBackgroundEnabled(false);
+    // A service that starts while GPS is off never delivers a fix, but a running one resumes.
+    else if (canLocate) updates.setBackgroundEnabled(true);
   }
 
   function setMode(nextMode: TrackingMode): void {
     mode = nextMode;
     applyMode();
+  }
+
+  function isCurrent(fixTime: number): boolean {
+    return Math.abs(clock.now() - fixTime) <= MAX_CURRENT_FIX_AGE_MS;
+  }
+
+  /** Android times a fix by the phone's clock or by the satellites', which needs no correction. */
+  function correctFixTime(reportedTime: number): number {
+    const serverTime = clock.toServerTime(reportedTime);
+    const isSatelliteTime = isCurrent(reportedTime) && !isCurrent(serverTime);
+    return Math.min(isSatelliteTime ? reportedTime : serverTime, clock.now());
   }
 
   function isOutdated(fix: LocationFix): boolean {
@@ -75,7 +88,7 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
 
   /** Reports whether the fix became a ping. */
   async function recordFix(deviceFix: LocationFix): Promise<boolean> {
-    const fix = { ...deviceFix, at: Math.min(clock.toServerTime(deviceFix.at), clock.now()) };
+    const fix = { ...deviceFix, at: correctFixTime(deviceFix.at) };
     if (isOutdated(fix)) return false;
     store.setState({ fix });
     if (!isPingDue(mode, fix, lastPingAt)) return false;
@@ -95,7 +108,7 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
 
   async function getCurrentFix(): Promise<LocationFix> {
     const newestFix = store.getState().fix;
-    if (newestFix && clock.now() - newestFix.at <= MAX_CURRENT_FIX_AGE_MS) return newestFix;
+    if (newestFix && isCurrent(newestFix.at)) return newestFix;
     const fix = await rejectAfterTimeout(device.location.getCurrentFix(), LOCATE_TIMEOUT_MS);
     await recordFix(fix);
     return fix;

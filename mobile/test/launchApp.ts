@@ -11,6 +11,8 @@ interface LaunchOptions {
   /** The server's initial records and state. By default the driver is approved and online. */
   serverState?: Partial<FakeServer>;
   isSignedIn?: boolean;
+  /** The rows that an earlier process left in storage. */
+  storedRows?: Map<string, string>;
   /** Changes the fakes before the services start. */
   prepare?: (fakes: FakeDevice & { server: FakeServer }) => void;
 }
@@ -50,11 +52,16 @@ async function startProcess(server: FakeServer, storedRows: Map<string, string>,
 }
 
 /** Starts the real services on a fake phone and a fake server. */
-export function launchApp({ serverState, isSignedIn = true, prepare }: LaunchOptions = {}) {
+export function launchApp({
+  serverState,
+  isSignedIn = true,
+  storedRows = new Map(),
+  prepare,
+}: LaunchOptions = {}) {
   cancelAllTimers();
   toastStore.setState({ toast: null });
   const server = Object.assign(new FakeServer(), serverState);
-  const storedRows = new Map(isSignedIn ? [[SESSION_TOKEN_KEY, 'token']] : []);
+  if (isSignedIn) storedRows.set(SESSION_TOKEN_KEY, 'token');
   return startProcess(server, storedRows, prepare);
 }
 

@@ -21,7 +21,7 @@ test('a wrong turn gets a new route', async ({ app, driver, page, phone, t, trip
   await phone.stopDriving();
 
   expect(response.ok()).toBe(true);
-  await expect(page.getByText(t('navigation.status.rerouting'))).toBeHidden();
+  await expect(page.getByText(t('navigation.offRoute.title'))).toBeHidden();
   await expect(remainingText).not.toHaveText(originalText);
   expect((await phone.getLog('speech')).join()).toContain(t('navigation.speech.reroute'));
 });

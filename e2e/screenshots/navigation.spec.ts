@@ -1,7 +1,39 @@
 import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry';
+import type { RouteStep } from '@/core/http/generated/types.gen';
 
 import { expect, test } from '../support/screenshotTest';
 import { ROUTE_URL_PATTERN } from '../support/TripScreen';
+
+/** The town's routes lack these maneuvers, so they replace the first turn of a real route. */
+const RARE_STEPS: Record<string, Partial<RouteStep>> = {
+  roundabout: { maneuver: 'roundabout', roundaboutExit: 2, roadName: 'A9' },
+  'u-turn': { maneuver: 'u_turn', roadName: '' },
+};
+
+for (const [name, rareStep] of Object.entries(RARE_STEPS)) {
+  test(`a ${name} and a close second turn`, async ({
+    app,
+    capture,
+    driver,
+    page,
+    t,
+    tripScreen,
+  }) => {
+    const trip = await driver.createTrip();
+    const { steps, ...roadRoute } = await driver.api.getRoute(driver.location, trip.pickup);
+    const [departure, firstTurn, ...laterSteps] = steps;
+    const json = {
+      ...roadRoute,
+      steps: [departure, { ...firstTurn, ...rareStep }, firstTurn, ...laterSteps],
+    };
+    await page.route(ROUTE_URL_PATTERN, (route) => route.fulfill({ json }));
+    await app.open(driver);
+    await tripScreen.waitForGuidance();
+
+    await expect(page.getByText(t('navigation.then'), { exact: true })).toBeVisible();
+    await capture(`navigation/${name}`, { isMain: true });
+  });
+}
 
 test('without a route', async ({ app, capture, driver, page, phone, t, tripScreen }) => {
   await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
@@ -55,9 +87,13 @@ test('rerouting', async ({ app, capture, driver, page, phone, t, tripScreen }) =
   await phone.takeWrongTurn(trip.pickup);
   await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
 
-  await expect(page.getByText(t('navigation.status.rerouting'))).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(t('navigation.offRoute.rerouting'))).toBeVisible({ timeout: 60_000 });
   await phone.stopDriving();
   await capture('navigation/rerouting');
+
+  await phone.setConditions({ isNetworkCut: true });
+  await expect(page.getByText(t('navigation.offRoute.message'))).toBeVisible();
+  await capture('navigation/off-route-without-signal');
 });
 
 test('the arrival prompt', async ({ app, capture, driver, page, t }) => {

@@ -23,6 +23,18 @@ export const DROPOFF_ROUTE = createRoute(
   [0, 1800, 'arrive'],
 );
 
+export const WRONG_TURN_WAYPOINTS: Waypoint[] = [
+  [0, 0],
+  [0, 200],
+  [-200, 200],
+];
+/** The route to the pickup from WRONG_TURN_WAYPOINTS. */
+export const DETOUR_ROUTE = createRoute(
+  [-160, 200, 'depart'],
+  [-900, 200, 'right'],
+  [600, 1200, 'arrive'],
+);
+
 const pickup = { ...toLocation(locateWaypoint(PICKUP_WAYPOINT)), label: 'Grand Mosque' };
 const dropoff = { ...toLocation(locateWaypoint([0, 1800])), label: 'Deegala Temple' };
 

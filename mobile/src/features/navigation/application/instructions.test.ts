@@ -47,3 +47,13 @@ test('a close second turn is spoken with the first', () => {
 
   expect(describeEffect(t, effect, 'pickup')).toBe('In 200 metres: Turn left. Then: Turn right.');
 });
+
+test.each([
+  ['Head north. In 600 metres: Turn left.', 350, 612],
+  ['Head east. In 1000 metres: Turn left.', 50, 1020],
+  ['Head west. In 1.3 kilometres: Turn left.', 270, 1290],
+])('a departure reads "%s"', (expected, bearingDeg, distanceM) => {
+  const effect = { type: 'depart', bearingDeg, distanceM, step: buildStep('left') } as const;
+
+  expect(describeEffect(t, effect, 'pickup')).toBe(expected);
+});

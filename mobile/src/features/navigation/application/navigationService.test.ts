@@ -1,6 +1,7 @@
 import { refuseWith, replyWith } from '@test/FakeServer';
 import { flushPromises } from '@test/launchApp';
 import {
+  DETOUR_ROUTE,
   driveThrough,
   DROPOFF_ROUTE,
   getLegState,
@@ -9,18 +10,12 @@ import {
   PICKUP_ROUTE,
   replyWithRoute,
   ROUTE_CALLS,
+  WRONG_TURN_WAYPOINTS,
 } from '@test/launchOnRoute';
 import { buildTrip, getTimeAfter, PICKUP } from '@test/records';
 import { randomUUID } from 'expo-crypto';
 
-import { createRoute, TWO_TURN_WAYPOINTS, type Waypoint } from '../domain/__fixtures__/drive';
-
-const WRONG_TURN: Waypoint[] = [
-  [0, 0],
-  [0, 200],
-  [-200, 200],
-];
-const DETOUR = createRoute([-160, 200, 'depart'], [-900, 200, 'right'], [600, 1200, 'arrive']);
+import { TWO_TURN_WAYPOINTS } from '../domain/__fixtures__/drive';
 
 const refuseRouting = () => refuseWith(503, 'routing_unavailable');
 
@@ -145,21 +140,21 @@ describe('a failed fetch', () => {
 describe('rerouting', () => {
   test('a wrong turn fetches one new route with the heading', async () => {
     const app = await launchOnRoute();
-    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR));
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR_ROUTE));
 
-    await driveThrough(app, ...WRONG_TURN, [-500, 200]);
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS, [-500, 200]);
 
     expect(app.server.listCalls(ROUTE_CALLS).slice(2)).toMatchObject([
       { params: { heading: 270 } },
     ]);
-    expect(getLegState(app).guidance).toMatchObject({ route: DETOUR, isOffRoute: false });
+    expect(getLegState(app).guidance).toMatchObject({ route: DETOUR_ROUTE, isOffRoute: false });
   });
 
   test('a failed reroute keeps the old route', async () => {
     const app = await launchOnRoute();
     app.server.setHandler(ROUTE_CALLS, refuseRouting);
 
-    await driveThrough(app, ...WRONG_TURN);
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
 
     expect(getLegState(app).guidance).toMatchObject({ route: PICKUP_ROUTE, isOffRoute: true });
   });
@@ -167,21 +162,21 @@ describe('rerouting', () => {
   test('a failed reroute is retried', async () => {
     const app = await launchOnRoute();
     app.server.setHandler(ROUTE_CALLS, refuseRouting);
-    await driveThrough(app, ...WRONG_TURN);
-    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR));
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR_ROUTE));
 
     await driveThrough(app, [-200, 200], [-240, 200]);
 
-    expect(getLegState(app).guidance.route).toEqual(DETOUR);
+    expect(getLegState(app).guidance.route).toEqual(DETOUR_ROUTE);
   });
 
   test('a late reroute to the pickup does not replace the route to the drop-off', async () => {
     const app = await launchOnRoute();
     const sendReply = app.server.holdReply(ROUTE_CALLS);
-    await driveThrough(app, ...WRONG_TURN);
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
     await updateTrip(app, { state: 'in_progress' });
 
-    sendReply(replyWith(DETOUR));
+    sendReply(replyWith(DETOUR_ROUTE));
     await flushPromises();
 
     expect(getLegState(app).guidance.route).toEqual(DROPOFF_ROUTE);
@@ -190,12 +185,12 @@ describe('rerouting', () => {
   test('a late reroute of the previous trip is ignored', async () => {
     const app = await launchOnRoute();
     const sendReply = app.server.holdReply(ROUTE_CALLS);
-    await driveThrough(app, ...WRONG_TURN);
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
     await updateTrip(app, { state: 'cancelled', cancelledBy: 'passenger' });
     app.server.setHandler(ROUTE_CALLS, () => replyWith(PICKUP_ROUTE));
     await updateTrip(app, { ...buildTrip(), cancelledBy: undefined });
 
-    sendReply(replyWith(DETOUR));
+    sendReply(replyWith(DETOUR_ROUTE));
     await flushPromises();
 
     expect(getLegState(app).guidance.route).toEqual(PICKUP_ROUTE);

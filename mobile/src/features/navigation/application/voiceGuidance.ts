@@ -11,7 +11,7 @@ export interface VoiceGuidance {
   stopSpeaking: () => void;
 }
 
-/** Equal for a retried reroute, and for a turn that a refetched route announces again. */
+/** Equal for a retried reroute, and for an instruction that a refetched route repeats. */
 function getEffectKey(effect: NavigationEffect): string {
   if (effect.type !== 'announce') return effect.type;
   const { maneuver, lat, lng } = effect.step;

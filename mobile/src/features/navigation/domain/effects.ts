@@ -13,6 +13,14 @@ const SPEECH_DURATION_S = 3;
 /** How far the vehicle can be ahead of its matched position. */
 const POSITION_ERROR_M = 20;
 
+/** Speak the way to go and the next maneuver, on starting a route or returning to it. */
+export interface DepartEffect {
+  type: 'depart';
+  bearingDeg: number;
+  step: RouteStep;
+  distanceM: number;
+}
+
 /** Speak a maneuver. The `arrive` step has only the phase `ahead`; ArriveEffect follows it. */
 export interface AnnounceEffect {
   type: 'announce';
@@ -23,17 +31,17 @@ export interface AnnounceEffect {
 }
 
 /** Fetch a new route. It repeats while the vehicle is off route, which retries a failed fetch. */
-export interface RerouteEffect {
+interface RerouteEffect {
   type: 'reroute';
   from: Location;
   headingDeg: number | null;
 }
 
-export interface ArriveEffect {
+interface ArriveEffect {
   type: 'arrive';
 }
 
-export type NavigationEffect = AnnounceEffect | RerouteEffect | ArriveEffect;
+export type NavigationEffect = DepartEffect | AnnounceEffect | RerouteEffect | ArriveEffect;
 
 export interface NavigationUpdate {
   state: NavigationState;
@@ -42,24 +50,34 @@ export interface NavigationUpdate {
 
 /** Returns the effects that are due, with a state that records them so that none repeats. */
 export function emitDueEffects(state: NavigationState, motion: Motion): NavigationUpdate {
-  const { tracker, location } = state;
+  const { tracker, location, nextStep: step, nextStepDistanceM: distanceM } = state;
   if (state.isOffRoute && tracker.secondsSinceRouteRequest >= MIN_REROUTE_INTERVAL_S) {
     return emitEffect(
       state,
       { type: 'reroute', from: location, headingDeg: motion.headingDeg },
-      { secondsSinceRouteRequest: 0 },
+      { secondsSinceRouteRequest: 0, isDepartureDue: true },
     );
   }
   if (state.hasArrived && !tracker.arrivalLocation) {
-    return emitEffect(state, { type: 'arrive' }, { arrivalLocation: location });
+    return emitEffect(
+      state,
+      { type: 'arrive' },
+      { arrivalLocation: location, isDepartureDue: false },
+    );
   }
   const phase = findDuePhase(state, motion);
   if (phase) {
-    const { nextStep, nextStepIndex, nextStepDistanceM, thenStep } = state;
     return emitEffect(
       state,
-      { type: 'announce', phase, step: nextStep, distanceM: nextStepDistanceM, thenStep },
-      { lastAnnouncement: { stepIndex: nextStepIndex, phase } },
+      { type: 'announce', phase, step, distanceM, thenStep: state.thenStep },
+      { lastAnnouncement: { stepIndex: state.nextStepIndex, phase }, isDepartureDue: false },
+    );
+  }
+  if (tracker.isDepartureDue && tracker.hasJoinedRoute && tracker.offRouteFixCount === 0) {
+    return emitEffect(
+      state,
+      { type: 'depart', bearingDeg: state.headingDeg, step, distanceM },
+      { isDepartureDue: false },
     );
   }
   return { state, effects: [] };

@@ -12,7 +12,8 @@ import {
   TWO_TURN_WAYPOINTS,
   type Waypoint,
 } from './__fixtures__/drive';
-import { createNavigationState, getRemainingPath } from './navigationState';
+import { createNavigationState } from './navigationState';
+import { getRemainingPath } from './routeGeometry';
 
 /** Makes toBeCloseTo accept a difference of up to 5. */
 const WITHIN_5 = -1;
@@ -42,7 +43,7 @@ describe('progress', () => {
   });
 
   it('removes the driven part from the remaining path', () => {
-    const actual = getRemainingPath(state);
+    const actual = getRemainingPath(state.geometry, state.progressM);
     expect(actual[0]).toEqual(state.location);
     expect(ruler.lineDistance(actual.map(toPoint))).toBeCloseTo(900, WITHIN_5);
   });
@@ -51,8 +52,9 @@ describe('progress', () => {
 describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
   const fixes = createFixes(intervalS, ...TWO_TURN_WAYPOINTS);
 
-  it('announces each turn once ahead and once at it, then the arrival', () => {
+  it('announces the departure, each turn once ahead and once at it, then the arrival', () => {
     const expected = [
+      'depart',
       'ahead right',
       'now right',
       'ahead left',
@@ -78,7 +80,7 @@ describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
     const actual = describeEffects(
       driveRoute(createRoute(...waypoints), createFixes(intervalS, ...waypoints)),
     );
-    expect(actual.slice(0, 2)).toEqual(['ahead right then left', 'now right then left']);
+    expect(actual.slice(1, 3)).toEqual(['ahead right then left', 'now right then left']);
   });
 
   it('announces a turn only at it when there is no time to speak twice', () => {
@@ -89,7 +91,13 @@ describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
 
   it('resumes mid-route after a restart without the passed turns', () => {
     const actual = driveRoute(TWO_TURN_ROUTE, fixes.slice(fixes.length / 2));
-    expect(describeEffects(actual)).toEqual(['ahead left', 'now left', 'ahead arrive', 'arrive']);
+    expect(describeEffects(actual)).toEqual([
+      'depart',
+      'ahead left',
+      'now left',
+      'ahead arrive',
+      'arrive',
+    ]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { ruler, type Point } from '@/core/geo/geometry';
 
 import type { Motion } from './motion';
-import type { RouteGeometry, Segment } from './routeGeometry';
+import { getPointOnSegment, type RouteGeometry, type Segment } from './routeGeometry';
 
 export const OFF_ROUTE_DISTANCE_M = 50;
 /** Progress only increases, so noise carries it ahead of a parked vehicle. */
@@ -68,7 +68,7 @@ function projectOntoSegment(
   const line = [segment.start, segment.end];
   const nearestM = segment.startM + ruler.pointOnLine(line, point).t * segment.lengthM;
   const progressM = Math.min(Math.max(nearestM, range.minM), range.maxM);
-  return { point: ruler.along(line, progressM - segment.startM), progressM };
+  return { point: getPointOnSegment(segment, progressM), progressM };
 }
 
 /** Returns 0 for the same direction or an unknown heading, and 1 for the opposite direction. */

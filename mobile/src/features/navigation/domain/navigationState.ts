@@ -3,7 +3,13 @@ import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location, Route, RouteStep } from '@/core/http/generated/types.gen';
 
 import type { RoutePosition } from './matching';
-import { measureRoute, type MeasuredStep, type RouteGeometry } from './routeGeometry';
+import {
+  getBearingDeg,
+  getPointOnSegment,
+  measureRoute,
+  type MeasuredStep,
+  type RouteGeometry,
+} from './routeGeometry';
 
 const ARRIVAL_DISTANCE_M = 30;
 /** A step that follows another within this distance is shown and spoken with it. */
@@ -13,6 +19,7 @@ const STEP_PASSED_DISTANCE_M = 5;
 
 /** What follows from the vehicle's progress along the route. */
 export interface Guidance {
+  progressM: number;
   /** The coming maneuver. It is never `depart`, and stays `arrive` at the end. */
   nextStep: RouteStep;
   nextStepIndex: number;
@@ -38,6 +45,8 @@ export interface Tracker {
   minStartDistanceM: number;
   offRouteFixCount: number;
   secondsSinceRouteRequest: number;
+  /** Nothing has been spoken since the route began or the vehicle left it. */
+  isDepartureDue: boolean;
   lastAnnouncement: { stepIndex: number; phase: AnnouncementPhase } | null;
   arrivalLocation: Location | null;
 }
@@ -78,17 +87,26 @@ export function createNavigationState(route: Route): NavigationState {
       minStartDistanceM: Infinity,
       offRouteFixCount: 0,
       secondsSinceRouteRequest: 0,
+      isDepartureDue: true,
       lastAnnouncement: null,
       arrivalLocation: null,
     },
   };
 }
 
-/** Returns the line still to drive. It copies that line, so only the map should call it. */
-export function getRemainingPath({ geometry, tracker }: NavigationState): Location[] {
-  const { point, segmentIndex } = tracker.position;
-  const vertices = geometry.segments.slice(segmentIndex).map((segment) => segment.end);
-  return [point, ...vertices].map(toLocation);
+/** Returns the bearing from the vehicle to the point `distanceM` farther along the route. */
+export function getBearingAheadDeg(
+  { geometry, tracker }: NavigationState,
+  distanceM: number,
+): number {
+  const { point, progressM, segmentIndex, bearingDeg } = tracker.position;
+  const targetM = progressM + distanceM;
+  let index = segmentIndex;
+  while ((geometry.segments[index + 1]?.startM ?? Infinity) < targetM) {
+    index++;
+  }
+  const segment = geometry.segments[index];
+  return segment ? getBearingDeg(point, getPointOnSegment(segment, targetM)) : bearingDeg;
 }
 
 export function isAtRouteEnd(geometry: RouteGeometry, progressM: number): boolean {
@@ -104,6 +122,7 @@ export function computeGuidance(
   const remainingDistanceM = geometry.lengthM - progressM;
   const remainingFraction = geometry.lengthM > 0 ? remainingDistanceM / geometry.lengthM : 0;
   return {
+    progressM,
     nextStep: next.step,
     nextStepIndex: next.index,
     nextStepDistanceM: Math.max(0, next.progressM - progressM),

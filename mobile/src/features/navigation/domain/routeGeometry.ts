@@ -1,5 +1,5 @@
-import { decodePolyline, ruler, toPoint, type Point } from '@/core/geo/geometry';
-import type { Route, RouteStep } from '@/core/http/generated/types.gen';
+import { decodePolyline, ruler, toLocation, toPoint, type Point } from '@/core/geo/geometry';
+import type { Location, Route, RouteStep } from '@/core/http/generated/types.gen';
 
 export interface Segment {
   start: Point;
@@ -54,6 +54,22 @@ export function measureRoute(route: Route): RouteGeometry {
     throw new Error(`route has ${points.length} vertices and ${steps.length} steps`);
   }
   return { start, segments, steps, arrival, lengthM: totalM };
+}
+
+/** Returns the point `progressM` along the route, or the nearer end of `segment` if it is outside. */
+export function getPointOnSegment({ start, end, startM }: Segment, progressM: number): Point {
+  return ruler.along([start, end], progressM - startM);
+}
+
+/** Returns the line from `progressM` to the end. Its cost grows with the route's length. */
+export function getRemainingPath({ segments }: RouteGeometry, progressM: number): Location[] {
+  const remainingSegments = segments.filter(({ startM, lengthM }) => startM + lengthM > progressM);
+  const [firstSegment] = remainingSegments;
+  if (!firstSegment) {
+    return [];
+  }
+  const vertices = remainingSegments.map((segment) => segment.end);
+  return [getPointOnSegment(firstSegment, progressM), ...vertices].map(toLocation);
 }
 
 /** Returns degrees clockwise from north, from 0 to 360. */

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
+import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { Icon } from '@/shared/components/Icon';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { describeStep } from '../application/instructions';
 import type { Leg } from '../application/itinerary';
@@ -36,15 +38,7 @@ export function GuidanceBanner({ leg, destination }: GuidanceBannerProps): React
       />
     );
   }
-  if (guidance.isOffRoute) {
-    return (
-      <MapBanner
-        icon={<Icon name="compass" size={BANNER_ICON_SIZE} color="accent" />}
-        title={t('navigation.offRoute.title')}
-        message={t('navigation.offRoute.message')}
-      />
-    );
-  }
+  if (guidance.isOffRoute) return <OffRouteBanner />;
 
   const { nextStep, nextStepDistanceM: distanceM } = guidance;
   return (
@@ -52,7 +46,23 @@ export function GuidanceBanner({ leg, destination }: GuidanceBannerProps): React
       icon={<ManeuverIcon step={nextStep} size={BANNER_ICON_SIZE} color="accent" />}
       title={distanceM < MIN_SHOWN_DISTANCE_M ? t('navigation.now') : formatDistance(distanceM)}
       titleVariant="figureLarge"
-      message={describeStep(t, nextStep, leg)}
+      message={describeStep(t, { ...nextStep, roadName: '' }, leg)}
+      detail={nextStep.maneuver === 'arrive' ? destination.label : nextStep.roadName}
+    />
+  );
+}
+
+function OffRouteBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isReconnecting = useIsReconnecting();
+  const title = t('navigation.offRoute.title');
+  useAnnouncement(title);
+
+  return (
+    <MapBanner
+      icon={<Icon name="compass" size={BANNER_ICON_SIZE} color="accent" />}
+      title={title}
+      message={t(isReconnecting ? 'navigation.offRoute.message' : 'navigation.offRoute.rerouting')}
     />
   );
 }

@@ -6,6 +6,7 @@ import { getDistanceM } from '@/core/geo/geometry';
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
+import { getMaxFontScale } from '@/core/theme/typography';
 import { useServerClock } from '@/core/time/serverClock';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -14,13 +15,14 @@ import { Text } from '@/shared/components/Text';
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
 
-interface LegSummaryProps {
-  leg: Leg;
-  destination: Stop;
+interface Summary {
+  /** Absent while the route is loading. */
+  title?: string;
+  distance?: string;
+  detail: string;
 }
 
-/** The remaining time and distance, and the time of arrival. */
-export function LegSummary({ leg, destination }: LegSummaryProps): ReactNode {
+function useSummary(leg: Leg, destination: Stop): Summary {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatTime } = useFormatters();
   const clock = useServerClock();
@@ -29,52 +31,56 @@ export function LegSummary({ leg, destination }: LegSummaryProps): ReactNode {
   const stop = destination.label;
 
   if (guidance?.hasArrived) {
-    return (
-      <SummaryLines
-        title={t(`navigation.summary.arrived.${leg}`)}
-        detail={t(`navigation.summary.prompt.${leg}`)}
-      />
-    );
+    return {
+      title: t(`navigation.summary.arrived.${leg}`),
+      detail: t(`navigation.summary.prompt.${leg}`),
+    };
   }
   if (guidance) {
     const time = formatTime(clock.now() + guidance.remainingDurationMin * 60_000);
-    return (
-      <SummaryLines
-        title={formatDuration(guidance.remainingDurationMin)}
-        distance={formatDistance(guidance.remainingDistanceM)}
-        detail={t('navigation.summary.arrivalTime', { time, stop })}
-      />
-    );
+    return {
+      title: formatDuration(guidance.remainingDurationMin),
+      distance: formatDistance(guidance.remainingDistanceM),
+      detail: t('navigation.summary.arrivalTime', { time, stop }),
+    };
   }
   if (hasFetchFailed && fix) {
     const distance = formatDistance(getDistanceM(fix, destination));
-    return (
-      <SummaryLines
-        title={t('navigation.summary.straightLine', { distance })}
-        detail={t('navigation.summary.straightLineTo', { stop })}
-      />
-    );
+    return {
+      title: t('navigation.summary.straightLine', { distance }),
+      detail: t('navigation.summary.straightLineTo', { stop }),
+    };
   }
-  return <SummaryLines detail={stop} />;
+  return { detail: stop };
 }
 
-interface SummaryLinesProps {
-  /** Absent while the route is loading. */
-  title?: string;
-  distance?: string;
-  detail: string;
+interface LegSummaryProps {
+  leg: Leg;
+  destination: Stop;
+  /** Shown at the end of the first line. */
+  trailing: ReactNode;
 }
 
-function SummaryLines({ title, distance, detail }: SummaryLinesProps): ReactNode {
+/** The remaining time and distance, and the time of arrival. */
+export function LegSummary({ leg, destination, trailing }: LegSummaryProps): ReactNode {
+  const { title, distance, detail } = useSummary(leg, destination);
+
   return (
-    <View accessible style={styles.lines}>
-      <View style={styles.titleLine}>
-        {title ? <Text variant="figure">{title}</Text> : <Skeleton width={140} height={29} />}
-        {distance !== undefined && (
-          <Text variant="bodyStrong" color="textSecondary">
-            {distance}
-          </Text>
-        )}
+    <View style={styles.lines}>
+      <View style={styles.firstLine}>
+        <View accessible style={styles.figures}>
+          {title ? <Text variant="figure">{title}</Text> : <Skeleton width={140} height={29} />}
+          {distance !== undefined && (
+            <Text
+              variant="bodyStrong"
+              color="textSecondary"
+              maxFontSizeMultiplier={getMaxFontScale('figure')}
+            >
+              {distance}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
       <Text variant="small" color="textSecondary" numberOfLines={2}>
         {detail}
@@ -84,8 +90,11 @@ function SummaryLines({ title, distance, detail }: SummaryLinesProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, gap: 2 },
-  titleLine: {
+  lines: { gap: 2 },
+  // In front of the second line, which the touch area of `trailing` overlaps.
+  firstLine: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
+  figures: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -10,7 +10,7 @@ import { Text } from '@/shared/components/Text';
 export const BANNER_ICON_SIZE = 56;
 
 /** The text is large already, and any larger would leave no room for the map. */
-const MAX_FONT_SCALE = 1.1;
+export const BANNER_MAX_FONT_SCALE = 1.1;
 
 const CONTENT_COLORS = {
   brand: 'onBrand',
@@ -22,6 +22,8 @@ interface MapBannerProps {
   title: string;
   titleVariant?: 'heading' | 'figureLarge';
   message?: string;
+  /** The name of a road or stop, on one line. */
+  detail?: string;
   fill?: keyof typeof CONTENT_COLORS;
   actions?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function MapBanner({
   title,
   titleVariant = 'heading',
   message,
+  detail,
   fill = 'brand',
   actions,
 }: MapBannerProps): ReactNode {
@@ -44,7 +47,7 @@ export function MapBanner({
       <View accessible style={styles.content}>
         {icon}
         <View style={styles.texts}>
-          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}>
             {title}
           </Text>
           {message !== undefined && (
@@ -52,9 +55,19 @@ export function MapBanner({
               variant="large"
               color={color}
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
             >
               {message}
+            </Text>
+          )}
+          {Boolean(detail) && (
+            <Text
+              variant="smallStrong"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
+            >
+              {detail}
             </Text>
           )}
         </View>

@@ -9,11 +9,12 @@ import { useRoadClosures } from '../application/useRoadClosures';
 import {
   getMapCamera,
   getMapPadding,
-  getMapRoute,
   getMapVehicle,
+  getStraightRoute,
   type CameraMode,
   type MapLayout,
 } from './mapScene';
+import { useRoadRoute } from './useRoadRoute';
 
 interface NavigationMapProps {
   itinerary: Itinerary;
@@ -30,14 +31,14 @@ export function NavigationMap({
 }: NavigationMapProps): ReactNode {
   const { MapView } = useDevice();
   const fix = useLocationFix();
-  const legState = useLegState((state) => state);
+  const { guidance, hasFetchFailed } = useLegState((state) => state);
+  const roadRoute = useRoadRoute(guidance);
   const roadClosures = useRoadClosures();
 
-  const { guidance } = legState;
   const isToDropoff = itinerary.activeLeg === 'dropoff';
   const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
   const vehicle = getMapVehicle(fix, guidance);
-  const route = getMapRoute(legState, vehicle, destination);
+  const route = hasFetchFailed && !roadRoute ? getStraightRoute(vehicle, destination) : roadRoute;
   const camera = getMapCamera(cameraMode, { guidance, vehicle, route, destination });
 
   return (

@@ -7,6 +7,7 @@ import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
 import { BottomPanel } from '@/shared/components/BottomPanel';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import type { Itinerary } from '../application/itinerary';
 import { GuidanceBanner } from './GuidanceBanner';
@@ -41,6 +42,7 @@ export function NavigationView({ itinerary, banner, children }: NavigationViewPr
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // Unhandled, Back would close the app in the middle of a trip.
   useHardwareBack(() => changeCameraMode('follow'));
+  useToastTopOffset(layout.headerHeight - insets.top, layout.headerHeight > 0);
 
   function storeHeight(name: keyof MapLayout, { nativeEvent }: LayoutChangeEvent): void {
     setLayout((previous) => ({ ...previous, [name]: nativeEvent.layout.height }));

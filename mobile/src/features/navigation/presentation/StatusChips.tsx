@@ -30,13 +30,9 @@ const LOCATION_REQUIREMENTS = [
 export function StatusChips(): ReactNode {
   const { t } = useTranslation();
   const isReconnecting = useIsReconnecting();
-  const isOffRoute = useLegState(({ guidance }) => guidance?.isOffRoute);
 
   return (
     <>
-      {isOffRoute && !isReconnecting && (
-        <StatusChip tone="info" icon="sync" label={t('navigation.status.rerouting')} />
-      )}
       <GpsChip />
       {isReconnecting && (
         <StatusChip

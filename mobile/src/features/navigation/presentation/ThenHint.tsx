@@ -10,6 +10,7 @@ import { describeStep } from '../application/instructions';
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
 import { ManeuverIcon } from './ManeuverIcon';
+import { BANNER_MAX_FONT_SCALE } from './MapBanner';
 
 /** Shows the maneuver that closely follows the one in the banner. */
 export function ThenHint({ leg }: { leg: Leg }): ReactNode {
@@ -27,7 +28,7 @@ export function ThenHint({ leg }: { leg: Leg }): ReactNode {
       aria-label={t('navigation.thenLabel', { instruction: describeStep(t, step, leg) })}
       style={styles.hint}
     >
-      <Text variant="smallStrong" color="onBrand">
+      <Text variant="smallStrong" color="onBrand" maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}>
         {t('navigation.then')}
       </Text>
       <ManeuverIcon step={step} size={22} color="accent" />

@@ -1,10 +1,8 @@
 import type { MapCamera, MapPadding, MapRoute, MapVehicle } from '@/core/device/mapView';
-import { ruler, toPoint } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location } from '@/core/http/generated/types.gen';
 
-import type { LegState } from '../application/navigationService';
-import { getRemainingPath, type NavigationState } from '../domain/navigationState';
+import { getBearingAheadDeg, type NavigationState } from '../domain/navigationState';
 
 export type CameraMode = 'follow' | 'overview' | 'free';
 
@@ -38,24 +36,18 @@ export function getMapVehicle(
   return { location: { lat, lng }, headingDeg, isOnDuty: true };
 }
 
-export function getMapRoute(
-  { guidance, hasFetchFailed }: LegState,
+export function getStraightRoute(
   vehicle: MapVehicle | undefined,
   destination: Location,
 ): MapRoute | undefined {
-  if (guidance) return { path: getRemainingPath(guidance), isApproximate: false };
-  if (!hasFetchFailed || !vehicle) return undefined;
-  return { path: [vehicle.location, destination], isApproximate: true };
+  return vehicle && { path: [vehicle.location, destination], isApproximate: true };
 }
 
 /** Aims at the road ahead, so that the map does not swing with each kink of a hill lane. */
-function getCameraHeadingDeg(
-  { headingDeg, isOffRoute }: NavigationState,
-  path: Location[],
-): number {
+function getCameraHeadingDeg(guidance: NavigationState): number {
+  const { headingDeg, isOffRoute } = guidance;
   if (isOffRoute) return headingDeg;
-  const line = path.map(toPoint);
-  const lookaheadDeg = ruler.bearing(ruler.along(line, 0), ruler.along(line, LOOKAHEAD_DISTANCE_M));
+  const lookaheadDeg = getBearingAheadDeg(guidance, LOOKAHEAD_DISTANCE_M);
   const turnDeg = ((lookaheadDeg - headingDeg + 540) % 360) - 180;
   const limitedTurnDeg = Math.sign(turnDeg) * Math.min(Math.abs(turnDeg), MAX_LOOKAHEAD_TURN_DEG);
   return (headingDeg + limitedTurnDeg + 360) % 360;
@@ -72,9 +64,9 @@ interface CameraSubjects {
 export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCamera {
   const { guidance, vehicle, route, destination } = subjects;
   if (mode === 'free') return { mode };
-  if (mode === 'follow' && vehicle && route && guidance && !guidance.hasArrived) {
+  if (mode === 'follow' && vehicle && guidance && !guidance.hasArrived) {
     const zoom = guidance.nextStepDistanceM <= TURN_ZOOM_DISTANCE_M ? TURN_ZOOM : CRUISE_ZOOM;
-    const headingDeg = getCameraHeadingDeg(guidance, route.path);
+    const headingDeg = getCameraHeadingDeg(guidance);
     return { mode, center: vehicle.location, headingDeg, zoom };
   }
   const vehicleLocations = vehicle ? [vehicle.location] : [];

@@ -1,10 +1,13 @@
 import { flushPromises } from '@test/launchApp';
 import { driveThrough, launchOnRoute, parkAt, PICKUP_WAYPOINT } from '@test/launchOnRoute';
 import { renderApp } from '@test/renderApp';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { pressControl } from '@test/userActions';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
+import { getDistanceM } from '@/core/geo/geometry';
 import { RECENTER_DELAY_MS } from '@/features/navigation/presentation/useCameraMode';
+import * as touchable from '@/shared/components/Touchable';
 import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
 
 import { WIN_DURATION_MS } from './useIsWinShown';
@@ -20,11 +23,6 @@ async function renderTrip(options?: Parameters<typeof launchOnRoute>[0]) {
   return app;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-}
-
 function getMapProps({ device }) {
   return device.MapView.mock.lastCall[0];
 }
@@ -38,9 +36,9 @@ test.each([
   const app = await renderTrip();
   await act(() => parkAt(app, PICKUP_WAYPOINT));
 
-  await pressButton('Arrived');
+  await pressControl('button', 'Arrived');
   await advanceTime(delayMs);
-  await pressButton('Start trip');
+  await pressControl('button', 'Start trip');
 
   expect(app.services.trip.getActiveTrip().state).toBe(expected);
 });
@@ -83,6 +81,41 @@ test('the camera turns to the heading of the road', async () => {
   });
 });
 
+test.each([
+  ['with signal', true],
+  ['with a command queued', false],
+])('fixes render no button %s', async (_, isReachable) => {
+  const renderButton = jest.spyOn(touchable, 'Touchable');
+  const app = await renderTrip();
+  await act(async () => app.server.setReachable(isReachable));
+  await act(async () => app.services.trip.sendCommand('arrive'));
+  await advanceTime(TAP_GUARD_MS);
+  expect(renderButton).toHaveBeenCalled();
+  renderButton.mockClear();
+
+  await act(() => driveThrough(app, [0, 0], [0, 200]));
+
+  expect(renderButton).toHaveBeenCalledTimes(0);
+});
+
+test('the driven part of the route is not drawn', async () => {
+  const app = await renderTrip();
+
+  await act(() => driveThrough(app, [0, 0], [0, 310]));
+
+  const { route, vehicle } = getMapProps(app);
+  expect(getDistanceM(route.path[0], vehicle.location)).toBeLessThan(20);
+});
+
+test('a fix 8 m farther on gives the map no new line', async () => {
+  const app = await renderTrip();
+  const expected = getMapProps(app).route;
+
+  await act(() => parkAt(app, [0, 8]));
+
+  expect(getMapProps(app).route).toBe(expected);
+});
+
 test('the camera follows again some time after a drag', async () => {
   const app = await renderTrip();
   act(() => getMapProps(app).onGesture());
@@ -106,7 +139,7 @@ test('the chip for switched-off GPS opens its setting', async () => {
   app.phone.deviceStatus.locationServices = false;
   await act(app.services.tracking.refreshDeviceStatus);
 
-  await pressButton('GPS is off · turn it on');
+  await pressControl('button', 'GPS is off · turn it on');
 
   expect(app.device.deviceSettings.openSettings).toHaveBeenCalledWith('locationServices');
 });

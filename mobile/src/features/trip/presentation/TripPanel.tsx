@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
@@ -14,6 +14,7 @@ import { useTrip } from '../application/tripService';
 import { ACTIVE_STATES } from '../domain/tripRules';
 import { CancelSheet } from './CancelSheet';
 import { CashRow } from './CashRow';
+import { PanelScrollView } from './PanelScrollView';
 import { RefusalBanner } from './RefusalBanner';
 import { SegmentBar } from './SegmentBar';
 import { TripAction } from './TripAction';
@@ -43,6 +44,7 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
       aria-label={t('trip.cancel.open')}
       isGuarded={isGuarded}
       onPress={() => setIsCancelSheetOpen(true)}
+      style={leg ? styles.inlineCancel : styles.footerCancel}
     />
   );
 
@@ -56,33 +58,22 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
         segmentCount={stepCount}
         color="primary"
       />
-      <ScrollView
-        // A new key resets the scroll offset, which brings the refusal into view.
-        key={refusal?.message}
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.details}
-      >
+      {/* A new key resets the scroll offset, which brings the refusal into view. */}
+      <PanelScrollView key={refusal?.message}>
         {refusal && <RefusalBanner trip={trip} refusal={refusal} />}
-        {leg && (
-          <View style={styles.summaryRow}>
-            <LegSummary leg={leg} destination={trip[leg]} />
-            {cancelButton}
-          </View>
-        )}
+        {leg && <LegSummary leg={leg} destination={trip[leg]} trailing={cancelButton} />}
         {leg === 'pickup' && <TripPassengerRow trip={trip} />}
         {leg === 'dropoff' && <CashRow fareLkr={trip.fareLkr} />}
         {!leg && <WaitingDetails trip={trip} />}
-      </ScrollView>
+      </PanelScrollView>
       <TripAction trip={trip} isGuarded={isGuarded} />
-      {!leg && <View style={styles.footer}>{cancelButton}</View>}
+      {!leg && cancelButton}
       {isCancelSheetOpen && <CancelSheet trip={trip} onClose={() => setIsCancelSheetOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.md },
-  summaryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  footer: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  inlineCancel: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  footerCancel: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

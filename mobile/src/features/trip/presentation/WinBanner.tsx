@@ -16,8 +16,8 @@ export function WinBanner({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const vehicleType = useStore(useAccount().store, ({ driver }) => driver?.vehicleType);
-  const title = t('events.won.title');
-  useAnnouncement(title);
+  const message = t('events.won.title');
+  useAnnouncement(message);
 
   const vehicle = vehicleType && (
     <Animated.View entering={FadeInLeft.delay(VEHICLE_DELAY_MS)}>
@@ -30,8 +30,9 @@ export function WinBanner({ trip }: { trip: Trip }): ReactNode {
       <MapBanner
         fill="pickup"
         icon={vehicle}
-        title={title}
-        message={t('trip.won', { name: trip.passengerFirstName, fare: formatMoney(trip.fareLkr) })}
+        title={formatMoney(trip.fareLkr)}
+        titleVariant="figureLarge"
+        message={message}
       />
     </Animated.View>
   );

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { Trip } from '@/core/http/generated/types.gen';
+import { hasElapsed } from '@/core/time/hasElapsed';
 import { useServerClock } from '@/core/time/serverClock';
 
 export const WIN_DURATION_MS = 3_000;
+const CHECK_INTERVAL_MS = 500;
 
 /** An older trip is being resumed, not won. */
 const MAX_WIN_AGE_MS = 30_000;
@@ -16,9 +18,13 @@ export function useIsWinShown({ state, timestamps }: Trip): boolean {
   );
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsNew(false), WIN_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+    if (!isNew) return undefined;
+    const shownAt = Date.now();
+    const intervalId = setInterval(() => {
+      if (hasElapsed(shownAt, WIN_DURATION_MS)) setIsNew(false);
+    }, CHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isNew]);
 
   return isNew && state === 'to_pickup';
 }

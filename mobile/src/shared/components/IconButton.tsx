@@ -8,12 +8,11 @@ import { useTheme } from '@/core/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type IconButtonVariant = 'plain' | 'floating' | 'primary' | 'success';
+type IconButtonVariant = 'plain' | 'floating' | 'success';
 
 const VARIANT_COLORS: Record<IconButtonVariant, { fill?: ColorName; content: ColorName }> = {
   plain: { content: 'text' },
   floating: { fill: 'surfaceRaised', content: 'text' },
-  primary: { fill: 'primaryTint', content: 'primary' },
   success: { fill: 'successTint', content: 'success' },
 };
 

@@ -13,7 +13,6 @@ interface RadioRowProps {
   isSelected: boolean;
   /** Shows a lock. Give the reason in `subtitle`. */
   isDisabled?: boolean;
-  trailing?: ReactNode;
   onSelect: () => void;
 }
 
@@ -22,7 +21,6 @@ export function RadioRow({
   subtitle,
   isSelected,
   isDisabled = false,
-  trailing,
   onSelect,
 }: RadioRowProps): ReactNode {
   const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
@@ -54,7 +52,6 @@ export function RadioRow({
           </Text>
         )}
       </View>
-      {trailing}
     </Touchable>
   );
 }

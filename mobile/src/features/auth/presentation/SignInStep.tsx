@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { describeError } from '@/core/i18n/describeError';
 import { spacing } from '@/core/theme/theme';
@@ -16,6 +16,11 @@ interface SignInStepProps {
 
 /** Keeps `error` and `action` visible while `children` scroll. */
 export function SignInStep({ error, errorAction, action, children }: SignInStepProps): ReactNode {
+  useEffect(() => {
+    // On a short screen, the banner and the keyboard would together hide the field.
+    if (error) Keyboard.dismiss();
+  }, [error]);
+
   return (
     <>
       <ScrollView

@@ -18,7 +18,12 @@ export function PurposeCard({ icon, title, message }: PurposeCardProps): ReactNo
     <Card accessible variant="brand" style={styles.card}>
       <View style={styles.heading}>
         <Icon name={icon} size={28} color="accent" />
-        <Text variant="figureSmall" color="onBrand" style={styles.title}>
+        <Text
+          variant="figureSmall"
+          color="onBrand"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

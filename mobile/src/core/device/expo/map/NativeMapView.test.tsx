@@ -32,9 +32,14 @@ jest.mock('react-native-maps', () => {
 
 const VEHICLE = { location: PICKUP, headingDeg: 120, isOnDuty: true };
 const MOVED_VEHICLE = { ...VEHICLE, location: moveNorth(PICKUP, 10) };
+const ROAD_CLOSURE = { id: 'closure', location: DROPOFF, radiusM: 80 };
 
 function getProps(component) {
   return screen.UNSAFE_getByType(component).props;
+}
+
+function listPolylineProps() {
+  return screen.UNSAFE_getAllByType(Polyline).map(({ props }) => props);
 }
 
 function reportMapReady() {
@@ -134,12 +139,30 @@ it("rotates the vehicle relative to the camera's heading", () => {
 it('draws an approximate route as one dashed line with a midpoint', () => {
   renderReadyMap({ route: { path: [PICKUP, DROPOFF], isApproximate: true } });
 
-  expect(getProps(Polyline).coordinates).toHaveLength(3);
-  expect(getProps(Polyline).lineDashPattern).toBeDefined();
+  const actual = listPolylineProps().filter(({ coordinates }) => coordinates.length > 0);
+
+  expect(actual).toMatchObject([{ coordinates: [{}, {}, {}], lineDashPattern: [1, 12] }]);
+});
+
+it('empties the lines of a removed route without unmounting them', () => {
+  const updateMap = renderReadyMap({ route: { path: [PICKUP, DROPOFF], isApproximate: false } });
+
+  updateMap({ route: undefined });
+
+  expect(listPolylineProps().map(({ coordinates }) => coordinates)).toEqual([[], [], []]);
+});
+
+it('creates a new map when a road closure ends', () => {
+  const updateMap = renderReadyMap({ roadClosures: [ROAD_CLOSURE] });
+  const previousMap = screen.UNSAFE_getByType(MapView);
+
+  updateMap({ roadClosures: [] });
+
+  expect(screen.UNSAFE_getByType(MapView)).not.toBe(previousMap);
 });
 
 it('draws a road closure with its radius', () => {
-  renderReadyMap({ roadClosures: [{ id: 'closure', location: DROPOFF, radiusM: 80 }] });
+  renderReadyMap({ roadClosures: [ROAD_CLOSURE] });
 
   expect(getProps(Circle)).toMatchObject({ center: toLatLng(DROPOFF), radius: 80 });
 });

@@ -21,14 +21,16 @@ export function NativeMapView(props: MapViewProps): ReactNode {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { size, viewport, handleLayout } = useViewport(props.camera, props.padding);
+  // Android reads userInterfaceStyle only when it creates the map, and cannot remove a circle that
+  // was inserted before another child or while the activity was paused.
+  const mapKey = [scheme, props.roadClosures?.map(({ id }) => id)].join();
   return (
     <View
       aria-hidden
       style={[styles.container, !props.onGesture && styles.noninteractive]}
       onLayout={handleLayout}
     >
-      {/* Android reads userInterfaceStyle only when it creates the map. */}
-      {size && <MeasuredMap key={scheme} {...props} viewport={viewport} heightDp={size.height} />}
+      {size && <MeasuredMap key={mapKey} {...props} viewport={viewport} heightDp={size.height} />}
     </View>
   );
 }
@@ -103,7 +105,7 @@ function Overlays({
           <NativeMarker location={location} image={MARKERS.closure} />
         </Fragment>
       ))}
-      {route && <NativeRoute {...route} />}
+      <NativeRoute {...route} />
       {pickup && <NativeMarker location={pickup} image={MARKERS.pickup} />}
       {dropoff && <NativeMarker location={dropoff} image={MARKERS.dropoff} />}
       {vehicle && <NativeVehicleMarker vehicle={vehicle} mapHeadingDeg={viewport.headingDeg} />}

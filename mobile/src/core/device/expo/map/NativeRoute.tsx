@@ -8,6 +8,13 @@ import type { MapRoute } from '../../mapView';
 import { toLatLng } from './nativeCamera';
 import { APPROXIMATE_ROUTE_DASHES, ROUTE_CASING_WIDTH_DP, ROUTE_WIDTH_DP } from './routeStyle';
 
+const LINE_PROPS = {
+  lineCap: 'round',
+  lineJoin: 'round',
+  strokeWidth: ROUTE_WIDTH_DP,
+  zIndex: 2,
+} as const;
+
 /** Apple Maps is reported not to draw a line of two points. */
 function insertMidpoint(path: Location[]): Location[] {
   const [start, end] = path;
@@ -15,31 +22,33 @@ function insertMidpoint(path: Location[]): Location[] {
   return [start, { lat: (start.lat + end.lat) / 2, lng: (start.lng + end.lng) / 2 }, end];
 }
 
-/** Memoised, so that a fix does not send the whole path to the native map again. */
-export const NativeRoute = memo(function NativeRoute({ path, isApproximate }: MapRoute): ReactNode {
+/**
+ * Each line stays mounted and is emptied when unused, since Android can neither clear a dash pattern
+ * nor reliably remove a line. Memoised, so that a fix does not send the path to the map again.
+ */
+export const NativeRoute = memo(function NativeRoute({
+  path = [],
+  isApproximate,
+}: Partial<MapRoute>): ReactNode {
   const colors = useTheme().map;
-  if (path.length < 2) return null;
+  const coordinates = path.length < 2 ? [] : insertMidpoint(path).map(toLatLng);
+  const roadCoordinates = isApproximate ? [] : coordinates;
 
-  const coordinates = insertMidpoint(path).map(toLatLng);
-  const lineProps = { coordinates, lineCap: 'round', lineJoin: 'round' } as const;
   return (
     <>
-      {!isApproximate && (
-        <Polyline
-          {...lineProps}
-          strokeColor={colors.routeCasing}
-          strokeWidth={ROUTE_CASING_WIDTH_DP}
-          zIndex={1}
-        />
-      )}
       <Polyline
-        // Android never clears a dash pattern, so the solid line is a new polyline.
-        key={String(isApproximate)}
-        {...lineProps}
+        {...LINE_PROPS}
+        coordinates={roadCoordinates}
+        strokeColor={colors.routeCasing}
+        strokeWidth={ROUTE_CASING_WIDTH_DP}
+        zIndex={1}
+      />
+      <Polyline {...LINE_PROPS} coordinates={roadCoordinates} strokeColor={colors.route} />
+      <Polyline
+        {...LINE_PROPS}
+        coordinates={isApproximate ? coordinates : []}
         strokeColor={colors.route}
-        strokeWidth={ROUTE_WIDTH_DP}
-        lineDashPattern={isApproximate ? APPROXIMATE_ROUTE_DASHES : undefined}
-        zIndex={2}
+        lineDashPattern={APPROXIMATE_ROUTE_DASHES}
       />
     </>
   );

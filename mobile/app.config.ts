@@ -76,8 +76,11 @@ const config: ExpoConfig = {
       'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
       'USE_FULL_SCREEN_INTENT',
     ],
-    // Expo's manifest template requests this, and the app draws no overlay.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Notifee and Expo's manifest template request these, and the app uses neither.
+    blockedPermissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   ios: {
     bundleIdentifier: variant.id,

@@ -1,5 +1,5 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 
 import { i18n } from '@/core/i18n/i18n';
 import { buildRequest, PICKUP } from '@test/records';
@@ -31,6 +31,7 @@ const nativeModule = NativeModules.NotifeeApiModule;
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 registerNotificationHandlers();
 const [handleBackgroundEvent] = onBackgroundEvent.mock.lastCall;
+const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
 
 function getDisplayedNotification() {
   return nativeModule.displayNotification.mock.lastCall[0];
@@ -120,6 +121,14 @@ it('shows a notice without a full-screen intent', async () => {
   await alertChannel.showNotice({ title: 'You are offline', body: 'Tap to go online.' });
 
   expect(getDisplayedNotification().android.fullScreenAction).toBeUndefined();
+});
+
+it('removes the notice when the app comes to the foreground', () => {
+  AppState.currentState = 'active';
+
+  handleAppStateChange('active');
+
+  expect(nativeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['notice']);
 });
 
 it('reports the request of a tapped notification', async () => {

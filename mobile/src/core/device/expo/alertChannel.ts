@@ -13,10 +13,12 @@ import type { RideRequest } from '@/core/http/generated/types.gen';
 import { zRideRequest } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
 import { createEmitter } from '@/core/services/createEmitter';
+import { createSerialRunner } from '@/core/services/createSerialRunner';
 import { lightColors } from '@/core/theme/colors';
 
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
 import type { AlertChannel, NotificationText } from '../adapters';
+import { appLifecycle } from './appLifecycle';
 
 /** Android fixes a channel's sound and importance at creation, so a change needs a new version. */
 export const REQUEST_CHANNEL_ID = 'requests-v1';
@@ -38,14 +40,8 @@ const ANDROID_DEFAULTS: NotificationAndroid = {
 const messages = createEmitter<RideRequest>();
 const dismissals = createEmitter();
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations in call order, so that a dismissal cannot overtake the alert that it ends. */
-function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+/** Keeps a dismissal from overtaking the alert that it ends. */
+const runSerially = createSerialRunner();
 
 /** Notifee parses text as HTML on Android, and passengers type the names and labels. */
 function escapeMarkup(text: string): string {
@@ -76,6 +72,11 @@ async function handleEvent({ type, detail: { notification } }: Event): Promise<v
 export function registerNotificationHandlers(): void {
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
+  // The screen shows the current state, which a remaining notice would soon contradict.
+  appLifecycle.onChange(() => {
+    if (appLifecycle.isForeground())
+      void notifee.cancelDisplayedNotification(NOTICE_NOTIFICATION_ID);
+  });
 }
 
 async function displayAlert(
@@ -150,7 +151,7 @@ export const alertChannel: AlertChannel = {
       body: i18n.t('notifications.requestBody', { pickup: pickup.label, dropoff: dropoff.label }),
     };
     const data = { request: JSON.stringify(request) };
-    return enqueueOperation(() => displayAlert(text, timeoutMs, data));
+    return runSerially(() => displayAlert(text, timeoutMs, data));
   },
 
   showTest(timeoutMs) {
@@ -158,10 +159,10 @@ export const alertChannel: AlertChannel = {
       title: i18n.t('notifications.testTitle'),
       body: i18n.t('notifications.testBody'),
     };
-    return enqueueOperation(() => displayAlert(text, timeoutMs));
+    return runSerially(() => displayAlert(text, timeoutMs));
   },
 
-  dismiss: () => enqueueOperation(cancelAlert),
+  dismiss: () => runSerially(cancelAlert),
 
   async showNotice({ title, body }) {
     await notifee.displayNotification({

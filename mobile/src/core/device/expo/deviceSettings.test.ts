@@ -10,7 +10,7 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 jest.mock('expo-intent-launcher');
 jest.mock('expo-location');
 jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: async () => ({ granted: true }),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   requestPermissionsAsync: jest.fn(),
 }));
 
@@ -71,6 +71,7 @@ it.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])
 it.each([
   ['backgroundLocation', location.getBackgroundPermissionsAsync, { granted: false }],
   ['locationServices', location.hasServicesEnabledAsync, false],
+  ['notifications', Notifications.getPermissionsAsync, { granted: true, status: 'denied' }],
   ['notifications', notifee.isChannelBlocked, true],
   ['batteryExemption', notifee.isBatteryOptimizationEnabled, true],
   ['fullScreenAlerts', mockAlarmModule.canUseFullScreenIntent, false],

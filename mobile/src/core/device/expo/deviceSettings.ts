@@ -26,7 +26,8 @@ export const deviceSettings: DeviceSettings = {
       foregroundLocation: foreground.granted,
       preciseLocation: foreground.granted && isPrecise,
       backgroundLocation: background.granted,
-      notifications: notifications.granted,
+      // On Android 13 and later, `granted` ignores whether the app's notifications are enabled.
+      notifications: notifications.status === 'granted',
       locationServices,
     };
   },

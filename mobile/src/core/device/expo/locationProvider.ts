@@ -44,11 +44,10 @@ function toLocationFix({ coords, timestamp, mocked }: Location.LocationObject): 
 
 /** Call this while the entry module loads: the system also runs the task without any screen. */
 export function defineLocationTask(handler: (fixes: LocationFix[]) => Promise<void>): void {
-  defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, ({ data, error }) => {
-    // A failed update still calls the handler, whose uploads and reconnection need the wake-up.
-    const fixes = error ? [] : data.locations.map(toLocationFix);
-    return handler(fixes.sort((first, second) => first.at - second.at));
-  });
+  defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, ({ data, error }) =>
+    // A failed update still calls the handler, which also uploads and reconnects.
+    handler(error ? [] : data.locations.map(toLocationFix)),
+  );
 }
 
 export const locationProvider: LocationProvider = {

@@ -39,7 +39,6 @@ export interface AvailabilityService {
   goOffline: () => void;
   /** Tells the server of a `goOffline` that it has not acknowledged. */
   syncOffline: () => Promise<void>;
-  dismissOfflineCause: () => void;
 }
 
 export const [AvailabilityProvider, useAvailability] =
@@ -128,25 +127,25 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     void syncOffline();
   }
 
-  function dismissOfflineCause(): void {
-    store.setState({ offlineCause: null });
-  }
-
   function reset(): void {
     abortOnlineAttempt();
-    dismissOfflineCause();
+    store.setState({ offlineCause: null });
     intent.reset();
+  }
+
+  function notifySetOffline(body: string): void {
+    notifyDriver(device, 'offline', { title: i18n.t('events.setOffline.title'), body });
   }
 
   function handleAccountChange(): void {
     const { driver } = account.store.getState();
-    const isTimedOut = driver?.online === false && driver.offlineReason === 'connection_lost';
-    if (isTimedOut && store.getState().status === 'online') {
+    const wasSetOffline = driver?.online === false && store.getState().status === 'online';
+    if (wasSetOffline && driver.offlineReason === 'connection_lost') {
       store.setState({ offlineCause: { kind: 'connection_lost' } });
-      notifyDriver(device, 'offline', {
-        title: i18n.t('events.setOffline.title'),
-        body: i18n.t('events.setOffline.connectionLost'),
-      });
+      notifySetOffline(i18n.t('events.setOffline.connectionLost'));
+    }
+    if (wasSetOffline && driver.offlineReason === 'blocked') {
+      notifySetOffline(i18n.t('home.block.notice'));
     }
     deriveStatus();
   }
@@ -156,15 +155,12 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     const requirement = findUnmetRequirement(tracking.store.getState().deviceStatus);
     const { status, offlineCause } = store.getState();
     if (offlineCause?.kind === 'requirement_unmet' && offlineCause.requirement !== requirement) {
-      dismissOfflineCause();
+      store.setState({ offlineCause: null });
     }
     if (!requirement || status !== 'online' || trip.getActiveTrip()) return;
     goOffline();
     store.setState({ offlineCause: { kind: 'requirement_unmet', requirement } });
-    notifyDriver(device, 'offline', {
-      title: i18n.t('events.setOffline.title'),
-      body: i18n.t('events.setOffline.requirementUnmet'),
-    });
+    notifySetOffline(i18n.t('events.setOffline.requirementUnmet'));
   }
 
   intent.subscribe(deriveStatus);
@@ -172,5 +168,5 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   tracking.store.subscribe(enforceRequirements);
   trip.store.subscribe(enforceRequirements);
 
-  return { store, load: intent.load, reset, goOnline, goOffline, syncOffline, dismissOfflineCause };
+  return { store, load: intent.load, reset, goOnline, goOffline, syncOffline };
 }

@@ -2,6 +2,7 @@ import { refuseWith, replyWith } from '@test/FakeServer';
 import { getToastMessage, launchApp, type LaunchedApp } from '@test/launchApp';
 import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '@test/records';
 import { renderApp } from '@test/renderApp';
+import { typeText } from '@test/userActions';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
@@ -73,6 +74,29 @@ describe('a submitted bid', () => {
 
     expect(app.getPathname()).toBe('/bids');
     expect(router.canDismiss()).toBe(false);
+  });
+
+  it('asks before it closes a form with unsaved changes', async () => {
+    const app = await openApp();
+    await act(async () => router.navigate('/settings/fuel'));
+    await typeText('Kilometres per litre', '27');
+    await sendRequest(app);
+
+    await pressButton(/Submit bid/);
+    await pressButton('Keep editing');
+
+    expect(app.getPathname()).toBe('/settings/fuel');
+    expect(screen.getByDisplayValue('27')).toBeOnTheScreen();
+  });
+
+  it('says so when an earlier attempt has already created a bid', async () => {
+    const app = await openApp();
+    app.server.setHandler(/^POST \/bids/, () => refuseWith(409, 'bid_exists'));
+    await sendRequest(app);
+
+    await pressButton(/Submit bid/);
+
+    expect(getToastMessage()).toMatch(/already bid on this hire/);
   });
 
   it("opens the Bids tab from the previous trip's summary", async () => {

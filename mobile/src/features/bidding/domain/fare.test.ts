@@ -54,8 +54,8 @@ describe('listFarePresets', () => {
     expect(actual).toEqual([100, 110, 120, 130]);
   });
 
-  it('spaces the fares evenly when the default is the maximum fare', () => {
-    const actual = listFarePresets({ minLkr: 8200, maxLkr: 10_000, defaultLkr: 10_000 });
+  it.each([9950, 10_000])('spans a clamped range evenly when the default is %d', (defaultLkr) => {
+    const actual = listFarePresets({ minLkr: 8200, maxLkr: 10_000, defaultLkr });
 
     expect(actual).toEqual([8200, 8800, 9400, 10_000]);
   });

@@ -28,14 +28,15 @@ function roundToStep(fareLkr: number): number {
 }
 
 /**
- * Returns four multiples of `FARE_STEP_LKR` that span the range, the second being the default fare
- * where there is room. A range that holds fewer than four multiples returns all of them.
+ * Returns four multiples of `FARE_STEP_LKR` that span the range. The default fare replaces the second
+ * if that is the nearest. A range that holds fewer than four multiples returns all of them.
  */
 export function listFarePresets({ minLkr, maxLkr, defaultLkr }: SuggestedFare): number[] {
   const first = Math.ceil(minLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
   const fourth = Math.floor(maxLkr / FARE_STEP_LKR) * FARE_STEP_LKR;
-  const isDefaultInside = defaultLkr > first && defaultLkr < fourth - FARE_STEP_LKR;
-  const second = isDefaultInside ? defaultLkr : roundToStep(first + (fourth - first) / 3);
+  const intervalLkr = (fourth - first) / 3;
+  const isDefaultNearSecond = Math.abs(first + intervalLkr - defaultLkr) <= intervalLkr / 2;
+  const second = isDefaultNearSecond ? defaultLkr : roundToStep(first + intervalLkr);
   const third = roundToStep((second + fourth) / 2);
   return [...new Set([first, second, third, fourth])];
 }

@@ -23,9 +23,8 @@ test('one bid', async ({ apiUrl, app, capture, driver, page, t }) => {
   await capture('bids/one', { isMain: true });
 
   await page.route(`${apiUrl}/bids/*`, () => {});
-  const withdrawButton = page.getByRole('button', { name: t('bids.withdraw') });
-  await withdrawButton.click();
-  await expect(withdrawButton).toHaveAttribute('aria-busy', 'true');
+  await page.getByRole('button', { name: t('bids.withdraw') }).click();
+  await expect(page.getByText(t('bids.withdrawing'))).toBeVisible();
   await capture('bids/withdrawing');
 });
 

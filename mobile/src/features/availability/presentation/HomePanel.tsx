@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Driver } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
-import { useAccount } from '@/features/account/application/accountService';
+import { useDriver } from '@/features/account/application/useDriver';
 import { useBidding } from '@/features/bidding/application/biddingService';
 import { countOpenBids } from '@/features/bidding/domain/biddingState';
 import { BottomPanel } from '@/shared/components/BottomPanel';
@@ -23,7 +23,7 @@ import { PanelLink } from './PanelLink';
 
 export function HomePanel(): ReactNode {
   const { t } = useTranslation();
-  const driver = useStore(useAccount().store, (state) => state.driver);
+  const driver = useDriver();
   const offlineCause = useStore(useAvailability().store, (state) => state.offlineCause);
   const openSettings = useOpenSettings();
   if (!driver) return null;

@@ -1,13 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { radii, spacing } from '@/core/theme/theme';
+import { useBidding } from '@/features/bidding/application/biddingService';
 import { TodayEarningsPill } from '@/features/earnings/presentation/TodayEarningsPill';
 import { SosButton } from '@/features/safety/presentation/SosButton';
 import { Badge } from '@/shared/components/Badge';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import { HomeMap } from './HomeMap';
 import { HomePanel } from './HomePanel';
@@ -17,7 +21,10 @@ export function HomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isReconnecting = useIsReconnecting();
   const [controlsHeight, setControlsHeight] = useState(0);
-  // However tall the panel grows, it never covers the SOS button.
+  const isFocused = useIsFocused();
+  const isAlertOpen = useStore(useBidding().store, ({ alert }) => alert !== null);
+  // Neither a toast nor a tall panel may cover the SOS button.
+  useToastTopOffset(controlsHeight - insets.top, isFocused && !isAlertOpen);
   const minHeight = controlsHeight + spacing.md + radii.sheet;
 
   return (

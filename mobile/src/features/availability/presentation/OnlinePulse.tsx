@@ -14,8 +14,10 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useTheme } from '@/core/theme/useTheme';
 
 const DIAMETER = 340;
-/** A ring starts at the edge of the vehicle's marker. */
-const MIN_SCALE = 0.14;
+const MARKER_DIAMETER = 46;
+/** The rings are drawn above the vehicle's marker, so this fraction of each is transparent. */
+const TRANSPARENT_FRACTION = 0.66;
+const MIN_SCALE = MARKER_DIAMETER / (DIAMETER * TRANSPARENT_FRACTION);
 const CYCLE_DURATION_MS = 4_500;
 /** With reduced motion, the rings rest at these points of the cycle. */
 const PHASE_OFFSETS = [1 / 6, 3 / 6, 5 / 6];
@@ -46,10 +48,9 @@ function PulseRing({ phase, offset }: { phase: SharedValue<number>; offset: numb
     <Animated.View aria-hidden style={[styles.ring, animatedStyle]}>
       <Svg width={DIAMETER} height={DIAMETER}>
         <Defs>
-          {/* The centre is clear, because the rings are drawn above the marker. */}
           <RadialGradient id="pulse">
-            <Stop offset={0.45} stopColor={color} stopOpacity={0} />
-            <Stop offset={1} stopColor={color} stopOpacity={0.32} />
+            <Stop offset={TRANSPARENT_FRACTION} stopColor={color} stopOpacity={0} />
+            <Stop offset={1} stopColor={color} stopOpacity={0.28} />
           </RadialGradient>
         </Defs>
         <Circle cx="50%" cy="50%" r="50%" fill="url(#pulse)" />

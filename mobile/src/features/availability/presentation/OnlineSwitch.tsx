@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
-import { radii, spacing } from '@/core/theme/theme';
+import { radii } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
@@ -57,11 +57,19 @@ export function OnlineSwitch({
       haptic="impact"
       onPress={onPress}
       onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-      style={[styles.track, isOnline && styles.onlineTrack, { backgroundColor: colors[fill] }]}
+      style={[styles.track, { backgroundColor: colors[fill] }]}
     >
-      <Text variant="largeStrong" color={content} align="center" maxFontSizeMultiplier={1.5}>
+      <View style={[styles.spacer, isOnline && styles.vacantSpacer]} />
+      <Text
+        variant="largeStrong"
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {t(`home.toggle.${status}`)}
       </Text>
+      <View style={[styles.spacer, !isOnline && styles.vacantSpacer]} />
       <Animated.View style={[styles.thumb, thumbStyle]}>
         {status === 'going_online' ? (
           <ActivityIndicator aria-hidden color={colors.onThumb} />
@@ -75,14 +83,17 @@ export function OnlineSwitch({
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   track: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: THUMB_SPACE,
     paddingVertical: TRACK_PADDING,
-    paddingLeft: THUMB_SPACE,
-    paddingRight: spacing.xl,
     borderRadius: radii.pill,
   },
-  onlineTrack: { paddingLeft: spacing.xl, paddingRight: THUMB_SPACE },
+  // The label is centred in the track unless it needs the side that the thumb has left.
+  spacer: { width: THUMB_SPACE },
+  vacantSpacer: { flexShrink: 1 },
+  label: { maxWidth: '70%' },
   thumb: {
     position: 'absolute',
     left: TRACK_PADDING,

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { spacing } from '@/core/theme/theme';
 import { Text } from '@/shared/components/Text';
-import { overlayStore } from '@/shared/overlayStore';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import { useBidding } from '../application/biddingService';
 import type { RequestAlert } from '../domain/biddingState';
@@ -16,12 +16,8 @@ export function AlertHeader({ alert }: { alert: RequestAlert }): ReactNode {
   const queuedCount = useStore(useBidding().store, (state) => state.queuedRequests.length);
   const hasQueue = queuedCount > 0;
   const [height, setHeight] = useState(0);
-
   // A toast about another bid must not cover the countdown.
-  useEffect(() => {
-    overlayStore.setState({ toastTopOffset: height });
-    return () => overlayStore.setState({ toastTopOffset: 0 });
-  }, [height]);
+  useToastTopOffset(height);
 
   return (
     <View

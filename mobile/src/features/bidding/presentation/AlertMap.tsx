@@ -2,58 +2,75 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDevice } from '@/core/device/deviceContext';
+import type { MapCamera, MapRoute, MapViewProps } from '@/core/device/mapView';
 import { decodePolyline } from '@/core/geo/geometry';
+import type { LocationFix } from '@/core/geo/locationFix';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 import { MapCredit } from '@/features/navigation/presentation/MapCredit';
 import { useTracking } from '@/features/tracking/application/trackingService';
 
-/** The bottom edge lies under the bid panel and the map's credit. */
-const PADDING = { top: 0, right: spacing.sm, bottom: radii.sheet + spacing.lg, left: spacing.sm };
-/** A lower map could not show both stops, so it is hidden. */
-const MIN_VISIBLE_HEIGHT = 110;
-/** On a lower map the vehicle's marker would cover the pickup. */
-const MIN_HEIGHT_WITH_VEHICLE = 220;
+/** The bottom edge lies under the bid panel. */
+const PADDING = { top: 0, right: spacing.sm, bottom: radii.sheet, left: spacing.sm };
+/** Keeps the stops above the map's credit. */
+const FIT_PADDING = { ...PADDING, bottom: radii.sheet + spacing.lg };
+const PICKUP_ZOOM = 14;
 
-/** Takes the height that the bid panel leaves. */
+/** Below each height, that marker would be clipped or would cover another. */
+const MIN_HEIGHTS = { pickup: 68, dropoff: 110, vehicle: 220 };
+
+/** Takes the height that the bid panel leaves, and shows as many markers as fit. */
 export function AlertMap({ request }: { request: RideRequest }): ReactNode {
   const styles = useStyles();
   const { MapView } = useDevice();
   const tracking = useTracking();
   // Following later fixes would keep the camera moving while the driver reads the map.
   const [fix] = useState(() => tracking.store.getState().fix);
-  const [height, setHeight] = useState(0);
-  const { pickup, dropoff, polyline, isApproximate } = request;
+  const [height, setHeight] = useState<number | null>(null);
+  const { polyline, isApproximate } = request;
   const route = useMemo(
     () => ({ path: decodePolyline(polyline), isApproximate }),
     [polyline, isApproximate],
   );
+  const mapProps = height === null ? null : getMapProps(request, route, fix, height);
 
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.frame}>
+      {mapProps && <MapView {...mapProps} />}
+      {mapProps?.route && (
+        <View style={styles.credit}>
+          <MapCredit />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function getMapProps(
+  { pickup, dropoff }: RideRequest,
+  route: MapRoute,
+  fix: LocationFix | null,
+  height: number,
+): MapViewProps {
+  if (height < MIN_HEIGHTS.dropoff) {
+    const camera: MapCamera = { mode: 'follow', center: pickup, headingDeg: 0, zoom: PICKUP_ZOOM };
+    if (height < MIN_HEIGHTS.pickup) return { camera, padding: PADDING };
+    return { camera, padding: PADDING, route, pickup };
+  }
   const vehicle =
-    fix && height >= MIN_HEIGHT_WITH_VEHICLE
+    fix && height >= MIN_HEIGHTS.vehicle
       ? { location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty: true }
       : undefined;
   const locations = [vehicle?.location ?? pickup, pickup, dropoff, ...route.path];
-
-  return (
-    <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.frame, height < MIN_VISIBLE_HEIGHT && styles.hidden]}
-    >
-      <MapView
-        camera={{ mode: 'fit', locations }}
-        padding={PADDING}
-        vehicle={vehicle}
-        route={route}
-        pickup={pickup}
-        dropoff={dropoff}
-      />
-      <View style={styles.credit}>
-        <MapCredit />
-      </View>
-    </View>
-  );
+  return {
+    camera: { mode: 'fit', locations },
+    padding: FIT_PADDING,
+    route,
+    pickup,
+    dropoff,
+    vehicle,
+  };
 }
 
 const useStyles = createStyleHook(({ map }) => ({
@@ -65,6 +82,5 @@ const useStyles = createStyleHook(({ map }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: map.land,
   },
-  hidden: { opacity: 0 },
   credit: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + 2 },
 }));

@@ -34,10 +34,11 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
   if (!request) return null;
 
   const isWithdrawn = bid.status === 'withdrawn';
+  const openStatus = withdrawal.isPending ? 'withdrawing' : 'open';
 
   return (
     <Card padding="none">
-      <BidStatusBar request={request} isWithdrawn={isWithdrawn} />
+      <BidStatusBar request={request} bidStatus={isWithdrawn ? 'withdrawn' : openStatus} />
       <View style={styles.body}>
         <StopList
           pickupLabel={request.pickup.label}
@@ -71,7 +72,7 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
               label={t('bids.withdraw')}
               aria-label={t('bids.withdrawLabel', { name: request.passengerFirstName })}
               haptic="impact"
-              isLoading={withdrawal.isPending}
+              isDisabled={withdrawal.isPending}
               isGuarded={isGuarded}
               style={styles.action}
               onPress={() => withdrawal.mutate(bid.id)}

@@ -15,15 +15,16 @@ import { useRemainingTime } from './useRemainingTime';
 const STATUS_STYLES = {
   waiting: { icon: 'time', fill: 'primaryTint', content: 'primary' },
   checking: { icon: 'sync', fill: 'warningTint', content: 'warning' },
+  withdrawing: { icon: 'sync', fill: 'surfaceMuted', content: 'textSecondary' },
   withdrawn: { icon: 'arrow-undo', fill: 'surfaceMuted', content: 'textSecondary' },
 } as const;
 
 interface BidStatusBarProps {
   request: RideRequest;
-  isWithdrawn: boolean;
+  bidStatus: 'open' | 'withdrawing' | 'withdrawn';
 }
 
-export function BidStatusBar({ request, isWithdrawn }: BidStatusBarProps): ReactNode {
+export function BidStatusBar({ request, bidStatus }: BidStatusBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatCountdown } = useFormatters();
@@ -36,7 +37,7 @@ export function BidStatusBar({ request, isWithdrawn }: BidStatusBarProps): React
   }));
   // Only the server knows whether the passenger accepted before the deadline.
   const openStatus = remainingMs > 0 ? 'waiting' : 'checking';
-  const status = isWithdrawn ? 'withdrawn' : openStatus;
+  const status = bidStatus === 'open' ? openStatus : bidStatus;
   const { icon, fill, content } = STATUS_STYLES[status];
 
   return (

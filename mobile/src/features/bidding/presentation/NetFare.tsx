@@ -6,7 +6,6 @@ import { Text } from '@/shared/components/Text';
 
 /** Stands for the amount while the typed fare is invalid, so that the layout does not move. */
 export const UNKNOWN_AMOUNT = '–';
-const NO_BREAK_SPACE = '\u00A0';
 
 export function NetFare({ netLkr }: { netLkr: number | null }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function NetFare({ netLkr }: { netLkr: number | null }): ReactNode {
       color={netLkr === null ? 'textSecondary' : 'success'}
       align="center"
     >
-      {t('alert.net', { amount: amount.replace(' ', NO_BREAK_SPACE) })}
+      {t('alert.net', { amount })}
     </Text>
   );
 }

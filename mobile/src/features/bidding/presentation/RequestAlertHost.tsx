@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
   const styles = useStyles();
   const { soundPlayer } = useDevice();
   useModalLayer();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   /** Returns false, so that the touch still reaches its target. */
   function handleTouchCapture(): boolean {

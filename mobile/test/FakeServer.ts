@@ -45,6 +45,8 @@ export class FakeServer {
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
   isReachable = true;
+  /** Calls take effect, but the app sees a network failure. */
+  isLosingReplies = false;
   isTokenValid = true;
   socket: FakeSocket | undefined;
 
@@ -93,7 +95,9 @@ export class FakeServer {
     this.calls.push(call);
     if (!this.isTokenValid) return refuseWith(401, 'unauthorized');
     const [, handler] = this.handlers.find(([pattern]) => pattern.test(call.route))!;
-    return handler(call);
+    const reply = handler(call);
+    if (this.isLosingReplies) throw new Error('Network Error');
+    return reply;
   }
 
   sendEvent(name: string, payload: unknown) {

@@ -50,6 +50,13 @@ it('reports a refused camera permission', async () => {
   expect(await photoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
+it('reports a refused storage permission, which the camera needs on Android 9', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await photoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
 it('reports a cancelled picker', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 

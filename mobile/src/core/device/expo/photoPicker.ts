@@ -30,15 +30,23 @@ async function convertResult(result: ImagePicker.ImagePickerResult): Promise<Pho
   return asset ? { status: 'picked', uri: await convertToJpeg(asset) } : { status: 'cancelled' };
 }
 
+async function takePhoto(): Promise<PhotoResult> {
+  const permission = await ImagePicker.requestCameraPermissionsAsync();
+  if (!permission.granted) return { status: 'denied' };
+  try {
+    return await convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  } catch (error) {
+    // Before Android 10, the launch prompts for the storage permission as well.
+    if ((error as { code?: string }).code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+    return { status: 'denied' };
+  }
+}
+
 export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
-    if (source === 'gallery') {
-      // The system's photo picker needs no permission.
-      return convertResult(await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
-    }
-    const permission = await ImagePicker.requestCameraPermissionsAsync();
-    if (!permission.granted) return { status: 'denied' };
-    return convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    if (source === 'camera') return takePhoto();
+    // The system's photo picker needs no permission.
+    return convertResult(await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
   },
 
   async getPendingPhotoUri() {

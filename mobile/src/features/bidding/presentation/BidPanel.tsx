@@ -7,6 +7,7 @@ import { describeError } from '@/core/i18n/describeError';
 import { spacing } from '@/core/theme/theme';
 import { Banner } from '@/shared/components/Banner';
 import { BottomPanel } from '@/shared/components/BottomPanel';
+import { ScrollFrame } from '@/shared/components/ScrollFrame';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
@@ -59,28 +60,33 @@ export function BidPanel({ request }: { request: RideRequest }): ReactNode {
       onAccessibilityEscape={handleSkip}
       style={[styles.panel, isGuarded && styles.guarded]}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-        onLayout={() => inputRef.current?.isFocused() && scrollToFare()}
-        contentContainerStyle={styles.content}
-      >
-        <RequestDetails request={request} pickupRoute={pickupRoute} />
-        <View onLayout={handleFareLayout}>
-          {isAtBidLimit ? (
-            <BidLimitList />
-          ) : (
-            <FareControls
-              request={request}
-              pickupRoute={pickupRoute}
-              field={field}
-              inputRef={inputRef}
-            />
-          )}
-        </View>
-      </ScrollView>
+      <ScrollFrame hasFooter style={styles.scrollFrame}>
+        {(scrollProps) => (
+          <ScrollView
+            {...scrollProps}
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            onLayout={() => inputRef.current?.isFocused() && scrollToFare()}
+            contentContainerStyle={styles.content}
+          >
+            <RequestDetails request={request} pickupRoute={pickupRoute} />
+            <View onLayout={handleFareLayout}>
+              {isAtBidLimit ? (
+                <BidLimitList />
+              ) : (
+                <FareControls
+                  request={request}
+                  pickupRoute={pickupRoute}
+                  field={field}
+                  inputRef={inputRef}
+                />
+              )}
+            </View>
+          </ScrollView>
+        )}
+      </ScrollFrame>
       {submission.error && <Banner tone="danger" message={describeError(submission.error)} />}
       <AlertActions
         fareLkr={field.fareLkr}
@@ -96,5 +102,7 @@ export function BidPanel({ request }: { request: RideRequest }): ReactNode {
 const styles = StyleSheet.create({
   panel: { paddingTop: spacing.md },
   guarded: { pointerEvents: 'none' },
-  content: { gap: spacing.md },
+  // The scroll bar lies in the panel's padding, where it covers no control.
+  scrollFrame: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

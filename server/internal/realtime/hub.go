@@ -78,8 +78,12 @@ func (h *Hub) Close() {
 
 func (h *Hub) listSockets(driverID uuid.UUID) []*socket.Socket {
 	namespace := h.server.Sockets()
+	socketIDs, hasRoom := namespace.Adapter().Rooms().Load(getRoom(driverID))
+	if !hasRoom {
+		return nil
+	}
 	var clients []*socket.Socket
-	for _, socketID := range namespace.Adapter().Sockets(types.NewSet(getRoom(driverID))).Keys() {
+	for _, socketID := range socketIDs.Keys() {
 		if client, ok := namespace.Sockets().Load(socketID); ok {
 			clients = append(clients, client)
 		}

@@ -18,6 +18,8 @@ const (
 	usageSampleInterval = 5 * time.Millisecond
 	// heapToleranceMiB covers the bounded caches: pooled connections, statements, sessions and buffers.
 	heapToleranceMiB = 6
+	// goroutineTolerance covers the sample itself: Prometheus starts up to one goroutine per collector.
+	goroutineTolerance = 6
 )
 
 type resourceUsage struct {
@@ -55,7 +57,8 @@ func (s *system) waitForIdleUsage(ctx context.Context) (actual resourceUsage, er
 	apiclient.LocalHTTPClient.CloseIdleConnections()
 	err = harness.WaitUntil(ctx, idleTimeout, func() (_ bool, err error) {
 		actual, err = s.readResourceUsage(ctx)
-		return actual.goroutineCount <= s.idleUsage.goroutineCount && actual.heapMiB <= s.idleUsage.heapMiB+heapToleranceMiB, err
+		return actual.goroutineCount <= s.idleUsage.goroutineCount+goroutineTolerance &&
+			actual.heapMiB <= s.idleUsage.heapMiB+heapToleranceMiB, err
 	})
 	if err != nil {
 		return actual, fmt.Errorf("server has %s, but had %s when idle: %w", actual, s.idleUsage, err)

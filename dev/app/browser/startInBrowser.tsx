@@ -11,6 +11,8 @@ import { APP_STARTED_MESSAGE, DesktopSimulator } from './DesktopSimulator';
 import { SystemBars } from './SystemBars';
 
 const MIN_DESKTOP_WIDTH_PX = 820;
+/** A phone draws no focus ring around a text input. */
+const INPUT_CSS = 'input { outline: none; }';
 
 /** Starts the app, or in a wide window the page that frames it. Returns the root element. */
 export function startInBrowser(): ReactNode {
@@ -29,6 +31,7 @@ export function startInBrowser(): ReactNode {
   const hasDrawer = !isFramed && !options.isPanelHidden;
   return (
     <>
+      <style>{INPUT_CSS}</style>
       <App services={services} />
       {hasSystemBars && <SystemBars />}
       {hasDrawer && <PanelDrawer phone={window.fakePhone} apiUrl={options.apiUrl} />}

@@ -42,7 +42,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
           </Text>
         )}
         {message !== undefined && <Text variant="small">{message}</Text>}
-        {action && <Button variant="text" style={styles.action} {...action} />}
+        {action && <Button variant="text" align="left" style={styles.action} {...action} />}
       </View>
     </View>
   );

@@ -33,6 +33,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   /** Replaces the label's colour, as in a destructive `outline` or `text` button. */
   color?: ColorName;
+  /** Aligns the lines of a label that wraps. */
+  align?: 'left' | 'center';
   icon?: IconName;
   haptic?: Haptic;
   /** 48 dp high instead of 56. A `text` button always is. */
@@ -50,6 +52,7 @@ export function Button({
   onPress,
   variant = 'primary',
   color,
+  align = 'center',
   icon,
   haptic,
   isCompact = variant === 'text',
@@ -84,7 +87,7 @@ export function Button({
       <Text
         variant={isCompact || !fill ? 'bodyStrong' : 'largeStrong'}
         color={content}
-        align="center"
+        align={align}
         style={styles.label}
       >
         {label}

@@ -109,7 +109,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -60,7 +60,7 @@ test('a restart after the code has expired shows the number again', async () => 
 test('an earlier code signs in when a new one is refused by the rate limit', async () => {
   const { services } = await requestCode(refuseWith(429, 'rate_limited'));
 
-  await pressControl('button', 'I already have a code');
+  await pressControl('button', 'I have a code');
   await typeText('6-digit code', '482913');
 
   expect(services.auth.store.getState().status).toBe('signed_in');

@@ -52,7 +52,7 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
         <Text
           variant="captionStrong"
           color={syncColor}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           style={styles.syncLabel}
         >
           {t(isUnsynced ? 'tripSummary.unsynced' : 'tripSummary.synced')}

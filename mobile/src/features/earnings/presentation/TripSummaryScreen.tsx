@@ -49,8 +49,8 @@ export function TripSummaryScreen(): ReactNode {
                 dropoffLabel={trip.dropoff.label}
                 maxLineCount={isCompact ? 1 : 2}
               />
-              <TripStats trip={trip} variant="muted" />
               <FareBreakdown trip={trip} isCompact={isCompact} />
+              <TripStats trip={trip} variant="muted" />
               <TodayTotal />
             </View>
           </ScrollView>
@@ -94,7 +94,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   compactPanel: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  // Aligns with the rows inside the breakdown's border.
-  todayTotal: { paddingHorizontal: spacing.lg + 1 },
+  todayTotal: { paddingHorizontal: spacing.lg },
   footer: { padding: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.surface },
 }));

@@ -6,7 +6,6 @@ import { getDistanceM } from '@/core/geo/geometry';
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
-import { getMaxFontScale } from '@/core/theme/typography';
 import { useServerClock } from '@/core/time/serverClock';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
 import { Skeleton } from '@/shared/components/Skeleton';
@@ -14,6 +13,9 @@ import { Text } from '@/shared/components/Text';
 
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
+
+/** Keeps the distance on the first line at 320 dp. */
+const MAX_DISTANCE_FONT_SCALE = 1.15;
 
 interface Summary {
   /** Absent while the route is loading. */
@@ -74,7 +76,7 @@ export function LegSummary({ leg, destination, trailing }: LegSummaryProps): Rea
             <Text
               variant="bodyStrong"
               color="textSecondary"
-              maxFontSizeMultiplier={getMaxFontScale('figure')}
+              maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
             >
               {distance}
             </Text>

@@ -39,7 +39,10 @@ export function NavigationMap({
   const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
   const vehicle = getMapVehicle(fix, guidance);
   const route = hasFetchFailed && !roadRoute ? getStraightRoute(vehicle, destination) : roadRoute;
-  const camera = getMapCamera(cameraMode, { guidance, vehicle, route, destination });
+  // Without a new route, the driver needs to see the old one to find the way back to it.
+  const hasRerouteFailed = guidance?.isOffRoute && hasFetchFailed;
+  const mode = hasRerouteFailed && cameraMode === 'follow' ? 'overview' : cameraMode;
+  const camera = getMapCamera(mode, { guidance, vehicle, route, destination });
 
   return (
     <MapView

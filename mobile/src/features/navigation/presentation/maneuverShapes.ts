@@ -40,7 +40,10 @@ export const MANEUVER_SHAPES: Record<Maneuver, ManeuverShape> = {
     tip: STRAIGHT.tip,
     otherRoadPath: 'M36 43c0-11-12-10-12-21',
   },
-  roundabout: { path: 'M22 44V36A16 16 0 1 1 37 25.5L35 32M31.5 24.5L35 32.5L43 28.5Z' },
+  roundabout: {
+    path: 'M22 44V36A16 16 0 1 1 37 25.5L35 32M31.5 24.5L35 32.5L43 28.5Z',
+    otherRoadPath: 'M38 20A16 16 0 0 1 22 36',
+  },
   arrive: {
     path: 'M24 43S10 30 10 19a14 14 0 0 1 28 0C38 30 24 43 24 43ZM22 19a2 2 0 0 0 4 0a2 2 0 0 0-4 0',
   },

@@ -1,5 +1,11 @@
 import { flushPromises } from '@test/launchApp';
-import { driveThrough, launchOnRoute, parkAt, PICKUP_WAYPOINT } from '@test/launchOnRoute';
+import {
+  driveThrough,
+  launchOnRoute,
+  parkAt,
+  PICKUP_WAYPOINT,
+  WRONG_TURN_WAYPOINTS,
+} from '@test/launchOnRoute';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
@@ -114,6 +120,16 @@ test('a fix 8 m farther on gives the map no new line', async () => {
   await act(() => parkAt(app, [0, 8]));
 
   expect(getMapProps(app).route).toBe(expected);
+});
+
+test('after a wrong turn without signal the camera frames the old route', async () => {
+  const app = await renderTrip();
+  await act(async () => app.server.setReachable(false));
+
+  await act(() => driveThrough(app, ...WRONG_TURN_WAYPOINTS));
+
+  const { camera, route } = getMapProps(app);
+  expect(camera).toEqual({ mode: 'fit', locations: expect.arrayContaining(route.path) });
 });
 
 test('the camera follows again some time after a drag', async () => {

@@ -21,7 +21,7 @@ export function WinBanner({ trip }: { trip: Trip }): ReactNode {
 
   const vehicle = vehicleType && (
     <Animated.View entering={FadeInLeft.delay(VEHICLE_DELAY_MS)}>
-      <VehicleIllustration vehicleType={vehicleType} width={76} />
+      <VehicleIllustration vehicleType={vehicleType} width={68} />
     </Animated.View>
   );
 

@@ -34,7 +34,8 @@ export function createCuttableNetwork(
         queueMicrotask(reportCut);
         return this;
       }
-      this.stopWatching = watchCondition(phone, 'isNetworkCut', reportCut);
+      // A transport that opens as a cut ends is still notified of that change.
+      this.stopWatching = watchCondition(phone, 'isNetworkCut', () => isCut() && reportCut());
       return super.doOpen();
     }
 

@@ -77,7 +77,7 @@ test('driving from the panel moves the driver on the server', async ({
   await app.open(driver, { speedKmh: 80 });
   await openPanel(page);
 
-  await page.getByRole('button', { name: 'Drive the route' }).click();
+  await page.getByRole('button', { name: 'Drive to stop' }).click();
 
   async function getDistanceFromStartM() {
     const pings = await operator.listTripPings(trip.id);

@@ -10,6 +10,9 @@ import { ConditionChoice, ConditionToggle } from './conditionControls';
 import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
 import { usePanel } from './panelContext';
 
+/** The server's track filter discards pings that imply more than 90 km/h. */
+const SPEEDS_KMH = [20, 40, 60, 80];
+
 function getNextStop(trip: Trip | null): Stop | undefined {
   if (!trip || !isTripActive(trip)) return undefined;
   return trip.state === 'in_progress' ? trip.dropoff : trip.pickup;
@@ -29,10 +32,7 @@ export function DriveSection(): ReactNode {
         <Label variant="smallStrong">{nextStop?.label ?? 'None'}</Label>
       </Row>
       <ButtonGroup>
-        <ActionButton
-          label="Drive the route"
-          action={nextStop && (() => phone.driveTo(nextStop))}
-        />
+        <ActionButton label="Drive to stop" action={nextStop && (() => phone.driveTo(nextStop))} />
         <ActionButton
           label="Take a wrong turn"
           action={nextStop && (() => phone.takeWrongTurn(nextStop))}
@@ -44,7 +44,7 @@ export function DriveSection(): ReactNode {
       <ConditionChoice
         label="Speed, km/h"
         name="speedKmh"
-        options={[20, 40, 80, 120].map((speedKmh) => [speedKmh, String(speedKmh)])}
+        options={SPEEDS_KMH.map((speedKmh) => [speedKmh, String(speedKmh)])}
       />
       <ConditionChoice
         label="GPS signal"

@@ -4,7 +4,7 @@ import type { RouteStep } from '@/core/http/generated/types.gen';
 import { expect, test } from '../support/screenshotTest';
 import { ROUTE_URL_PATTERN } from '../support/TripScreen';
 
-/** The town's routes lack these maneuvers, so they replace the first turn of a real route. */
+/** The route to the pickup lacks these maneuvers, so each is inserted before its first turn. */
 const RARE_STEPS: Record<string, Partial<RouteStep>> = {
   roundabout: { maneuver: 'roundabout', roundaboutExit: 2, roadName: 'A9' },
   'u-turn': { maneuver: 'u_turn', roadName: '' },

@@ -28,11 +28,11 @@ export function requireGo(): void {
 
 /** Returns the path of the Chromium executable. */
 export function requireChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  if (CHROMIUM_PATH) {
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
     return (
-      findExecutable(CHROMIUM_PATH) ??
-      exitWithMessage(`CHROMIUM_PATH="${CHROMIUM_PATH}" must name Chromium's executable.`)
+      findExecutable(configuredPath) ??
+      exitWithMessage(`CHROMIUM_PATH="${configuredPath}" must name Chromium's executable.`)
     );
   }
   return (

@@ -74,12 +74,14 @@ function PanelSections(): ReactNode {
       </View>
       <View style={styles.column}>
         <DriveSection />
-        {isBrowser && <LogSection />}
-      </View>
-      <View style={styles.column}>
         <PhoneSection />
-        {isBrowser && <PermissionsSection />}
       </View>
+      {isBrowser && (
+        <View style={styles.column}>
+          <PermissionsSection />
+          <LogSection />
+        </View>
+      )}
     </View>
   );
 }

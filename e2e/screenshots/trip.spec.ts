@@ -19,6 +19,7 @@ const LONG_VALUES = {
 
 test('the win', async ({ app, capture, driver, page, passenger, t, tripScreen }) => {
   const bid = await driver.createOpenBid();
+  await page.clock.install();
   await app.open(driver);
   await page.clock.setFixedTime(Date.now());
   await passenger.acceptBid(bid.id);

@@ -31,7 +31,7 @@ const VARIANTS: Variant[] = [
 /** Returns the variants that SCREENSHOT_VARIANTS lists, or all. Only main states get large text. */
 export function selectVariants(isMain: boolean): Variant[] {
   const allNames = VARIANTS.map(({ name }) => name);
-  const names = process.env.SCREENSHOT_VARIANTS?.match(/[^,\s]+/g) ?? allNames;
+  const names: string[] = process.env.SCREENSHOT_VARIANTS?.match(/[^,\s]+/g) ?? allNames;
   const unknownName = names.find((name) => !allNames.includes(name));
   if (unknownName) {
     throw new Error(`SCREENSHOT_VARIANTS has "${unknownName}"; use any of ${allNames.join(', ')}.`);

@@ -32,7 +32,9 @@ export function AvailabilityHeading({ driver }: { driver: Driver }): ReactNode {
   if (!isPhoneReady) return <Heading title={t('home.online.title')} />;
 
   const vehicle = t(`vehicle.${driver.vehicleType}`);
-  const message = t('home.online.ready', { vehicle, plate: driver.plate });
+  // No-break spaces and a word joiner keep the plate on one line.
+  const plate = driver.plate.replaceAll(' ', '\u00A0').replace('-', '-\u2060');
+  const message = t('home.online.ready', { vehicle, plate });
   return <Heading title={t('home.online.title')} icon="volume-high" message={message} />;
 }
 

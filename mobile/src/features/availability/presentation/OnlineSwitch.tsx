@@ -93,7 +93,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
   // The label is centred in the track unless it needs the side that the thumb has left.
   spacer: { width: THUMB_SPACE },
   vacantSpacer: { flexShrink: 1 },
-  label: { maxWidth: '70%' },
+  label: { flexShrink: 0, maxWidth: '70%' },
   thumb: {
     position: 'absolute',
     left: TRACK_PADDING,

@@ -25,14 +25,14 @@ export function AlertHeader({ alert }: { alert: RequestAlert }): ReactNode {
       style={styles.header}
     >
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" color="onBrand">
+        <Text role="heading" variant="heading" color="onBrand" maxFontSizeMultiplier={1.3}>
           {t(`alert.title.${alert.request.vehicleType}`)}
         </Text>
         <Text
           aria-live="polite"
           variant={hasQueue ? 'smallStrong' : 'small'}
           color={hasQueue ? 'accent' : 'onBrandSecondary'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.1}
         >
           {hasQueue ? t('alert.queued', { count: queuedCount }) : t('alert.subtitle')}
         </Text>

@@ -80,7 +80,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     fontSize,
     color: colors.text,
     textAlign: 'center',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

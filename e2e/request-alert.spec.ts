@@ -3,6 +3,8 @@ import { ruler, toLocation, toPoint } from '@/core/geo/geometry';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ app, driver, page }) => {
+  // Installed on a loaded page, the clock briefly reads 1970, and the app may calibrate against it.
+  await page.clock.install();
   await driver.goOnline();
   await app.open(driver);
   await expect(page.getByRole('switch')).toBeChecked();

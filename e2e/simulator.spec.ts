@@ -86,6 +86,25 @@ test('driving from the panel moves the driver on the server', async ({
   await expect.poll(getDistanceFromStartM).toBeGreaterThan(20);
 });
 
+test('dismissing the notification stops the ringtone', async ({
+  app,
+  driver,
+  page,
+  passenger,
+  phone,
+}) => {
+  await driver.goOnline();
+  await app.open(driver);
+  await expect(page.getByRole('switch')).toBeChecked();
+  await phone.setConditions({ isForeground: false });
+  await passenger.sendRequest();
+  await expect.poll(() => phone.isRinging()).toBe(true);
+
+  await phone.dismissNotification();
+
+  expect(await phone.isRinging()).toBe(false);
+});
+
 test('a network cut closes the socket', async ({ app, driver, phone }) => {
   await app.open(driver);
 

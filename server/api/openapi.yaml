@@ -318,9 +318,23 @@ paths:
       summary: Computes a route for the driver's vehicle type.
       security: [{ driverToken: [] }]
       parameters:
-        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/CoordinatePair' } }
-        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/CoordinatePair' } }
-        - { name: heading, in: query, schema: { type: number, format: double, minimum: 0, maximum: 360 } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/CoordinatePair' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/CoordinatePair' },
+          }
+        - {
+            name: heading,
+            in: query,
+            schema: { type: number, format: double, minimum: 0, maximum: 360 },
+          }
       responses:
         '200':
           description: OK
@@ -334,7 +348,12 @@ paths:
       summary: Returns the totals of a period and one page of its trips, newest first.
       security: [{ driverToken: [] }]
       parameters:
-        - { name: range, in: query, required: true, schema: { $ref: '#/components/schemas/EarningsRange' } }
+        - {
+            name: range,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/EarningsRange' },
+          }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -869,7 +888,21 @@ components:
     ReviewFlag: { type: string, enum: [duplicate_plate, rooted_device, deleted_with_block_or_debt] }
     Driver:
       type: object
-      required: [id, phone, name, vehicleType, plate, photoUrl, status, online, declineStreak, cancellationTimes, submittedAt, version]
+      required:
+        [
+          id,
+          phone,
+          name,
+          vehicleType,
+          plate,
+          photoUrl,
+          status,
+          online,
+          declineStreak,
+          cancellationTimes,
+          submittedAt,
+          version,
+        ]
       properties:
         id: { type: string, format: uuid }
         phone: { type: string, example: '+94771234567' }
@@ -944,7 +977,24 @@ components:
         defaultLkr: { $ref: '#/components/schemas/FareLkr' }
     RideRequest:
       type: object
-      required: [id, passengerFirstName, passengerVerified, passengerPhoneMasked, pickup, dropoff, vehicleType, createdAt, expiresAt, status, distanceKm, durationMin, polyline, isApproximate, suggestedFare]
+      required:
+        [
+          id,
+          passengerFirstName,
+          passengerVerified,
+          passengerPhoneMasked,
+          pickup,
+          dropoff,
+          vehicleType,
+          createdAt,
+          expiresAt,
+          status,
+          distanceKm,
+          durationMin,
+          polyline,
+          isApproximate,
+          suggestedFare,
+        ]
       properties:
         id: { type: string, format: uuid }
         passengerFirstName: { type: string }
@@ -1050,7 +1100,27 @@ components:
       description: >-
         Until completion, distanceKm, durationMin and routePolyline describe the planned route. A
         cancelled trip keeps fareLkr, and its commissionLkr and netLkr are 0.
-      required: [id, requestId, driverId, passengerFirstName, passengerVerified, pickup, dropoff, fareLkr, commissionRate, commissionLkr, netLkr, state, distanceKm, pickupDistanceKm, durationMin, routePolyline, timestamps, version]
+      required:
+        [
+          id,
+          requestId,
+          driverId,
+          passengerFirstName,
+          passengerVerified,
+          pickup,
+          dropoff,
+          fareLkr,
+          commissionRate,
+          commissionLkr,
+          netLkr,
+          state,
+          distanceKm,
+          pickupDistanceKm,
+          durationMin,
+          routePolyline,
+          timestamps,
+          version,
+        ]
       properties:
         id: { type: string, format: uuid }
         requestId: { type: string, format: uuid }
@@ -1136,7 +1206,23 @@ components:
 
     Maneuver:
       type: string
-      enum: [depart, straight, slight_left, left, sharp_left, slight_right, right, sharp_right, u_turn, keep_left, keep_right, merge, roundabout, arrive]
+      enum:
+        [
+          depart,
+          straight,
+          slight_left,
+          left,
+          sharp_left,
+          slight_right,
+          right,
+          sharp_right,
+          u_turn,
+          keep_left,
+          keep_right,
+          merge,
+          roundabout,
+          arrive,
+        ]
     RouteStep:
       type: object
       required: [text, distanceM, lat, lng, maneuver, roadName, polylineIndex]
@@ -1195,7 +1281,22 @@ components:
     EarningsTrip:
       type: object
       description: A finished trip without its route. All three amounts of a cancelled trip are 0.
-      required: [id, requestId, driverId, state, dropoffLabel, fareLkr, commissionRate, commissionLkr, netLkr, distanceKm, durationMin, timestamps, endedAt]
+      required:
+        [
+          id,
+          requestId,
+          driverId,
+          state,
+          dropoffLabel,
+          fareLkr,
+          commissionRate,
+          commissionLkr,
+          netLkr,
+          distanceKm,
+          durationMin,
+          timestamps,
+          endedAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         requestId: { type: string, format: uuid }
@@ -1214,7 +1315,8 @@ components:
     Earnings:
       type: object
       description: Totals and buckets cover the completed trips of the whole period, on every page.
-      required: [startsAt, endsAt, grossLkr, commissionLkr, netLkr, tripCount, drivenKm, buckets, trips]
+      required:
+        [startsAt, endsAt, grossLkr, commissionLkr, netLkr, tripCount, drivenKm, buckets, trips]
       properties:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time, description: Exclusive. }

@@ -29,14 +29,15 @@ RETURNING *;
 -- name: ListIdleDriverIDs :many
 SELECT id FROM drivers
 WHERE is_online
-    AND NOT EXISTS (SELECT 1 FROM trips WHERE driver_id = drivers.id AND ended_at IS NULL);
+    AND drivers.id NOT IN (SELECT driver_id FROM trips WHERE ended_at IS NULL);
 
 -- name: ListIdleDriverLocations :many
+-- NOT IN hashes the active trips. With outdated statistics, NOT EXISTS compares every pair.
 SELECT id, last_lat::double precision AS lat, last_lng::double precision AS lng FROM drivers
 WHERE is_online
     AND drivers.vehicle_type = @vehicle_type
     AND last_location_at IS NOT NULL
-    AND NOT EXISTS (SELECT 1 FROM trips WHERE driver_id = drivers.id AND ended_at IS NULL);
+    AND drivers.id NOT IN (SELECT driver_id FROM trips WHERE ended_at IS NULL);
 
 -- name: ListDriverIDsWithExpiredBlock :many
 SELECT id FROM drivers WHERE blocked_until <= @now::timestamptz AND deleted_at IS NULL;

@@ -15,9 +15,8 @@ import { radii, spacing } from '@/core/theme/theme';
 import { playHaptic } from '../haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { THUMB_OUTER_SIZE, TRACK_PADDING, TrackThumb } from './TrackThumb';
 
-const THUMB_SIZE = 52;
-const TRACK_PADDING = 6;
 const CONFIRM_FRACTION = 0.75;
 
 interface SlideButtonProps {
@@ -34,7 +33,7 @@ export function SlideButton({
   onConfirm,
 }: SlideButtonProps): ReactNode {
   const styles = useStyles();
-  const maxOffset = useSharedValue(THUMB_SIZE);
+  const maxOffset = useSharedValue(THUMB_OUTER_SIZE);
   const offset = useSharedValue(0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const labelStyle = useAnimatedStyle(() => ({
@@ -52,7 +51,7 @@ export function SlideButton({
   }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    maxOffset.set(nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING);
+    maxOffset.set(nativeEvent.layout.width - THUMB_OUTER_SIZE);
   }
 
   const panGesture = Gesture.Pan()
@@ -79,37 +78,26 @@ export function SlideButton({
         style={styles.track}
       >
         <Animated.View style={labelStyle}>
-          <Text variant="largeStrong" color="onAccent" align="center">
+          <Text variant="largeStrong" color="onAccent" align="center" maxFontSizeMultiplier={1.5}>
             {label}
           </Text>
         </Animated.View>
-        <Animated.View style={[styles.thumb, thumbStyle]}>
+        <TrackThumb style={thumbStyle}>
           <Icon name="arrow-forward" size={26} color="onThumb" />
-        </Animated.View>
+        </TrackThumb>
       </Pressable>
     </GestureDetector>
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   track: {
     justifyContent: 'center',
-    minHeight: THUMB_SIZE + 2 * TRACK_PADDING,
+    minHeight: THUMB_OUTER_SIZE,
     paddingVertical: TRACK_PADDING,
-    paddingLeft: THUMB_SIZE + 2 * TRACK_PADDING,
+    paddingLeft: THUMB_OUTER_SIZE,
     paddingRight: spacing.xl,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
-  },
-  thumb: {
-    position: 'absolute',
-    left: TRACK_PADDING,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radii.pill,
-    backgroundColor: colors.thumb,
-    boxShadow: shadows.control,
   },
 }));

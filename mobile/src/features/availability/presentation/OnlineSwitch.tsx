@@ -1,20 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
+import { THUMB_OUTER_SIZE, TRACK_PADDING, TrackThumb } from '@/shared/components/TrackThumb';
 
 import type { AvailabilityState } from '../application/availabilityService';
-
-const THUMB_SIZE = 52;
-const TRACK_PADDING = 6;
-const THUMB_SPACE = THUMB_SIZE + 2 * TRACK_PADDING;
 
 const TRACK_COLORS = {
   offline: { fill: 'primary', content: 'onPrimary' },
@@ -38,12 +34,11 @@ export function OnlineSwitch({
   onPress,
 }: OnlineSwitchProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
-  const [trackWidth, setTrackWidth] = useState(THUMB_SPACE);
+  const [trackWidth, setTrackWidth] = useState(THUMB_OUTER_SIZE);
   const { fill, content } = TRACK_COLORS[isBlocked ? 'blocked' : status];
   const isOnline = status === 'online';
-  const thumbOffset = isOnline ? trackWidth - THUMB_SPACE : 0;
+  const thumbOffset = isOnline ? trackWidth - THUMB_OUTER_SIZE : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(thumbOffset) }],
   }));
@@ -70,39 +65,28 @@ export function OnlineSwitch({
         {t(`home.toggle.${status}`)}
       </Text>
       <View style={[styles.spacer, !isOnline && styles.vacantSpacer]} />
-      <Animated.View style={[styles.thumb, thumbStyle]}>
+      <TrackThumb style={thumbStyle}>
         {status === 'going_online' ? (
           <ActivityIndicator aria-hidden color={colors.onThumb} />
         ) : (
           <Icon name={isBlocked ? 'lock-closed' : 'power'} size={26} color="onThumb" />
         )}
-      </Animated.View>
+      </TrackThumb>
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
+const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: THUMB_SPACE,
+    minHeight: THUMB_OUTER_SIZE,
     paddingVertical: TRACK_PADDING,
     borderRadius: radii.pill,
   },
   // The label is centred in the track unless it needs the side that the thumb has left.
-  spacer: { width: THUMB_SPACE },
+  spacer: { width: THUMB_OUTER_SIZE },
   vacantSpacer: { flexShrink: 1 },
   label: { flexShrink: 0, maxWidth: '70%' },
-  thumb: {
-    position: 'absolute',
-    left: TRACK_PADDING,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radii.pill,
-    backgroundColor: colors.thumb,
-    boxShadow: shadows.control,
-  },
-}));
+});

@@ -23,7 +23,7 @@ export function PassengerRow({ name, isVerified, detail, trailing }: PassengerRo
       <InitialAvatar name={name} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
           {isVerified && (

@@ -27,7 +27,7 @@ export function WaitHeader({ passengerName, waitStartedAt }: WaitHeaderProps): R
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading">
           {t('trip.waiting.title', { name: passengerName })}
         </Text>
         <Text variant="small" color="textSecondary">

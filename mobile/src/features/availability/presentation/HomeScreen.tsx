@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
           {isReconnecting && (
             <Badge
               isFloating
-              tone="warning"
+              tone="accent"
               icon="cloud-offline"
               label={t('common.reconnecting')}
             />

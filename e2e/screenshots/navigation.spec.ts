@@ -39,7 +39,7 @@ test('without a route', async ({ app, capture, driver, page, phone, t, tripScree
   await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
   await driver.createTrip();
   await app.open(driver, { locationServices: 'refused' });
-  await expect(page.getByText(t('navigation.locating'))).toBeVisible();
+  await expect(page.getByText(t('navigation.locating')).filter({ visible: true })).toBeVisible();
   await capture('navigation/gps-off');
 
   await phone.setConditions({ locationServices: 'granted' });

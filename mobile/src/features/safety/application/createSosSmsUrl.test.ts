@@ -11,12 +11,12 @@ test('the SMS has the plate and the timed position', () => {
   const fix = buildFix(PICKUP, { at: Date.parse('2027-01-08T09:41:00+05:30') });
 
   expect(getBody(createSosSmsUrl(buildDriver(), fix))).toMatch(
-    /CP AAB-4821\. My position at 9:41\sam: https:\/\/maps\.google\.com\/\?q=7\.369782,80\.615203$/,
+    /CP AAB-4821\. My location at 9:41\sam: https:\/\/maps\.google\.com\/\?q=7\.369782,80\.615203$/,
   );
 });
 
 test('without a fix, the SMS says that the position is unknown', () => {
-  expect(getBody(createSosSmsUrl(buildDriver(), null))).toContain('can’t find my position');
+  expect(getBody(createSosSmsUrl(buildDriver(), null))).toContain('can’t find my location');
 });
 
 test('URL syntax in a name stays text', () => {

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
+import { hasErrorCode } from '@/core/http/apiError';
 import type { Driver, RoadClosure, Settings, Snapshot } from '@/core/http/generated/types.gen';
 import { zSnapshot } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
@@ -54,6 +55,8 @@ export function createAccountService(
     draft: null,
   });
   const deletions = createEmitter();
+  /** True from an unanswered DELETE /me until a snapshot shows that the account still exists. */
+  let isDeletionUnconfirmed = false;
 
   function applyDriver(driver: Driver): void {
     const { driver: knownDriver, isApprovalUnseen } = store.getState();
@@ -68,6 +71,7 @@ export function createAccountService(
   }
 
   function applySnapshot({ driver, settings, roadClosures }: Snapshot): void {
+    isDeletionUnconfirmed = false;
     if (driver) applyDriver(driver);
     store.setState({ settings, roadClosures });
   }
@@ -83,11 +87,26 @@ export function createAccountService(
 
   function deleteAccount(): Promise<void> {
     return auth.endSession(async () => {
-      await api.send({ method: 'DELETE', url: '/me' });
-      deletions.emit();
-      showToast(i18n.t('account.deletion.done'));
+      try {
+        await api.send({ method: 'DELETE', url: '/me' });
+      } catch (error) {
+        if (hasErrorCode(error, 'network_unavailable')) isDeletionUnconfirmed = true;
+        throw error;
+      }
+      confirmDeletion();
     });
   }
+
+  function confirmDeletion(): void {
+    isDeletionUnconfirmed = false;
+    deletions.emit();
+    showToast(i18n.t('account.deletion.done'));
+  }
+
+  // When the response to a deletion was lost, the refusal of the token confirms it.
+  auth.store.subscribe(({ status }) => {
+    if (status === 'signed_out' && isDeletionUnconfirmed) confirmDeletion();
+  });
 
   return {
     store,

@@ -40,12 +40,7 @@ export function HomeScreen(): ReactNode {
             <SosButton />
           </View>
           {isReconnecting && (
-            <Badge
-              isFloating
-              tone="accent"
-              icon="cloud-offline"
-              label={t('common.reconnecting')}
-            />
+            <Badge isFloating tone="accent" icon="cloud-offline" label={t('common.reconnecting')} />
           )}
         </View>
       </View>

@@ -5,6 +5,8 @@ const PLACEHOLDER_PATTERN = /{{[^}]+}}/g;
 /** Markup, product names, and capitals such as GPS or a plate, which stay in Latin script. */
 const UNTRANSLATED_PATTERN =
   /<[^>]+>|AkuHire|OpenStreetMap|Android|Google|Valhalla|ODbL|\b[A-Z]+\b/g;
+/** Android's own labels, quoted beside their translation for a phone that is set to English. */
+const ANDROID_LABEL_PATTERN = /\((Allow|Autostart|No restrictions)\)/g;
 
 function flattenCatalog(section: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(section).flatMap(([name, value]) =>
@@ -25,7 +27,11 @@ function getPlaceholders(entries: [string, string][]) {
 }
 
 function hasEnglishText(text: string) {
-  return /[a-z]/.test(text.replace(PLACEHOLDER_PATTERN, '').replace(UNTRANSLATED_PATTERN, ''));
+  const translatedText = text
+    .replace(PLACEHOLDER_PATTERN, '')
+    .replace(UNTRANSLATED_PATTERN, '')
+    .replace(ANDROID_LABEL_PATTERN, '');
+  return /[a-z]/.test(translatedText);
 }
 
 const englishEntries = flattenCatalog(catalogs.en.translation);

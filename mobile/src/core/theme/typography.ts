@@ -59,6 +59,12 @@ function detectScript(text: string): Script {
   return LATIN;
 }
 
+/** Splits text that has both Tamil and Sinhala into runs that one font can draw. */
+export function splitByScript(text: string): string[] {
+  if (detectScript(text) !== TAMIL) return [text];
+  return text.split(/([\u0D80-\u0DFF][\u200D \u0D80-\u0DFF]*)/);
+}
+
 /**
  * Returns the font of `variant` for the script of `text`. The interface's language does not
  * decide it, because names of people and stops arrive in any script.

@@ -6,6 +6,7 @@ import { radii, spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
 
 import { Button, type ButtonProps } from './Button';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -34,7 +35,9 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon ?? defaultIcon} color={content} />
+      <FirstLineSlot variant={title === undefined ? 'small' : 'bodyStrong'}>
+        <Icon name={icon ?? defaultIcon} color={content} />
+      </FirstLineSlot>
       <View style={styles.texts}>
         {title !== undefined && (
           <Text variant="bodyStrong" color={content}>

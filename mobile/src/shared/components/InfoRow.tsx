@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/core/theme/colors';
 import { spacing } from '@/core/theme/theme';
 
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -26,7 +27,9 @@ export function InfoRow({
 }: InfoRowProps): ReactNode {
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} color={iconColor} />
+      <FirstLineSlot variant="bodyStrong">
+        <Icon name={icon} color={iconColor} />
+      </FirstLineSlot>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="small" color="textSecondary">

@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
 
+import { FirstLineSlot } from './FirstLineSlot';
 import { StopMarker, type StopKind } from './StopMarker';
 import { Text } from './Text';
 
@@ -57,7 +58,9 @@ function StopRow({ kind, label, detail, maxLineCount }: StopRowProps): ReactNode
   return (
     <View style={styles.row}>
       <View>
-        <StopMarker kind={kind} />
+        <FirstLineSlot variant="bodyStrong">
+          <StopMarker kind={kind} />
+        </FirstLineSlot>
         {isPickup && <DottedLine />}
       </View>
       <View style={[styles.texts, isPickup && styles.pickupTexts]}>

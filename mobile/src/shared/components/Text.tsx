@@ -6,7 +6,12 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '@/core/theme/colors';
-import { getMaxFontScale, getTextStyle, type TextVariant } from '@/core/theme/typography';
+import {
+  getMaxFontScale,
+  getTextStyle,
+  splitByScript,
+  type TextVariant,
+} from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -34,6 +39,7 @@ export function Text({
   // Android limits the font size to `maxScale` but not the line height, so both are scaled here.
   const isScaleLimited = allowFontScaling && fontScale > maxScale;
   const textStyle = getTextStyle(variant, plainText, isScaleLimited ? maxScale : 1);
+  const runs = typeof children === 'string' ? splitByScript(children) : [];
 
   return (
     <NativeText
@@ -42,7 +48,15 @@ export function Text({
       style={[textStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >
-      {children}
+      {runs.length > 1 ? renderRuns(runs, variant) : children}
     </NativeText>
   );
+}
+
+function renderRuns(runs: string[], variant: TextVariant): ReactNode {
+  return runs.map((run, index) => (
+    <NativeText key={index} style={{ fontFamily: getTextStyle(variant, run).fontFamily }}>
+      {run}
+    </NativeText>
+  ));
 }

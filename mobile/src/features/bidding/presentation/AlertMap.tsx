@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useDevice } from '@/core/device/deviceContext';
 import type { MapCamera, MapRoute, MapViewProps } from '@/core/device/mapView';
@@ -25,20 +26,24 @@ export function AlertMap({ request }: { request: RideRequest }): ReactNode {
   const styles = useStyles();
   const { MapView } = useDevice();
   const tracking = useTracking();
+  const hasFix = useStore(tracking.store, (state) => state.fix !== null);
   // Following later fixes would keep the camera moving while the driver reads the map.
-  const [fix] = useState(() => tracking.store.getState().fix);
-  const [height, setHeight] = useState<number | null>(null);
+  const fix = useMemo(() => (hasFix ? tracking.store.getState().fix : null), [hasFix, tracking]);
+  const [height, setHeight] = useState(0);
   const { polyline, isApproximate } = request;
   const route = useMemo(
     () => ({ path: decodePolyline(polyline), isApproximate }),
     [polyline, isApproximate],
   );
-  const mapProps = height === null ? null : getMapProps(request, route, fix, height);
+  const mapProps = height < MIN_HEIGHTS.pickup ? null : getMapProps(request, route, fix, height);
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.frame}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.frame, mapProps && styles.land]}
+    >
       {mapProps && <MapView {...mapProps} />}
-      {mapProps?.route && (
+      {mapProps && (
         <View style={styles.credit}>
           <MapCredit />
         </View>
@@ -55,7 +60,6 @@ function getMapProps(
 ): MapViewProps {
   if (height < MIN_HEIGHTS.dropoff) {
     const camera: MapCamera = { mode: 'follow', center: pickup, headingDeg: 0, zoom: PICKUP_ZOOM };
-    if (height < MIN_HEIGHTS.pickup) return { camera, padding: PADDING };
     return { camera, padding: PADDING, route, pickup };
   }
   const vehicle =
@@ -80,7 +84,7 @@ const useStyles = createStyleHook(({ map }) => ({
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: map.land,
   },
+  land: { backgroundColor: map.land },
   credit: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + 2 },
 }));

@@ -40,11 +40,7 @@ export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
     <Card padding="none">
       <BidStatusBar request={request} bidStatus={isWithdrawn ? 'withdrawn' : openStatus} />
       <View style={styles.body}>
-        <StopList
-          pickupLabel={request.pickup.label}
-          dropoffLabel={request.dropoff.label}
-          maxLineCount={2}
-        />
+        <StopList pickupLabel={request.pickup.label} dropoffLabel={request.dropoff.label} />
         <View style={styles.footer}>
           <View accessible style={styles.amounts}>
             <Text

@@ -43,7 +43,7 @@ export function RequestDetails({ request, pickupRoute }: RequestDetailsProps): R
         pickupDetail={describePickup()}
         dropoffLabel={request.dropoff.label}
         dropoffDetail={t(tripKey, formatLeg(request))}
-        maxLineCount={2}
+        maxLineCount={3}
       />
     </>
   );

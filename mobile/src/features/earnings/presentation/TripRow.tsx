@@ -47,7 +47,6 @@ export function TripRow({ row, isFirstOfDay, isLastOfDay }: TripRowProps): React
             <Text
               variant="bodyStrong"
               color={isCancelled ? 'textSecondary' : 'text'}
-              numberOfLines={1}
               style={styles.dropoff}
             >
               {texts.dropoff}

@@ -47,7 +47,7 @@ export function TripSummaryScreen(): ReactNode {
               <StopList
                 pickupLabel={trip.pickup.label}
                 dropoffLabel={trip.dropoff.label}
-                maxLineCount={isCompact ? 1 : 2}
+                maxLineCount={3}
               />
               <FareBreakdown trip={trip} isCompact={isCompact} />
               <TripStats trip={trip} variant="muted" />

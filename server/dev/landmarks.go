@@ -18,6 +18,17 @@ const nearbyLandmarkCount = 5
 //go:embed landmarks.json
 var landmarksJSON []byte
 
+// mainRoad approximates the A9 through Akurana, from Ambatenna to Konakalagala, for the fake router.
+var mainRoad = []api.Location{
+	{Lat: 7.349762, Lng: 80.613910},
+	{Lat: 7.358269, Lng: 80.617558},
+	{Lat: 7.362158, Lng: 80.618030},
+	{Lat: 7.365095, Lng: 80.617188},
+	{Lat: 7.369314, Lng: 80.617231},
+	{Lat: 7.381098, Lng: 80.616131},
+	{Lat: 7.390424, Lng: 80.616640},
+}
+
 type landmarkList []api.Stop
 
 func loadLandmarks() (landmarkList, error) {

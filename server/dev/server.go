@@ -14,6 +14,7 @@ import (
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/routing"
+	"akuhire/server/internal/routing/routingtest"
 )
 
 const (
@@ -49,7 +50,7 @@ func newServer(ctx context.Context, config config, pool *pgxpool.Pool, clock clo
 }
 
 func newApplication(ctx context.Context, config config, pool *pgxpool.Pool, clock clock.Clock, sender *FakeSender) (*app.App, error) {
-	var router routing.Router = FakeRouter{}
+	var router routing.Router = &routingtest.FakeRouter{Road: mainRoad}
 	if config.ValhallaURL != "" {
 		router = routing.NewValhallaRouter(config.ValhallaURL)
 	}

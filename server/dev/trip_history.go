@@ -9,7 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"akuhire/server/api"
+	"akuhire/server/internal/db/dbtest"
 	"akuhire/server/internal/earnings"
 	"akuhire/server/internal/pricing"
 	"akuhire/server/internal/routing"
@@ -45,16 +45,17 @@ func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, optio
 	random := rand.New(rand.NewPCG(1, 1))
 	trips := scheduleTrips(random, f.clock.Now(), options)
 	for index := range trips {
-		if err := f.routeTrip(ctx, random, driver.VehicleType, &trips[index]); err != nil {
+		trip := &trips[index]
+		trip.DriverID, trip.VehicleType = driver.ID, driver.VehicleType
+		if err := f.routeTrip(ctx, random, trip); err != nil {
 			return err
 		}
-		trips[index].fareLkr = cmp.Or(options.FareLkr, trips[index].fareLkr)
+		trip.FareLkr = cmp.Or(options.FareLkr, trip.FareLkr)
 	}
 
-	basisPoints := pricing.ConvertToBasisPoints(f.Settings.Get().CommissionRate)
 	err = pgx.BeginFunc(ctx, f.Pool, func(tx pgx.Tx) error {
 		for _, trip := range trips {
-			if err := insertPastTrip(ctx, tx, driver, basisPoints, trip); err != nil {
+			if _, err := dbtest.SeedTrip(ctx, tx, trip); err != nil {
 				return err
 			}
 		}
@@ -66,9 +67,9 @@ func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, optio
 	return f.Dispatch.RefreshMedianFares(ctx)
 }
 
-// scheduleTrips returns trips of which only endedAt and cancelledBy are set.
-func scheduleTrips(random *rand.Rand, now time.Time, options historyOptions) []pastTrip {
-	var trips []pastTrip
+// scheduleTrips returns trips of which only the end time and the outcome are set.
+func scheduleTrips(random *rand.Rand, now time.Time, options historyOptions) []dbtest.Trip {
+	var trips []dbtest.Trip
 	for daysAgo := range options.DayCount {
 		start, duration := getShift(now, daysAgo)
 		interval := duration / time.Duration(options.TripsPerDay)
@@ -76,11 +77,11 @@ func scheduleTrips(random *rand.Rand, now time.Time, options historyOptions) []p
 			return start.Add(time.Duration(intervalCount * float64(interval))).Truncate(time.Second)
 		}
 		for index := range options.TripsPerDay {
-			trips = append(trips, pastTrip{endedAt: getTime(float64(index) + 0.4 + 0.5*random.Float64())})
+			trips = append(trips, dbtest.Trip{EndedAt: getTime(float64(index) + 0.4 + 0.5*random.Float64())})
 		}
 		if options.TripsPerDay >= 3 && daysAgo%3 == 0 {
-			cancelledBy := []api.CancelledBy{api.CancelledByPassenger, api.CancelledByDriver}[daysAgo%2]
-			trips = append(trips, pastTrip{endedAt: getTime(float64(options.TripsPerDay-2) + 0.1), cancelledBy: &cancelledBy})
+			endedAt := getTime(float64(options.TripsPerDay-2) + 0.1)
+			trips = append(trips, dbtest.Trip{EndedAt: endedAt, IsCancelled: true, IsNoShow: daysAgo%2 == 1})
 		}
 	}
 	return trips
@@ -96,17 +97,20 @@ func getShift(now time.Time, daysAgo int) (start time.Time, duration time.Durati
 	return midnight.Add(shiftStart), elapsed - shiftStart
 }
 
-// routeTrip sets the trip's passenger, stops, route and fare.
-func (f *fixtures) routeTrip(ctx context.Context, random *rand.Rand, vehicleType api.VehicleType, trip *pastTrip) (err error) {
-	trip.passenger = chooseElement(random, passengers)
-	trip.pickup = chooseElement(random, f.landmarks)
-	trip.dropoff = f.landmarks.chooseDropoff(random, trip.pickup)
-	query := routing.Query{From: getLocation(trip.pickup), To: getLocation(trip.dropoff), VehicleType: vehicleType}
-	if trip.route, err = f.Routing.ComputeRoute(ctx, query); err != nil {
+// routeTrip sets the trip's passenger, stops, route and amounts.
+func (f *fixtures) routeTrip(ctx context.Context, random *rand.Rand, trip *dbtest.Trip) error {
+	trip.Passenger = chooseElement(random, passengers)
+	trip.Pickup = chooseElement(random, f.landmarks)
+	trip.Dropoff = f.landmarks.chooseDropoff(random, trip.Pickup)
+	query := routing.Query{From: getLocation(trip.Pickup), To: getLocation(trip.Dropoff), VehicleType: trip.VehicleType}
+	route, err := f.Routing.ComputeRoute(ctx, query)
+	if err != nil {
 		return err
 	}
-	trip.pickupDistanceKm = float64(3+random.IntN(12)) / 10
-	trip.suggestedFare = pricing.SuggestFare(f.Settings.Get(), vehicleType, trip.route.DistanceKm)
-	trip.fareLkr = min(trip.suggestedFare.DefaultLkr+10*random.IntN(6), pricing.MaxFareLkr)
+	trip.DistanceKm, trip.DurationMin, trip.Polyline = route.DistanceKm, route.DurationMin, route.Polyline
+	trip.PickupDistanceKm = float64(3+random.IntN(12)) / 10
+	suggestedFare := pricing.SuggestFare(f.Settings.Get(), trip.VehicleType, route.DistanceKm)
+	trip.FareLkr = min(suggestedFare.DefaultLkr+10*random.IntN(6), pricing.MaxFareLkr)
+	trip.CommissionBasisPoints = pricing.ConvertToBasisPoints(f.Settings.Get().CommissionRate)
 	return nil
 }

@@ -7,11 +7,11 @@ import (
 	"sync/atomic"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 
 	"akuhire/server/api"
 	"akuhire/server/dev/harness"
 	"akuhire/server/internal/events"
+	"akuhire/server/internal/realtime/sockettest"
 )
 
 const (
@@ -57,7 +57,7 @@ func (d *simulatedDriver) run(ctx context.Context) {
 	for harness.Sleep(ctx, stepInterval) == nil {
 		if !d.IsConnected() {
 			// After a failure Socket is nil, and the next step tries again.
-			d.Socket, _ = harness.OpenSocket(ctx, &websocket.Dialer{}, d.Client, d.bufferEvent)
+			_ = d.OpenSocket(ctx, sockettest.Options{HandleEvent: d.bufferEvent})
 			d.isResyncDue = true
 		}
 		if d.isResyncDue && d.IsConnected() {

@@ -3,7 +3,6 @@ package harness
 import (
 	"context"
 	"errors"
-	"sync/atomic"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -37,24 +36,13 @@ func Sleep(ctx context.Context, duration time.Duration) error {
 	}
 }
 
-// RunConcurrently calls operation for each index below count on workerCount goroutines, and stops
-// at the first error.
-func RunConcurrently(workerCount, count int, operation func(index int) error) error {
+// RunConcurrently calls operation for each index below count, at most limit calls at a time, and
+// stops at the first error.
+func RunConcurrently(limit, count int, operation func(index int) error) error {
 	group, ctx := errgroup.WithContext(context.Background())
-	var startedCount atomic.Int64
-	for range workerCount {
-		group.Go(func() error {
-			for ctx.Err() == nil {
-				index := int(startedCount.Add(1)) - 1
-				if index >= count {
-					break
-				}
-				if err := operation(index); err != nil {
-					return err
-				}
-			}
-			return nil
-		})
+	group.SetLimit(limit)
+	for index := 0; index < count && ctx.Err() == nil; index++ {
+		group.Go(func() error { return operation(index) })
 	}
 	return group.Wait()
 }

@@ -2,6 +2,7 @@ package harness
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"net/http"
 
@@ -9,9 +10,11 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/dev/apiclient"
+	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/auth"
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/events/eventstest"
+	"akuhire/server/internal/realtime/sockettest"
 )
 
 const insertDriverSQL = `
@@ -24,8 +27,8 @@ const insertDriverSQL = `
 type Driver struct {
 	apiclient.Client
 	ID uuid.UUID
-	// Socket is nil until the caller opens one.
-	Socket *Socket
+	// Socket is nil until OpenSocket succeeds.
+	Socket *sockettest.Client
 	// IsForeground sends pings and trip commands over an open Socket instead of HTTP, as the app does.
 	IsForeground bool
 }
@@ -44,6 +47,24 @@ func (e *Environment) CreateDrivers(ctx context.Context, baseURL string, count i
 		drivers[index] = &Driver{Client: apiclient.Client{BaseURL: baseURL, Token: session.Token}}
 		return e.Pool.QueryRow(ctx, insertDriverSQL, phone).Scan(&drivers[index].ID)
 	})
+}
+
+// OpenSocket connects to the client's server with its token.
+func (d *Driver) OpenSocket(ctx context.Context, options sockettest.Options) (err error) {
+	d.Socket, err = sockettest.Connect(ctx, d.BaseURL, d.Token, options)
+	return err
+}
+
+// emitEvent returns an acknowledgement with an error as an *apiclient.ResponseError.
+func (d *Driver) emitEvent(name string, payload any) (result api.Acknowledgement, err error) {
+	acknowledgement, err := d.Socket.EmitEvent(name, payload)
+	if err != nil {
+		return result, err
+	}
+	if err := json.Unmarshal(acknowledgement, &result); err != nil || result.Error == nil {
+		return result, err
+	}
+	return result, &apiclient.ResponseError{Status: result.Status, Body: apperror.Error(*result.Error)}
 }
 
 // IsConnected reports whether the driver has an open socket.
@@ -71,7 +92,7 @@ func (d *Driver) FetchRoute(ctx context.Context, from, to api.Stop) error {
 func (d *Driver) SendPings(ctx context.Context, pings ...api.Ping) error {
 	batch := api.PingBatch{Pings: pings}
 	if d.IsForeground && d.IsConnected() {
-		_, err := d.Socket.EmitEvent("ping", batch)
+		_, err := d.emitEvent("ping", batch)
 		return err
 	}
 	return d.SendRequest(ctx, http.MethodPost, "/pings", batch, nil)
@@ -80,7 +101,7 @@ func (d *Driver) SendPings(ctx context.Context, pings ...api.Ping) error {
 // SendTripCommand returns the trip after the command.
 func (d *Driver) SendTripCommand(ctx context.Context, command api.TripCommand) (*api.Trip, error) {
 	if d.IsForeground && d.IsConnected() {
-		acknowledgement, err := d.Socket.EmitEvent("trip:state", command)
+		acknowledgement, err := d.emitEvent("trip:state", command)
 		return acknowledgement.Trip, err
 	}
 	trip := &api.Trip{}

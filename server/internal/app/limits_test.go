@@ -11,6 +11,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/app"
 	"akuhire/server/internal/ratelimit"
+	"akuhire/server/internal/realtime/sockettest"
 	"akuhire/server/internal/transport"
 )
 
@@ -67,9 +68,9 @@ func TestSocketAboveThePacketRateIsClosed(t *testing.T) {
 	driverSocket := server.connectSocket(t, server.createOnlineDriver(t, driverPhone).token)
 	driverSocket.emitEvent(t, "ping", object{"pings": []any{}})
 
-	require.NoError(t, driverSocket.writePacket(encodeEvent(t, "ping", object{"pings": []any{}})))
+	_, err := driverSocket.EmitEvent("ping", object{"pings": []any{}})
 
-	require.Empty(t, driverSocket.waitForClose(t))
+	require.ErrorIs(t, err, sockettest.ErrClosed)
 }
 
 func TestOversizedMessageClosesTheSocket(t *testing.T) {
@@ -77,10 +78,9 @@ func TestOversizedMessageClosesTheSocket(t *testing.T) {
 	server := startServer(t)
 	driverSocket := server.connectSocket(t, server.signIn(t, driverPhone))
 
-	// The server may close the connection before the write finishes.
-	_ = driverSocket.writePacket(encodeEvent(t, "ping", strings.Repeat("0", transport.MaxMessageBytes)))
+	_, err := driverSocket.EmitEvent("ping", strings.Repeat("0", transport.MaxMessageBytes))
 
-	require.Empty(t, driverSocket.waitForClose(t))
+	require.ErrorIs(t, err, sockettest.ErrClosed)
 }
 
 func TestFullPingBatchFitsInOneMessage(t *testing.T) {

@@ -1,11 +1,9 @@
 package app_test
 
 import (
-	"errors"
 	"testing"
 	"time"
 
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 )
 
@@ -17,16 +15,6 @@ func (s *testServer) isOnlineAfterContact(t *testing.T, driver testDriver, makeC
 	s.clock.Advance(40 * time.Second)
 	require.NoError(t, s.Dispatch.ExpirePresence(t.Context()))
 	return s.getSnapshot(t, driver).Driver.Online
-}
-
-// waitForServerRead uses a WebSocket control frame, which Socket.IO does not see as a packet.
-func waitForServerRead(t *testing.T, connection *websocket.Conn) {
-	t.Helper()
-	errPongReceived := errors.New("pong received")
-	connection.SetPongHandler(func(string) error { return errPongReceived })
-	require.NoError(t, connection.WriteMessage(websocket.PingMessage, nil))
-	_, _, err := connection.ReadMessage()
-	require.ErrorIs(t, err, errPongReceived)
 }
 
 func TestDriverWithASilentSocketGoesOffline(t *testing.T) {
@@ -55,7 +43,6 @@ func TestHeartbeatKeepsTheDriverOnline(t *testing.T) {
 	driverSocket := server.connectSocket(t, driver.token)
 
 	require.True(t, server.isOnlineAfterContact(t, driver, func() {
-		require.NoError(t, driverSocket.writePacket(heartbeatReply))
-		waitForServerRead(t, driverSocket.connection)
+		require.NoError(t, driverSocket.SendHeartbeat())
 	}))
 }

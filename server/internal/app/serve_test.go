@@ -12,6 +12,7 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/app"
+	"akuhire/server/internal/realtime/sockettest"
 )
 
 func (s *testServer) isListenerClosed() bool {
@@ -68,5 +69,5 @@ func TestShutdownClosesSocketsSoThatClientsReconnect(t *testing.T) {
 
 	require.NoError(t, server.stop())
 
-	require.NotContains(t, driverSocket.waitForClose(t), disconnectPrefix)
+	require.ErrorIs(t, driverSocket.WaitForClose(), sockettest.ErrClosed)
 }

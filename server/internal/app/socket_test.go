@@ -11,6 +11,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/app"
 	"akuhire/server/internal/events"
+	"akuhire/server/internal/realtime/sockettest"
 )
 
 func TestSocketRefusesAnythingButADriverToken(t *testing.T) {
@@ -40,7 +41,7 @@ func TestRevokedSessionLosesItsSocket(t *testing.T) {
 
 			revokeSession(t, server, token)
 
-			driverSocket.waitForClose(t)
+			require.NotErrorIs(t, driverSocket.WaitForClose(), sockettest.ErrTimeout)
 			require.Equal(t, api.ErrorCodeUnauthorized, server.openSocket(t, token).waitForConnectError(t).Code)
 		})
 	}
@@ -114,16 +115,16 @@ func TestEventDirectlyAfterTheConnectPacketIsAcknowledged(t *testing.T) {
 func TestSocketRefusesAnotherOrigin(t *testing.T) {
 	t.Parallel()
 
-	_, actual := startServer(t).dialSocket(t, "https://example.com")
+	_, err := startServer(t).dialSocket(t, "https://example.com")
 
-	require.Equal(t, http.StatusBadRequest, actual)
+	require.ErrorContains(t, err, "status 400")
 }
 
 func TestSocketAcceptsAnAllowedOrigin(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.AllowedOrigin = "*" })
 
-	_, actual := server.dialSocket(t, "https://example.com")
+	_, err := server.dialSocket(t, "https://example.com")
 
-	require.Equal(t, http.StatusSwitchingProtocols, actual)
+	require.NoError(t, err)
 }

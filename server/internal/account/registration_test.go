@@ -12,7 +12,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/photo"
-	"akuhire/server/internal/spellingtest"
+	"akuhire/server/internal/vectortest"
 )
 
 func TestRegisterCreatesPendingDriver(t *testing.T) {
@@ -34,7 +34,7 @@ func TestRegisterStoresCanonicalPlateForEverySpelling(t *testing.T) {
 	f := newFixture(t)
 	accountID, form := f.signIn(number), f.newForm()
 
-	for _, spelling := range spellingtest.Load(t, "plates.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](t, "plates.json") {
 		form.Plate = spelling.Input
 		actual, err := f.Register(t.Context(), accountID, form)
 

@@ -13,14 +13,14 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db/dbtest"
-	"akuhire/server/internal/spellingtest"
+	"akuhire/server/internal/vectortest"
 )
 
 func TestEverySpellingOfNumberSignsInToOneAccount(t *testing.T) {
 	f := newFixture(t)
 	_, expected := f.signIn(number)
 
-	for _, spelling := range spellingtest.Load(t, "phones.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](t, "phones.json") {
 		if spelling.Expected == number {
 			f.clock.Advance(24 * time.Hour)
 			_, actual := f.signIn(spelling.Input)

@@ -9,11 +9,11 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/phone"
-	"akuhire/server/internal/spellingtest"
+	"akuhire/server/internal/vectortest"
 )
 
 func TestParseMobileMatchesSharedSpellings(t *testing.T) {
-	for _, spelling := range spellingtest.Load(t, "phones.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](t, "phones.json") {
 		t.Run(spelling.Input, func(t *testing.T) {
 			actual, err := phone.ParseMobile("phone", spelling.Input)
 
@@ -47,7 +47,7 @@ func TestMaskKeepsAnonymisedNumberEmpty(t *testing.T) {
 }
 
 func FuzzParseMobile(f *testing.F) {
-	for _, spelling := range spellingtest.Load(f, "phones.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](f, "phones.json") {
 		f.Add(spelling.Input)
 	}
 	f.Fuzz(func(t *testing.T, input string) {

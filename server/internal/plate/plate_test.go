@@ -9,11 +9,11 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/plate"
-	"akuhire/server/internal/spellingtest"
+	"akuhire/server/internal/vectortest"
 )
 
 func TestParseMatchesSharedSpellings(t *testing.T) {
-	for _, spelling := range spellingtest.Load(t, "plates.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](t, "plates.json") {
 		t.Run(spelling.Input, func(t *testing.T) {
 			actual, err := plate.Parse(spelling.Input)
 
@@ -33,7 +33,7 @@ func TestKeyIgnoresProvince(t *testing.T) {
 }
 
 func FuzzParse(f *testing.F) {
-	for _, spelling := range spellingtest.Load(f, "plates.json") {
+	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](f, "plates.json") {
 		f.Add(spelling.Input)
 	}
 	f.Fuzz(func(t *testing.T, input string) {

@@ -9,35 +9,19 @@ import (
 	"github.com/google/uuid"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
 	"akuhire/server/internal/record"
 )
 
-// driverOptions describes a driver to create. Every field has a default.
-type driverOptions struct {
-	VehicleType api.VehicleType  `json:"vehicleType"`
-	Status      api.DriverStatus `json:"status"`
-	Name        string           `json:"name"`
-	Plate       string           `json:"plate"`
-}
-
-type signedInDriver struct {
-	Driver api.Driver `json:"driver"`
-	Token  string     `json:"token"`
-}
-
-type cancellationOptions struct {
-	Count int `json:"count"`
-}
-
-func (f *fixtures) createDriverWithNewPhone(ctx context.Context, options driverOptions) (signedInDriver, error) {
+func (f *fixtures) createDriverWithNewPhone(ctx context.Context, options devapi.DriverOptions) (devapi.SignedInDriver, error) {
 	for {
 		number := fmt.Sprintf("+9476%07d", rand.IntN(10_000_000))
 		existingID, err := f.findDriverID(ctx, number)
 		if err != nil {
-			return signedInDriver{}, err
+			return devapi.SignedInDriver{}, err
 		}
 		if existingID == nil {
 			return f.createDriver(ctx, number, options)
@@ -46,10 +30,10 @@ func (f *fixtures) createDriverWithNewPhone(ctx context.Context, options driverO
 }
 
 // createDriver signs in, registers and reviews a driver through the production services.
-func (f *fixtures) createDriver(ctx context.Context, number string, options driverOptions) (signedInDriver, error) {
+func (f *fixtures) createDriver(ctx context.Context, number string, options devapi.DriverOptions) (devapi.SignedInDriver, error) {
 	status := cmp.Or(options.Status, api.DriverStatusApproved)
 	if !status.Valid() {
-		return signedInDriver{}, apperror.NewForField(api.ErrorCodeInvalidValue, "status", "status %q is unknown", status)
+		return devapi.SignedInDriver{}, apperror.NewForField(api.ErrorCodeInvalidValue, "status", "status %q is unknown", status)
 	}
 	form := api.RegistrationForm{
 		Name:        cmp.Or(options.Name, "Mohamed Rifkan"),
@@ -58,24 +42,24 @@ func (f *fixtures) createDriver(ctx context.Context, number string, options driv
 	}
 	photo, err := drawVehiclePhoto(form.VehicleType)
 	if err != nil {
-		return signedInDriver{}, err
+		return devapi.SignedInDriver{}, err
 	}
 	form.Photo.InitFromBytes(photo, "vehicle.jpg")
 
 	session, err := f.Auth.CreateSession(ctx, number)
 	if err != nil {
-		return signedInDriver{}, err
+		return devapi.SignedInDriver{}, err
 	}
 	accountID, err := f.Auth.Authenticate(ctx, session.Token)
 	if err != nil {
-		return signedInDriver{}, err
+		return devapi.SignedInDriver{}, err
 	}
 	driver, err := f.Account.Register(ctx, accountID, form)
 	if err != nil {
-		return signedInDriver{}, err
+		return devapi.SignedInDriver{}, err
 	}
 	driver, err = f.reviewDriver(ctx, driver, status)
-	return signedInDriver{Driver: driver, Token: session.Token}, err
+	return devapi.SignedInDriver{Driver: driver, Token: session.Token}, err
 }
 
 func (f *fixtures) reviewDriver(ctx context.Context, pending api.Driver, status api.DriverStatus) (api.Driver, error) {
@@ -95,7 +79,7 @@ func (f *fixtures) reviewDriver(ctx context.Context, pending api.Driver, status 
 }
 
 // addCancellations records cancellations 30 minutes apart. It never blocks the driver.
-func (f *fixtures) addCancellations(ctx context.Context, driverID uuid.UUID, options cancellationOptions) error {
+func (f *fixtures) addCancellations(ctx context.Context, driverID uuid.UUID, options devapi.CancellationOptions) error {
 	if err := validateRange("count", options.Count, 0, 24); err != nil {
 		return err
 	}
@@ -115,7 +99,7 @@ func (f *fixtures) addCancellations(ctx context.Context, driverID uuid.UUID, opt
 }
 
 // expirePresence has the effect of 60 s without a packet: none on a driver who is offline or on a trip.
-func (f *fixtures) expirePresence(ctx context.Context, driverID uuid.UUID, _ struct{}) error {
+func (f *fixtures) expirePresence(ctx context.Context, driverID uuid.UUID) error {
 	snapshot, err := f.Dispatch.GetSnapshot(ctx, driverID)
 	if err != nil {
 		return err

@@ -3,117 +3,95 @@ package main
 import (
 	"context"
 	"encoding/json"
-	"errors"
-	"io"
 	"net/http"
 
-	"github.com/google/uuid"
-
 	"akuhire/server/api"
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/phone"
 	"akuhire/server/internal/transport"
 )
 
-type simulatorState struct {
-	IsEnabled bool `json:"isEnabled"`
-}
-
-// newHandler adds the /dev/ endpoints, for the simulator panel and the end-to-end tests, to the
-// production handler. They need no authentication.
+// newHandler adds the operations of devapi/openapi.yaml, which the methods below implement, to the
+// production handler.
 func (s *server) newHandler() http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", s.app.Handler)
-	mux.Handle("GET /dev/sms", jsonHandler(s.getLastSMS))
-	mux.Handle("GET /dev/landmarks", newConstantHandler("landmarks", s.fixtures.landmarks))
-	mux.Handle("GET /dev/test-logins", newConstantHandler("testLogins", testLogins))
-	mux.Handle("GET /dev/passenger-simulator", jsonHandler(s.getSimulatorState))
-	mux.Handle("PUT /dev/passenger-simulator", jsonHandler(s.setSimulatorState))
-	mux.Handle("POST /dev/drivers", jsonHandler(s.createDriver))
-	mux.Handle("POST /dev/drivers/{id}/cancellations", newFixtureHandler(s.fixtures.addCancellations))
-	mux.Handle("POST /dev/drivers/{id}/trips", newFixtureHandler(s.fixtures.addTripHistory))
-	mux.Handle("POST /dev/drivers/{id}/presence-timeout", newFixtureHandler(s.fixtures.expirePresence))
-	mux.Handle("POST /dev/trips/{id}/backdate", newFixtureHandler(s.fixtures.backdateTrip))
-	mux.Handle("POST /dev/requests/{id}/expiry", newFixtureHandler(s.fixtures.setRequestExpiry))
-	return allowAnyOrigin(mux)
+	strictHandler := devapi.NewStrictHandlerWithOptions(s, nil, devapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	options := devapi.StdHTTPServerOptions{BaseRouter: mux, ErrorHandlerFunc: writeDecodingError}
+	return allowAnyOrigin(devapi.HandlerWithOptions(strictHandler, options))
 }
 
-func (s *server) getLastSMS(r *http.Request) (_ any, err error) {
-	number := r.URL.Query().Get("phone")
-	if number != "" {
-		if number, err = phone.ParseMobile("phone", number); err != nil {
-			return nil, err
-		}
-	}
-	message, ok := s.sender.GetLastMessage(number)
-	if !ok {
-		return nil, nil // The panel polls this, and a browser logs every 404 as an error.
-	}
-	return message, nil
+func writeDecodingError(w http.ResponseWriter, r *http.Request, err error) {
+	writeError(w, r, apperror.New(api.ErrorCodeMalformedRequest, "%v", err))
 }
 
-func (s *server) getSimulatorState(*http.Request) (any, error) {
-	return simulatorState{IsEnabled: s.simulator.isEnabled.Load()}, nil
-}
-
-func (s *server) setSimulatorState(r *http.Request) (any, error) {
-	state, err := decodeBody[simulatorState](r)
-	if err != nil {
-		return nil, err
-	}
-	s.simulator.isEnabled.Store(state.IsEnabled)
-	return state, nil
-}
-
-func (s *server) createDriver(r *http.Request) (any, error) {
-	options, err := decodeBody[driverOptions](r)
-	if err != nil {
-		return nil, err
-	}
-	return s.fixtures.createDriverWithNewPhone(r.Context(), options)
-}
-
-// jsonHandler answers with the returned value as JSON, or with 204 if it is nil.
-type jsonHandler func(*http.Request) (any, error)
-
-func (h jsonHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	status := http.StatusOK
-	body, err := h(r)
-	if err != nil {
-		status, body = transport.DescribeError(err)
-	}
-	if body == nil {
-		w.WriteHeader(http.StatusNoContent)
-		return
-	}
+func writeError(w http.ResponseWriter, _ *http.Request, err error) {
+	status, body := transport.DescribeError(err)
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
 	_ = json.NewEncoder(w).Encode(body) // This fails only if the client has disconnected.
 }
 
-func newConstantHandler(key string, value any) jsonHandler {
-	return func(*http.Request) (any, error) { return map[string]any{key: value}, nil }
-}
-
-func newFixtureHandler[Options any](apply func(context.Context, uuid.UUID, Options) error) jsonHandler {
-	return func(r *http.Request) (any, error) {
-		id, err := uuid.Parse(r.PathValue("id"))
-		if err != nil {
-			return nil, apperror.NewForField(api.ErrorCodeMalformedRequest, "id", "id must be a UUID")
-		}
-		options, err := decodeBody[Options](r)
-		if err != nil {
+func (s *server) FindLastSms(_ context.Context, request devapi.FindLastSmsRequestObject) (_ devapi.FindLastSmsResponseObject, err error) {
+	number := request.Params.Phone
+	if number != "" {
+		if number, err = phone.ParseMobile("phone", number); err != nil {
 			return nil, err
 		}
-		return nil, apply(r.Context(), id, options)
 	}
+	var response devapi.FindLastSms200JSONResponse
+	if message, ok := s.sender.GetLastMessage(number); ok {
+		response.Sms = &devapi.Sms{Phone: message.Phone, Code: message.Code, Message: message.Text}
+	}
+	return response, nil
 }
 
-// decodeBody returns the zero value for an empty body.
-func decodeBody[Body any](r *http.Request) (Body, error) {
-	var body Body
-	if err := json.NewDecoder(r.Body).Decode(&body); err != nil && !errors.Is(err, io.EOF) {
-		return body, apperror.New(api.ErrorCodeMalformedRequest, "body is invalid: %v", err)
+func (s *server) ListLandmarks(context.Context, devapi.ListLandmarksRequestObject) (devapi.ListLandmarksResponseObject, error) {
+	return devapi.ListLandmarks200JSONResponse(s.fixtures.landmarks), nil
+}
+
+func (s *server) ListTestLogins(context.Context, devapi.ListTestLoginsRequestObject) (devapi.ListTestLoginsResponseObject, error) {
+	var response devapi.ListTestLogins200JSONResponse
+	for _, login := range testLogins {
+		response = append(response, devapi.TestLogin{Phone: login.phone, Description: login.description})
 	}
-	return body, nil
+	return response, nil
+}
+
+func (s *server) GetSimulatorState(context.Context, devapi.GetSimulatorStateRequestObject) (devapi.GetSimulatorStateResponseObject, error) {
+	return devapi.GetSimulatorState200JSONResponse{IsEnabled: s.simulator.isEnabled.Load()}, nil
+}
+
+func (s *server) SetSimulatorState(_ context.Context, request devapi.SetSimulatorStateRequestObject) (devapi.SetSimulatorStateResponseObject, error) {
+	s.simulator.isEnabled.Store(request.Body.IsEnabled)
+	return devapi.SetSimulatorState204Response{}, nil
+}
+
+func (s *server) CreateDriver(ctx context.Context, request devapi.CreateDriverRequestObject) (devapi.CreateDriverResponseObject, error) {
+	created, err := s.fixtures.createDriverWithNewPhone(ctx, *request.Body)
+	return devapi.CreateDriver200JSONResponse(created), err
+}
+
+func (s *server) AddCancellations(ctx context.Context, request devapi.AddCancellationsRequestObject) (devapi.AddCancellationsResponseObject, error) {
+	return devapi.AddCancellations204Response{}, s.fixtures.addCancellations(ctx, request.ID, *request.Body)
+}
+
+func (s *server) AddTripHistory(ctx context.Context, request devapi.AddTripHistoryRequestObject) (devapi.AddTripHistoryResponseObject, error) {
+	return devapi.AddTripHistory204Response{}, s.fixtures.addTripHistory(ctx, request.ID, *request.Body)
+}
+
+func (s *server) ExpirePresence(ctx context.Context, request devapi.ExpirePresenceRequestObject) (devapi.ExpirePresenceResponseObject, error) {
+	return devapi.ExpirePresence204Response{}, s.fixtures.expirePresence(ctx, request.ID)
+}
+
+func (s *server) BackdateTrip(ctx context.Context, request devapi.BackdateTripRequestObject) (devapi.BackdateTripResponseObject, error) {
+	return devapi.BackdateTrip204Response{}, s.fixtures.backdateTrip(ctx, request.ID, *request.Body)
+}
+
+func (s *server) SetRequestExpiry(ctx context.Context, request devapi.SetRequestExpiryRequestObject) (devapi.SetRequestExpiryResponseObject, error) {
+	return devapi.SetRequestExpiry204Response{}, s.fixtures.setRequestExpiry(ctx, request.ID, *request.Body)
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/app"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/clock"
@@ -24,15 +25,7 @@ type fixtures struct {
 	landmarks landmarkList
 }
 
-type durationOptions struct {
-	Seconds float64 `json:"seconds"`
-}
-
-func (o durationOptions) getDuration() time.Duration {
-	return time.Duration(o.Seconds * float64(time.Second))
-}
-
-func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options durationOptions) error {
+func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options devapi.DurationOptions) error {
 	err := f.updateRow(ctx, `
 		UPDATE trips SET
 			accepted_at = accepted_at - $2::interval,
@@ -42,7 +35,7 @@ func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options d
 			ended_at = ended_at - $2::interval,
 			version = version + 1
 		WHERE id = $1`,
-		tripID, options.getDuration())
+		tripID, time.Duration(options.Seconds)*time.Second)
 	if err != nil {
 		return err
 	}
@@ -54,8 +47,8 @@ func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options d
 	return nil
 }
 
-func (f *fixtures) setRequestExpiry(ctx context.Context, requestID uuid.UUID, options durationOptions) error {
-	expiresAt := f.clock.Now().Add(options.getDuration())
+func (f *fixtures) setRequestExpiry(ctx context.Context, requestID uuid.UUID, options devapi.DurationOptions) error {
+	expiresAt := f.clock.Now().Add(time.Duration(options.Seconds) * time.Second)
 	return f.updateRow(ctx, `UPDATE requests SET expires_at = $2 WHERE id = $1`, requestID, expiresAt)
 }
 

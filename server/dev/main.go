@@ -30,13 +30,13 @@ type config struct {
 }
 
 func main() {
-	if err := run(); err != nil {
+	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func run() (err error) {
+func runServer() (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	config, err := env.ParseAs[config]()
@@ -64,11 +64,11 @@ func run() (err error) {
 		return err
 	}
 	defer pool.Close()
-	return serve(ctx, config, pool, listener)
+	return seedAndServe(ctx, config, pool, listener)
 }
 
-// serve seeds the database and serves on listener until ctx is done.
-func serve(ctx context.Context, config config, pool *pgxpool.Pool, listener net.Listener) error {
+// seedAndServe seeds the database and serves on listener until ctx is done.
+func seedAndServe(ctx context.Context, config config, pool *pgxpool.Pool, listener net.Listener) error {
 	server, err := newServer(ctx, config, pool, clock.System{}, listener.Addr())
 	if err != nil {
 		return err
@@ -80,7 +80,7 @@ func serve(ctx context.Context, config config, pool *pgxpool.Pool, listener net.
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.app.Serve(ctx, listener, server.newHandler()) })
-	group.Go(func() error { server.simulator.run(ctx); return nil })
+	group.Go(func() error { server.simulator.runSteps(ctx); return nil })
 	group.Go(func() error { server.fixtures.seedHistoryWithRetry(ctx); return nil })
 	return group.Wait()
 }
@@ -90,6 +90,6 @@ func printBanner(port int) {
 	fmt.Printf("Operator key: %s, passenger key: %s\n", operatorAPIKey, passengerAPIKey)
 	fmt.Println("Test logins (each code is printed here and shown in the simulator panel):")
 	for _, login := range testLogins {
-		fmt.Printf("  %s  %s\n", login.Phone, login.Description)
+		fmt.Printf("  %s  %s\n", login.phone, login.description)
 	}
 }

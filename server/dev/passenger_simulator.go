@@ -6,7 +6,6 @@ import (
 	"errors"
 	"log/slog"
 	"math/rand/v2"
-	"net/http"
 	"slices"
 	"sync/atomic"
 	"time"
@@ -34,9 +33,9 @@ const (
 type passengerSimulator struct {
 	isEnabled atomic.Bool
 
-	// Only the goroutine of run uses the fields below.
+	// Only the goroutine of runSteps uses the fields below.
 	pool           *pgxpool.Pool
-	client         apiclient.Client
+	client         *apiclient.ClientWithResponses
 	landmarks      landmarkList
 	random         *rand.Rand
 	nextRequestAt  map[uuid.UUID]time.Time // By driver ID.
@@ -53,14 +52,14 @@ type onlineDriver struct {
 func newPassengerSimulator(pool *pgxpool.Pool, baseURL string, landmarks landmarkList) *passengerSimulator {
 	return &passengerSimulator{
 		pool:           pool,
-		client:         apiclient.Client{BaseURL: baseURL, Token: passengerAPIKey},
+		client:         apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: passengerAPIKey}),
 		landmarks:      landmarks,
 		random:         rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())),
 		openRequestIDs: map[uuid.UUID]struct{}{},
 	}
 }
 
-func (s *passengerSimulator) run(ctx context.Context) {
+func (s *passengerSimulator) runSteps(ctx context.Context) {
 	ticks := time.Tick(time.Second)
 	for {
 		select {
@@ -132,7 +131,7 @@ func (s *passengerSimulator) createRequest(ctx context.Context, driver onlineDri
 		Dropoff:     s.landmarks.chooseDropoff(s.random, pickup),
 		VehicleType: driver.VehicleType,
 	}
-	if err := s.client.SendRequest(ctx, http.MethodPost, "/passenger/requests", body, nil); err != nil {
+	if err := apiclient.DiscardResponse(s.client.CreateRequest(ctx, body)); err != nil {
 		return err
 	}
 	s.openRequestIDs[body.ID] = struct{}{}
@@ -140,11 +139,11 @@ func (s *passengerSimulator) createRequest(ctx context.Context, driver onlineDri
 }
 
 func (s *passengerSimulator) answerBids(ctx context.Context, requestID uuid.UUID, now time.Time) error {
-	requestPath := "/passenger/requests/" + requestID.String()
-	var detail api.RequestDetail
-	if err := s.client.SendRequest(ctx, http.MethodGet, requestPath, nil, &detail); err != nil {
+	response, err := s.client.GetRequestWithResponse(ctx, requestID)
+	if err != nil {
 		return err
 	}
+	detail := response.JSON200
 	if detail.Request.Status != api.RequestStatusOpen {
 		delete(s.openRequestIDs, requestID)
 		return nil
@@ -158,9 +157,9 @@ func (s *passengerSimulator) answerBids(ctx context.Context, requestID uuid.UUID
 	bidAge, maxFareLkr := now.Sub(lowestBid.CreatedAt), detail.Request.SuggestedFare.MaxLkr
 	switch {
 	case lowestBid.FareLkr <= maxFareLkr && bidAge >= acceptanceDelay:
-		return s.client.SendRequest(ctx, http.MethodPost, "/passenger/bids/"+lowestBid.ID.String()+"/accept", nil, nil)
+		return apiclient.DiscardResponse(s.client.AcceptBid(ctx, lowestBid.ID))
 	case lowestBid.FareLkr > 2*maxFareLkr && bidAge >= cancellationDelay:
-		return s.client.SendRequest(ctx, http.MethodPost, requestPath+"/cancel", nil, nil)
+		return apiclient.DiscardResponse(s.client.CancelRequest(ctx, requestID))
 	default:
 		return nil
 	}

@@ -1,13 +1,13 @@
 package main
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/devapi"
 )
 
 func TestSimulatorSendsRequestForDriversVehicleType(t *testing.T) {
@@ -20,7 +20,7 @@ func TestSimulatorSendsRequestForDriversVehicleType(t *testing.T) {
 func TestDisabledSimulatorSendsNoRequest(t *testing.T) {
 	s := startTestServer(t)
 
-	s.callAPI(http.MethodPut, "/dev/passenger-simulator", simulatorState{IsEnabled: false}, nil)
+	s.requireSuccess(s.dev.SetSimulatorStateWithResponse(t.Context(), devapi.SimulatorState{IsEnabled: false}))
 
 	assert.Empty(t, s.receiveFirstRequests(api.VehicleTypeTuk))
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"akuhire/server/api"
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/earnings"
@@ -24,17 +25,17 @@ const (
 )
 
 type testLogin struct {
-	Phone       string `json:"phone"`
-	Description string `json:"description"`
-	driver      driverOptions
+	phone       string
+	description string
+	driver      devapi.DriverOptions
 }
 
 var testLogins = []testLogin{
-	{"077 000 0001", "Tuk driver", driverOptions{Name: "Mohamed Rifkan", Plate: "CP AAB-4821"}},
-	{"077 000 0002", "Bike rider", driverOptions{Name: "Kasun Bandara", Plate: "CP BGK-7310", VehicleType: api.VehicleTypeBike}},
-	{"077 000 0003", "Pending approval", driverOptions{Name: "Selvam Kumar", Plate: "CP QA-2964", Status: api.DriverStatusPending}},
-	{"077 000 0004", "Blocked", driverOptions{Name: "Nuwan Perera", Plate: "CP ABF-5508", Status: api.DriverStatusBlocked}},
-	{"077 000 0005", "Tuk driver with a month of trips", driverOptions{Name: "Ahamed Nazeer", Plate: "CP AAT-1937"}},
+	{"077 000 0001", "Tuk driver", devapi.DriverOptions{Name: "Mohamed Rifkan", Plate: "CP AAB-4821"}},
+	{"077 000 0002", "Bike rider", devapi.DriverOptions{Name: "Kasun Bandara", Plate: "CP BGK-7310", VehicleType: api.VehicleTypeBike}},
+	{"077 000 0003", "Pending approval", devapi.DriverOptions{Name: "Selvam Kumar", Plate: "CP QA-2964", Status: api.DriverStatusPending}},
+	{"077 000 0004", "Blocked", devapi.DriverOptions{Name: "Nuwan Perera", Plate: "CP ABF-5508", Status: api.DriverStatusBlocked}},
+	{"077 000 0005", "Tuk driver with a month of trips", devapi.DriverOptions{Name: "Ahamed Nazeer", Plate: "CP AAT-1937"}},
 }
 
 var passengers = []api.Passenger{
@@ -72,7 +73,7 @@ func (f *fixtures) seedPassengers(ctx context.Context) error {
 }
 
 func (f *fixtures) seedDriver(ctx context.Context, login testLogin) error {
-	number, err := phone.ParseMobile("phone", login.Phone)
+	number, err := phone.ParseMobile("phone", login.phone)
 	if err != nil {
 		return err
 	}
@@ -113,7 +114,7 @@ func (f *fixtures) seedHistory(ctx context.Context) error {
 		return err
 	}
 	missingDayCount := int(earnings.GetDayStart(now).Sub(earnings.GetDayStart(lastTripAt)) / day)
-	if err := f.addTripHistory(ctx, driverID, historyOptions{DayCount: missingDayCount, TripsPerDay: historyTripsPerDay}); err != nil {
+	if err := f.addTripHistory(ctx, driverID, devapi.HistoryOptions{DayCount: missingDayCount, TripsPerDay: historyTripsPerDay}); err != nil {
 		return err
 	}
 	return f.seedPayments(ctx, driverID)

@@ -1,7 +1,6 @@
 package main
 
 import (
-	"net/http"
 	"net/http/httptest"
 	"testing"
 	"time"
@@ -12,6 +11,7 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/dev/apiclient"
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/clock/clocktest"
 	"akuhire/server/internal/postgres/postgrestest"
 )
@@ -22,7 +22,9 @@ type testServer struct {
 	*server
 	t      *testing.T
 	clock  *clocktest.FakeClock
-	client apiclient.Client
+	url    string
+	client *apiclient.ClientWithResponses
+	dev    *devapi.ClientWithResponses
 }
 
 func startTestServer(t *testing.T) *testServer {
@@ -35,25 +37,35 @@ func startTestServer(t *testing.T) *testServer {
 	require.NoError(t, server.fixtures.seedPassengers(t.Context()))
 	httpServer.Config.Handler = server.newHandler()
 	httpServer.Start()
-	return &testServer{server: server, t: t, clock: clock, client: apiclient.Client{BaseURL: httpServer.URL}}
+	dev, err := devapi.NewClientWithResponses(httpServer.URL, devapi.WithHTTPClient(apiclient.Sender{}))
+	require.NoError(t, err)
+	started := &testServer{server: server, t: t, clock: clock, url: httpServer.URL, dev: dev}
+	started.setToken("")
+	return started
 }
 
-func (s *testServer) callAPI(method, path string, body, result any) {
+func (s *testServer) setToken(token string) {
+	s.client = apiclient.NewAPIClient(s.url, apiclient.Sender{Token: token})
+}
+
+// requireSuccess takes the results of a call.
+func (s *testServer) requireSuccess(_ any, err error) {
 	s.t.Helper()
-	require.NoError(s.t, s.client.SendRequest(s.t.Context(), method, path, body, result))
+	require.NoError(s.t, err)
 }
 
 // signInNewDriver makes later calls use the new driver's token.
-func (s *testServer) signInNewDriver(options driverOptions) api.Driver {
-	var created signedInDriver
-	s.callAPI(http.MethodPost, "/dev/drivers", options, &created)
-	s.client.Token = created.Token
-	return created.Driver
+func (s *testServer) signInNewDriver(options devapi.DriverOptions) api.Driver {
+	response, err := s.dev.CreateDriverWithResponse(s.t.Context(), options)
+	require.NoError(s.t, err)
+	s.setToken(response.JSON200.Token)
+	return response.JSON200.Driver
 }
 
-func (s *testServer) getSnapshot() (snapshot api.Snapshot) {
-	s.callAPI(http.MethodGet, "/me", nil, &snapshot)
-	return snapshot
+func (s *testServer) getSnapshot() *api.Snapshot {
+	response, err := s.client.GetMeWithResponse(s.t.Context())
+	require.NoError(s.t, err)
+	return response.JSON200
 }
 
 func (s *testServer) runSimulatorAfter(delay time.Duration) {
@@ -63,8 +75,8 @@ func (s *testServer) runSimulatorAfter(delay time.Duration) {
 
 // receiveFirstRequests sets a new driver online and returns the requests after firstRequestDelay.
 func (s *testServer) receiveFirstRequests(vehicleType api.VehicleType) (requests []api.RideRequest) {
-	s.signInNewDriver(driverOptions{VehicleType: vehicleType})
-	s.callAPI(http.MethodPost, "/online", api.GoOnlineBody{Location: townCenter}, nil)
+	s.signInNewDriver(devapi.DriverOptions{VehicleType: vehicleType})
+	s.requireSuccess(s.client.GoOnlineWithResponse(s.t.Context(), api.GoOnlineBody{Location: townCenter}))
 	s.runSimulatorAfter(0)
 	s.runSimulatorAfter(firstRequestDelay)
 
@@ -80,9 +92,10 @@ func (s *testServer) receiveFirstRequests(vehicleType api.VehicleType) (requests
 	return requests
 }
 
-func (s *testServer) bidAboveSuggestedMaximum(excessLkr int) (bid api.Bid) {
+func (s *testServer) bidAboveSuggestedMaximum(excessLkr int) *api.Bid {
 	request := s.receiveFirstRequests(api.VehicleTypeTuk)[0]
 	body := api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: request.SuggestedFare.MaxLkr + excessLkr}
-	s.callAPI(http.MethodPost, "/bids", body, &bid)
-	return bid
+	response, err := s.client.CreateBidWithResponse(s.t.Context(), body)
+	require.NoError(s.t, err)
+	return response.JSON201
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"akuhire/server/dev/devapi"
 	"akuhire/server/internal/db/dbtest"
 	"akuhire/server/internal/earnings"
 	"akuhire/server/internal/pricing"
@@ -20,16 +21,8 @@ const (
 	shiftEnd   = 21 * time.Hour
 )
 
-type historyOptions struct {
-	DayCount int `json:"dayCount"`
-	// TripsPerDay counts completed trips. From 3 on, today and every third day also get a cancelled one.
-	TripsPerDay int `json:"tripsPerDay"`
-	// FareLkr defaults to a fare near the suggestion for each route.
-	FareLkr int `json:"fareLkr"`
-}
-
 // addTripHistory inserts finished trips on each of the last DayCount days, today included.
-func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, options historyOptions) error {
+func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, options devapi.HistoryOptions) error {
 	if err := cmp.Or(
 		validateRange("dayCount", options.DayCount, 0, 366),
 		validateRange("tripsPerDay", options.TripsPerDay, 1, 200),
@@ -68,7 +61,7 @@ func (f *fixtures) addTripHistory(ctx context.Context, driverID uuid.UUID, optio
 }
 
 // scheduleTrips returns trips of which only the end time and the outcome are set.
-func scheduleTrips(random *rand.Rand, now time.Time, options historyOptions) []dbtest.Trip {
+func scheduleTrips(random *rand.Rand, now time.Time, options devapi.HistoryOptions) []dbtest.Trip {
 	var trips []dbtest.Trip
 	for daysAgo := range options.DayCount {
 		start, duration := getShift(now, daysAgo)

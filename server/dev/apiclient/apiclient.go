@@ -1,10 +1,11 @@
-// Package apiclient calls a local AkuHire server over HTTP.
+// Package apiclient calls a local AkuHire server through a client generated from api/openapi.yaml.
+// Only the dev commands import it.
 package apiclient
 
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml ../../api/openapi.yaml
+
 import (
-	"bytes"
 	"cmp"
-	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -18,12 +19,44 @@ import (
 // LocalHTTPClient has its own Transport because the default one would apply HTTP_PROXY.
 var LocalHTTPClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 256}, Timeout: 30 * time.Second}
 
-// Client calls the server with one bearer token.
-type Client struct {
-	BaseURL string
-	Token   string
+// NewAPIClient returns a client whose calls go through sender. Each operation has two methods:
+// XWithResponse decodes the body, and X suits DiscardResponse.
+func NewAPIClient(baseURL string, sender Sender) *ClientWithResponses {
+	return &ClientWithResponses{&Client{Server: baseURL, Client: sender}}
+}
+
+// Sender sends the requests of a generated client with one bearer token.
+type Sender struct {
+	Token string
 	// HTTPClient defaults to LocalHTTPClient.
 	HTTPClient *http.Client
+}
+
+// Do implements HttpRequestDoer. It returns an error status as a *ResponseError.
+func (s Sender) Do(request *http.Request) (*http.Response, error) {
+	request.Header.Set("Authorization", "Bearer "+s.Token)
+	response, err := cmp.Or(s.HTTPClient, LocalHTTPClient).Do(request)
+	if err != nil || response.StatusCode < http.StatusBadRequest {
+		return response, err
+	}
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	if err == nil {
+		responseErr := &ResponseError{Status: response.StatusCode}
+		err = errors.Join(responseErr, json.Unmarshal(content, &responseErr.Body))
+	}
+	return nil, fmt.Errorf("%s %s: %w", request.Method, request.URL.Path, err)
+}
+
+// DiscardResponse takes the results of a call. It reads the body to its end, so that the connection
+// is reused.
+func DiscardResponse(response *http.Response, err error) error {
+	if err != nil {
+		return err
+	}
+	defer response.Body.Close()
+	_, err = io.Copy(io.Discard, response.Body)
+	return err
 }
 
 // ResponseError is an error response, or a socket acknowledgement with an error.
@@ -46,45 +79,4 @@ func GetStatus(err error) int {
 		return responseErr.Status
 	}
 	return 0
-}
-
-// SendRequest encodes body and decodes into result unless they are nil.
-func (c Client) SendRequest(ctx context.Context, method, path string, body, result any) error {
-	var content bytes.Buffer
-	if body != nil {
-		if err := json.NewEncoder(&content).Encode(body); err != nil {
-			return err
-		}
-	}
-	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, &content)
-	if err != nil {
-		return err
-	}
-	request.Header.Set("Authorization", "Bearer "+c.Token)
-	request.Header.Set("Content-Type", "application/json")
-	response, err := cmp.Or(c.HTTPClient, LocalHTTPClient).Do(request)
-	if err != nil {
-		return err
-	}
-	defer response.Body.Close()
-	if err := decodeResponse(response, result); err != nil {
-		return fmt.Errorf("%s %s: %w", method, path, err)
-	}
-	return nil
-}
-
-func decodeResponse(response *http.Response, result any) error {
-	// The connection is reused only if the body is read to its end.
-	content, err := io.ReadAll(response.Body)
-	switch {
-	case err != nil:
-		return err
-	case response.StatusCode >= http.StatusBadRequest:
-		responseErr := &ResponseError{Status: response.StatusCode}
-		return errors.Join(responseErr, json.Unmarshal(content, &responseErr.Body))
-	case result == nil:
-		return nil
-	default:
-		return json.Unmarshal(content, result)
-	}
 }

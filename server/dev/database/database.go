@@ -38,7 +38,7 @@ func Prepare(ctx context.Context, databaseURL string, isTemporary bool) (Databas
 	if isTemporary {
 		target.Name = "akuhire_temporary_" + strings.ToLower(rand.Text())
 	}
-	err = target.execute(ctx, "SELECT")
+	err = target.executeStatement(ctx, "SELECT")
 	if serverErr, ok := errors.AsType[*pgconn.PgError](err); ok && serverErr.Code == pgerrcode.InvalidCatalogName {
 		err = target.create(ctx)
 	}
@@ -52,20 +52,20 @@ func (d Database) GetURL() string {
 }
 
 func (d Database) create(ctx context.Context) error {
-	return d.getMaintenanceDatabase().execute(ctx, "CREATE DATABASE "+pgx.Identifier{d.Name}.Sanitize())
+	return d.getMaintenanceDatabase().executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{d.Name}.Sanitize())
 }
 
 // Drop closes the connections to the database and deletes it.
 func (d Database) Drop(ctx context.Context) error {
-	return d.getMaintenanceDatabase().execute(ctx, "DROP DATABASE "+pgx.Identifier{d.Name}.Sanitize()+" WITH (FORCE)")
+	return d.getMaintenanceDatabase().executeStatement(ctx, "DROP DATABASE "+pgx.Identifier{d.Name}.Sanitize()+" WITH (FORCE)")
 }
 
 func (d Database) getMaintenanceDatabase() Database {
 	return Database{serverURL: d.serverURL, Name: maintenanceDatabaseName}
 }
 
-// execute runs statement on a new connection. Its error is one line that names the fix.
-func (d Database) execute(ctx context.Context, statement string) error {
+// executeStatement runs statement on a new connection. Its error is one line that names the fix.
+func (d Database) executeStatement(ctx context.Context, statement string) error {
 	connectCtx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	connection, err := pgx.Connect(connectCtx, d.GetURL())

@@ -14,11 +14,11 @@ func TestTemporaryDatabaseExistsUntilDropped(t *testing.T) {
 	t.Parallel()
 	database, err := Prepare(t.Context(), postgrestest.GetAdminURL(), true)
 	require.NoError(t, err)
-	assert.NoError(t, database.execute(t.Context(), "SELECT"))
+	assert.NoError(t, database.executeStatement(t.Context(), "SELECT"))
 
 	require.NoError(t, database.Drop(t.Context()))
 
-	assert.ErrorContains(t, database.execute(t.Context(), "SELECT"), "does not exist")
+	assert.ErrorContains(t, database.executeStatement(t.Context(), "SELECT"), "does not exist")
 }
 
 func TestUnreachableDatabaseGivesOneLineWithFix(t *testing.T) {

@@ -17,7 +17,7 @@ import (
 
 const (
 	maxOutageDuration = 500 * time.Millisecond
-	// progressTimeout limits the wait for the hires between two faults.
+	// progressTimeout limits the wait for the trips between two faults.
 	progressTimeout = 2 * time.Minute
 )
 
@@ -34,12 +34,12 @@ type faultInjector struct {
 	unusedToken string
 }
 
-// injectFaults spreads the faults over the hires, so that each happens under load on any machine.
+// injectFaults spreads the faults over the trips, so that each happens under load on any machine.
 // Only the first half has restarts. The last process therefore outlives many faults, and shows leaks.
 func (f *faultInjector) injectFaults(ctx context.Context, generator harness.Generator, options options) error {
 	outages := []fault{{"database cut", f.cutDatabase}, {"socket cut", f.cutSockets}}
 	firstHalf := repeatInRandomOrder(generator, append(outages, fault{"SIGKILL", f.restartServer}), options.faultRoundCount)
-	if err := f.injectInSequence(ctx, generator, firstHalf, options.hireCount/2); err != nil {
+	if err := f.injectInSequence(ctx, generator, firstHalf, options.tripCount/2); err != nil {
 		return err
 	}
 
@@ -48,7 +48,7 @@ func (f *faultInjector) injectFaults(ctx context.Context, generator harness.Gene
 	stalls.Go(func() error { return f.stallValhalla(ctx) })
 	stalls.Go(func() error { return f.stallSMSGateway(ctx) })
 	secondHalf := repeatInRandomOrder(generator, outages, options.faultRoundCount)
-	return errors.Join(f.injectInSequence(ctx, generator, secondHalf, options.hireCount), stalls.Wait())
+	return errors.Join(f.injectInSequence(ctx, generator, secondHalf, options.tripCount), stalls.Wait())
 }
 
 func repeatInRandomOrder(generator harness.Generator, faults []fault, roundCount int) []fault {
@@ -59,11 +59,11 @@ func repeatInRandomOrder(generator harness.Generator, faults []fault, roundCount
 	return sequence
 }
 
-// injectInSequence returns once the number of hires has reached finalHireCount.
-func (f *faultInjector) injectInSequence(ctx context.Context, generator harness.Generator, faults []fault, finalHireCount int) error {
-	hiresPerFault := max(1, (finalHireCount-f.journal.trips.countItems())/(len(faults)+1))
+// injectInSequence returns once the number of trips has reached finalTripCount.
+func (f *faultInjector) injectInSequence(ctx context.Context, generator harness.Generator, faults []fault, finalTripCount int) error {
+	tripsPerFault := max(1, (finalTripCount-f.journal.trips.countItems())/(len(faults)+1))
 	for _, fault := range faults {
-		if err := f.waitForHires(ctx, f.journal.trips.countItems()+hiresPerFault); err != nil {
+		if err := f.waitForTrips(ctx, f.journal.trips.countItems()+tripsPerFault); err != nil {
 			return err
 		}
 		f.journal.faults.addItems(fault.name)
@@ -71,13 +71,13 @@ func (f *faultInjector) injectInSequence(ctx context.Context, generator harness.
 			return fmt.Errorf("inject %s: %w", fault.name, err)
 		}
 	}
-	return f.waitForHires(ctx, finalHireCount)
+	return f.waitForTrips(ctx, finalTripCount)
 }
 
-func (f *faultInjector) waitForHires(ctx context.Context, hireCount int) error {
-	err := harness.WaitUntil(ctx, progressTimeout, func() (bool, error) { return f.journal.trips.countItems() >= hireCount, nil })
+func (f *faultInjector) waitForTrips(ctx context.Context, tripCount int) error {
+	err := harness.WaitUntil(ctx, progressTimeout, func() (bool, error) { return f.journal.trips.countItems() >= tripCount, nil })
 	if err != nil {
-		return fmt.Errorf("wait for hire %d: %w\n%s", hireCount, err, f.journal.formatSummary())
+		return fmt.Errorf("wait for trip %d: %w\n%s", tripCount, err, f.journal.formatSummary())
 	}
 	return nil
 }
@@ -108,13 +108,14 @@ func (f *faultInjector) cutDatabase(ctx context.Context, outageDuration time.Dur
 	if err := harness.Sleep(ctx, outageDuration); err != nil {
 		return err
 	}
-	f.expectUnavailable("database cut", f.newDirectClient(f.unusedToken).SendRequest(ctx, http.MethodGet, "/me", nil, nil))
+	f.expectUnavailable("database cut", apiclient.DiscardResponse(f.newDirectClient(f.unusedToken).GetMe(ctx)))
 	return nil
 }
 
 func (f *faultInjector) stallValhalla(ctx context.Context) error {
 	return f.stallUpstream(ctx, "Valhalla stall", f.valhallaProxy, func() error {
-		return f.newDirectClient(f.driverToken).SendRequest(ctx, http.MethodGet, "/route?from=7.365,80.617&to=7.381,80.616", nil, nil)
+		params := &api.GetRouteParams{From: "7.365,80.617", To: "7.381,80.616"}
+		return apiclient.DiscardResponse(f.newDirectClient(f.driverToken).GetRoute(ctx, params))
 	})
 }
 
@@ -124,11 +125,11 @@ func (f *faultInjector) stallSMSGateway(ctx context.Context) error {
 		// A new number for each attempt avoids the minimum interval between two codes.
 		attemptCount++
 		phone := fmt.Sprintf("+9476%07d", attemptCount)
-		if err := client.SendRequest(ctx, http.MethodPost, "/auth/code", api.SendCodeBody{Phone: phone}, nil); err != nil {
+		if err := apiclient.DiscardResponse(client.SendCode(ctx, api.SendCodeBody{Phone: phone})); err != nil {
 			return err
 		}
 		body := api.VerifyCodeBody{Phone: phone, Code: f.SMSGateway.GetCode(phone)}
-		return client.SendRequest(ctx, http.MethodPost, "/auth/verify", body, nil)
+		return apiclient.DiscardResponse(client.VerifyCode(ctx, body))
 	})
 }
 

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"net/http"
 	"slices"
 
 	"github.com/google/uuid"
@@ -68,14 +67,13 @@ func findWrongBalances(ctx context.Context, system *system, journal *journal) ([
 	operator := system.newDirectClient(system.OperatorAPIKey)
 	var violations []string
 	for driverID, expectedLkr := range computeBalances(journal) {
-		var actual api.CommissionBalance
-		path := "/operator/drivers/" + driverID.String() + "/commission-balance"
-		if err := operator.SendRequest(ctx, http.MethodGet, path, nil, &actual); err != nil {
+		response, err := operator.GetDriverCommissionBalanceWithResponse(ctx, driverID)
+		if err != nil {
 			return nil, err
 		}
-		if actual.BalanceLkr != expectedLkr {
+		if actualLkr := response.JSON200.BalanceLkr; actualLkr != expectedLkr {
 			violations = append(violations,
-				fmt.Sprintf("commission balance is wrong: driver %s has %d, expected %d", driverID, actual.BalanceLkr, expectedLkr))
+				fmt.Sprintf("commission balance is wrong: driver %s has %d, expected %d", driverID, actualLkr, expectedLkr))
 		}
 	}
 	return violations, nil

@@ -14,8 +14,8 @@ import (
 	"akuhire/server/internal/record"
 )
 
-// storeCompletedHire returns a database with one hire, and the journal that agrees with it.
-func storeCompletedHire(t *testing.T) (*pgxpool.Pool, *journal) {
+// storeCompletedTrip returns a database with one trip, and the journal that agrees with it.
+func storeCompletedTrip(t *testing.T) (*pgxpool.Pool, *journal) {
 	pool := postgrestest.NewPool(t)
 	trip := dbtest.InsertTrip(t, pool, dbtest.Trip{DriverID: dbtest.InsertDriver(t, pool, dbtest.Driver{}).ID})
 	_, err := pool.Exec(t.Context(), `
@@ -37,16 +37,16 @@ func findViolationText(t *testing.T, pool *pgxpool.Pool, journal *journal) strin
 	return strings.Join(violations, "\n")
 }
 
-func TestConsistentHireHasNoViolation(t *testing.T) {
+func TestConsistentTripHasNoViolation(t *testing.T) {
 	t.Parallel()
-	pool, journal := storeCompletedHire(t)
+	pool, journal := storeCompletedTrip(t)
 
 	assert.Empty(t, findViolationText(t, pool, journal))
 }
 
 func TestOverlappingTripsAreReported(t *testing.T) {
 	t.Parallel()
-	pool, journal := storeCompletedHire(t)
+	pool, journal := storeCompletedTrip(t)
 
 	dbtest.InsertTrip(t, pool, dbtest.Trip{DriverID: journal.trips.getItems()[0].DriverID})
 
@@ -68,7 +68,7 @@ func TestPlantedViolationIsReported(t *testing.T) {
 		{"overdue request", "UPDATE requests SET status = 'open'", "record is still open"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			pool, journal := storeCompletedHire(t)
+			pool, journal := storeCompletedTrip(t)
 
 			_, err := pool.Exec(t.Context(), testCase.statement)
 

@@ -33,7 +33,7 @@ func (j *journal) formatSummary() string {
 	for _, name := range j.faults.getItems() {
 		faultCounts[name]++
 	}
-	return fmt.Sprintf("Acknowledged: %d hires, %d bids, %d pings, %d trip commands, %d payments\nFaults: %v",
+	return fmt.Sprintf("Acknowledged: %d trips, %d bids, %d pings, %d trip commands, %d payments\nFaults: %v",
 		j.trips.countItems(), j.bids.countItems(), j.pings.countItems(), j.commands.countItems(), j.payments.countItems(), faultCounts)
 }
 

@@ -1,4 +1,4 @@
-// Command faultrun injects faults into the production server during simulated hires, and then checks
+// Command faultrun injects faults into the production server during simulated trips, and then checks
 // that nothing was lost. docs/performance.md lists the faults and the invariants.
 package main
 
@@ -21,7 +21,7 @@ const runTimeout = 15 * time.Minute
 
 type options struct {
 	seed           uint64
-	hireCount      int
+	tripCount      int
 	driverCount    int
 	passengerCount int
 	// faultRoundCount is the number of times that each fault is injected.
@@ -31,19 +31,19 @@ type options struct {
 func main() {
 	options := options{driverCount: 60, passengerCount: 12}
 	flag.Uint64Var(&options.seed, "seed", 1, "seed of the input and of the order and duration of faults")
-	flag.IntVar(&options.hireCount, "hires", 2000, "minimum number of accepted bids")
+	flag.IntVar(&options.tripCount, "trips", 2000, "minimum number of accepted bids")
 	flag.IntVar(&options.faultRoundCount, "fault-rounds", 20, "number of rounds of faults")
 	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, options, os.Stdout)
+	err := runFaults(ctx, options, os.Stdout)
 	stop()
 	if err != nil {
 		log.Fatal(err)
 	}
 }
 
-// run returns an error if an invariant does not hold.
-func run(ctx context.Context, options options, output io.Writer) error {
+// runFaults returns an error if an invariant does not hold.
+func runFaults(ctx context.Context, options options, output io.Writer) error {
 	ctx, cancel := context.WithTimeout(ctx, runTimeout)
 	defer cancel()
 
@@ -53,7 +53,7 @@ func run(ctx context.Context, options options, output io.Writer) error {
 			return err
 		}
 		defer system.close()
-		journal, err := simulateHires(ctx, system, options)
+		journal, err := simulateTrips(ctx, system, options)
 		if err != nil {
 			return err
 		}

@@ -9,7 +9,7 @@ import (
 func TestInvariantsHoldAfterShortFaultRun(t *testing.T) {
 	t.Parallel()
 
-	err := run(t.Context(), options{seed: 1, hireCount: 40, driverCount: 16, passengerCount: 3, faultRoundCount: 2}, t.Output())
+	err := runFaults(t.Context(), options{seed: 1, tripCount: 40, driverCount: 16, passengerCount: 3, faultRoundCount: 2}, t.Output())
 
 	assert.NoError(t, err)
 }

@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"encoding/json"
-	"net/http"
 	"sync/atomic"
 
 	"github.com/google/uuid"
@@ -53,7 +52,7 @@ func newSimulatedDriver(client *harness.Driver, generator harness.Generator, jou
 	}
 }
 
-func (d *simulatedDriver) run(ctx context.Context) {
+func (d *simulatedDriver) runSteps(ctx context.Context) {
 	for harness.Sleep(ctx, stepInterval) == nil {
 		if !d.IsConnected() {
 			// After a failure Socket is nil, and the next step tries again.
@@ -83,10 +82,11 @@ func (d *simulatedDriver) bufferEvent(name events.Name, payload []byte) {
 }
 
 func (d *simulatedDriver) resyncState(ctx context.Context) error {
-	var snapshot api.Snapshot
-	if err := d.SendRequest(ctx, http.MethodGet, "/me", nil, &snapshot); err != nil {
+	response, err := d.API.GetMeWithResponse(ctx)
+	if err != nil {
 		return err
 	}
+	snapshot := response.JSON200
 	if snapshot.ActiveTrip != nil {
 		d.applyTrip(*snapshot.ActiveTrip)
 	}

@@ -28,21 +28,21 @@ const (
 // simulatedPassenger makes one request after another, and retries each call until it is answered.
 type simulatedPassenger struct {
 	client    harness.Passenger
-	operator  apiclient.Client
+	operator  *apiclient.ClientWithResponses
 	pool      *pgxpool.Pool
 	generator harness.Generator
 	journal   *journal
 }
 
-func (p simulatedPassenger) run(ctx context.Context, isFinishing *atomic.Bool) {
+func (p simulatedPassenger) requestTrips(ctx context.Context, isFinishing *atomic.Bool) {
 	for !isFinishing.Load() && ctx.Err() == nil {
-		if err := p.requestHire(ctx); err != nil {
+		if err := p.requestTrip(ctx); err != nil {
 			p.journal.unexpectedResults.addItems("passenger's call failed: " + err.Error())
 		}
 	}
 }
 
-func (p simulatedPassenger) requestHire(ctx context.Context) error {
+func (p simulatedPassenger) requestTrip(ctx context.Context) error {
 	request := p.generator.GenerateRequest()
 	if err := retryCall(ctx, func() error { return p.client.CreateRequest(ctx, request) }); err != nil {
 		return err
@@ -117,15 +117,15 @@ func (p simulatedPassenger) cancelRequest(ctx context.Context, requestID uuid.UU
 
 func (p simulatedPassenger) recordPayment(ctx context.Context, driverID uuid.UUID) error {
 	body := api.RecordPaymentBody{ID: uuid.New(), AmountLkr: 1 + p.generator.IntN(200)}
-	path := "/operator/drivers/" + driverID.String() + "/payments"
-	if err := retryCall(ctx, func() error { return p.operator.SendRequest(ctx, http.MethodPost, path, body, nil) }); err != nil {
+	sendPayment := func() error { return apiclient.DiscardResponse(p.operator.RecordPayment(ctx, driverID, body)) }
+	if err := retryCall(ctx, sendPayment); err != nil {
 		return err
 	}
 	p.journal.payments.addItems(payment{body, driverID})
 	return nil
 }
 
-// ignoreConflict accepts the refusal of a call that lost a race.
+// ignoreConflict accepts the error of a call that lost a race.
 func ignoreConflict(err error) error {
 	if apiclient.GetStatus(err) == http.StatusConflict {
 		return nil

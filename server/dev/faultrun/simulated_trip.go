@@ -94,7 +94,7 @@ func (d *simulatedDriver) flushQueue(ctx context.Context) {
 		}
 		d.queue = d.queue[1:]
 		if err != nil {
-			d.handleRefusal(entry, err)
+			d.handleRejection(entry, err)
 		}
 	}
 }
@@ -116,13 +116,13 @@ func (d *simulatedDriver) sendEntry(ctx context.Context, entry queueEntry) error
 	return nil
 }
 
-// handleRefusal expects only a command that was given after the passenger's cancellation.
-func (d *simulatedDriver) handleRefusal(refused queueEntry, err error) {
-	if refused.command == nil || apperror.GetCode(err) != api.ErrorCodeInvalidTransition {
-		d.journal.unexpectedResults.addItems("queued entry was refused: " + err.Error())
+// handleRejection expects only a command that was given after the passenger's cancellation.
+func (d *simulatedDriver) handleRejection(rejected queueEntry, err error) {
+	if rejected.command == nil || apperror.GetCode(err) != api.ErrorCodeInvalidTransition {
+		d.journal.unexpectedResults.addItems("queued entry was rejected: " + err.Error())
 		return
 	}
-	tripID := refused.command.TripID
+	tripID := rejected.command.TripID
 	d.queue = slices.DeleteFunc(d.queue, func(entry queueEntry) bool { return entry.command != nil && entry.command.TripID == tripID })
 	d.trips = slices.DeleteFunc(d.trips, func(trip *localTrip) bool { return trip.ID == tripID })
 	d.isResyncDue = true

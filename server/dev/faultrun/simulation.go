@@ -20,8 +20,8 @@ const (
 	settleTimeout = 30 * time.Second
 )
 
-// simulateHires returns once every fault has been injected and the clients have finished their work.
-func simulateHires(ctx context.Context, system *system, options options) (*journal, error) {
+// simulateTrips returns once every fault has been injected and the clients have finished their work.
+func simulateTrips(ctx context.Context, system *system, options options) (*journal, error) {
 	clients, err := system.CreateDrivers(ctx, system.getBaseURL(), options.driverCount+1)
 	if err != nil {
 		return nil, err
@@ -43,13 +43,13 @@ func simulateHires(ctx context.Context, system *system, options options) (*journ
 	for _, client := range clients[1:] {
 		driver := newSimulatedDriver(client, generator.DeriveGenerator(), journal)
 		drivers = append(drivers, driver)
-		driverGroup.Go(func() { driver.run(ctx) })
+		driverGroup.Go(func() { driver.runSteps(ctx) })
 	}
 	var isFinishing atomic.Bool
-	operator := apiclient.Client{BaseURL: system.getBaseURL(), Token: system.OperatorAPIKey}
+	operator := apiclient.NewAPIClient(system.getBaseURL(), apiclient.Sender{Token: system.OperatorAPIKey})
 	for range options.passengerCount {
 		passenger := simulatedPassenger{passengerClient, operator, system.Pool, generator.DeriveGenerator(), journal}
-		passengerGroup.Go(func() { passenger.run(ctx, &isFinishing) })
+		passengerGroup.Go(func() { passenger.requestTrips(ctx, &isFinishing) })
 	}
 
 	if err := injector.injectFaults(ctx, generator, options); err != nil {
@@ -79,7 +79,7 @@ func isTransient(err error) bool {
 	return err != nil && (status == 0 || status == http.StatusTooManyRequests || status >= http.StatusInternalServerError)
 }
 
-// retryCall repeats call until it succeeds, is refused or ctx is done.
+// retryCall repeats call until it succeeds, is rejected or ctx is done.
 func retryCall(ctx context.Context, call func() error) error {
 	for {
 		if err := call(); !isTransient(err) {

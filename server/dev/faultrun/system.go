@@ -98,8 +98,8 @@ func (s *system) getBaseURL() string {
 }
 
 // newDirectClient bypasses clientProxy, so that cut sockets do not affect it.
-func (s *system) newDirectClient(token string) apiclient.Client {
-	return apiclient.Client{BaseURL: "http://" + s.server.Address, Token: token}
+func (s *system) newDirectClient(token string) *apiclient.ClientWithResponses {
+	return apiclient.NewAPIClient("http://"+s.server.Address, apiclient.Sender{Token: token})
 }
 
 // FakeValhalla answers every query with one recorded route, so that the run needs no road data.

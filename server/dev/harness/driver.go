@@ -25,12 +25,15 @@ const insertDriverSQL = `
 
 // Driver makes the app's calls for one driver.
 type Driver struct {
-	apiclient.Client
-	ID uuid.UUID
+	ID    uuid.UUID
+	Token string
+	API   *apiclient.ClientWithResponses
 	// Socket is nil until OpenSocket succeeds.
 	Socket *sockettest.Client
 	// IsForeground sends pings and trip commands over an open Socket instead of HTTP, as the app does.
 	IsForeground bool
+
+	baseURL string
 }
 
 // CreateDrivers stores approved tuk drivers with sessions, once per Environment. It bypasses the
@@ -44,14 +47,20 @@ func (e *Environment) CreateDrivers(ctx context.Context, baseURL string, count i
 		if err != nil {
 			return err
 		}
-		drivers[index] = &Driver{Client: apiclient.Client{BaseURL: baseURL, Token: session.Token}}
+		drivers[index] = &Driver{Token: session.Token}
+		drivers[index].SetServer(baseURL, apiclient.LocalHTTPClient)
 		return e.Pool.QueryRow(ctx, insertDriverSQL, phone).Scan(&drivers[index].ID)
 	})
 }
 
-// OpenSocket connects to the client's server with its token.
+// SetServer directs later calls and sockets to baseURL.
+func (d *Driver) SetServer(baseURL string, httpClient *http.Client) {
+	d.baseURL, d.API = baseURL, apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: d.Token, HTTPClient: httpClient})
+}
+
+// OpenSocket connects with the driver's token.
 func (d *Driver) OpenSocket(ctx context.Context, options sockettest.Options) (err error) {
-	d.Socket, err = sockettest.Connect(ctx, d.BaseURL, d.Token, options)
+	d.Socket, err = sockettest.Connect(ctx, d.baseURL, d.Token, options)
 	return err
 }
 
@@ -74,18 +83,23 @@ func (d *Driver) IsConnected() bool {
 
 // GoOnline sets the driver online at the town centre, which is in range of every generated request.
 func (d *Driver) GoOnline(ctx context.Context) error {
-	return d.SendRequest(ctx, http.MethodPost, "/online", api.GoOnlineBody{Location: townCentre}, nil)
+	return apiclient.DiscardResponse(d.API.GoOnline(ctx, api.GoOnlineBody{Location: townCentre}))
 }
 
 // CreateBid submits a bid.
 func (d *Driver) CreateBid(ctx context.Context, body api.CreateBidBody) error {
-	return d.SendRequest(ctx, http.MethodPost, "/bids", body, nil)
+	return apiclient.DiscardResponse(d.API.CreateBid(ctx, body))
 }
 
 // FetchRoute requests a route and discards it.
 func (d *Driver) FetchRoute(ctx context.Context, from, to api.Stop) error {
-	path := fmt.Sprintf("/route?from=%f,%f&to=%f,%f", from.Lat, from.Lng, to.Lat, to.Lng)
-	return d.SendRequest(ctx, http.MethodGet, path, nil, nil)
+	params := &api.GetRouteParams{From: fmt.Sprintf("%f,%f", from.Lat, from.Lng), To: fmt.Sprintf("%f,%f", to.Lat, to.Lng)}
+	return apiclient.DiscardResponse(d.API.GetRoute(ctx, params))
+}
+
+// FetchEarnings requests the first page of a period and discards it.
+func (d *Driver) FetchEarnings(ctx context.Context, period api.EarningsRange) error {
+	return apiclient.DiscardResponse(d.API.GetEarnings(ctx, &api.GetEarningsParams{Range: period}))
 }
 
 // SendPings uploads one batch.
@@ -95,7 +109,7 @@ func (d *Driver) SendPings(ctx context.Context, pings ...api.Ping) error {
 		_, err := d.emitEvent("ping", batch)
 		return err
 	}
-	return d.SendRequest(ctx, http.MethodPost, "/pings", batch, nil)
+	return apiclient.DiscardResponse(d.API.RecordPings(ctx, batch))
 }
 
 // SendTripCommand returns the trip after the command.
@@ -104,6 +118,30 @@ func (d *Driver) SendTripCommand(ctx context.Context, command api.TripCommand) (
 		acknowledgement, err := d.emitEvent("trip:state", command)
 		return acknowledgement.Trip, err
 	}
-	trip := &api.Trip{}
-	return trip, d.SendRequest(ctx, http.MethodPost, fmt.Sprintf("/trips/%s/%s", command.TripID, command.Action), command, trip)
+	return d.postTripCommand(ctx, command)
+}
+
+func (d *Driver) postTripCommand(ctx context.Context, command api.TripCommand) (trip *api.Trip, err error) {
+	var response *http.Response
+	body := api.TripCommandBody{At: command.At, Location: command.Location}
+	switch command.Action {
+	case api.TripActionArrive:
+		response, err = d.API.ArriveAtPickup(ctx, command.TripID, body)
+	case api.TripActionStart:
+		response, err = d.API.StartTrip(ctx, command.TripID, body)
+	case api.TripActionComplete:
+		response, err = d.API.CompleteTrip(ctx, command.TripID, body)
+	case api.TripActionCancel:
+		response, err = d.API.CancelTrip(ctx, command.TripID, api.CancelTripBody{At: body.At, Location: body.Location, Reason: *command.Reason})
+	}
+	if err != nil {
+		return nil, err
+	}
+	defer response.Body.Close()
+	// Every action has the same response.
+	parsed, err := apiclient.ParseStartTripResponse(response)
+	if err != nil {
+		return nil, err
+	}
+	return parsed.JSON200, nil
 }

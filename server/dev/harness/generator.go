@@ -85,7 +85,7 @@ func NewTripCommand(trip api.Trip, action api.TripAction) api.TripCommand {
 	command := api.TripCommand{
 		TripID:   trip.ID,
 		Action:   action,
-		At:       time.Now().UTC().Truncate(time.Microsecond), // PostgreSQL's precision.
+		At:       time.Now().UTC().Truncate(time.Millisecond), // The precision of the app's clock and the server's.
 		Location: &api.Location{Lat: trip.Pickup.Lat, Lng: trip.Pickup.Lng},
 	}
 	if action == api.TripActionCancel {

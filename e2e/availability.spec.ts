@@ -7,25 +7,26 @@ test('going online shows on Home and on the server', async ({ app, driver, opera
 
   await expect(page.getByRole('switch')).toBeChecked();
   await expect(page.getByText(t('home.online.title'))).toBeVisible();
-  expect((await operator.getDriver(driver.id)).online).toBe(true);
+  expect((await operator.getDriver({ path: { id: driver.id } })).data.online).toBe(true);
 });
 
-test('a refused location permission keeps the switch off and offers Settings', async ({
-  app,
-  driver,
-  page,
-  phone,
-  t,
-}) => {
-  await app.open(driver, { foregroundLocation: 'refused' });
+test.describe('going online with the location permission denied', () => {
+  test.beforeEach(async ({ app, driver, page, t }) => {
+    await app.open(driver, { foregroundLocation: 'denied' });
+    await page.getByRole('switch').click();
+    await page.getByRole('button', { name: t('common.continue') }).click();
+    await expect(page.getByText(t('phoneCheck.foregroundLocation.guidance'))).toBeVisible();
+  });
 
-  await page.getByRole('switch').click();
-  await page.getByRole('button', { name: t('common.continue') }).click();
+  test('keeps the switch off', async ({ page }) => {
+    await expect(page.getByRole('switch')).not.toBeChecked();
+  });
 
-  await expect(page.getByText(t('phoneCheck.foregroundLocation.guidance'))).toBeVisible();
-  await expect(page.getByRole('switch')).not.toBeChecked();
-  await page.getByRole('button', { name: t('common.openSettings') }).click();
-  expect(await phone.getLog('settings')).toEqual(['foregroundLocation']);
+  test('offers Settings', async ({ page, phone, t }) => {
+    await page.getByRole('button', { name: t('common.openSettings') }).click();
+
+    expect(await phone.getLog('settings')).toEqual(['foregroundLocation']);
+  });
 });
 
 test('going offline withdraws both open bids', async ({ app, driver, page, passenger, t }) => {
@@ -37,8 +38,8 @@ test('going offline withdraws both open bids', async ({ app, driver, page, passe
 
   for (const { requestId } of bids) {
     await expect
-      .poll(() => passenger.getRequest(requestId))
-      .toMatchObject({ bids: [{ status: 'withdrawn' }] });
+      .poll(async () => (await passenger.getRequest({ path: { id: requestId } })).data.bids)
+      .toMatchObject([{ status: 'withdrawn' }]);
   }
   await expect(page.getByText(t('home.openBids.message'))).toBeHidden();
 });
@@ -53,7 +54,7 @@ test('a driver whom the server set offline goes back online in one tap', async (
   await driver.goOnline();
   await app.open(driver);
   await expect(page.getByRole('switch')).toBeChecked();
-  await dev.expirePresence(driver.id);
+  await dev.expirePresence({ path: { id: driver.id } });
   await expect(page.getByText(t('events.setOffline.connectionLost'))).toBeVisible();
 
   await page.getByRole('switch').click();

@@ -32,5 +32,5 @@ test('a withdrawn bid can be replaced with another fare', async ({ app, driver, 
   await page.getByRole('button', { name: t('alert.submit') }).click();
 
   await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
-  expect((await driver.api.getSnapshot()).openBids).toMatchObject([{ requestId, fareLkr: 320 }]);
+  expect(await driver.listOpenBids()).toMatchObject([{ requestId, fareLkr: 320 }]);
 });

@@ -5,7 +5,10 @@ test("the operator's block reaches Home live", async ({ app, driver, operator, p
   await app.open(driver);
   await expect(page.getByRole('switch')).toBeChecked();
 
-  await operator.blockDriver(driver.id, 'Bring your licence to the office.');
+  await operator.blockDriver({
+    path: { id: driver.id },
+    body: { reason: 'Bring your licence to the office.' },
+  });
 
   await expect(page.getByText('Bring your licence to the office.')).toBeVisible();
   await expect(page.getByRole('switch')).not.toBeChecked();
@@ -13,11 +16,14 @@ test("the operator's block reaches Home live", async ({ app, driver, operator, p
 });
 
 test("the operator's unblock reaches Home live", async ({ app, driver, operator, page, t }) => {
-  await operator.blockDriver(driver.id);
+  await operator.blockDriver({
+    path: { id: driver.id },
+    body: { reason: 'A complaint is under review.' },
+  });
   await app.open(driver);
   await expect(page.getByText(t('home.block.indefinite'))).toBeVisible();
 
-  await operator.unblockDriver(driver.id);
+  await operator.unblockDriver({ path: { id: driver.id } });
 
   await expect(page.getByText(t('home.block.indefinite'))).toBeHidden();
   await expect(page.getByRole('switch')).toBeEnabled();

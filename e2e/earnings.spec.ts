@@ -34,7 +34,7 @@ test('earnings that failed to load appear after a retry', async ({
   page,
   t,
 }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 2 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 2 } });
   await page.route(ANY_PAGE_URL_PATTERN, (route) => route.abort());
   await app.open(driver);
   await earnings.openTab();
@@ -48,7 +48,10 @@ test('earnings that failed to load appear after a retry', async ({
 
 test.describe('with more trips than a page holds', () => {
   test.beforeEach(async ({ dev, driver }) => {
-    await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 70, fareLkr: 500 });
+    await dev.addTripHistory({
+      path: { id: driver.id },
+      body: { dayCount: 1, tripsPerDay: 70, fareLkr: 500 },
+    });
   });
 
   test("the day's total includes the trips that are not loaded", async ({
@@ -107,7 +110,10 @@ test.describe('with more trips than a page holds', () => {
 
 test.describe('the chart', () => {
   test.beforeEach(async ({ app, dev, driver, earnings, page }) => {
-    await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 2, fareLkr: 500 });
+    await dev.addTripHistory({
+      path: { id: driver.id },
+      body: { dayCount: 1, tripsPerDay: 2, fareLkr: 500 },
+    });
     // Real trips cannot be in two different hours of today just after midnight.
     await page.route(ANY_PAGE_URL_PATTERN, async (route) => {
       const response = await route.fetch();
@@ -152,12 +158,18 @@ test('a recorded payment lowers the commission balance', async ({
   page,
   t,
 }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 2, tripsPerDay: 2, fareLkr: 500 });
+  await dev.addTripHistory({
+    path: { id: driver.id },
+    body: { dayCount: 2, tripsPerDay: 2, fareLkr: 500 },
+  });
   await app.open(driver);
   await earnings.openTab();
   await expect(page.getByRole('button', { name: t('commission.owed') })).toContainText('Rs. 200');
 
-  await operator.recordPayment(driver.id, 120);
+  await operator.recordPayment({
+    path: { id: driver.id },
+    body: { id: crypto.randomUUID(), amountLkr: 120 },
+  });
   await earnings.openCommission();
 
   await expect(earnings.getFigure(t('commission.owed'))).toContainText('Rs. 80');

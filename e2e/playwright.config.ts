@@ -45,6 +45,11 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**', fullyParallel: true, timeout: 90_000 },
-    { name: 'screenshots', testDir: 'screenshots', timeout: 240_000, use: { hasSystemBars: true } },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      timeout: 240_000,
+      use: { hasSystemBars: true, isMapBlank: false },
+    },
   ],
 });

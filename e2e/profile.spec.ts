@@ -19,7 +19,7 @@ test.describe('a changed name', () => {
     await account.pressButton('common.save');
 
     await expect(page.getByRole('button', { name: NEW_NAME })).toBeVisible();
-    const savedDriver = await operator.getDriver(driver.id);
+    const { data: savedDriver } = await operator.getDriver({ path: { id: driver.id } });
     expect(savedDriver.name).toBe(NEW_NAME);
     expect(savedDriver.photoUrl).not.toBe(driver.profile.photoUrl);
   });
@@ -48,12 +48,19 @@ test.describe('a changed name', () => {
   });
 });
 
-test('signing out revokes the session', async ({ account, driver, page, t }) => {
-  await account.confirmAction('account.signOut.action');
+test.describe('signing out', () => {
+  test.beforeEach(async ({ account }) => {
+    await account.confirmAction('account.signOut.action');
+    await expect(account.getHeading('signIn.phoneTitle')).toBeVisible();
+  });
 
-  await expect(account.getHeading('signIn.phoneTitle')).toBeVisible();
-  await expect(page.getByText(t('signIn.sessionEnded'))).toBeHidden();
-  await expect(driver.api.getSnapshot()).rejects.toThrow('revoked');
+  test('revokes the session', async ({ driver }) => {
+    await expect(driver.api.getMe()).rejects.toThrow('revoked');
+  });
+
+  test('is not reported as an ended session', async ({ page, t }) => {
+    await expect(page.getByText(t('signIn.sessionEnded'))).toBeHidden();
+  });
 });
 
 test('a sign-out without signal shows its failure', async ({ account, page, phone, t }) => {

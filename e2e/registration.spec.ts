@@ -55,7 +55,7 @@ test('an approval arrives live and leads to Home', async ({
   await app.open(driver);
   await expect(account.getHeading('review.pending.title')).toBeVisible();
 
-  await operator.approveDriver(driver.id);
+  await operator.approveDriver({ path: { id: driver.id } });
   await account.pressButton('review.approved.start');
 
   await expect(page.getByRole('switch')).toBeEnabled();
@@ -65,7 +65,10 @@ test('a rejection arrives live with its reason', async ({ app, createDriver, ope
   const driver = await createDriver({ status: 'pending' });
   await app.open(driver);
 
-  await operator.rejectDriver(driver.id, 'The photo is too dark.');
+  await operator.rejectDriver({
+    path: { id: driver.id },
+    body: { reason: 'The photo is too dark.' },
+  });
 
   await expect(page.getByText('The photo is too dark.')).toBeVisible();
 });
@@ -85,7 +88,8 @@ test('a rejected driver resubmits with only a new photo', async ({
   await account.pressButton('registration.submit');
 
   await expect(account.getHeading('review.pending.title')).toBeVisible();
-  expect(await operator.getDriver(driver.id)).toMatchObject({ ...details, status: 'pending' });
+  const { data: storedDriver } = await operator.getDriver({ path: { id: driver.id } });
+  expect(storedDriver).toMatchObject({ ...details, status: 'pending' });
 });
 
 test('a pending driver can delete the account', async ({ account, app, createDriver, page, t }) => {

@@ -39,34 +39,35 @@ test('a touch anywhere on the alert stops the ringtone', async ({ page, passenge
   await expect(page.getByRole('alertdialog')).toBeVisible();
 });
 
-test('a fare of 50 is refused, and 350 then creates an open bid', async ({
-  page,
-  passenger,
-  t,
-}) => {
-  const request = await passenger.sendRequest();
+test.describe('a fare of 50', () => {
+  test.beforeEach(async ({ page, passenger, t }) => {
+    await passenger.sendRequest();
+    await page.getByRole('textbox', { name: t('alert.fare') }).fill('50');
+    await page.getByRole('button', { name: t('alert.submit') }).click();
+  });
 
-  await page.getByRole('textbox', { name: t('alert.fare') }).fill('50');
-  await page.getByRole('button', { name: t('alert.submit') }).click();
-  await expect(page.getByText(t('errors.invalid_fare'))).toBeVisible();
-  expect((await passenger.getRequest(request.id)).bids).toEqual([]);
+  test('is rejected', async ({ driver, page, t }) => {
+    await expect(page.getByText(t('errors.invalid_fare'))).toBeVisible();
+    expect(await driver.listOpenBids()).toEqual([]);
+  });
 
-  await page.getByRole('textbox', { name: t('alert.fare') }).fill('350');
-  await page.getByRole('button', { name: t('alert.submit') }).click();
-  await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
-  expect((await passenger.getRequest(request.id)).bids).toMatchObject([
-    { fareLkr: 350, status: 'open' },
-  ]);
+  test('corrected to 350 creates an open bid', async ({ driver, page, t }) => {
+    await page.getByRole('textbox', { name: t('alert.fare') }).fill('350');
+    await page.getByRole('button', { name: t('alert.submit') }).click();
+
+    await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
+    expect(await driver.listOpenBids()).toMatchObject([{ fareLkr: 350 }]);
+  });
 });
 
-test('one tap bids the default fare', async ({ page, passenger, t }) => {
+test('one tap bids the default fare', async ({ driver, page, passenger, t }) => {
   const { id, suggestedFare } = await passenger.sendRequest();
 
   await page.getByRole('button', { name: t('alert.submit') }).click();
 
   await expect(page.getByRole('heading', { name: t('bids.title') })).toBeVisible();
-  expect((await passenger.getRequest(id)).bids).toMatchObject([
-    { fareLkr: suggestedFare.defaultLkr },
+  expect(await driver.listOpenBids()).toMatchObject([
+    { requestId: id, fareLkr: suggestedFare.defaultLkr },
   ]);
 });
 
@@ -77,8 +78,9 @@ test('a cancelled request closes the alert with "No longer available"', async ({
 }) => {
   const request = await passenger.sendRequest();
   await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect.poll(() => phone.isRinging()).toBe(true);
 
-  await passenger.cancelRequest(request.id);
+  await passenger.cancelRequest({ path: { id: request.id } });
 
   await expect(page.getByText('No longer available')).toBeVisible();
   await expect(page.getByRole('alertdialog')).toBeHidden();

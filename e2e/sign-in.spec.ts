@@ -10,7 +10,7 @@ test('a known driver signs in to Home', async ({ account, app, driver, page }) =
   await expect(page.getByRole('switch')).toBeVisible();
 });
 
-test('a landline is refused with its reason', async ({ account, app, page, t }) => {
+test('a landline is rejected with its reason', async ({ account, app, page, t }) => {
   await app.openSignedOut();
 
   await account.submitPhone('081 230 1234');
@@ -18,12 +18,19 @@ test('a landline is refused with its reason', async ({ account, app, page, t }) 
   await expect(page.getByRole('alert')).toContainText(t('errors.landline_phone'));
 });
 
-test('a wrong code shows the tries left and allows another', async ({ account, app, page, t }) => {
+test('a wrong code shows the remaining attempts', async ({ account, app, page, t }) => {
+  await app.openSignedOut();
+
+  await account.enterWrongCode(await account.requestCode());
+
+  await expect(page.getByRole('alert')).toContainText(t('errors.remainingAttempts', { count: 4 }));
+});
+
+test('the correct code signs in after a wrong one', async ({ account, app }) => {
   await app.openSignedOut();
   const code = await account.requestCode();
-
   await account.enterWrongCode(code);
-  await expect(page.getByRole('alert')).toContainText(t('errors.remainingAttempts', { count: 4 }));
+
   await account.enterCode(code);
 
   await expect(account.getHeading('registration.title')).toBeVisible();
@@ -80,21 +87,13 @@ test('the SMS is in the language chosen on the screen', async ({
   expect((await dev.getLastSms(phoneNumber)).message).toMatch(/\p{Script=Tamil}/u);
 });
 
-test('a sign-in on another phone ends this session', async ({
-  apiUrl,
-  app,
-  dev,
-  driver,
-  page,
-  request,
-  t,
-}) => {
+test('a sign-in on another phone ends this session', async ({ app, dev, driver, page, t }) => {
   const { phone } = driver.profile;
   await app.open(driver);
 
-  await request.post(`${apiUrl}/auth/code`, { data: { phone } });
+  await driver.api.sendCode({ body: { phone } });
   const { code } = await dev.getLastSms(phone);
-  await request.post(`${apiUrl}/auth/verify`, { data: { phone, code } });
+  await driver.api.verifyCode({ body: { phone, code } });
 
   await expect(page.getByText(t('signIn.sessionEnded'))).toBeVisible();
 });

@@ -1,19 +1,21 @@
+import type { Page } from '@playwright/test';
+
 import { getDistanceM } from '@/core/geo/geometry';
 
 import { expect, test } from './support/test';
 
 test.use({ isPanelHidden: false });
 
-function openPanel(page) {
+function openPanel(page: Page) {
   return page.getByRole('button', { name: 'Open the simulator' }).click();
 }
 
-test('the panel shows the last SMS code', async ({ apiUrl, app, dev, driver, page, request }) => {
+test('the panel shows the last SMS code', async ({ app, dev, driver, page }) => {
   const { phone } = driver.profile;
   await app.openSignedOut();
   await openPanel(page);
 
-  await request.post(`${apiUrl}/auth/code`, { data: { phone } });
+  await driver.api.sendCode({ body: { phone } });
 
   const { code } = await dev.getLastSms(phone);
   await expect(page.getByRole('group', { name: 'Sign-in' })).toContainText(code);
@@ -80,7 +82,7 @@ test('driving from the panel moves the driver on the server', async ({
   await page.getByRole('button', { name: 'Drive to stop' }).click();
 
   async function getDistanceFromStartM() {
-    const pings = await operator.listTripPings(trip.id);
+    const { pings } = (await operator.listTripPings({ path: { id: trip.id } })).data;
     return getDistanceM(driver.location, pings.at(-1) ?? driver.location);
   }
   await expect.poll(getDistanceFromStartM).toBeGreaterThan(20);

@@ -9,7 +9,7 @@ test('the fifth cancellation in 24 hours blocks the driver until tomorrow', asyn
   t,
   tripScreen,
 }) => {
-  await dev.addCancellations(driver.id, 4);
+  await dev.addCancellations({ path: { id: driver.id }, body: { count: 4 } });
   await driver.createTrip('arrived');
   await app.open(driver);
   await tripScreen.pressButton(t('trip.cancel.open'));
@@ -20,7 +20,8 @@ test('the fifth cancellation in 24 hours blocks the driver until tomorrow', asyn
 
   await expect(page.getByText(/Blocked until tomorrow, \d+:\d\d/)).toBeVisible();
   await expect(page.getByRole('switch')).toBeDisabled();
-  expect(await operator.getDriver(driver.id)).toMatchObject({ status: 'blocked', online: false });
+  const { data: storedDriver } = await operator.getDriver({ path: { id: driver.id } });
+  expect(storedDriver).toMatchObject({ status: 'blocked', online: false });
 });
 
 test('a no-show can be reported after 5 minutes at the pickup', async ({
@@ -31,7 +32,7 @@ test('a no-show can be reported after 5 minutes at the pickup', async ({
   tripScreen,
 }) => {
   const trip = await driver.createTrip('arrived');
-  await dev.backdateTrip(trip.id, 301);
+  await dev.backdateTrip({ path: { id: trip.id }, body: { seconds: 301 } });
   await app.open(driver);
 
   await tripScreen.pressButton(t('trip.cancel.open'));
@@ -39,7 +40,7 @@ test('a no-show can be reported after 5 minutes at the pickup', async ({
   await tripScreen.pressButton(t('trip.cancel.confirm'));
 
   await expect
-    .poll(() => driver.api.getTrip(trip.id))
+    .poll(() => driver.getTrip(trip.id))
     .toMatchObject({ state: 'cancelled', cancelReason: 'passenger_no_show' });
 });
 
@@ -55,7 +56,7 @@ test("the passenger's cancellation stays on screen until it is dismissed", async
   await app.open(driver);
   await expect(tripScreen.roadRoute).toBeVisible();
 
-  await passenger.cancelRequest(trip.requestId);
+  await passenger.cancelRequest({ path: { id: trip.requestId } });
 
   await expect(
     page.getByText(t('events.cancelled.passenger', { name: trip.passengerFirstName })),

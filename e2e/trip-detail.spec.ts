@@ -1,28 +1,31 @@
 import { expect, test } from './support/test';
 
-test('a completed trip shows its route, breakdown and timestamps', async ({
-  app,
-  driver,
-  earnings,
-  page,
-  t,
-}) => {
-  await driver.createTrip('completed', { fareLkr: 380 });
-  await app.open(driver);
-  await earnings.openTab();
+test.describe('a completed trip', () => {
+  test.beforeEach(async ({ app, driver, earnings }) => {
+    await driver.createTrip('completed', { fareLkr: 380 });
+    await app.open(driver);
+    await earnings.openTab();
+    await earnings.completedRows.click();
+  });
 
-  await earnings.completedRows.click();
+  test('shows its route with the map credit', async ({ page, t }) => {
+    await expect(page.locator('.fake-map[data-route=road]')).toBeVisible();
+    await expect(page.getByText(t('navigation.credit')).filter({ visible: true })).toHaveCount(1);
+  });
 
-  await expect(page.locator('.fake-map[data-route=road]')).toBeVisible();
-  await expect(page.getByText(t('navigation.credit')).filter({ visible: true })).toHaveCount(1);
-  await expect(earnings.getFigure('Commission (10%)')).toContainText('Rs. 38');
-  await expect(earnings.getFigure('Net')).toContainText('Rs. 342');
-  await expect(earnings.getFigure(/\d:\d\d\s[ap]m$/)).toContainText([
-    'Accepted',
-    'Arrived',
-    'Started',
-    'Completed',
-  ]);
+  test('shows its breakdown', async ({ earnings }) => {
+    await expect(earnings.getFigure('Commission (10%)')).toContainText('Rs. 38');
+    await expect(earnings.getFigure('Net')).toContainText('Rs. 342');
+  });
+
+  test('shows its timestamps', async ({ earnings }) => {
+    await expect(earnings.getFigure(/\d:\d\d\s[ap]m$/)).toContainText([
+      'Accepted',
+      'Arrived',
+      'Started',
+      'Completed',
+    ]);
+  });
 });
 
 test('a cancelled trip shows who cancelled it and why', async ({
@@ -33,11 +36,7 @@ test('a cancelled trip shows who cancelled it and why', async ({
   t,
 }) => {
   const trip = await driver.createTrip();
-  await driver.api.sendTripCommand({
-    tripId: trip.id,
-    action: 'cancel',
-    reason: 'vehicle_problem',
-  });
+  await driver.cancelTrip(trip.id, 'vehicle_problem');
   await app.open(driver);
   await earnings.openTab();
 

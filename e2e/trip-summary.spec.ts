@@ -42,7 +42,7 @@ test.describe('a trip completed at Rs. 500 and 10%', () => {
     t,
   }) => {
     await expect(page.getByText(t('tripSummary.synced'))).toBeVisible();
-    const { distanceKm, pickupDistanceKm } = await driver.api.getTrip(trip.id);
+    const { distanceKm, pickupDistanceKm } = await driver.getTrip(trip.id);
     const expectedLkr = 450 - Math.round((distanceKm + pickupDistanceKm) * 12);
 
     await app.setPreferences({ fuelCost: FUEL_COST });
@@ -53,11 +53,14 @@ test.describe('a trip completed at Rs. 500 and 10%', () => {
 
 test.describe("the day's second trip, completed without signal,", () => {
   test.beforeEach(async ({ app, dev, driver, earnings, passenger, phone }) => {
-    await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 1, fareLkr: 300 });
+    await dev.addTripHistory({
+      path: { id: driver.id },
+      body: { dayCount: 1, tripsPerDay: 1, fareLkr: 300 },
+    });
     const bid = await driver.createOpenBid({ fareLkr: 500 });
     await app.open(driver);
     await expect(earnings.pill).toContainText('Rs. 270');
-    trip = await passenger.acceptBid(bid.id);
+    trip = await passenger.acceptOpenBid(bid.requestId);
     await earnings.startTrip(trip);
     await phone.setConditions({ isNetworkCut: true });
     await earnings.completeTrip(trip);

@@ -1,4 +1,5 @@
 import { DEFAULT_PICKUP, PASSENGER_PHONE } from '../dev/app/api/passengerApi';
+import { recordUploads } from './support/recordUploads';
 import { expect, test } from './support/test';
 import { offsetLocation, SHORT_TRIP } from './support/TripScreen';
 
@@ -13,14 +14,14 @@ test('an accepted bid opens the trip with the route to the pickup', async ({
   const bid = await driver.createOpenBid();
   await app.open(driver);
 
-  await passenger.acceptBid(bid.id);
+  await passenger.acceptBid({ path: { id: bid.id } });
 
   await tripScreen.waitForGuidance();
   await expect(page.getByText(new RegExp(`^Arrive .+ · ${DEFAULT_PICKUP.label}$`))).toBeVisible();
   await expect(page.getByRole('button', { name: t('trip.arrive') })).toBeVisible();
 });
 
-test('a start 400 m from the pickup is refused with the distance', async ({
+test('a start 400 m from the pickup is rejected with the distance', async ({
   app,
   driver,
   page,
@@ -38,7 +39,7 @@ test('a start 400 m from the pickup is refused with the distance', async ({
   await expect(page.getByRole('alert')).toContainText(
     t('errors.pickupDistance', { distance: '400 m' }),
   );
-  expect(await driver.api.getTrip(trip.id)).toMatchObject({ state: 'arrived' });
+  expect(await driver.getTrip(trip.id)).toMatchObject({ state: 'arrived' });
 });
 
 test('the call button dials the passenger', async ({ app, driver, phone, t, tripScreen }) => {
@@ -50,10 +51,9 @@ test('the call button dials the passenger', async ({ app, driver, phone, t, trip
   expect(await phone.getLog('url')).toEqual([`tel:${PASSENGER_PHONE}`]);
 });
 
-test('a trip completed without signal syncs with its pings in order', async ({
+test('a trip completed without signal uploads its pings in order, then its completion', async ({
   app,
   driver,
-  operator,
   page,
   phone,
   t,
@@ -61,6 +61,7 @@ test('a trip completed without signal syncs with its pings in order', async ({
 }) => {
   test.slow();
   const trip = await driver.createTrip('in_progress', SHORT_TRIP);
+  const uploads = recordUploads(page);
   await app.open(driver, { speedKmh: 30 });
   await tripScreen.waitForGuidance();
   await phone.setConditions({ isNetworkCut: true });
@@ -71,17 +72,21 @@ test('a trip completed without signal syncs with its pings in order', async ({
   const parkedAt = Date.now();
   await tripScreen.slideToComplete();
   await expect(page.getByText(t('earnings.gross'))).toBeVisible();
-  expect(await driver.api.getTrip(trip.id)).toMatchObject({ state: 'in_progress' });
+  expect(await driver.getTrip(trip.id)).toMatchObject({ state: 'in_progress' });
 
   await phone.setConditions({ isNetworkCut: false });
 
-  await expect.poll(() => driver.api.getTrip(trip.id)).toMatchObject({ state: 'completed' });
-  const pings = await operator.listTripPings(trip.id);
-  const queuedPings = pings.filter(({ at }) => Date.parse(at) > cutAt && Date.parse(at) < parkedAt);
+  await expect.poll(() => driver.getTrip(trip.id)).toMatchObject({ state: 'completed' });
+  const queuedUploads = uploads.filter(
+    (upload) =>
+      'action' in upload || (Date.parse(upload.at) > cutAt && Date.parse(upload.at) < parkedAt),
+  );
   // The road leads north, so the latitudes give the order in which the pings were recorded.
-  const lats = queuedPings.map(({ lat }) => lat);
-  expect(new Set(lats).size).toBeGreaterThanOrEqual(4);
-  expect(lats).toEqual([...lats].sort((first, second) => first - second));
+  const expectedPings = queuedUploads
+    .filter((upload) => 'lat' in upload)
+    .toSorted((first, second) => first.lat - second.lat);
+  expect(new Set(expectedPings.map(({ lat }) => lat)).size).toBeGreaterThanOrEqual(4);
+  expect(queuedUploads).toEqual([...expectedPings, { action: 'complete' }]);
 });
 
 test('a restart without signal resumes the trip with its route', async ({

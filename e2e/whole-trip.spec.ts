@@ -38,7 +38,7 @@ for (const vehicleType of ['tuk', 'bike'] as const) {
     await tripScreen.pressButton(t('common.done'));
 
     await expect(page.getByText(t('home.online.title'))).toBeVisible();
-    expect(await driver.api.getTrip(trip.id)).toMatchObject({ state: 'completed' });
+    expect(await driver.getTrip(trip.id)).toMatchObject({ state: 'completed' });
     expect((await phone.getLog('speech')).at(-1)).toContain(t('navigation.speech.arrived.dropoff'));
   });
 }

@@ -18,7 +18,7 @@ export function createPhoneController(phone: FakePhone, services: Services): Pho
   async function findPath(destination: Location): Promise<Location[]> {
     const { location, headingDeg } = conditions.getState();
     const api = new DriverApi(phone.configuration.apiUrl, getToken() ?? '');
-    const route = await api.getRoute(
+    const route = await api.findRoute(
       location,
       destination,
       output.getState().isDriving ? headingDeg : undefined,

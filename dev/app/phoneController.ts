@@ -33,6 +33,7 @@ export interface LaunchOptions {
   conditions?: Partial<PhoneConditions>;
   token?: string;
   isPanelHidden?: boolean;
+  isMapBlank?: boolean;
   /** Whether the page draws a status bar and a home indicator, with their safe-area insets. */
   hasSystemBars?: boolean;
 }

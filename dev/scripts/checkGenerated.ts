@@ -2,13 +2,20 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const OUTPUT_DIRECTORIES = ['server/api', 'server/internal/db', 'mobile/src/core/http/generated'];
+const OUTPUT_DIRECTORIES = [
+  'server/api',
+  'server/dev/apiclient',
+  'server/dev/devapi',
+  'server/internal/db',
+  'mobile/src/core/http/generated',
+  'dev/app/api/generated',
+];
 
 function readOutputFiles(): Map<string, string> {
   const filePaths = OUTPUT_DIRECTORIES.flatMap((directory) =>
-    readdirSync(directory, { withFileTypes: true })
+    readdirSync(directory, { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile())
-      .map((entry) => path.join(directory, entry.name)),
+      .map((entry) => path.join(entry.parentPath, entry.name)),
   );
   return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
 }

@@ -73,7 +73,7 @@ test.describe('a tuk request', () => {
       prepare: async () => {
         const request = await passenger.sendRequest();
         await expect(page.getByRole('alertdialog')).toBeVisible();
-        await passenger.cancelRequest(request.id);
+        await passenger.cancelRequest({ path: { id: request.id } });
         await expect(page.getByRole('alertdialog')).toBeHidden();
         await expect(page.getByText(t('events.requestClosed'))).toBeVisible();
       },

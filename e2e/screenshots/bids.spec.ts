@@ -72,14 +72,15 @@ test('outcomes', async ({ app, capture, createDriver, dev, driver, page, passeng
       const rival = await createDriver();
       await rival.goOnline();
       const rivalBid = await rival.createBid((await submitBid()).id);
-      await passenger.acceptBid(rivalBid.id);
+      await passenger.acceptBid({ path: { id: rivalBid.id } });
       await waitForOutcome('lost');
     },
   });
 
   await capture('bids/expired', {
     prepare: async () => {
-      await dev.setRequestExpiry((await submitBid()).id, 0);
+      const request = await submitBid();
+      await dev.setRequestExpiry({ path: { id: request.id }, body: { seconds: 0 } });
       await waitForOutcome('expired');
     },
   });

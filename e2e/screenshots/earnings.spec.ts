@@ -15,8 +15,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('periods', async ({ app, capture, dev, driver, earnings }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 31, tripsPerDay: 5 });
-  await dev.addTripHistory(driver.id, { dayCount: 2, tripsPerDay: 2, fareLkr: 650 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 31, tripsPerDay: 5 } });
+  await dev.addTripHistory({
+    path: { id: driver.id },
+    body: { dayCount: 2, tripsPerDay: 2, fareLkr: 650 },
+  });
   await app.open(driver);
   await earnings.openTab();
   await expect(earnings.bars.first()).toBeVisible();
@@ -27,14 +30,17 @@ test('periods', async ({ app, capture, dev, driver, earnings }) => {
   await expect(earnings.bars.first()).toBeVisible();
   await capture('earnings/week', { isMain: true });
 
-  await dev.addTripHistory(driver.id, { dayCount: 31, tripsPerDay: 3, fareLkr: 10_000 });
+  await dev.addTripHistory({
+    path: { id: driver.id },
+    body: { dayCount: 31, tripsPerDay: 3, fareLkr: 10_000 },
+  });
   await earnings.selectRange('month');
   await earnings.bars.first().click();
   await capture('earnings/month', { isMain: true });
 });
 
 test('next page', async ({ app, capture, dev, driver, earnings, page, t }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 31 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 31 } });
   await page.route(NEXT_PAGE_URL_PATTERN, (route) => route.abort());
   await app.open(driver);
   await earnings.openTab();
@@ -74,7 +80,7 @@ test('loading, error and empty', async ({ app, capture, driver, earnings, page, 
 });
 
 test('commission', async ({ app, capture, dev, driver, earnings, operator, page, t }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 6, tripsPerDay: 7 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 6, tripsPerDay: 7 } });
   await app.open(driver);
   await page.route('**/commission-balance', (route) => route.abort());
   await earnings.openTab();
@@ -87,7 +93,11 @@ test('commission', async ({ app, capture, dev, driver, earnings, operator, page,
   await expect(page.getByText(t('commission.noPayments'))).toBeVisible();
   await capture('earnings/commission-no-payments');
 
-  for (const amountLkr of [500, 250, 300]) await operator.recordPayment(driver.id, amountLkr);
+  for (const amountLkr of [500, 250, 300])
+    await operator.recordPayment({
+      path: { id: driver.id },
+      body: { id: crypto.randomUUID(), amountLkr },
+    });
   await page.reload();
   await expect(page.getByText('Rs. 250')).toBeVisible();
   await capture('earnings/commission-balance', { isMain: true });
@@ -95,9 +105,9 @@ test('commission', async ({ app, capture, dev, driver, earnings, operator, page,
 
 test('trip detail', async ({ apiUrl, app, capture, dev, driver, earnings, page, t }) => {
   const backButton = page.getByRole('button', { name: t('common.back'), exact: true });
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 2 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 2 } });
   const { id } = await driver.createTrip('arrived', { dropoff: LONG_DROPOFF });
-  await driver.api.sendTripCommand({ tripId: id, action: 'cancel', reason: 'vehicle_problem' });
+  await driver.cancelTrip(id, 'vehicle_problem');
   await app.open(driver);
   await app.setPreferences({ fuelCost: FUEL_COST });
   await earnings.openTab();
@@ -130,9 +140,9 @@ test('trip detail', async ({ apiUrl, app, capture, dev, driver, earnings, page, 
 });
 
 test('synced summary', async ({ app, capture, dev, driver, earnings, page, t }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 7 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 7 } });
   const trip = await driver.createTrip('in_progress');
-  await dev.backdateTrip(trip.id, 9 * 60);
+  await dev.backdateTrip({ path: { id: trip.id }, body: { seconds: 9 * 60 } });
   await app.open(driver, { location: trip.dropoff });
   await earnings.completeTrip(trip);
   await expect(page.getByText(t('tripSummary.synced'))).toBeVisible();
@@ -151,12 +161,12 @@ test('unsynced trip with the longest values', async ({
   phone,
   t,
 }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 2 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 2 } });
   const bid = await driver.createOpenBid({ fareLkr: 10_000, dropoff: LONG_DROPOFF });
   await app.open(driver);
   await app.setPreferences({ fuelCost: FUEL_COST });
   await expect(earnings.pill).toContainText('Rs.');
-  const trip = await passenger.acceptBid(bid.id);
+  const trip = await passenger.acceptOpenBid(bid.requestId);
   await earnings.startTrip(trip);
   await phone.setConditions({ isNetworkCut: true });
   await earnings.completeTrip(trip);

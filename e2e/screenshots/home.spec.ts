@@ -1,7 +1,7 @@
 import { expect, test } from '../support/screenshotTest';
 
 test('offline and online', async ({ app, capture, dev, driver, operator, page, phone, t }) => {
-  await dev.addTripHistory(driver.id, { dayCount: 1, tripsPerDay: 7 });
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 7 } });
   await app.open(driver);
   await expect(page.getByText(t('home.offline.title'))).toBeVisible();
   await capture('home/offline', { isMain: true });
@@ -10,7 +10,7 @@ test('offline and online', async ({ app, capture, dev, driver, operator, page, p
   await expect(page.getByText(t('home.online.title'))).toBeVisible();
   await capture('home/online', { isMain: true });
 
-  await operator.createRoadClosure({ location: { lat: 7.3662, lng: 80.6182 } });
+  await operator.closeRoad({ location: { lat: 7.3662, lng: 80.6182 } });
   // The camera's adjustment to the restored viewport can cancel a drag.
   await expect(async () => {
     await page.locator('.fake-map').dragTo(page.locator('.fake-map'), {
@@ -50,15 +50,15 @@ test('locating and failed attempts', async ({ apiUrl, app, capture, driver, page
 
 test('permissions and GPS', async ({ app, capture, driver, page, phone, t }) => {
   const states = [
-    ['foregroundLocation', 'location-refused'],
+    ['foregroundLocation', 'location-denied'],
     ['preciseLocation', 'location-approximate'],
-    ['backgroundLocation', 'location-background-refused'],
-    ['notifications', 'notifications-refused'],
+    ['backgroundLocation', 'location-background-denied'],
+    ['notifications', 'notifications-denied'],
     ['locationServices', 'gps-off'],
   ] as const;
   await app.open(
     driver,
-    Object.fromEntries(states.map(([requirement]) => [requirement, 'refused'])),
+    Object.fromEntries(states.map(([requirement]) => [requirement, 'denied'])),
   );
   await expect(page.getByText(t('home.phoneWarning.title'))).toBeVisible();
   await capture('home/phone-warning');
@@ -88,26 +88,29 @@ test('open bids, then set offline', async ({ app, capture, dev, driver, page, t 
   await expect(page.getByText(t('home.openBids.title', { count: 2 }))).toBeVisible();
   await capture('home/open-bids');
 
-  await dev.expirePresence(driver.id);
+  await dev.expirePresence({ path: { id: driver.id } });
   await expect(page.getByText(t('events.setOffline.title'))).toBeVisible();
   await capture('home/set-offline');
 });
 
 test('blocks', async ({ app, capture, dev, driver, operator, page, t }) => {
-  await dev.addCancellations(driver.id, 4);
+  await dev.addCancellations({ path: { id: driver.id }, body: { count: 4 } });
   const trip = await driver.createTrip();
-  await driver.api.sendTripCommand({ tripId: trip.id, action: 'cancel', reason: 'other' });
+  await driver.cancelTrip(trip.id, 'other');
   await app.open(driver);
   await expect(page.getByText(t('home.block.cancellations'))).toBeVisible();
   await capture('home/block-timed', { isMain: true });
 
-  await operator.blockDriver(driver.id);
+  await operator.blockDriver({
+    path: { id: driver.id },
+    body: { reason: 'A complaint is under review.' },
+  });
   await expect(page.getByText(t('home.block.indefinite'))).toBeVisible();
   await capture('home/block-indefinite');
 });
 
 test('phone check', async ({ app, capture, driver, page, phone, t }) => {
-  await app.open(driver, { alarmVolume: 'refused', batteryExemption: 'refused' });
+  await app.open(driver, { alarmVolume: 'denied', batteryExemption: 'denied' });
   await page.getByText(t('home.phoneWarning.title')).click();
   await expect(page.getByText(t('phoneCheck.failing.title', { count: 2 }))).toBeVisible();
   await capture('phone-check/failing', { isMain: true });

@@ -20,7 +20,7 @@ for (const [name, rareStep] of Object.entries(RARE_STEPS)) {
     tripScreen,
   }) => {
     const trip = await driver.createTrip();
-    const { steps, ...roadRoute } = await driver.api.getRoute(driver.location, trip.pickup);
+    const { steps, ...roadRoute } = await driver.api.findRoute(driver.location, trip.pickup);
     const [departure, firstTurn, ...laterSteps] = steps;
     const json = {
       ...roadRoute,
@@ -38,7 +38,7 @@ for (const [name, rareStep] of Object.entries(RARE_STEPS)) {
 test('without a route', async ({ app, capture, driver, page, phone, t, tripScreen }) => {
   await page.route(ROUTE_URL_PATTERN, (route) => route.abort());
   await driver.createTrip();
-  await app.open(driver, { locationServices: 'refused' });
+  await app.open(driver, { locationServices: 'denied' });
   await expect(page.getByText(t('navigation.locating')).filter({ visible: true })).toBeVisible();
   await capture('navigation/gps-off');
 
@@ -55,7 +55,7 @@ test('loading the route', async ({ app, capture, driver, operator, page, t }) =>
 
   await capture('navigation/loading-route', {
     prepare: async () => {
-      await operator.cancelTrip(trip.id);
+      await operator.closeTrip({ path: { id: trip.id } });
       await expect(page.getByText(t('events.cancelled.title'))).toBeVisible();
       trip = await driver.createTrip('in_progress');
       await expect(page.getByText(t('navigation.loading'))).toBeVisible();
@@ -66,7 +66,7 @@ test('loading the route', async ({ app, capture, driver, operator, page, t }) =>
 test('on the route', async ({ app, capture, driver, operator, page, phone, t, tripScreen }) => {
   const trip = await driver.createTrip('in_progress');
   const path = decodePolyline(trip.routePolyline);
-  await operator.createRoadClosure({ location: path[Math.floor(path.length / 2)] });
+  await operator.closeRoad({ location: path[Math.floor(path.length / 2)]! });
   await app.open(driver);
   await tripScreen.waitForGuidance();
 
@@ -98,7 +98,7 @@ test('rerouting', async ({ app, capture, driver, page, phone, t, tripScreen }) =
 
 test('the arrival prompt', async ({ app, capture, driver, page, t }) => {
   const trip = await driver.createTrip();
-  const route = await driver.api.getRoute(driver.location, trip.pickup);
+  const route = await driver.api.findRoute(driver.location, trip.pickup);
   const reversedLine = decodePolyline(route.polyline).map(toPoint).reverse();
   await app.open(driver, { location: toLocation(ruler.along(reversedLine, 25)) });
 

@@ -3,7 +3,7 @@ import { expect, test } from '../support/screenshotTest';
 const LONG_NAME = 'முஹம்மது அப்துல் ரஹ்மான் முஹம்மது ரிப்கான்';
 
 test.beforeEach(async ({ account, app, driver, operator }) => {
-  await operator.updateSettings({ officePhone: '+94812300000' });
+  await operator.updateSettings({ body: { officePhone: '+94812300000' } });
   await app.open(driver);
   await account.openProfile();
   await expect(account.getHeading('tabs.profile')).toBeVisible();

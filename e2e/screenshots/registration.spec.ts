@@ -23,7 +23,7 @@ test('registration', async ({ account, app, capture, page, phone, t }) => {
   await account.pressButton('photo.add');
   await account.pressButton('photo.camera');
   await expect(page.getByText(t('photo.deniedTitle'))).toBeVisible();
-  await capture('registration/camera-refused');
+  await capture('registration/camera-denied');
 
   await account.pressButton('common.close');
   await phone.setConditions({ photoResult: 'picked', isNetworkCut: true });
@@ -44,7 +44,7 @@ test('registration', async ({ account, app, capture, page, phone, t }) => {
 });
 
 test('review', async ({ account, app, capture, createDriver, operator, page, t }) => {
-  await operator.updateSettings({ officePhone: '+94812300000' });
+  await operator.updateSettings({ body: { officePhone: '+94812300000' } });
   const driver = await createDriver({ status: 'pending' });
   await app.open(driver);
   await expect(account.getHeading('review.pending.title')).toBeVisible();
@@ -54,7 +54,10 @@ test('review', async ({ account, app, capture, createDriver, operator, page, t }
   await capture('review/account-menu');
   await account.pressButton('common.close');
 
-  await operator.rejectDriver(driver.id);
+  await operator.rejectDriver({
+    path: { id: driver.id },
+    body: { reason: 'The plate is not visible in the photo.' },
+  });
   await expect(account.getHeading('review.rejected.title')).toBeVisible();
   await capture('review/rejected', { isMain: true });
 
@@ -62,7 +65,7 @@ test('review', async ({ account, app, capture, createDriver, operator, page, t }
   await expect(account.getHeading('registration.resubmissionTitle')).toBeVisible();
   await capture('registration/resubmission');
 
-  await operator.approveDriver(driver.id);
+  await operator.approveDriver({ path: { id: driver.id } });
   await expect(page.getByText(t('review.approved.title'))).toBeVisible();
   await capture('review/approved');
 });

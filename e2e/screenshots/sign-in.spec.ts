@@ -6,7 +6,7 @@ import { expect, test } from '../support/screenshotTest';
 
 const KEYBOARD_HEIGHT = 240;
 
-async function refuseCalls(
+async function rejectCalls(
   page: Page,
   path: string,
   status: number,
@@ -26,12 +26,12 @@ test('phone number', async ({ account, app, capture, page, t }) => {
   await expect(page.getByText(t('errors.invalid_phone'))).toBeVisible();
   await capture('sign-in/invalid-number');
 
-  await refuseCalls(page, '/auth/code', 503, { code: 'sms_unavailable' });
+  await rejectCalls(page, '/auth/code', 503, { code: 'sms_unavailable' });
   await account.submitPhone('77 123 4567');
   await expect(page.getByText(t('errors.sms_unavailable'))).toBeVisible();
   await capture('sign-in/gateway-failure');
 
-  await refuseCalls(page, '/auth/code', 429, { code: 'rate_limited', retryAfterSeconds: 1500 });
+  await rejectCalls(page, '/auth/code', 429, { code: 'rate_limited', retryAfterSeconds: 1500 });
   await account.pressButton('signIn.sendCode');
   await expect(page.getByText('25 min')).toBeVisible();
   await capture('sign-in/rate-limited', { isMain: true });
@@ -70,7 +70,7 @@ test('code', async ({ account, app, capture, page, phone, t }) => {
 });
 
 test('expired code', async ({ account, app, capture, page, t }) => {
-  await refuseCalls(page, '/auth/verify', 422, { code: 'code_expired' });
+  await rejectCalls(page, '/auth/verify', 422, { code: 'code_expired' });
   await app.openSignedOut();
   await account.signIn();
 

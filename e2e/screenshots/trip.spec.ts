@@ -22,7 +22,7 @@ test('the win', async ({ app, capture, driver, page, passenger, t, tripScreen })
   await page.clock.install();
   await app.open(driver);
   await page.clock.setFixedTime(Date.now());
-  await passenger.acceptBid(bid.id);
+  await passenger.acceptBid({ path: { id: bid.id } });
 
   await expect(tripScreen.roadRoute).toBeVisible();
   await capture('trip/won');
@@ -46,9 +46,9 @@ test('to the pickup', async ({ app, capture, driver, page, t, tripScreen }) => {
 });
 
 test('waiting at the pickup', async ({ app, capture, dev, driver, page, t, tripScreen }) => {
-  await dev.addCancellations(driver.id, 2);
+  await dev.addCancellations({ path: { id: driver.id }, body: { count: 2 } });
   const trip = await driver.createTrip('arrived');
-  await dev.backdateTrip(trip.id, 125);
+  await dev.backdateTrip({ path: { id: trip.id }, body: { seconds: 125 } });
   await app.open(driver, { location: offsetLocation(trip.pickup, 25, 55) });
   await expect(page.getByRole('timer')).toBeVisible();
   await capture('trip/waiting', { isMain: true });
@@ -60,7 +60,7 @@ test('waiting at the pickup', async ({ app, capture, dev, driver, page, t, tripS
 
 test('a long wait with long names', async ({ app, capture, dev, driver, page, t, tripScreen }) => {
   const trip = await driver.createTrip('arrived', LONG_VALUES);
-  await dev.backdateTrip(trip.id, 310);
+  await dev.backdateTrip({ path: { id: trip.id }, body: { seconds: 310 } });
   await app.open(driver, { location: offsetLocation(trip.pickup, 25, 55) });
   await expect(page.getByText(t('trip.waiting.noShowAvailable'))).toBeVisible();
   await capture('trip/waiting-long-values');
@@ -92,7 +92,7 @@ test('to the drop-off', async ({ app, capture, driver, page, phone, t, tripScree
 });
 
 test('cancellations', async ({ app, capture, dev, driver, page, passenger, t, tripScreen }) => {
-  await dev.addCancellations(driver.id, 4);
+  await dev.addCancellations({ path: { id: driver.id }, body: { count: 4 } });
   const trip = await driver.createTrip();
   await app.open(driver);
   await tripScreen.waitForGuidance();
@@ -100,7 +100,7 @@ test('cancellations', async ({ app, capture, dev, driver, page, passenger, t, tr
   await tripScreen.getCancelReason('vehicle_problem').click();
   await capture('trip/cancel-fifth-warning');
 
-  await passenger.cancelRequest(trip.requestId);
+  await passenger.cancelRequest({ path: { id: trip.requestId } });
   await expect(page.getByText(t('events.cancelled.title'))).toBeVisible();
   await capture('trip/cancelled-by-passenger');
 });

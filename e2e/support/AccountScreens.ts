@@ -46,7 +46,7 @@ export class AccountScreens {
     return this.getField('signIn.codeLabel').fill(code);
   }
 
-  /** Waits until the refusal has emptied the cells. */
+  /** Waits until the error has emptied the cells. */
   async enterWrongCode(correctCode: string): Promise<void> {
     await this.enterCode(correctCode === '111111' ? '222222' : '111111');
     await expect(this.getField('signIn.codeLabel')).toBeEmpty();

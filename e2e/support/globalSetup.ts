@@ -1,14 +1,16 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import sirv from 'sirv';
+
 import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
 import { requireDatabase, requireGo, TEST_DATABASE_URL } from '../../dev/scripts/prerequisites';
-import { isValhallaSupported } from '../../dev/valhalla/support';
 import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
-import { startValhalla } from './serverProcesses';
-import { startStaticServer } from './staticServer';
 
 async function runBuildCommand(directory: string, command: string, args: string[]): Promise<void> {
   console.log(`Building ${directory}`);
@@ -26,7 +28,9 @@ async function serveWebBuild(): Promise<string> {
   const directory = path.join(TEMPORARY_DIRECTORY, 'web');
   const options = ['--platform', 'web', '--no-minify', '--output-dir', directory];
   await runBuildCommand('dev/app', 'npx', ['expo', 'export', ...options]);
-  return startStaticServer(directory);
+  const server = createServer(sirv(directory, { single: true }));
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
 /** Prepares what the workers share, and passes it to them in environment variables. */
@@ -39,12 +43,6 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
     env.E2E_SERVER_PATH || buildDevServer(),
     env.E2E_APP_URL || serveWebBuild(),
   ]);
-  const valhalla = isValhallaSupported() ? await startValhalla() : undefined;
-  // An empty URL selects the fake router.
-  env.E2E_VALHALLA_URL = valhalla?.url ?? '';
 
-  return async () => {
-    await valhalla?.stop();
-    await rm(TEMPORARY_DIRECTORY, { recursive: true, force: true });
-  };
+  return () => rm(TEMPORARY_DIRECTORY, { recursive: true, force: true });
 }

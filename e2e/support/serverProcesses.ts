@@ -8,12 +8,12 @@ import { REPOSITORY_ROOT, TEMPORARY_DIRECTORY } from './paths';
 
 const LISTENING_URL_PATTERN = /http:\/\/[\w.]+:(\d+)/;
 
-interface ServerProcess {
+export interface ServerProcess {
   url: string;
   stop: () => Promise<void>;
 }
 
-/** Starts a server that picks a free port and prints its URL once it is listening. */
+/** Starts a server that prints its URL once it is listening. */
 async function startServerProcess(
   command: string,
   args: string[],
@@ -47,19 +47,19 @@ async function startServerProcess(
   return { url: `http://127.0.0.1:${port}`, stop };
 }
 
-export function startValhalla(): Promise<ServerProcess> {
+export function startValhalla(port: string): Promise<ServerProcess> {
   const args = ['--import', 'tsx', 'dev/valhalla/main.ts'];
-  return startServerProcess(process.execPath, args, { VALHALLA_PORT: '0' });
+  return startServerProcess(process.execPath, args, { VALHALLA_PORT: port });
 }
 
 /** The server creates its own database, and drops it when it stops. */
-export function startDevServer(): Promise<ServerProcess> {
+export function startDevServer(valhallaUrl: string): Promise<ServerProcess> {
   return startServerProcess(process.env.E2E_SERVER_PATH ?? '', [], {
     DATABASE_URL: TEST_DATABASE_URL,
     LISTEN_ADDRESS: '127.0.0.1:0',
     PASSENGER_SIMULATOR: 'false',
     PHOTO_DIRECTORY: path.join(TEMPORARY_DIRECTORY, 'photos'),
     TEMPORARY_DATABASE: 'true',
-    VALHALLA_URL: process.env.E2E_VALHALLA_URL,
+    VALHALLA_URL: valhallaUrl,
   });
 }

@@ -7,7 +7,8 @@ import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 import type { Language } from '@/core/http/generated/types.gen';
 import { catalogs } from '@/core/i18n/catalogs';
 
-import { DevApi, type DriverOptions } from '../../dev/app/api/devApi';
+import { DevApi } from '../../dev/app/api/devApi';
+import type { DriverOptions } from '../../dev/app/api/generated/dev/types.gen';
 import { OperatorApi } from '../../dev/app/api/operatorApi';
 import { PassengerApi } from '../../dev/app/api/passengerApi';
 import { AccountScreens } from './AccountScreens';
@@ -16,6 +17,7 @@ import { startDevServer } from './serverProcesses';
 import { TestApp } from './TestApp';
 import { TestDriver } from './TestDriver';
 import { TestPhone } from './TestPhone';
+import { TestRouting } from './TestRouting';
 import { TripScreen } from './TripScreen';
 
 export { expect };
@@ -25,6 +27,8 @@ export interface TestOptions {
   language: Language;
   hasSystemBars: boolean;
   isPanelHidden: boolean;
+  /** A test that needs markers or map gestures sets this to false. */
+  isMapBlank: boolean;
 }
 
 interface TestFixtures {
@@ -39,6 +43,8 @@ interface TestFixtures {
   passenger: PassengerApi;
   operator: OperatorApi;
   dev: DevApi;
+  /** Stops and starts the routing engine. It runs again after the test. */
+  routing: TestRouting;
   i18n: I18n;
   /** Translates with the app's catalogs, in the app's current language. */
   t: TFunction;
@@ -47,16 +53,33 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** The worker's own dev server, so that parallel tests never receive each other's requests. */
   apiUrl: string;
+  workerRouting: TestRouting;
 }
 
 export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
   hasSystemBars: [false, { option: true }],
   isPanelHidden: [true, { option: true }],
+  isMapBlank: [true, { option: true }],
+
+  workerRouting: [
+    async ({}, provide) => {
+      const routing = new TestRouting();
+      await routing.startEngine();
+      await provide(routing);
+      await routing.stopEngine();
+    },
+    { scope: 'worker' },
+  ],
+  routing: async ({ workerRouting }, provide, testInfo) => {
+    testInfo.skip(!workerRouting.url, 'Valhalla has no binary for this machine.');
+    await provide(workerRouting);
+    await workerRouting.startEngine();
+  },
 
   apiUrl: [
-    async ({}, provide) => {
-      const server = await startDevServer();
+    async ({ workerRouting }, provide) => {
+      const server = await startDevServer(workerRouting.url);
       await provide(server.url);
       await server.stop();
     },
@@ -84,9 +107,18 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
   },
   t: ({ i18n }, provide) => provide(i18n.t),
 
-  app: ({ page, i18n, apiUrl, hasSystemBars, isPanelHidden }, provide) => {
-    const valhallaUrl = process.env.E2E_VALHALLA_URL ?? '';
-    return provide(new TestApp(page, i18n, { apiUrl, valhallaUrl, hasSystemBars, isPanelHidden }));
+  app: (
+    { page, i18n, apiUrl, workerRouting, hasSystemBars, isPanelHidden, isMapBlank },
+    provide,
+  ) => {
+    const options = {
+      apiUrl,
+      valhallaUrl: workerRouting.url,
+      hasSystemBars,
+      isPanelHidden,
+      isMapBlank,
+    };
+    return provide(new TestApp(page, i18n, options));
   },
   phone: ({ page }, provide) => provide(new TestPhone(page)),
   account: ({ page, t, dev }, provide) => provide(new AccountScreens(page, t, dev)),
@@ -98,17 +130,17 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
 
   // Settings and closures apply to the whole server, which the worker's next test also uses.
   operator: async ({ apiUrl }, provide) => {
-    const operator = new OperatorApi(apiUrl, randomUUID);
-    const originalSettings = await operator.getSettings();
+    const operator = new OperatorApi(apiUrl);
+    const { data: originalSettings } = await operator.getSettings();
     await provide(operator);
-    await operator.updateSettings(originalSettings);
-    await operator.deleteRoadClosures();
+    await operator.updateSettings({ body: originalSettings });
+    await operator.reopenRoads();
   },
 
   createDriver: ({ apiUrl, dev }, provide) =>
-    provide(async (options) => {
-      const { driver, token } = await dev.createDriver(options);
-      return new TestDriver(apiUrl, driver, token);
+    provide(async (options = {}) => {
+      const { data } = await dev.createDriver({ body: options });
+      return new TestDriver(apiUrl, data.driver, data.token);
     }),
   driver: async ({ createDriver }, provide) => provide(await createDriver()),
 });

@@ -1,37 +1,27 @@
-import type {
-  CreateRequestBody,
-  RequestDetail,
-  RideRequest,
-  Stop,
-  Trip,
-  VehicleType,
-} from '@/core/http/generated/types.gen';
+import type { CreateRequestBody, RideRequest, Stop, Trip } from '@/core/http/generated/types.gen';
 
-import { createJsonClient, type JsonClient } from './jsonClient';
+import { createDirectClient } from './createDirectClient';
+import { PassengerSdk } from './generated/production/sdk.gen';
 import { OperatorApi } from './operatorApi';
 
 export const PASSENGER_PHONE = '+94775550142';
 export const DEFAULT_PICKUP: Stop = { label: 'Grand Mosque', lat: 7.369782, lng: 80.615203 };
 export const DEFAULT_DROPOFF: Stop = { label: 'Deegala Temple', lat: 7.377853, lng: 80.63423 };
 
-export interface RequestOptions {
+export interface RequestOptions extends Partial<Omit<CreateRequestBody, 'passenger'>> {
   firstName?: string;
-  pickup?: Stop;
-  dropoff?: Stop;
-  vehicleType?: VehicleType;
 }
 
-/** The passenger app's side of the API. */
-export class PassengerApi {
-  private readonly callApi: JsonClient;
+/** The generated `/passenger` operations, and shortcuts over them. */
+export class PassengerApi extends PassengerSdk {
   private readonly operator: OperatorApi;
 
   constructor(
     apiUrl: string,
     private readonly createId: () => string,
   ) {
-    this.callApi = createJsonClient(`${apiUrl}/passenger`, 'dev-passenger-key');
-    this.operator = new OperatorApi(apiUrl, createId);
+    super({ client: createDirectClient(apiUrl, 'dev-passenger-key') });
+    this.operator = new OperatorApi(apiUrl);
   }
 
   /** Has the operator verify the passenger, then creates the request. */
@@ -40,37 +30,21 @@ export class PassengerApi {
     pickup = DEFAULT_PICKUP,
     dropoff = DEFAULT_DROPOFF,
     vehicleType = 'tuk',
+    ...otherFields
   }: RequestOptions = {}): Promise<RideRequest> {
+    await this.operator.setPassengerVerification({
+      body: { phone: PASSENGER_PHONE, isVerified: true },
+    });
     const passenger = { firstName, phone: PASSENGER_PHONE };
-    await this.operator.verifyPassenger(passenger.phone);
-    const body: CreateRequestBody = {
-      id: this.createId(),
-      passenger,
-      pickup,
-      dropoff,
-      vehicleType,
-    };
-    return this.callApi('POST', '/requests', body);
-  }
-
-  getRequest(requestId: string): Promise<RequestDetail> {
-    return this.callApi('GET', `/requests/${requestId}`);
-  }
-
-  acceptBid(bidId: string): Promise<Trip> {
-    return this.callApi('POST', `/bids/${bidId}/accept`);
+    const body = { id: this.createId(), passenger, pickup, dropoff, vehicleType, ...otherFields };
+    return (await this.createRequest({ body })).data;
   }
 
   /** Accepts the first open bid on the request. */
   async acceptOpenBid(requestId: string): Promise<Trip> {
-    const { bids } = await this.getRequest(requestId);
-    const bid = bids.find(({ status }) => status === 'open');
+    const { data } = await this.getRequest({ path: { id: requestId } });
+    const bid = data.bids.find(({ status }) => status === 'open');
     if (!bid) throw new Error(`Request ${requestId} has no open bid.`);
-    return this.acceptBid(bid.id);
-  }
-
-  /** Also cancels the request's trip, until that starts. */
-  cancelRequest(requestId: string): Promise<void> {
-    return this.callApi('POST', `/requests/${requestId}/cancel`);
+    return (await this.acceptBid({ path: { id: bid.id } })).data;
   }
 }

@@ -14,8 +14,10 @@ import { createFakeLocationProvider } from '../fakes/fakeLocationProvider';
 import type { FakePhone } from '../fakes/fakePhone';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { appendLog, watchCondition } from '../fakes/phoneState';
+import type { LaunchOptions } from '../phoneController';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeSoundPlayer } from './fakeSoundPlayer';
+import { BlankMapView } from './map/BlankMapView';
 import { FakeMapView } from './map/FakeMapView';
 
 function watchBrowserNetwork(listener: () => void): () => void {
@@ -24,18 +26,22 @@ function watchBrowserNetwork(listener: () => void): () => void {
 }
 
 /** Starts the services on a fake of every device adapter. */
-export function createBrowserServices(phone: FakePhone, valhallaUrl: string): Services {
+export function createBrowserServices(
+  phone: FakePhone,
+  { valhallaUrl, isMapBlank }: LaunchOptions,
+): Services {
   const devApi = new DevApi(phone.configuration.apiUrl);
 
   function MapView(props: MapViewProps): ReactNode {
     if (useStore(phone.conditions, (conditions) => conditions.isMapFailing)) {
       throw new Error('The fake map is set to fail.');
     }
+    if (isMapBlank) return <BlankMapView {...props} />;
     return (
       <FakeMapView
         {...props}
         valhallaUrl={valhallaUrl}
-        loadLandmarks={() => devApi.listLandmarks()}
+        loadLandmarks={async () => (await devApi.listLandmarks()).data}
       />
     );
   }

@@ -13,7 +13,7 @@ export function createFakeSoundPlayer(phone: PhoneState): SoundPlayer {
 
   function playSound(sound: Ringtone | EventSound): HTMLAudioElement {
     const audio = new Audio(Asset.fromModule(requireSound(`./${sound}.wav`)).uri);
-    // A browser refuses to play before the first click, and rejects if paused while loading.
+    // A browser rejects play() before the first click, and if paused while loading.
     audio.play().catch(() => {});
     appendLog(phone, 'sound', sound);
     return audio;

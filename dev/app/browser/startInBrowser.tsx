@@ -22,7 +22,7 @@ export function startInBrowser(): ReactNode {
   }
 
   const phone = createFakePhone(options);
-  const services = createBrowserServices(phone, options.valhallaUrl);
+  const services = createBrowserServices(phone, options);
   window.fakePhone = createPhoneController(phone, services);
 
   const isFramed = window.frameElement !== null;

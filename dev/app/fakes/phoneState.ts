@@ -6,8 +6,8 @@ import type { Location } from '@/core/http/generated/types.gen';
 
 const MAX_LOG_LENGTH = 200;
 
-/** The system prompt grants an `undetermined` permission. A `refused` one shows no prompt. */
-export type RequirementState = 'granted' | 'undetermined' | 'refused';
+/** The system prompt grants an `undetermined` permission. A `denied` one shows no prompt. */
+export type RequirementState = 'granted' | 'undetermined' | 'denied';
 
 /** What the simulator panel and the tests set. It survives a reload. */
 export interface PhoneConditions extends Record<DeviceRequirement, RequirementState> {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
 import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry';
@@ -7,6 +8,8 @@ import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
 import { usePanel } from './panelContext';
 
 const PAYMENT_LKR = 500;
+const REJECTION = { reason: 'The plate is not visible in the photo.' };
+const BLOCK = { reason: 'A complaint is under review.' };
 const MAIN_ROAD_LOCATION: Location = { lat: 7.369314, lng: 80.617231 };
 
 /** Returns the middle of the trip's planned route, or a point on the A9 without a trip. */
@@ -18,6 +21,7 @@ function getClosureLocation(trip?: Trip): Location {
 
 export function OperatorSection({ driver, trip }: { driver?: Driver; trip?: Trip }): ReactNode {
   const { operator } = usePanel();
+  const path = { id: driver?.id ?? '' };
 
   return (
     <Section title="Office">
@@ -29,30 +33,38 @@ export function OperatorSection({ driver, trip }: { driver?: Driver; trip?: Trip
       <ButtonGroup>
         <ActionButton
           label="Approve"
-          action={driver?.status === 'pending' && (() => operator.approveDriver(driver.id))}
+          action={driver?.status === 'pending' && (() => operator.approveDriver({ path }))}
         />
         <ActionButton
           label="Reject"
-          action={driver?.status === 'pending' && (() => operator.rejectDriver(driver.id))}
+          action={
+            driver?.status === 'pending' && (() => operator.rejectDriver({ path, body: REJECTION }))
+          }
         />
         {driver?.status === 'blocked' ? (
-          <ActionButton label="Unblock" action={() => operator.unblockDriver(driver.id)} />
+          <ActionButton label="Unblock" action={() => operator.unblockDriver({ path })} />
         ) : (
           <ActionButton
             label="Block"
-            action={driver?.status === 'approved' && (() => operator.blockDriver(driver.id))}
+            action={
+              driver?.status === 'approved' && (() => operator.blockDriver({ path, body: BLOCK }))
+            }
           />
         )}
       </ButtonGroup>
       <ButtonGroup>
         <ActionButton
           label="Close a road"
-          action={() => operator.createRoadClosure({ location: getClosureLocation(trip) })}
+          action={() => operator.closeRoad({ location: getClosureLocation(trip) })}
         />
-        <ActionButton label="Reopen roads" action={() => operator.deleteRoadClosures()} />
+        <ActionButton label="Reopen roads" action={() => operator.reopenRoads()} />
         <ActionButton
           label={`Record a payment of Rs. ${PAYMENT_LKR}`}
-          action={driver && (() => operator.recordPayment(driver.id, PAYMENT_LKR))}
+          action={
+            driver &&
+            (() =>
+              operator.recordPayment({ path, body: { id: randomUUID(), amountLkr: PAYMENT_LKR } }))
+          }
         />
       </ButtonGroup>
     </Section>

@@ -37,8 +37,9 @@ export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Tri
   const canCancelTrip = trip && trip.state !== 'in_progress';
 
   async function sendRequest(location: Location): Promise<RideRequest> {
+    const { data: landmarks } = await dev.listLandmarks();
     const request = await passenger.sendRequest({
-      ...pickStops(await dev.listLandmarks(), location),
+      ...pickStops(landmarks, location),
       firstName: pickRandom(FIRST_NAMES),
       vehicleType: driver?.vehicleType,
     });
@@ -62,7 +63,9 @@ export function PassengerSection({ driver, trip }: { driver?: Driver; trip?: Tri
         />
         <ActionButton
           label="Cancel the trip"
-          action={canCancelTrip && (() => passenger.cancelRequest(trip.requestId))}
+          action={
+            canCancelTrip && (() => passenger.cancelRequest({ path: { id: trip.requestId } }))
+          }
         />
       </ButtonGroup>
       {requestIds.map((requestId) => (
@@ -76,10 +79,10 @@ function SimulatorToggle(): ReactNode {
   const { dev } = usePanel();
   const { data: isEnabled = false } = useQuery({
     queryKey: ['passengerSimulator'],
-    queryFn: () => dev.isPassengerSimulatorEnabled(),
+    queryFn: async () => (await dev.getSimulatorState()).data.isEnabled,
   });
   const { mutate } = useMutation({
-    mutationFn: (value: boolean) => dev.setPassengerSimulatorEnabled(value),
+    mutationFn: (value: boolean) => dev.setSimulatorState({ body: { isEnabled: value } }),
   });
   return (
     <Toggle label="Automatic passengers" value={isEnabled} onChange={(value) => mutate(value)} />
@@ -90,7 +93,7 @@ function OpenRequest({ requestId }: { requestId: string }): ReactNode {
   const { passenger } = usePanel();
   const { data } = useQuery({
     queryKey: ['request', requestId],
-    queryFn: () => passenger.getRequest(requestId),
+    queryFn: async () => (await passenger.getRequest({ path: { id: requestId } })).data,
     enabled: ({ state }) => !state.data || state.data.request.status === 'open',
   });
   if (data?.request.status !== 'open') return null;
@@ -105,9 +108,12 @@ function OpenRequest({ requestId }: { requestId: string }): ReactNode {
       <ButtonGroup>
         <ActionButton
           label={bid ? `Accept Rs. ${bid.fareLkr}` : 'No bid yet'}
-          action={bid && (() => passenger.acceptBid(bid.id))}
+          action={bid && (() => passenger.acceptBid({ path: { id: bid.id } }))}
         />
-        <ActionButton label="Cancel" action={() => passenger.cancelRequest(requestId)} />
+        <ActionButton
+          label="Cancel"
+          action={() => passenger.cancelRequest({ path: { id: requestId } })}
+        />
       </ButtonGroup>
     </>
   );

@@ -10,7 +10,7 @@ import { Section, Toggle } from './controls';
 const PERMISSION_OPTIONS: [RequirementState, string][] = [
   ['granted', 'Allow'],
   ['undetermined', 'Ask'],
-  ['refused', 'Refuse'],
+  ['denied', 'Deny'],
 ];
 
 export function PermissionsSection(): ReactNode {
@@ -33,7 +33,7 @@ function RequirementToggle({ label, name }: { label: string; name: DeviceRequire
     <Toggle
       label={label}
       value={state === 'granted'}
-      onChange={(isMet) => setState(isMet ? 'granted' : 'refused')}
+      onChange={(isMet) => setState(isMet ? 'granted' : 'denied')}
     />
   );
 }

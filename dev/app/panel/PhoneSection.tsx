@@ -20,7 +20,7 @@ export function PhoneSection(): ReactNode {
             options={[
               ['picked', 'Photo'],
               ['cancelled', 'Cancel'],
-              ['denied', 'Refused'],
+              ['denied', 'Denied'],
             ]}
           />
           <ConditionChoice

@@ -6,10 +6,13 @@ import { usePanel } from './panelContext';
 
 export function SignInSection(): ReactNode {
   const { dev } = usePanel();
-  const { data: sms } = useQuery({ queryKey: ['sms'], queryFn: () => dev.findLastSms() });
+  const { data: sms } = useQuery({
+    queryKey: ['sms'],
+    queryFn: async () => (await dev.findLastSms()).data.sms ?? null,
+  });
   const { data: testLogins, error } = useQuery({
     queryKey: ['testLogins'],
-    queryFn: () => dev.listTestLogins(),
+    queryFn: async () => (await dev.listTestLogins()).data,
   });
 
   return (

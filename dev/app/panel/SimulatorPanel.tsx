@@ -36,7 +36,7 @@ export function SimulatorPanel({ phone, apiUrl }: Pick<Panel, 'phone' | 'apiUrl'
       apiUrl,
       phone,
       dev: new DevApi(apiUrl),
-      operator: new OperatorApi(apiUrl, randomUUID),
+      operator: new OperatorApi(apiUrl),
       passenger: new PassengerApi(apiUrl, randomUUID),
     }),
     [apiUrl, phone],

@@ -11,14 +11,14 @@ export function useDriver(): Driver | undefined {
   const { data: token } = useQuery({ queryKey: ['token'], queryFn: phone.getToken });
   const { data: snapshot } = useQuery({
     queryKey: ['snapshot', token],
-    queryFn: () => new DriverApi(apiUrl, token ?? '').getSnapshot(),
+    queryFn: async () => (await new DriverApi(apiUrl, token ?? '').getMe()).data,
     // A call in the driver's session counts as presence, which would defeat a network cut.
     enabled: ({ state }) => Boolean(token) && !state.data?.driver,
   });
   const driverId = snapshot?.driver?.id ?? '';
   return useQuery({
     queryKey: ['driver', driverId],
-    queryFn: () => operator.getDriver(driverId),
+    queryFn: async () => (await operator.getDriver({ path: { id: driverId } })).data,
     enabled: driverId !== '',
   }).data;
 }
@@ -27,7 +27,7 @@ export function useActiveTrip(driver?: Driver): Trip | undefined {
   const { operator } = usePanel();
   const { data: trips } = useQuery({
     queryKey: ['trips'],
-    queryFn: () => operator.listActiveTrips(),
+    queryFn: async () => (await operator.listTrips({ query: { state: 'active' } })).data.trips,
   });
   return trips?.find(({ driverId }) => driverId === driver?.id);
 }

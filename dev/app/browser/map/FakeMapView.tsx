@@ -8,6 +8,7 @@ import type { MapViewProps } from '@/core/device/mapView';
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useTheme } from '@/core/theme/useTheme';
 
+import { getRouteKind } from './BlankMapView';
 import { addLandmarkLabels } from './landmarkLabels';
 import { MAP_CSS } from './mapCss';
 import { MapMarker } from './MapMarker';
@@ -58,7 +59,7 @@ export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapVie
       className="fake-map"
       style={style}
       aria-hidden
-      data-route={route && (route.isApproximate ? 'straight' : 'road')}
+      data-route={getRouteKind(route)}
     >
       <style>{MAP_CSS}</style>
       {map && <MapContent map={map} {...props} />}

@@ -5,7 +5,7 @@ info:
   description: |
     The driver, passenger and operator APIs. IDs are UUIDs and times are RFC 3339 in UTC.
 
-    Socket.IO is served at `/socket.io/` and takes `auth: {token}`. A refused connection carries an
+    Socket.IO is served at `/socket.io/` and takes `auth: {token}`. A rejected connection carries an
     `Error` as the `data` of `connect_error`.
 
     | Event | Direction | Payload |
@@ -78,7 +78,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      summary: Revokes the session and sets the driver offline. Refused during a trip.
+      summary: Revokes the session and sets the driver offline. Rejected during a trip.
       security: [{ driverToken: [] }]
       responses:
         '204': { description: No content }
@@ -144,7 +144,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteMe
-      summary: Deletes personal data and anonymises trips. Refused during a trip.
+      summary: Deletes personal data and anonymises trips. Rejected during a trip.
       security: [{ driverToken: [] }]
       responses:
         '204': { description: No content }
@@ -169,7 +169,7 @@ paths:
   /offline:
     post:
       operationId: goOffline
-      summary: Sets the driver offline and withdraws open bids. Refused during a trip.
+      summary: Sets the driver offline and withdraws open bids. Rejected during a trip.
       security: [{ driverToken: [] }]
       responses:
         '200':

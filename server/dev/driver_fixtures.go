@@ -50,11 +50,11 @@ func (f *fixtures) createDriver(ctx context.Context, number string, options deva
 	if err != nil {
 		return devapi.SignedInDriver{}, err
 	}
-	accountID, err := f.Auth.Authenticate(ctx, session.Token)
+	accountID, err := f.Auth.AuthenticateToken(ctx, session.Token)
 	if err != nil {
 		return devapi.SignedInDriver{}, err
 	}
-	driver, err := f.Account.Register(ctx, accountID, form)
+	driver, err := f.Account.RegisterDriver(ctx, accountID, form)
 	if err != nil {
 		return devapi.SignedInDriver{}, err
 	}
@@ -125,11 +125,11 @@ func (f *fixtures) expirePresence(ctx context.Context, driverID uuid.UUID) error
 }
 
 func (f *fixtures) publishDriver(ctx context.Context, driverID uuid.UUID) error {
-	row, err := db.New(f.Pool).GetDriver(ctx, driverID)
+	driver, err := record.LoadDriver(ctx, db.New(f.Pool), driverID)
 	if err != nil {
 		return err
 	}
-	f.Publisher.Publish(driverID, events.DriverUpdate, record.Driver(row))
+	f.Publisher.Publish(driverID, events.DriverUpdate, driver)
 	return nil
 }
 

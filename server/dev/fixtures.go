@@ -43,7 +43,7 @@ func (f *fixtures) backdateTrip(ctx context.Context, tripID uuid.UUID, options d
 	if err != nil {
 		return err
 	}
-	f.Publisher.Publish(row.DriverID, events.TripUpdate, record.Trip(row))
+	f.Publisher.Publish(row.DriverID, events.TripUpdate, record.ConvertTrip(row))
 	return nil
 }
 

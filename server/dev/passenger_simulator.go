@@ -110,9 +110,9 @@ func (s *passengerSimulator) sendDueRequests(ctx context.Context, now time.Time)
 
 func (s *passengerSimulator) listOnlineDrivers(ctx context.Context) ([]onlineDriver, error) {
 	rows, err := s.pool.Query(ctx, `
-		SELECT id, vehicle_type, last_lat, last_lng,
-			EXISTS (SELECT FROM trips WHERE driver_id = drivers.id AND ended_at IS NULL)
-		FROM drivers WHERE is_online`)
+		SELECT id, vehicle_type, lat, lng,
+			EXISTS (SELECT FROM trips WHERE trips.driver_id = drivers.id AND ended_at IS NULL)
+		FROM drivers JOIN driver_locations ON driver_id = id WHERE is_online`)
 	if err != nil {
 		return nil, err
 	}

@@ -49,8 +49,8 @@ var passengers = []api.Passenger{
 
 // seedDatabase adds what is missing and leaves existing drivers and their sessions unchanged.
 func (f *fixtures) seedDatabase(ctx context.Context) error {
-	if f.Settings.Get().OfficePhone == nil {
-		if _, err := f.Settings.Update(ctx, api.SettingsPatch{OfficePhone: new(officePhone)}); err != nil {
+	if f.Settings.GetSettings().OfficePhone == nil {
+		if _, err := f.Settings.UpdateSettings(ctx, api.SettingsPatch{OfficePhone: new(officePhone)}); err != nil {
 			return err
 		}
 	}

@@ -29,7 +29,7 @@ type testServer struct {
 
 func startTestServer(t *testing.T) *testServer {
 	t.Parallel()
-	pool, clock, httpServer := postgrestest.NewPool(t), clocktest.New(), httptest.NewUnstartedServer(nil)
+	pool, clock, httpServer := postgrestest.NewPool(t), clocktest.NewFakeClock(), httptest.NewUnstartedServer(nil)
 	t.Cleanup(httpServer.Close)
 	config := config{PhotoDirectory: t.TempDir(), IsSimulatorEnabled: true}
 	server, err := newServer(t.Context(), config, pool, clock, httpServer.Listener.Addr())

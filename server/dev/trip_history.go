@@ -102,8 +102,8 @@ func (f *fixtures) routeTrip(ctx context.Context, random *rand.Rand, trip *dbtes
 	}
 	trip.DistanceKm, trip.DurationMin, trip.Polyline = route.DistanceKm, route.DurationMin, route.Polyline
 	trip.PickupDistanceKm = float64(3+random.IntN(12)) / 10
-	suggestedFare := pricing.SuggestFare(f.Settings.Get(), trip.VehicleType, route.DistanceKm)
+	suggestedFare := pricing.SuggestFare(f.Settings.GetSettings(), trip.VehicleType, route.DistanceKm)
 	trip.FareLkr = min(suggestedFare.DefaultLkr+10*random.IntN(6), pricing.MaxFareLkr)
-	trip.CommissionBasisPoints = pricing.ConvertToBasisPoints(f.Settings.Get().CommissionRate)
+	trip.CommissionBasisPoints = pricing.ConvertToBasisPoints(f.Settings.GetSettings().CommissionRate)
 	return nil
 }

@@ -24,7 +24,7 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, env.ToMap(os.Environ()), os.Stdout)
+	err := runServer(ctx, env.ToMap(os.Environ()), os.Stdout)
 	stop()
 	if err != nil {
 		// pgx reports each address that it tried on a line of its own.
@@ -33,7 +33,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
+func runServer(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
 	config, err := app.LoadConfig(environment)
 	if err != nil {
 		return err
@@ -56,8 +56,8 @@ func run(ctx context.Context, environment map[string]string, logOutput io.Writer
 		Logger:     slog.Default(),
 		Sender:     sender,
 		Router:     routing.NewValhallaRouter(config.ValhallaURL),
-		CodeLimits: auth.DefaultLimits(),
-		RateLimits: ratelimit.DefaultLimits(),
+		CodeLimits: auth.NewDefaultLimits(),
+		RateLimits: ratelimit.NewDefaultLimits(),
 	})
 	if err != nil {
 		return err

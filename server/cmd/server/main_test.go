@@ -42,7 +42,7 @@ func startServer(t *testing.T, environment map[string]string) string {
 	ctx, cancel := context.WithCancel(context.Background())
 	finished := make(chan error)
 	go func() {
-		err := run(ctx, environment, logWriter)
+		err := runServer(ctx, environment, logWriter)
 		logWriter.Close()
 		finished <- err
 	}()
@@ -71,7 +71,7 @@ func TestStartNamesAMissingVariable(t *testing.T) {
 		environment, _ := newEnvironment(t)
 		delete(environment, name)
 
-		require.ErrorContains(t, run(t.Context(), environment, io.Discard), `"`+name+`" should not be empty`)
+		require.ErrorContains(t, runServer(t.Context(), environment, io.Discard), `"`+name+`" should not be empty`)
 	}
 }
 
@@ -87,19 +87,27 @@ func TestStartNamesAnInvalidVariable(t *testing.T) {
 		environment, _ := newEnvironment(t)
 		environment[setting.name] = setting.value
 
-		err := run(t.Context(), environment, io.Discard)
+		err := runServer(t.Context(), environment, io.Discard)
 
 		require.ErrorContains(t, err, setting.name)
 		require.NotContains(t, err.Error(), setting.value)
 	}
 }
 
-func TestUnreachableDatabaseNamesTheFixAndNoPassword(t *testing.T) {
+func TestUnreachableDatabaseNamesTheFix(t *testing.T) {
 	environment, _ := newEnvironment(t)
 
-	err := run(t.Context(), environment, io.Discard)
+	err := runServer(t.Context(), environment, io.Discard)
 
 	require.ErrorContains(t, err, "start PostgreSQL or correct DATABASE_URL: database is unreachable")
+}
+
+func TestUnreachableDatabaseRevealsNoPassword(t *testing.T) {
+	environment, _ := newEnvironment(t)
+
+	err := runServer(t.Context(), environment, io.Discard)
+
+	require.Error(t, err)
 	require.NotContains(t, err.Error(), "database-password")
 }
 

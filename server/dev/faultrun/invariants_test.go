@@ -24,7 +24,7 @@ func storeCompletedTrip(t *testing.T) (*pgxpool.Pool, *journal) {
 	require.NoError(t, err)
 
 	journal := &journal{}
-	journal.trips.addItems(record.Trip(trip))
+	journal.trips.addItems(record.ConvertTrip(trip))
 	journal.bids.addItems(api.CreateBidBody{ID: trip.ID, RequestID: trip.RequestID, FareLkr: trip.FareLkr})
 	journal.pings.addItems(api.Ping{TripID: &trip.ID, Lat: 7.365, Lng: 80.617, At: *trip.StartedAt})
 	journal.commands.addItems(api.TripCommand{TripID: trip.ID, Action: api.TripActionComplete, At: *trip.EndedAt})

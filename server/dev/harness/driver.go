@@ -13,6 +13,7 @@ import (
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/auth"
 	"akuhire/server/internal/clock"
+	"akuhire/server/internal/db"
 	"akuhire/server/internal/events/eventstest"
 	"akuhire/server/internal/realtime/sockettest"
 )
@@ -39,7 +40,7 @@ type Driver struct {
 // CreateDrivers stores approved tuk drivers with sessions, once per Environment. It bypasses the
 // API, which limits the number of sign-ins. The server must have migrated the database.
 func (e *Environment) CreateDrivers(ctx context.Context, baseURL string, count int) ([]*Driver, error) {
-	sessions := auth.New(auth.Dependencies{Pool: e.Pool, Clock: clock.System{}, Disconnector: eventstest.New(), Secret: e.jwtSecret})
+	sessions := auth.NewService(auth.Dependencies{Pool: e.Pool, Clock: clock.System{}, Disconnector: eventstest.NewFakePublisher(), Secret: e.jwtSecret})
 	drivers := make([]*Driver, count)
 	return drivers, RunConcurrently(int(e.Pool.Config().MaxConns), count, func(index int) error {
 		phone := fmt.Sprintf("+9477%07d", index)
@@ -49,7 +50,10 @@ func (e *Environment) CreateDrivers(ctx context.Context, baseURL string, count i
 		}
 		drivers[index] = &Driver{Token: session.Token}
 		drivers[index].SetServer(baseURL, apiclient.LocalHTTPClient)
-		return e.Pool.QueryRow(ctx, insertDriverSQL, phone).Scan(&drivers[index].ID)
+		if err := e.Pool.QueryRow(ctx, insertDriverSQL, phone).Scan(&drivers[index].ID); err != nil {
+			return err
+		}
+		return db.New(e.Pool).InsertDriverLocation(ctx, drivers[index].ID)
 	})
 }
 

@@ -15,9 +15,9 @@ import (
 
 const phoneHashRetention = 90 * 24 * time.Hour
 
-// Delete removes the account and its personal data. Trips and payments keep their amounts and
-// timestamps. It is refused during a trip.
-func (s *Service) Delete(ctx context.Context, accountID uuid.UUID) error {
+// DeleteAccount removes the account and its personal data. Trips and payments keep their amounts and
+// timestamps. It is rejected during a trip.
+func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error {
 	err := s.endSession(ctx, accountID, func(ctx context.Context, queries *db.Queries) error {
 		if err := queries.DeleteAccount(ctx, accountID); err != nil {
 			return fmt.Errorf("delete account: %w", err)
@@ -38,7 +38,7 @@ func (s *Service) Delete(ctx context.Context, accountID uuid.UUID) error {
 	return nil
 }
 
-// DeleteExpiredPhoneHashes deletes the hashes that Delete stored over 90 days ago.
+// DeleteExpiredPhoneHashes deletes the hashes that DeleteAccount stored over 90 days ago.
 func (s *Service) DeleteExpiredPhoneHashes(ctx context.Context) error {
 	return s.queries.DeleteExpiredPhoneHashes(ctx, s.clock.Now())
 }
@@ -52,6 +52,9 @@ func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driv
 	}
 	if err := queries.AnonymiseTrips(ctx, driver.ID); err != nil {
 		return fmt.Errorf("anonymise trips: %w", err)
+	}
+	if err := queries.DeleteDriverLocation(ctx, driver.ID); err != nil {
+		return fmt.Errorf("delete driver location: %w", err)
 	}
 	return queries.AnonymiseDriver(ctx, db.AnonymiseDriverParams{ID: driver.ID, Now: s.clock.Now()})
 }

@@ -52,18 +52,20 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	pool, clock, publisher := postgrestest.NewPool(t), clocktest.New(), eventstest.New()
+	pool, clock, publisher := postgrestest.NewPool(t), clocktest.NewFakeClock(), eventstest.NewFakePublisher()
 	f := &fixture{t: t, pool: pool, clock: clock, publisher: publisher, photoDirectory: t.TempDir(), tokens: map[uuid.UUID]string{}}
 	photos, err := photo.NewStore(f.photoDirectory)
 	require.NoError(t, err)
-	settingsService, err := settings.NewService(t.Context(), pool, publisher)
+	settingsService, err := settings.NewService(t.Context(), settings.Dependencies{Pool: pool, Publisher: publisher})
 	require.NoError(t, err)
-	f.auth = auth.New(auth.Dependencies{Pool: pool, Clock: clock, Disconnector: f, Secret: "test-secret"})
+	f.auth = auth.NewService(auth.Dependencies{Pool: pool, Clock: clock, Disconnector: f, Secret: "test-secret"})
 	f.dispatch = dispatch.NewService(dispatch.Dependencies{
 		Pool: pool, Clock: clock, Publisher: publisher, Settings: settingsService,
-		Routing: routing.NewService(pool, &routingtest.FakeRouter{}, settingsService, clock, publisher),
+		Routing: routing.NewService(routing.Dependencies{
+			Pool: pool, Clock: clock, Publisher: publisher, Settings: settingsService, Router: &routingtest.FakeRouter{},
+		}),
 	})
-	f.Service = account.New(account.Dependencies{
+	f.Service = account.NewService(account.Dependencies{
 		Pool: pool, Clock: clock, Publisher: publisher, Auth: f.auth, Dispatch: f.dispatch, Photos: photos,
 	})
 	return f
@@ -92,20 +94,20 @@ func (f *fixture) signIn(number string) uuid.UUID {
 	f.t.Helper()
 	session, err := f.auth.CreateSession(f.t.Context(), number)
 	require.NoError(f.t, err)
-	accountID, err := f.auth.Authenticate(f.t.Context(), session.Token)
+	accountID, err := f.auth.AuthenticateToken(f.t.Context(), session.Token)
 	require.NoError(f.t, err)
 	f.tokens[accountID], f.disconnectedIDs = session.Token, nil
 	return accountID
 }
 
 func (f *fixture) authenticateDriver(driverID uuid.UUID) error {
-	_, err := f.auth.Authenticate(f.t.Context(), f.tokens[driverID])
+	_, err := f.auth.AuthenticateToken(f.t.Context(), f.tokens[driverID])
 	return err
 }
 
 func (f *fixture) registerDriver(number string) api.Driver {
 	f.t.Helper()
-	driver, err := f.Register(f.t.Context(), f.signIn(number), f.newForm())
+	driver, err := f.RegisterDriver(f.t.Context(), f.signIn(number), f.newForm())
 	require.NoError(f.t, err)
 	return driver
 }

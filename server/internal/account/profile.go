@@ -33,13 +33,13 @@ func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, form ap
 		}
 		params.PhotoID = &photo.id
 	}
-	return s.changeDriver(ctx, photo, func(queries *db.Queries) (db.Driver, error) {
+	return s.changeDriver(ctx, driverID, photo, func(queries *db.Queries) error {
 		if _, err := queries.LockDriver(ctx, driverID); err != nil {
-			return db.Driver{}, convertDriverError(err)
+			return convertDriverError(err)
 		}
 		if photo != nil {
 			if err := queries.InsertOrphanedPhoto(ctx, driverID); err != nil {
-				return db.Driver{}, err
+				return err
 			}
 		}
 		return queries.UpdateProfile(ctx, params)
@@ -67,20 +67,22 @@ func (s *Service) GetVehicleType(ctx context.Context, driverID uuid.UUID) (api.V
 // changeDriver runs change in a transaction and publishes its result. A photo, if there is one, is
 // written as the last step before the commit, so that a failed change leaves no file.
 func (s *Service) changeDriver(
-	ctx context.Context, photo *convertedPhoto, change func(*db.Queries) (db.Driver, error),
+	ctx context.Context, driverID uuid.UUID, photo *convertedPhoto, change func(*db.Queries) error,
 ) (api.Driver, error) {
-	var row db.Driver
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
-		row, err = change(s.queries.WithTx(tx))
+	var driver api.Driver
+	err := s.dispatch.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) (err error) {
+		if err := change(queries); err != nil {
+			return err
+		}
+		driver, err = record.LoadDriver(ctx, queries, driverID)
 		if err != nil || photo == nil {
 			return err
 		}
-		return s.photos.Write(photo.id, photo.content)
+		return s.photos.WritePhoto(photo.id, photo.content)
 	})
 	if err != nil {
 		return api.Driver{}, err
 	}
-	driver := record.Driver(row)
 	s.publisher.Publish(driver.ID, events.DriverUpdate, driver)
 	s.tryDeleteOrphanedPhotos(ctx)
 	return driver, nil

@@ -14,8 +14,8 @@ import (
 	"akuhire/server/internal/plate"
 )
 
-// Register submits a registration for review, or replaces a pending or rejected one.
-func (s *Service) Register(ctx context.Context, accountID uuid.UUID, form api.RegistrationForm) (api.Driver, error) {
+// RegisterDriver submits a registration for review, or replaces a pending or rejected one.
+func (s *Service) RegisterDriver(ctx context.Context, accountID uuid.UUID, form api.RegistrationForm) (api.Driver, error) {
 	params, err := parseRegistration(form)
 	if err != nil {
 		return api.Driver{}, err
@@ -24,13 +24,16 @@ func (s *Service) Register(ctx context.Context, accountID uuid.UUID, form api.Re
 	if err != nil {
 		return api.Driver{}, err
 	}
-	return s.changeDriver(ctx, photo, func(queries *db.Queries) (db.Driver, error) {
+	return s.changeDriver(ctx, accountID, photo, func(queries *db.Queries) error {
 		account, err := lockForRegistration(ctx, queries, accountID)
 		if err != nil {
-			return db.Driver{}, err
+			return err
 		}
 		if err := queries.InsertOrphanedPhoto(ctx, accountID); err != nil {
-			return db.Driver{}, err
+			return err
+		}
+		if err := queries.InsertDriverLocation(ctx, accountID); err != nil {
+			return err
 		}
 		params.ID, params.Phone, params.PhoneHash = accountID, account.Phone, s.auth.HashPhone(account.Phone)
 		params.PhotoID, params.Now = &photo.id, s.clock.Now()

@@ -19,7 +19,7 @@ func TestRegisterCreatesPendingDriver(t *testing.T) {
 	f := newFixture(t)
 	accountID := f.signIn(number)
 
-	actual, err := f.Register(t.Context(), accountID, f.newForm())
+	actual, err := f.RegisterDriver(t.Context(), accountID, f.newForm())
 
 	require.NoError(t, err)
 	expected := api.Driver{
@@ -36,14 +36,14 @@ func TestRegisterStoresCanonicalPlateForEverySpelling(t *testing.T) {
 
 	for _, spelling := range vectortest.LoadVectors[vectortest.Spelling](t, "plates.json") {
 		form.Plate = spelling.Input
-		actual, err := f.Register(t.Context(), accountID, form)
+		actual, err := f.RegisterDriver(t.Context(), accountID, form)
 
 		assert.Equal(t, spelling.Expected, actual.Plate, spelling.Input)
 		assert.Equal(t, spelling.ErrorCode, apperror.GetCode(err), spelling.Input)
 	}
 }
 
-func TestRegisterRefusesInvalidFieldAndStoresNothing(t *testing.T) {
+func TestRegisterRejectsInvalidFieldAndStoresNothing(t *testing.T) {
 	f := newFixture(t)
 	accountID := f.signIn(number)
 	changes := map[api.ErrorCode]func(*api.RegistrationForm){
@@ -57,7 +57,7 @@ func TestRegisterRefusesInvalidFieldAndStoresNothing(t *testing.T) {
 	for expected, change := range changes {
 		form := f.newForm()
 		change(&form)
-		_, err := f.Register(t.Context(), accountID, form)
+		_, err := f.RegisterDriver(t.Context(), accountID, form)
 		assert.Equal(t, expected, apperror.GetCode(err))
 	}
 
@@ -71,7 +71,7 @@ func TestRegisterRollsBackWhenPhotoCannotBeWritten(t *testing.T) {
 	accountID := f.signIn(number)
 	require.NoError(t, os.Remove(f.photoDirectory))
 
-	_, err := f.Register(t.Context(), accountID, f.newForm())
+	_, err := f.RegisterDriver(t.Context(), accountID, f.newForm())
 
 	require.ErrorIs(t, err, os.ErrNotExist)
 	_, err = f.GetDriver(t.Context(), accountID)
@@ -83,7 +83,7 @@ func TestResubmissionReturnsRejectedDriverToPending(t *testing.T) {
 	rejected, err := f.dispatch.RejectDriver(t.Context(), f.registerDriver(number).ID, "Blurred photo")
 	require.NoError(t, err)
 
-	actual, err := f.Register(t.Context(), rejected.ID, f.newForm())
+	actual, err := f.RegisterDriver(t.Context(), rejected.ID, f.newForm())
 
 	require.NoError(t, err)
 	assert.Equal(t, api.DriverStatusPending, actual.Status)
@@ -98,7 +98,7 @@ func TestConcurrentSubmissionsLeaveOnePhoto(t *testing.T) {
 	var group errgroup.Group
 	for range 6 {
 		group.Go(func() error {
-			_, err := f.Register(t.Context(), accountID, form)
+			_, err := f.RegisterDriver(t.Context(), accountID, form)
 			return err
 		})
 	}
@@ -111,7 +111,7 @@ func TestConcurrentSubmissionsLeaveOnePhoto(t *testing.T) {
 func TestApprovedDriverCannotResubmit(t *testing.T) {
 	f := newFixture(t)
 
-	_, err := f.Register(t.Context(), f.createApprovedDriver(), f.newForm())
+	_, err := f.RegisterDriver(t.Context(), f.createApprovedDriver(), f.newForm())
 
 	assert.Equal(t, api.ErrorCodeAlreadyRegistered, apperror.GetCode(err))
 	assert.Equal(t, 1, f.countPhotoFiles())
@@ -122,7 +122,7 @@ func TestBlockedDriverCannotResubmit(t *testing.T) {
 	blocked, err := f.dispatch.BlockDriver(t.Context(), f.createApprovedDriver(), "Complaint")
 	require.NoError(t, err)
 
-	_, err = f.Register(t.Context(), blocked.ID, f.newForm())
+	_, err = f.RegisterDriver(t.Context(), blocked.ID, f.newForm())
 
 	assert.Equal(t, api.ErrorCodeAlreadyRegistered, apperror.GetCode(err))
 }
@@ -133,7 +133,7 @@ func TestResubmissionChangesTheVehicleTypeOfRoutes(t *testing.T) {
 	_, err := f.GetVehicleType(t.Context(), driverID)
 	require.NoError(t, err)
 	form.VehicleType = api.VehicleTypeBike
-	_, err = f.Register(t.Context(), driverID, form)
+	_, err = f.RegisterDriver(t.Context(), driverID, form)
 	require.NoError(t, err)
 
 	actual, err := f.GetVehicleType(t.Context(), driverID)

@@ -15,11 +15,11 @@ import (
 
 // ListDrivers returns one page of drivers with their review flags, for the operator.
 func (s *Service) ListDrivers(ctx context.Context, params api.ListDriversParams) (api.DriverPage, error) {
-	page, err := pagination.Parse(params.Cursor, params.Limit)
+	page, err := pagination.ParsePage(params.Cursor, params.Limit)
 	if err != nil {
 		return api.DriverPage{}, err
 	}
-	rows, err := s.queries.ListDrivers(ctx, db.ListDriversParams{
+	rows, err := s.queries.ListDriverDetails(ctx, db.ListDriverDetailsParams{
 		Status:     params.Status,
 		BeforeTime: page.Before.Time,
 		BeforeID:   page.Before.ID,
@@ -28,8 +28,8 @@ func (s *Service) ListDrivers(ctx context.Context, params api.ListDriversParams)
 	if err != nil {
 		return api.DriverPage{}, fmt.Errorf("list drivers: %w", err)
 	}
-	rows, nextCursor := pagination.Trim(page, rows, func(row db.Driver) pagination.Cursor {
-		return pagination.Cursor{Time: row.CreatedAt, ID: row.ID}
+	rows, nextCursor := pagination.TrimRows(page, rows, func(row db.ListDriverDetailsRow) pagination.Cursor {
+		return pagination.Cursor{Time: row.Driver.CreatedAt, ID: row.Driver.ID}
 	})
 	drivers, err := s.convertWithReviewFlags(ctx, rows)
 	return api.DriverPage{Drivers: drivers, NextCursor: nextCursor}, err
@@ -37,18 +37,18 @@ func (s *Service) ListDrivers(ctx context.Context, params api.ListDriversParams)
 
 // GetDriver returns a driver with review flags, for the operator.
 func (s *Service) GetDriver(ctx context.Context, driverID uuid.UUID) (api.Driver, error) {
-	row, err := s.queries.GetDriver(ctx, driverID)
+	row, err := s.queries.GetDriverDetail(ctx, driverID)
 	if err != nil {
 		return api.Driver{}, convertDriverError(err)
 	}
-	drivers, err := s.convertWithReviewFlags(ctx, []db.Driver{row})
+	drivers, err := s.convertWithReviewFlags(ctx, []db.ListDriverDetailsRow{db.ListDriverDetailsRow(row)})
 	if err != nil {
 		return api.Driver{}, err
 	}
 	return drivers[0], nil
 }
 
-func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.Driver) ([]api.Driver, error) {
+func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.ListDriverDetailsRow) ([]api.Driver, error) {
 	duplicatePlateKeys, err := s.queries.ListDuplicatePlateKeys(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("list duplicate plates: %w", err)
@@ -56,16 +56,16 @@ func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.Driver) 
 	drivers := make([]api.Driver, len(rows))
 	for index, row := range rows {
 		flags := []api.ReviewFlag{}
-		if slices.Contains(duplicatePlateKeys, row.PlateKey) {
+		if slices.Contains(duplicatePlateKeys, row.Driver.PlateKey) {
 			flags = append(flags, api.ReviewFlagDuplicatePlate)
 		}
-		if row.IsRooted {
+		if row.Driver.IsRooted {
 			flags = append(flags, api.ReviewFlagRootedDevice)
 		}
-		if row.WasDeletedWithBlockOrDebt {
+		if row.Driver.WasDeletedWithBlockOrDebt {
 			flags = append(flags, api.ReviewFlagDeletedWithBlockOrDebt)
 		}
-		drivers[index] = record.Driver(row)
+		drivers[index] = record.ConvertDriver(db.GetDriverDetailRow(row))
 		drivers[index].ReviewFlags = &flags
 	}
 	return drivers, nil

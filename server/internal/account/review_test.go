@@ -15,7 +15,7 @@ func TestSamePlateInAnotherProvinceFlagsBothDrivers(t *testing.T) {
 	first, form := f.registerDriver(number), f.newForm()
 	form.Plate = "wp qxz 4821"
 
-	second, err := f.Register(t.Context(), f.signIn(otherNumber), form)
+	second, err := f.RegisterDriver(t.Context(), f.signIn(otherNumber), form)
 
 	require.NoError(t, err)
 	expected := &[]api.ReviewFlag{api.ReviewFlagDuplicatePlate}
@@ -61,7 +61,7 @@ func TestListDriversPagesNewestFirst(t *testing.T) {
 
 func TestListDriversOmitsDeletedDrivers(t *testing.T) {
 	f := newFixture(t)
-	require.NoError(t, f.Delete(t.Context(), f.createApprovedDriver()))
+	require.NoError(t, f.DeleteAccount(t.Context(), f.createApprovedDriver()))
 
 	actual, err := f.ListDrivers(t.Context(), api.ListDriversParams{})
 

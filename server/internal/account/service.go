@@ -14,7 +14,7 @@ import (
 	"akuhire/server/internal/photo"
 )
 
-// Dependencies are the arguments of New.
+// Dependencies are the arguments of NewService.
 type Dependencies struct {
 	Pool      *pgxpool.Pool
 	Clock     clock.Clock
@@ -26,7 +26,6 @@ type Dependencies struct {
 
 // Service is safe for concurrent use.
 type Service struct {
-	pool      *pgxpool.Pool
 	queries   *db.Queries
 	clock     clock.Clock
 	publisher events.Publisher
@@ -37,10 +36,9 @@ type Service struct {
 	vehicleTypes sync.Map
 }
 
-// New returns a Service.
-func New(dependencies Dependencies) *Service {
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		pool:      dependencies.Pool,
 		queries:   db.New(dependencies.Pool),
 		clock:     dependencies.Clock,
 		publisher: dependencies.Publisher,

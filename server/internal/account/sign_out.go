@@ -10,7 +10,7 @@ import (
 	"akuhire/server/internal/db"
 )
 
-// SignOut sets the driver offline and revokes the session. It is refused during a trip.
+// SignOut sets the driver offline and revokes the session. It is rejected during a trip.
 func (s *Service) SignOut(ctx context.Context, accountID uuid.UUID) error {
 	return s.endSession(ctx, accountID, func(ctx context.Context, queries *db.Queries) error {
 		return queries.DeleteSession(ctx, accountID)

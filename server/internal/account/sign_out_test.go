@@ -18,7 +18,7 @@ func runForSignOutAndDeletion(t *testing.T, test func(t *testing.T, f *fixture, 
 	t.Parallel()
 	operations := map[string]func(*account.Service, context.Context, uuid.UUID) error{
 		"SignOut": (*account.Service).SignOut,
-		"Delete":  (*account.Service).Delete,
+		"Delete":  (*account.Service).DeleteAccount,
 	}
 	for name, operation := range operations {
 		t.Run(name, func(t *testing.T) {
@@ -28,13 +28,22 @@ func runForSignOutAndDeletion(t *testing.T, test func(t *testing.T, f *fixture, 
 	}
 }
 
-func TestEndingSessionRevokesTokenAndClosesSocket(t *testing.T) {
+func TestEndingSessionRevokesToken(t *testing.T) {
 	runForSignOutAndDeletion(t, func(t *testing.T, f *fixture, endSession func(uuid.UUID) error) {
 		driverID := f.createApprovedDriver()
 
 		require.NoError(t, endSession(driverID))
 
 		assert.Equal(t, api.ErrorCodeUnauthorized, apperror.GetCode(f.authenticateDriver(driverID)))
+	})
+}
+
+func TestEndingSessionClosesSocket(t *testing.T) {
+	runForSignOutAndDeletion(t, func(t *testing.T, f *fixture, endSession func(uuid.UUID) error) {
+		driverID := f.createApprovedDriver()
+
+		require.NoError(t, endSession(driverID))
+
 		assert.Equal(t, []uuid.UUID{driverID}, f.disconnectedIDs)
 	})
 }
@@ -60,7 +69,7 @@ func TestEndingSessionWithdrawsOpenBids(t *testing.T) {
 	})
 }
 
-func TestEndingSessionIsRefusedDuringTrip(t *testing.T) {
+func TestEndingSessionIsRejectedDuringTrip(t *testing.T) {
 	runForSignOutAndDeletion(t, func(t *testing.T, f *fixture, endSession func(uuid.UUID) error) {
 		trip := f.createActiveTrip(f.createApprovedDriver())
 

@@ -57,11 +57,11 @@ type App struct {
 
 // OpenDatabase connects to the database and applies the pending migrations.
 func OpenDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := postgres.Open(ctx, databaseURL)
+	pool, err := postgres.OpenPool(ctx, databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("start PostgreSQL or correct DATABASE_URL: %w", err)
 	}
-	if err := postgres.Migrate(databaseURL); err != nil {
+	if err := postgres.MigrateDatabase(databaseURL); err != nil {
 		pool.Close()
 		return nil, err
 	}
@@ -83,7 +83,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Auth:          services.Auth,
 		Dispatch:      services.Dispatch,
 		Observer:      observer,
-		PacketLimiter: ratelimit.New[uuid.UUID](dependencies.RateLimits.Socket, dependencies.Clock),
+		PacketLimiter: ratelimit.NewLimiter[uuid.UUID](dependencies.RateLimits.Socket, dependencies.Clock),
 	})
 	handler := httpapi.NewHandler(httpapi.Dependencies{
 		Services:        services,
@@ -115,16 +115,22 @@ func newServices(ctx context.Context, dependencies Dependencies, hub *realtime.H
 	if err != nil {
 		return httpapi.Services{}, fmt.Errorf("open PHOTO_DIRECTORY: %w", err)
 	}
-	settingsService, err := settings.NewService(ctx, pool, hub)
+	settingsService, err := settings.NewService(ctx, settings.Dependencies{Pool: pool, Publisher: hub})
 	if err != nil {
 		return httpapi.Services{}, err
 	}
 	services := httpapi.Services{
 		Settings: settingsService,
-		Earnings: earnings.New(pool, clock),
-		Routing:  routing.NewService(pool, dependencies.Router, settingsService, clock, hub),
+		Earnings: earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock}),
+		Routing: routing.NewService(routing.Dependencies{
+			Pool:      pool,
+			Clock:     clock,
+			Publisher: hub,
+			Settings:  settingsService,
+			Router:    dependencies.Router,
+		}),
 	}
-	services.Auth = auth.New(auth.Dependencies{
+	services.Auth = auth.NewService(auth.Dependencies{
 		Pool:         pool,
 		Clock:        clock,
 		Sender:       dependencies.Sender,
@@ -140,7 +146,7 @@ func newServices(ctx context.Context, dependencies Dependencies, hub *realtime.H
 		Routing:   services.Routing,
 		Logger:    dependencies.Logger,
 	})
-	services.Account = account.New(account.Dependencies{
+	services.Account = account.NewService(account.Dependencies{
 		Pool:      pool,
 		Clock:     clock,
 		Publisher: hub,

@@ -48,7 +48,7 @@ func TestOnlySignInAndProbesArePublic(t *testing.T) {
 	require.ElementsMatch(t, []string{"GET /healthz", "GET /reachability", "POST /auth/code", "POST /auth/verify"}, actual)
 }
 
-func TestSecuredOperationsRefuseEveryOtherTokenBeforeReadingTheBody(t *testing.T) {
+func TestSecuredOperationsRejectEveryOtherTokenBeforeReadingTheBody(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	tokens := server.createTokens(t)
@@ -59,7 +59,7 @@ func TestSecuredOperationsRefuseEveryOtherTokenBeforeReadingTheBody(t *testing.T
 		schemes := listSchemes(operation)
 		for scheme, token := range tokens {
 			if len(schemes) > 0 && !slices.Contains(schemes, scheme) {
-				actual := server.send(t, token, method, target, newRawJSON("malformed"))
+				actual := server.sendRequest(t, token, method, target, newRawJSON("malformed"))
 
 				require.Equal(t, http.StatusUnauthorized, actual.status, "%s with %s", pattern, scheme)
 			}
@@ -73,7 +73,7 @@ func TestPhotoIsServedToItsDriverAndTheOperator(t *testing.T) {
 	driver := server.registerDriver(t, driverPhone)
 
 	for _, token := range []string{driver.token, operatorKey} {
-		actual := server.call(t, token, "GET", server.getSnapshot(t, driver).Driver.PhotoURL, nil)
+		actual := server.callAPI(t, token, "GET", server.getSnapshot(t, driver).Driver.PhotoURL, nil)
 
 		require.Equal(t, "image/jpeg", http.DetectContentType(actual.body))
 	}
@@ -84,7 +84,7 @@ func TestPhotoIsHiddenFromAnotherDriver(t *testing.T) {
 	server := startServer(t)
 	photoURL := server.getSnapshot(t, server.registerDriver(t, driverPhone)).Driver.PhotoURL
 
-	actual := server.send(t, server.signIn(t, rivalPhone), "GET", photoURL, nil)
+	actual := server.sendRequest(t, server.signIn(t, rivalPhone), "GET", photoURL, nil)
 
-	requireRefusal(t, actual, http.StatusNotFound, api.ErrorCodeNotFound)
+	requireErrorCode(t, actual, http.StatusNotFound, api.ErrorCodeNotFound)
 }

@@ -32,13 +32,13 @@ func (s *testServer) dumpDatabase(t *testing.T) string {
 	return dump
 }
 
-func (s *testServer) requireRefusedWithoutChange(t *testing.T, token string, inputs []badInput) {
+func (s *testServer) requireRejectedWithoutChange(t *testing.T, token string, inputs []badInput) {
 	expectedDump := s.dumpDatabase(t)
 	for _, input := range inputs {
 		t.Run(input.name, func(t *testing.T) {
 			method, target, _ := strings.Cut(input.route, " ")
 
-			actual := requireRefusal(t, s.send(t, token, method, target, input.body), input.expectedStatus, input.expectedCode)
+			actual := requireErrorCode(t, s.sendRequest(t, token, method, target, input.body), input.expectedStatus, input.expectedCode)
 
 			if input.expectedField != "" {
 				require.Equal(t, &input.expectedField, actual.Field)
@@ -56,7 +56,7 @@ func TestBadBidChangesNothing(t *testing.T) {
 	rivalBid := server.createBid(t, rival, request)
 	newBid := func(fare any) object { return object{"id": uuid.New(), "requestId": request.ID, "fareLkr": fare} }
 
-	server.requireRefusedWithoutChange(t, driver.token, []badInput{
+	server.requireRejectedWithoutChange(t, driver.token, []badInput{
 		{"fare 50", "POST /bids", newBid(50), 422, "invalid_fare", "fareLkr"},
 		{"fare 10001", "POST /bids", newBid(10001), 422, "invalid_fare", "fareLkr"},
 		{"fare 350.5", "POST /bids", newBid(350.5), 422, "invalid_fare", "fareLkr"},
@@ -86,7 +86,7 @@ func TestBadTripCommandChangesNothing(t *testing.T) {
 	command := object{"at": now, "location": pickupLocation}
 	pings := server.newPingBatch(trip, pickupLocation).Pings
 
-	server.requireRefusedWithoutChange(t, driver.token, []badInput{
+	server.requireRejectedWithoutChange(t, driver.token, []badInput{
 		{"read another driver's trip", "GET " + rivalPath, nil, 404, "not_found", ""},
 		{"change another driver's trip", "POST " + rivalPath + "/arrive", command, 404, "not_found", ""},
 		{"start before arrival", "POST " + ownPath + "/start", command, 409, "invalid_transition", ""},
@@ -107,7 +107,7 @@ func TestBadQueryParameterIsNamed(t *testing.T) {
 	server := startServer(t)
 	const route = "GET /route?from=7.365,80.617"
 
-	server.requireRefusedWithoutChange(t, server.createOnlineDriver(t, driverPhone).token, []badInput{
+	server.requireRejectedWithoutChange(t, server.createOnlineDriver(t, driverPhone).token, []badInput{
 		{"no destination", route, nil, 422, "invalid_value", "to"},
 		{"NaN coordinate", route + "&to=NaN,80.6", nil, 422, "invalid_value", "to"},
 		{"longitude 181", route + "&to=7.3,181", nil, 422, "invalid_value", "to"},
@@ -131,7 +131,7 @@ func TestEmptyQueryParameterMeansAbsent(t *testing.T) {
 		"/operator/drivers?status=":                         operatorKey,
 		"/operator/trips?state=":                            operatorKey,
 	} {
-		require.Equal(t, http.StatusOK, server.send(t, token, "GET", target, nil).status, target)
+		require.Equal(t, http.StatusOK, server.sendRequest(t, token, "GET", target, nil).status, target)
 	}
 }
 
@@ -145,7 +145,7 @@ func TestBadRegistrationChangesNothing(t *testing.T) {
 	}
 	withPhoto := func(content []byte) rawBody { return newForm(t, newRegistrationFields(), content) }
 
-	server.requireRefusedWithoutChange(t, server.signIn(t, driverPhone), []badInput{
+	server.requireRejectedWithoutChange(t, server.signIn(t, driverPhone), []badInput{
 		{"NUL in the name", "POST /drivers", withField("name", "Riz\x00wan"), 422, "invalid_name", "name"},
 		{"invalid UTF-8 in the name", "POST /drivers", withField("name", "Riz\xffwan"), 422, "invalid_name", "name"},
 		{"unknown vehicle type", "POST /drivers", withField("vehicleType", "car"), 422, "invalid_value", "vehicleType"},
@@ -169,7 +169,7 @@ func TestBadRideRequestChangesNothing(t *testing.T) {
 	}
 	const route = "POST /passenger/requests"
 
-	server.requireRefusedWithoutChange(t, passengerKey, []badInput{
+	server.requireRejectedWithoutChange(t, passengerKey, []badInput{
 		{"unverified passenger", route, newRequestBody(), 403, "passenger_not_verified", ""},
 		{"NUL in a label", route, withPickup(api.Stop{Label: "Town\x00"}), 422, "invalid_value", "pickup.label"},
 		{"label of 121 characters", route, withPickup(api.Stop{Label: strings.Repeat("அ", 121)}), 422, "invalid_value", "pickup.label"},
@@ -183,7 +183,7 @@ func TestBadOperatorInputChangesNothing(t *testing.T) {
 	driverPath := "/operator/drivers/" + server.registerDriver(t, driverPhone).id
 	closure := object{"location": pickupLocation, "radiusM": 50, "label": "Flood", "expiresAt": "9999-12-31T23:59:59-05:00"}
 
-	server.requireRefusedWithoutChange(t, operatorKey, []badInput{
+	server.requireRejectedWithoutChange(t, operatorKey, []badInput{
 		{"rate as a percentage", "PATCH /operator/settings", object{"commissionRate": 12}, 422, "invalid_value", "commissionRate"},
 		{"rate beyond float64", "PATCH /operator/settings", newRawJSON(`{"commissionRate": 1e999}`), 422, "invalid_value", "commissionRate"},
 		{"misspelt setting", "PATCH /operator/settings", object{"comissionRate": 0.12}, 422, "invalid_value", ""},
@@ -206,7 +206,7 @@ func TestUnknownIDInAnyPathIsNotFound(t *testing.T) {
 		if strings.Contains(pattern, "{id}") {
 			method, target := expandPattern(pattern)
 
-			actual := server.send(t, tokens[listSchemes(operation)[0]], method, target, body)
+			actual := server.sendRequest(t, tokens[listSchemes(operation)[0]], method, target, body)
 
 			require.Equal(t, http.StatusNotFound, actual.status, pattern)
 		}

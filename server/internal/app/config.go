@@ -38,10 +38,10 @@ func LoadConfig(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	return config, config.validate()
+	return config, config.validateValues()
 }
 
-func (c Config) validate() error {
+func (c Config) validateValues() error {
 	switch {
 	case len(c.JWTSecret) < minJWTSecretLength:
 		return newShortSecretError("JWT_SECRET", minJWTSecretLength)

@@ -13,7 +13,7 @@ import (
 	"akuhire/server/internal/postgres/postgrestest"
 )
 
-// setDatabaseAvailable ends the connections to the test's database and allows or refuses new ones.
+// setDatabaseAvailable ends the connections to the test's database and allows or rejects new ones.
 func (s *testServer) setDatabaseAvailable(t *testing.T, isAvailable bool) {
 	t.Helper()
 	admin, err := pgx.Connect(t.Context(), postgrestest.GetAdminURL())
@@ -36,15 +36,15 @@ func TestDatabaseOutageGives503(t *testing.T) {
 	server.setDatabaseAvailable(t, false)
 
 	for _, actual := range []response{
-		server.send(t, uncachedToken, "GET", "/me", nil),
-		server.send(t, cachedToken, "GET", "/me", nil),
-		server.send(t, cachedToken, "POST", "/offline", nil),
-		server.send(t, "", "POST", "/auth/verify", object{"phone": driverPhone, "code": "123456"}),
-		server.send(t, passengerKey, "POST", "/passenger/requests", newRequestBody()),
-		server.send(t, operatorKey, "GET", "/operator/drivers", nil),
-		server.send(t, "", "GET", "/healthz", nil),
+		server.sendRequest(t, uncachedToken, "GET", "/me", nil),
+		server.sendRequest(t, cachedToken, "GET", "/me", nil),
+		server.sendRequest(t, cachedToken, "POST", "/offline", nil),
+		server.sendRequest(t, "", "POST", "/auth/verify", object{"phone": driverPhone, "code": "123456"}),
+		server.sendRequest(t, passengerKey, "POST", "/passenger/requests", newRequestBody()),
+		server.sendRequest(t, operatorKey, "GET", "/operator/drivers", nil),
+		server.sendRequest(t, "", "GET", "/healthz", nil),
 	} {
-		requireRefusal(t, actual, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+		requireErrorCode(t, actual, http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	}
 }
 
@@ -55,15 +55,15 @@ func TestSessionSurvivesADatabaseOutage(t *testing.T) {
 	server.setDatabaseAvailable(t, false)
 	// Each failed request removes one terminated connection from the pool.
 	for range server.Pool.Config().MaxConns {
-		server.send(t, token, "GET", "/me", nil)
+		server.sendRequest(t, token, "GET", "/me", nil)
 	}
 
 	server.setDatabaseAvailable(t, true)
 
-	require.Equal(t, http.StatusOK, server.send(t, token, "GET", "/me", nil).status)
+	require.Equal(t, http.StatusOK, server.sendRequest(t, token, "GET", "/me", nil).status)
 }
 
-func TestDatabaseOutageRefusesASocketAsUnavailable(t *testing.T) {
+func TestDatabaseOutageRejectsASocketAsUnavailable(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	token := server.signIn(t, driverPhone)
@@ -85,15 +85,25 @@ func TestPingDuringADatabaseOutageIsAcknowledgedWith503(t *testing.T) {
 	require.Equal(t, http.StatusServiceUnavailable, driverSocket.emitEvent(t, "ping", batch).Status)
 }
 
-func TestPanicIsLoggedAndHiddenFromTheClient(t *testing.T) {
+func usePanickingSender(dependencies *app.Dependencies) {
+	dependencies.Sender = fakeSenderFunc(func() { panic("internal detail") })
+}
+
+func TestPanicIsHiddenFromTheClient(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, func(dependencies *app.Dependencies) {
-		dependencies.Sender = fakeSenderFunc(func() { panic("internal detail") })
-	})
+	server := startServer(t, usePanickingSender)
 
-	actual := server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+	actual := server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
 
-	refusal := requireRefusal(t, actual, http.StatusInternalServerError, api.ErrorCodeInternalError)
-	require.Equal(t, "internal server error", refusal.Message)
+	apiErr := requireErrorCode(t, actual, http.StatusInternalServerError, api.ErrorCodeInternalError)
+	require.Equal(t, "internal server error", apiErr.Message)
+}
+
+func TestPanicIsLogged(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, usePanickingSender)
+
+	server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+
 	require.Contains(t, server.log.String(), "internal detail")
 }

@@ -60,9 +60,9 @@ func encodeJSON(t testing.TB, value any) string {
 	return string(encoded)
 }
 
-// send makes a request with no body, a rawBody or a JSON value, and checks the response against
+// sendRequest makes a request with no body, a rawBody or a JSON value, and checks the response against
 // the OpenAPI file.
-func (s *testServer) send(t testing.TB, token, method, target string, body any) response {
+func (s *testServer) sendRequest(t testing.TB, token, method, target string, body any) response {
 	t.Helper()
 	raw, isRaw := body.(rawBody)
 	if !isRaw && body != nil {
@@ -91,10 +91,10 @@ func (s *testServer) send(t testing.TB, token, method, target string, body any) 
 	return response{received.StatusCode, received.Header, content}
 }
 
-// call is send for a request that must succeed.
-func (s *testServer) call(t testing.TB, token, method, target string, body any) response {
+// callAPI is sendRequest for a request that must succeed.
+func (s *testServer) callAPI(t testing.TB, token, method, target string, body any) response {
 	t.Helper()
-	actual := s.send(t, token, method, target, body)
+	actual := s.sendRequest(t, token, method, target, body)
 	require.Less(t, actual.status, 300, "%s %s: %s", method, target, actual.body)
 	return actual
 }
@@ -106,12 +106,12 @@ func decodeBody[Body any](t testing.TB, actual response) Body {
 	return body
 }
 
-func requireRefusal(t testing.TB, actual response, expectedStatus int, expectedCode api.ErrorCode) api.Error {
+func requireErrorCode(t testing.TB, actual response, expectedStatus int, expectedCode api.ErrorCode) api.Error {
 	t.Helper()
 	require.Equal(t, expectedStatus, actual.status, "%s", actual.body)
-	refusal := decodeBody[api.Error](t, actual)
-	require.Equal(t, expectedCode, refusal.Code)
-	return refusal
+	apiErr := decodeBody[api.Error](t, actual)
+	require.Equal(t, expectedCode, apiErr.Code)
+	return apiErr
 }
 
 // getOperations returns the operations of the OpenAPI file by route pattern.

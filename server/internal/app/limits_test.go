@@ -22,7 +22,7 @@ var (
 
 func requireRateLimited(t *testing.T, actual response) {
 	t.Helper()
-	requireRefusal(t, actual, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	requireErrorCode(t, actual, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 	require.Equal(t, "60", actual.header.Get("Retry-After"))
 }
 
@@ -30,19 +30,19 @@ func TestDriverLimitSparesOtherDriversOnTheSameAddress(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.RateLimits.Driver = oneCallPerMinute })
 	token, rivalToken := server.signIn(t, driverPhone), server.signIn(t, rivalPhone)
-	server.call(t, token, "GET", "/me", nil)
+	server.callAPI(t, token, "GET", "/me", nil)
 
-	requireRateLimited(t, server.send(t, token, "GET", "/me", nil))
-	require.Equal(t, http.StatusOK, server.send(t, rivalToken, "GET", "/me", nil).status)
+	requireRateLimited(t, server.sendRequest(t, token, "GET", "/me", nil))
+	require.Equal(t, http.StatusOK, server.sendRequest(t, rivalToken, "GET", "/me", nil).status)
 }
 
 func TestCallsWithoutATokenShareTheAddressLimit(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.RateLimits.Address = oneCallPerMinute })
-	server.call(t, "", "GET", "/reachability", nil)
+	server.callAPI(t, "", "GET", "/reachability", nil)
 
-	requireRateLimited(t, server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone}))
-	requireRateLimited(t, server.send(t, "", "GET", "/socket.io/?EIO=4&transport=polling", nil))
+	requireRateLimited(t, server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone}))
+	requireRateLimited(t, server.sendRequest(t, "", "GET", "/socket.io/?EIO=4&transport=polling", nil))
 }
 
 func TestUploadsAreRateLimited(t *testing.T) {
@@ -50,16 +50,16 @@ func TestUploadsAreRateLimited(t *testing.T) {
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.RateLimits.Upload = oneCallPerMinute })
 	driver := server.registerDriver(t, driverPhone)
 
-	requireRateLimited(t, server.send(t, driver.token, "PATCH", "/me", newForm(t, nil, createPhoto(t))))
+	requireRateLimited(t, server.sendRequest(t, driver.token, "PATCH", "/me", newForm(t, nil, createPhoto(t))))
 }
 
 func TestAppErrorReportsAreRateLimited(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.RateLimits.Diagnostics = oneCallPerMinute })
 	token := server.signIn(t, driverPhone)
-	server.call(t, token, "POST", "/diagnostics", appErrorReport)
+	server.callAPI(t, token, "POST", "/diagnostics", appErrorReport)
 
-	requireRateLimited(t, server.send(t, token, "POST", "/diagnostics", appErrorReport))
+	requireRateLimited(t, server.sendRequest(t, token, "POST", "/diagnostics", appErrorReport))
 }
 
 func TestSocketAboveThePacketRateIsClosed(t *testing.T) {

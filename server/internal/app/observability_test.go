@@ -17,10 +17,10 @@ func TestLogHoldsNoCodeTokenPhoneNumberOrPosition(t *testing.T) {
 	driver := server.createOnlineDriver(t, driverPhone)
 	trip := server.createTrip(t, driver)
 	server.connectSocket(t, driver.token).emitEvent(t, "ping", server.newPingBatch(trip, driverLocation))
-	server.call(t, driver.token, "GET", "/route?from=7.36812,80.61934&to=7.36511,80.61722", nil)
-	server.send(t, driver.token, "GET", "/route?from=7.36812,80.61934,1&to=80.61722", nil)
-	server.send(t, driver.token, "GET", "/unknown/"+driverPhone, nil)
-	server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone + "0"})
+	server.callAPI(t, driver.token, "GET", "/route?from=7.36812,80.61934&to=7.36511,80.61722", nil)
+	server.sendRequest(t, driver.token, "GET", "/route?from=7.36812,80.61934,1&to=80.61722", nil)
+	server.sendRequest(t, driver.token, "GET", "/unknown/"+driverPhone, nil)
+	server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone + "0"})
 	server.driveTrip(t, driver, trip)
 
 	require.NoError(t, server.stop())
@@ -37,7 +37,7 @@ func TestResponseNamesItsLogEntry(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	requestID := server.send(t, "", "GET", "/me", nil).header.Get("X-Request-Id")
+	requestID := server.sendRequest(t, "", "GET", "/me", nil).header.Get("X-Request-Id")
 
 	require.NotEmpty(t, requestID)
 	require.Contains(t, server.log.String(), `"request_id":"`+requestID+`","operation":"GET /me","status":401`)
@@ -48,10 +48,10 @@ func TestCauseOfAnSMSFailureReachesOnlyTheLog(t *testing.T) {
 	server := startServer(t)
 	server.sender.SetError(io.ErrClosedPipe)
 
-	actual := server.send(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+	actual := server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
 
-	refusal := requireRefusal(t, actual, http.StatusServiceUnavailable, "sms_unavailable")
-	require.NotContains(t, refusal.Message, io.ErrClosedPipe.Error())
+	apiErr := requireErrorCode(t, actual, http.StatusServiceUnavailable, "sms_unavailable")
+	require.NotContains(t, apiErr.Message, io.ErrClosedPipe.Error())
 	require.Contains(t, server.log.String(), io.ErrClosedPipe.Error())
 }
 
@@ -59,24 +59,48 @@ func TestAppErrorReportIsLogged(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	server.call(t, server.signIn(t, driverPhone), "POST", "/diagnostics", appErrorReport)
+	server.callAPI(t, server.signIn(t, driverPhone), "POST", "/diagnostics", appErrorReport)
 
 	require.Contains(t, server.log.String(), `"stack":"at renderFare"`)
 }
 
-func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
+func enableMetrics(dependencies *app.Dependencies) {
+	dependencies.Config.MetricsAddress = "127.0.0.1:0"
+}
+
+func (s *testServer) fetchMetrics(t *testing.T) string {
+	t.Helper()
+	address := regexp.MustCompile(`"serving metrics","address":"(.+?)"`).FindStringSubmatch(s.log.String())[1]
+	received, err := s.client.Get("http://" + address + "/metrics")
+	require.NoError(t, err)
+	defer received.Body.Close()
+	metrics, err := io.ReadAll(received.Body)
+	require.NoError(t, err)
+	return string(metrics)
+}
+
+func TestMetricsCountCalls(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.Config.MetricsAddress = "127.0.0.1:0" })
-	server.connectSocket(t, server.signIn(t, driverPhone))
-	address := regexp.MustCompile(`"serving metrics","address":"(.+?)"`).FindStringSubmatch(server.log.String())[1]
+	server := startServer(t, enableMetrics)
 
-	metrics, err := server.client.Get("http://" + address + "/metrics")
-	require.NoError(t, err)
-	defer metrics.Body.Close()
-	actual, err := io.ReadAll(metrics.Body)
+	server.signIn(t, driverPhone)
 
-	require.NoError(t, err)
-	require.Contains(t, string(actual), `akuhire_call_duration_seconds_count{operation="POST /auth/code",status="200"} 1`)
-	require.Contains(t, string(actual), "akuhire_connected_sockets 1")
-	require.Equal(t, http.StatusNotFound, server.send(t, "", "GET", "/metrics", nil).status)
+	require.Contains(t, server.fetchMetrics(t), `akuhire_call_duration_seconds_count{operation="POST /auth/code",status="200"} 1`)
+}
+
+func TestMetricsCountSockets(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, enableMetrics)
+
+	// The acknowledgement proves that the server has registered the socket.
+	server.connectSocket(t, server.signIn(t, driverPhone)).emitEvent(t, "ping", object{"pings": []any{}})
+
+	require.Contains(t, server.fetchMetrics(t), "akuhire_connected_sockets 1")
+}
+
+func TestMetricsAreNotServedOnThePublicAddress(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, enableMetrics)
+
+	require.Equal(t, http.StatusNotFound, server.sendRequest(t, "", "GET", "/metrics", nil).status)
 }

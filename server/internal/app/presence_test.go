@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
 )
 
 // isOnlineAfterContact runs makeContact in the middle of 80 s, which exceed the presence timeout.
@@ -20,10 +22,11 @@ func (s *testServer) isOnlineAfterContact(t *testing.T, driver testDriver, makeC
 func TestDriverWithASilentSocketGoesOffline(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
-	driver := server.createOnlineDriver(t, driverPhone)
-	server.connectSocket(t, driver.token)
+	driverSocket := server.connectSocket(t, server.createOnlineDriver(t, driverPhone).token)
 
-	require.False(t, server.isOnlineAfterContact(t, driver, func() {}))
+	server.clock.Advance(80 * time.Second)
+
+	require.False(t, waitForEvent[api.Driver](t, driverSocket, "driver:update").Online)
 }
 
 func TestAnyRequestKeepsTheDriverOnline(t *testing.T) {
@@ -32,7 +35,7 @@ func TestAnyRequestKeepsTheDriverOnline(t *testing.T) {
 	driver := server.createOnlineDriver(t, driverPhone)
 
 	require.True(t, server.isOnlineAfterContact(t, driver, func() {
-		server.call(t, driver.token, "GET", "/commission-balance", nil)
+		server.callAPI(t, driver.token, "GET", "/commission-balance", nil)
 	}))
 }
 

@@ -49,14 +49,14 @@ func TestSamplesAreCurrent(t *testing.T) {
 }
 
 func (s *testServer) sampleSettings(t *testing.T) {
-	s.call(t, operatorKey, "GET", "/operator/settings", nil)
-	s.call(t, operatorKey, "PATCH", "/operator/settings", object{"officePhone": "081 230 0000"})
-	closure := s.call(t, operatorKey, "POST", "/operator/road-closures", api.CreateRoadClosureBody{
+	s.callAPI(t, operatorKey, "GET", "/operator/settings", nil)
+	s.callAPI(t, operatorKey, "PATCH", "/operator/settings", object{"officePhone": "081 230 0000"})
+	closure := s.callAPI(t, operatorKey, "POST", "/operator/road-closures", api.CreateRoadClosureBody{
 		Location: api.Location{Lat: 7.372, Lng: 80.618}, RadiusM: 60, Label: "Flooded bridge", ExpiresAt: s.clock.Now().Add(time.Hour),
 	})
-	s.call(t, operatorKey, "GET", "/operator/road-closures", nil)
-	s.call(t, s.signIn(t, "+94773456789"), "GET", "/me", nil)
-	s.call(t, operatorKey, "DELETE", "/operator/road-closures/"+decodeBody[api.RoadClosure](t, closure).ID.String(), nil)
+	s.callAPI(t, operatorKey, "GET", "/operator/road-closures", nil)
+	s.callAPI(t, s.signIn(t, "+94773456789"), "GET", "/me", nil)
+	s.callAPI(t, operatorKey, "DELETE", "/operator/road-closures/"+decodeBody[api.RoadClosure](t, closure).ID.String(), nil)
 }
 
 // sampleBids has the driver withdraw a bid, make an invalid one and lose one.
@@ -65,38 +65,38 @@ func (s *testServer) sampleBids(t *testing.T, driver testDriver) {
 	request := s.createRequest(t)
 	bid := s.createBid(t, driver, request)
 	s.getSnapshot(t, driver)
-	s.call(t, passengerKey, "GET", "/passenger/requests/"+request.ID.String(), nil)
-	s.call(t, driver.token, "DELETE", "/bids/"+bid.ID.String(), nil)
-	s.send(t, driver.token, "POST", "/bids", api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: 50})
+	s.callAPI(t, passengerKey, "GET", "/passenger/requests/"+request.ID.String(), nil)
+	s.callAPI(t, driver.token, "DELETE", "/bids/"+bid.ID.String(), nil)
+	s.sendRequest(t, driver.token, "POST", "/bids", api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: 50})
 	s.createBid(t, driver, request)
 	s.acceptBid(t, s.createBid(t, rival, request))
 }
 
 // sampleTrips has the passenger cancel one trip and the operator another, and completes a third.
 func (s *testServer) sampleTrips(t *testing.T, driver testDriver) {
-	s.call(t, passengerKey, "POST", "/passenger/requests/"+s.createTrip(t, driver).RequestID.String()+"/cancel", nil)
+	s.callAPI(t, passengerKey, "POST", "/passenger/requests/"+s.createTrip(t, driver).RequestID.String()+"/cancel", nil)
 	s.clock.Advance(time.Second)
-	s.call(t, operatorKey, "POST", "/operator/trips/"+s.createTrip(t, driver).ID.String()+"/cancel", nil)
+	s.callAPI(t, operatorKey, "POST", "/operator/trips/"+s.createTrip(t, driver).ID.String()+"/cancel", nil)
 	s.clock.Advance(1250 * time.Millisecond)
 	trip := s.createTrip(t, driver)
 	s.getSnapshot(t, driver)
-	s.call(t, driver.token, "GET", "/route?from=7.36812,80.61934&to=7.36511,80.61722&heading=180", nil)
+	s.callAPI(t, driver.token, "GET", "/route?from=7.36812,80.61934&to=7.36511,80.61722&heading=180", nil)
 	s.driveTrip(t, driver, trip)
-	s.call(t, driver.token, "GET", "/trips/"+trip.ID.String(), nil)
-	s.call(t, operatorKey, "GET", "/operator/trips?state=completed", nil)
+	s.callAPI(t, driver.token, "GET", "/trips/"+trip.ID.String(), nil)
+	s.callAPI(t, operatorKey, "GET", "/operator/trips?state=completed", nil)
 }
 
 func (s *testServer) sampleAccount(t *testing.T, driver testDriver) {
 	driverPath := "/operator/drivers/" + driver.id
-	s.call(t, driver.token, "GET", "/earnings?range=today", nil)
-	s.call(t, operatorKey, "POST", driverPath+"/payments", api.RecordPaymentBody{ID: uuid.New(), AmountLkr: 30})
-	s.call(t, driver.token, "GET", "/commission-balance", nil)
-	s.call(t, driver.token, "PATCH", "/me", newForm(t, map[string]string{"name": "முகமது ரிஸ்வான்"}, nil))
-	s.call(t, operatorKey, "POST", driverPath+"/block", api.ReasonBody{Reason: "Licence expired"})
-	s.call(t, operatorKey, "GET", "/operator/drivers?status=blocked", nil)
-	s.send(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
-	s.call(t, operatorKey, "POST", driverPath+"/unblock", nil)
-	s.call(t, operatorKey, "GET", "/operator/passengers", nil)
+	s.callAPI(t, driver.token, "GET", "/earnings?range=today", nil)
+	s.callAPI(t, operatorKey, "POST", driverPath+"/payments", api.RecordPaymentBody{ID: uuid.New(), AmountLkr: 30})
+	s.callAPI(t, driver.token, "GET", "/commission-balance", nil)
+	s.callAPI(t, driver.token, "PATCH", "/me", newForm(t, map[string]string{"name": "முகமது ரிஸ்வான்"}, nil))
+	s.callAPI(t, operatorKey, "POST", driverPath+"/block", api.ReasonBody{Reason: "Licence expired"})
+	s.callAPI(t, operatorKey, "GET", "/operator/drivers?status=blocked", nil)
+	s.sendRequest(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
+	s.callAPI(t, operatorKey, "POST", driverPath+"/unblock", nil)
+	s.callAPI(t, operatorKey, "GET", "/operator/passengers", nil)
 }
 
 // collectEvents returns the events so far, which the server sent before the acknowledgement.

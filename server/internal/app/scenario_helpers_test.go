@@ -60,47 +60,47 @@ func (s *testServer) getSentCode(t testing.TB, phone string) string {
 
 func (s *testServer) signIn(t testing.TB, phone string) string {
 	t.Helper()
-	s.call(t, "", "POST", "/auth/code", object{"phone": phone})
-	session := s.call(t, "", "POST", "/auth/verify", object{"phone": phone, "code": s.getSentCode(t, phone)})
+	s.callAPI(t, "", "POST", "/auth/code", object{"phone": phone})
+	session := s.callAPI(t, "", "POST", "/auth/verify", object{"phone": phone, "code": s.getSentCode(t, phone)})
 	return decodeBody[api.Session](t, session).Token
 }
 
 func (s *testServer) registerDriver(t testing.TB, phone string) testDriver {
 	t.Helper()
 	token := s.signIn(t, phone)
-	driver := s.call(t, token, "POST", "/drivers", newForm(t, newRegistrationFields(), createPhoto(t)))
+	driver := s.callAPI(t, token, "POST", "/drivers", newForm(t, newRegistrationFields(), createPhoto(t)))
 	return testDriver{id: decodeBody[api.Driver](t, driver).ID.String(), token: token}
 }
 
 func (s *testServer) createOnlineDriver(t testing.TB, phone string) testDriver {
 	t.Helper()
 	driver := s.registerDriver(t, phone)
-	s.call(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/approve", nil)
-	s.call(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
+	s.callAPI(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/approve", nil)
+	s.callAPI(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
 	return driver
 }
 
 func (s *testServer) getSnapshot(t testing.TB, driver testDriver) api.Snapshot {
 	t.Helper()
-	return decodeBody[api.Snapshot](t, s.call(t, driver.token, "GET", "/me", nil))
+	return decodeBody[api.Snapshot](t, s.callAPI(t, driver.token, "GET", "/me", nil))
 }
 
 func (s *testServer) createRequest(t testing.TB) api.RideRequest {
 	t.Helper()
-	s.call(t, operatorKey, "PUT", "/operator/passenger-verification", object{"phone": passengerPhone, "isVerified": true})
-	return decodeBody[api.RideRequest](t, s.call(t, passengerKey, "POST", "/passenger/requests", newRequestBody()))
+	s.callAPI(t, operatorKey, "PUT", "/operator/passenger-verification", object{"phone": passengerPhone, "isVerified": true})
+	return decodeBody[api.RideRequest](t, s.callAPI(t, passengerKey, "POST", "/passenger/requests", newRequestBody()))
 }
 
 // createBid bids Rs. 500.
 func (s *testServer) createBid(t testing.TB, driver testDriver, request api.RideRequest) api.Bid {
 	t.Helper()
 	body := api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: 500}
-	return decodeBody[api.Bid](t, s.call(t, driver.token, "POST", "/bids", body))
+	return decodeBody[api.Bid](t, s.callAPI(t, driver.token, "POST", "/bids", body))
 }
 
 func (s *testServer) acceptBid(t testing.TB, bid api.Bid) api.Trip {
 	t.Helper()
-	return decodeBody[api.Trip](t, s.call(t, passengerKey, "POST", "/passenger/bids/"+bid.ID.String()+"/accept", nil))
+	return decodeBody[api.Trip](t, s.callAPI(t, passengerKey, "POST", "/passenger/bids/"+bid.ID.String()+"/accept", nil))
 }
 
 func (s *testServer) createTrip(t testing.TB, driver testDriver) api.Trip {
@@ -123,13 +123,13 @@ func (s *testServer) newPingBatch(trip api.Trip, location api.Location) api.Ping
 func (s *testServer) driveTrip(t testing.TB, driver testDriver, trip api.Trip) {
 	t.Helper()
 	target := "/trips/" + trip.ID.String()
-	s.call(t, driver.token, "POST", target+"/arrive", s.newCommand(trip, api.TripActionArrive, pickupLocation))
-	s.call(t, driver.token, "POST", target+"/start", s.newCommand(trip, api.TripActionStart, pickupLocation))
-	s.call(t, driver.token, "POST", "/pings", s.newPingBatch(trip, pickupLocation))
-	s.call(t, driver.token, "POST", target+"/complete", s.newCommand(trip, api.TripActionComplete, dropoffLocation))
+	s.callAPI(t, driver.token, "POST", target+"/arrive", s.newCommand(trip, api.TripActionArrive, pickupLocation))
+	s.callAPI(t, driver.token, "POST", target+"/start", s.newCommand(trip, api.TripActionStart, pickupLocation))
+	s.callAPI(t, driver.token, "POST", "/pings", s.newPingBatch(trip, pickupLocation))
+	s.callAPI(t, driver.token, "POST", target+"/complete", s.newCommand(trip, api.TripActionComplete, dropoffLocation))
 }
 
 func (s *testServer) listPings(t testing.TB, trip api.Trip) []api.Ping {
 	t.Helper()
-	return decodeBody[api.Track](t, s.call(t, operatorKey, "GET", "/operator/trips/"+trip.ID.String()+"/pings", nil)).Pings
+	return decodeBody[api.Track](t, s.callAPI(t, operatorKey, "GET", "/operator/trips/"+trip.ID.String()+"/pings", nil)).Pings
 }

@@ -43,7 +43,7 @@ func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
 	t.Helper()
 	server := &testServer{
 		client:    &http.Client{Transport: &http.Transport{}},
-		clock:     clocktest.New(),
+		clock:     clocktest.NewFakeClock(),
 		sender:    &smstest.FakeSender{},
 		log:       &logBuffer{},
 		responses: map[string][]any{},
@@ -60,8 +60,8 @@ func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
 		Logger:     slog.New(slog.NewJSONHandler(server.log, &slog.HandlerOptions{Level: slog.LevelDebug})),
 		Sender:     server.sender,
 		Router:     &routingtest.FakeRouter{},
-		CodeLimits: auth.DefaultLimits(),
-		RateLimits: ratelimit.DefaultLimits(),
+		CodeLimits: auth.NewDefaultLimits(),
+		RateLimits: ratelimit.NewDefaultLimits(),
 	}
 	for _, applyOption := range options {
 		applyOption(&dependencies)
@@ -69,11 +69,11 @@ func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
 	var err error
 	server.App, err = app.New(t.Context(), dependencies)
 	require.NoError(t, err)
-	server.listen(t)
+	server.startListener(t)
 	return server
 }
 
-func (s *testServer) listen(t testing.TB) {
+func (s *testServer) startListener(t testing.TB) {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)

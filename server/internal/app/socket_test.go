@@ -14,7 +14,7 @@ import (
 	"akuhire/server/internal/realtime/sockettest"
 )
 
-func TestSocketRefusesAnythingButADriverToken(t *testing.T) {
+func TestSocketRejectsAnythingButADriverToken(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
@@ -28,8 +28,8 @@ func TestSocketRefusesAnythingButADriverToken(t *testing.T) {
 func TestRevokedSessionLosesItsSocket(t *testing.T) {
 	t.Parallel()
 	revocations := map[string]func(*testing.T, *testServer, string){
-		"sign-out":    func(t *testing.T, s *testServer, token string) { s.call(t, token, "POST", "/auth/sign-out", nil) },
-		"deletion":    func(t *testing.T, s *testServer, token string) { s.call(t, token, "DELETE", "/me", nil) },
+		"sign-out":    func(t *testing.T, s *testServer, token string) { s.callAPI(t, token, "POST", "/auth/sign-out", nil) },
+		"deletion":    func(t *testing.T, s *testServer, token string) { s.callAPI(t, token, "DELETE", "/me", nil) },
 		"new sign-in": func(t *testing.T, s *testServer, _ string) { s.signIn(t, driverPhone) },
 	}
 	for name, revokeSession := range revocations {
@@ -83,7 +83,7 @@ func TestAcknowledgedPingIsStored(t *testing.T) {
 	require.Len(t, server.listPings(t, trip), 1)
 }
 
-func TestSocketRefusesACommandExactlyAsHTTPDoes(t *testing.T) {
+func TestSocketRejectsACommandExactlyAsHTTPDoes(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	driver := server.createOnlineDriver(t, driverPhone)
@@ -95,8 +95,8 @@ func TestSocketRefusesACommandExactlyAsHTTPDoes(t *testing.T) {
 		server.newCommand(trip, api.TripActionArrive, api.Location{Lat: 91}),
 		server.newCommand(api.Trip{ID: uuid.New()}, api.TripActionArrive, pickupLocation),
 	} {
-		refusal := server.send(t, driver.token, "POST", "/trips/"+command.TripID.String()+"/"+string(command.Action), command)
-		expected := api.Acknowledgement{Status: refusal.status, Error: new(decodeBody[api.Error](t, refusal))}
+		apiErr := server.sendRequest(t, driver.token, "POST", "/trips/"+command.TripID.String()+"/"+string(command.Action), command)
+		expected := api.Acknowledgement{Status: apiErr.status, Error: new(decodeBody[api.Error](t, apiErr))}
 
 		require.Equal(t, expected, driverSocket.emitEvent(t, "trip:state", command))
 	}
@@ -112,7 +112,7 @@ func TestEventDirectlyAfterTheConnectPacketIsAcknowledged(t *testing.T) {
 	require.Equal(t, http.StatusNoContent, actual.Status)
 }
 
-func TestSocketRefusesAnotherOrigin(t *testing.T) {
+func TestSocketRejectsAnotherOrigin(t *testing.T) {
 	t.Parallel()
 
 	_, err := startServer(t).dialSocket(t, "https://example.com")

@@ -17,7 +17,7 @@ func TestTripOverHTTPReachesTheEarnings(t *testing.T) {
 
 	server.driveTrip(t, driver, server.createTrip(t, driver))
 
-	actual := decodeBody[api.Earnings](t, server.call(t, driver.token, "GET", "/earnings?range=today", nil))
+	actual := decodeBody[api.Earnings](t, server.callAPI(t, driver.token, "GET", "/earnings?range=today", nil))
 	require.Equal(t, []int{500, 50, 450}, []int{actual.GrossLkr, actual.CommissionLkr, actual.NetLkr})
 }
 
@@ -25,9 +25,9 @@ func TestBlockedDriverCanReadEarnings(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	driver := server.createOnlineDriver(t, driverPhone)
-	server.call(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/block", api.ReasonBody{Reason: "Complaint"})
+	server.callAPI(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/block", api.ReasonBody{Reason: "Complaint"})
 
-	actual := server.send(t, driver.token, "GET", "/earnings?range=today", nil)
+	actual := server.sendRequest(t, driver.token, "GET", "/earnings?range=today", nil)
 
 	require.Equal(t, http.StatusOK, actual.status)
 }
@@ -56,7 +56,7 @@ func TestCancellationOverHTTPRecordsItsReason(t *testing.T) {
 	driver := server.createOnlineDriver(t, driverPhone)
 	target := "/trips/" + server.createTrip(t, driver).ID.String() + "/cancel"
 
-	actual := server.call(t, driver.token, "POST", target, object{"at": server.clock.Now(), "location": nil, "reason": "vehicle_problem"})
+	actual := server.callAPI(t, driver.token, "POST", target, object{"at": server.clock.Now(), "location": nil, "reason": "vehicle_problem"})
 
 	require.Equal(t, new(api.CancelReasonVehicleProblem), decodeBody[api.Trip](t, actual).CancelReason)
 }
@@ -68,7 +68,7 @@ func TestInvalidPingsDoNotFailTheirBatch(t *testing.T) {
 	trip := server.createTrip(t, driver)
 	now := server.clock.Now()
 
-	server.call(t, driver.token, "POST", "/pings", object{"pings": []any{
+	server.callAPI(t, driver.token, "POST", "/pings", object{"pings": []any{
 		object{"tripId": trip.ID, "lat": nil, "lng": 80.6, "at": now},
 		object{"tripId": trip.ID, "lat": 91, "lng": 80.6, "at": now},
 		object{"tripId": trip.ID, "lat": 7.3, "lng": 80.6, "at": "yesterday"},

@@ -8,7 +8,7 @@ import (
 	"akuhire/server/api"
 )
 
-// Error is a refusal with a code from the API contract.
+// Error is an error with a code from the API contract.
 type Error api.Error
 
 // New returns an Error with a formatted message. The message is sent to the client.

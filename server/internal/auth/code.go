@@ -52,8 +52,8 @@ func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAdd
 		language = *body.Language
 	}
 	if err := s.sender.Send(ctx, number, sms.FormatCodeMessage(language, code)); err != nil {
-		refusal := apperror.New(api.ErrorCodeSmsUnavailable, "the SMS gateway did not accept the message")
-		return api.SentCode{}, errors.Join(refusal, err, s.queries.DeleteCodeSend(ctx, sendID))
+		apiErr := apperror.New(api.ErrorCodeSmsUnavailable, "the SMS gateway did not accept the message")
+		return api.SentCode{}, errors.Join(apiErr, err, s.queries.DeleteCodeSend(ctx, sendID))
 	}
 
 	// Stored only now, so that a failed send neither voids the previous code nor grants attempts.

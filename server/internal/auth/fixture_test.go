@@ -50,14 +50,14 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	f := &fixture{t: t, clock: clocktest.New(), sender: &smstest.FakeSender{}, disconnector: &fakeDisconnector{}}
+	f := &fixture{t: t, clock: clocktest.NewFakeClock(), sender: &smstest.FakeSender{}, disconnector: &fakeDisconnector{}}
 	f.dependencies = auth.Dependencies{
 		Pool:         postgrestest.NewPool(t),
 		Clock:        f.clock,
 		Sender:       f.sender,
 		Disconnector: f.disconnector,
 		Secret:       "test-secret",
-		Limits:       auth.DefaultLimits(),
+		Limits:       auth.NewDefaultLimits(),
 	}
 	f.restartService()
 	return f
@@ -65,7 +65,7 @@ func newFixture(t *testing.T) *fixture {
 
 // restartService applies changes to dependencies and empties the session cache.
 func (f *fixture) restartService() {
-	f.Service = auth.New(f.dependencies)
+	f.Service = auth.NewService(f.dependencies)
 }
 
 func (f *fixture) requestCode(number string) error {
@@ -90,7 +90,7 @@ func (f *fixture) signIn(number string) (api.Session, uuid.UUID) {
 	f.clock.Advance(f.dependencies.Limits.ResendInterval)
 	session, err := f.VerifyCode(f.t.Context(), api.VerifyCodeBody{Phone: number, Code: f.receiveCode(number)})
 	require.NoError(f.t, err)
-	accountID, err := f.Authenticate(f.t.Context(), session.Token)
+	accountID, err := f.AuthenticateToken(f.t.Context(), session.Token)
 	require.NoError(f.t, err)
 	return session, accountID
 }
@@ -101,12 +101,12 @@ func (f *fixture) countRows(table string) (rowCount int) {
 	return rowCount
 }
 
-func requireRefusal(t *testing.T, expected api.ErrorCode, err error) api.Error {
+func requireErrorCode(t *testing.T, expected api.ErrorCode, err error) api.Error {
 	t.Helper()
-	var refusal *apperror.Error
-	require.ErrorAs(t, err, &refusal)
-	require.Equal(t, expected, refusal.Code)
-	return api.Error(*refusal)
+	var apiErr *apperror.Error
+	require.ErrorAs(t, err, &apiErr)
+	require.Equal(t, expected, apiErr.Code)
+	return api.Error(*apiErr)
 }
 
 // countConcurrentResults calls operation callCount times at once. A success counts under "ok".

@@ -25,9 +25,9 @@ type Limits struct {
 	TotalPerDay       int
 }
 
-// DefaultLimits returns the production limits. Many drivers share one carrier address, so its
+// NewDefaultLimits returns the production limits. Many drivers share one carrier address, so its
 // limit is high, yet too low for one address to use up TotalPerDay, which caps the SMS bill.
-func DefaultLimits() Limits {
+func NewDefaultLimits() Limits {
 	return Limits{
 		ResendInterval:    time.Minute,
 		PerNumberPerHour:  5,
@@ -63,9 +63,9 @@ func (s *Service) reserveSend(ctx context.Context, phoneHash, addressHash []byte
 	}
 	if delay > 0 {
 		seconds := int(math.Ceil(delay.Seconds()))
-		refusal := apperror.New(api.ErrorCodeRateLimited, "too many codes were requested; retry in %d s", seconds)
-		refusal.RetryAfterSeconds = &seconds
-		return 0, refusal
+		apiErr := apperror.New(api.ErrorCodeRateLimited, "too many codes were requested; retry in %d s", seconds)
+		apiErr.RetryAfterSeconds = &seconds
+		return 0, apiErr
 	}
 	return s.queries.InsertCodeSend(ctx, db.InsertCodeSendParams{PhoneHash: phoneHash, AddressHash: addressHash, SentAt: now})
 }

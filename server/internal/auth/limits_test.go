@@ -11,11 +11,11 @@ import (
 
 func assertRateLimited(t *testing.T, expectedDelay time.Duration, err error) {
 	t.Helper()
-	actual := requireRefusal(t, api.ErrorCodeRateLimited, err)
+	actual := requireErrorCode(t, api.ErrorCodeRateLimited, err)
 	assert.Equal(t, int(expectedDelay.Seconds()), *actual.RetryAfterSeconds)
 }
 
-func TestResendIsRefusedForSixtySeconds(t *testing.T) {
+func TestResendIsRejectedForSixtySeconds(t *testing.T) {
 	f := newFixture(t)
 	f.receiveCode(number)
 
@@ -24,7 +24,7 @@ func TestResendIsRefusedForSixtySeconds(t *testing.T) {
 	assertRateLimited(t, 40*time.Second, f.requestCode("077 123 4567"))
 }
 
-func TestSixthCodeInOneHourIsRefused(t *testing.T) {
+func TestSixthCodeInOneHourIsRejected(t *testing.T) {
 	f := newFixture(t)
 	for range 5 {
 		f.receiveCode(number)

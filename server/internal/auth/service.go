@@ -19,7 +19,7 @@ type Disconnector interface {
 	DisconnectDriver(driverID uuid.UUID)
 }
 
-// Dependencies are the arguments of New.
+// Dependencies are the arguments of NewService.
 type Dependencies struct {
 	Pool         *pgxpool.Pool
 	Clock        clock.Clock
@@ -45,8 +45,8 @@ type Service struct {
 	reservationMutex sync.Mutex
 }
 
-// New returns a Service.
-func New(dependencies Dependencies) *Service {
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
 	return &Service{
 		pool:         dependencies.Pool,
 		queries:      db.New(dependencies.Pool),

@@ -41,9 +41,9 @@ func (s *Service) CreateSession(ctx context.Context, number string) (api.Session
 	return api.Session{Token: token, IsNewDriver: !isRegistered}, nil
 }
 
-// Authenticate returns the account ID of a current token. Only an invalid or revoked token gives
+// AuthenticateToken returns the account ID of a current token. Only an invalid or revoked token gives
 // unauthorized, which makes the app sign out; a database failure gives a plain error.
-func (s *Service) Authenticate(ctx context.Context, token string) (uuid.UUID, error) {
+func (s *Service) AuthenticateToken(ctx context.Context, token string) (uuid.UUID, error) {
 	hash := sha256.Sum256([]byte(token))
 	return s.sessions.getOrLoad(hash, func() (uuid.UUID, error) {
 		accountID, err := s.parseToken(token)
@@ -64,7 +64,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (uuid.UUID, er
 // EvictSession drops an account's cached session and closes its sockets. It must follow every
 // change to the account's sessions row, also a failed one, whose commit may have succeeded.
 func (s *Service) EvictSession(accountID uuid.UUID) {
-	s.sessions.evict(accountID)
+	s.sessions.evictAccount(accountID)
 	s.disconnector.DisconnectDriver(accountID)
 }
 

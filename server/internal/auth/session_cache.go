@@ -46,7 +46,7 @@ func (c *sessionCache) getOrLoad(hash tokenHash, load func() (uuid.UUID, error))
 	return accountID, nil
 }
 
-func (c *sessionCache) evict(accountID uuid.UUID) {
+func (c *sessionCache) evictAccount(accountID uuid.UUID) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	c.evictionCount++

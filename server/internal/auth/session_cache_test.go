@@ -12,7 +12,7 @@ import (
 func TestSessionRevokedDuringLoadIsNotCached(t *testing.T) {
 	cache, accountID := newSessionCache(), uuid.New()
 	_, err := cache.getOrLoad(tokenHash{1}, func() (uuid.UUID, error) {
-		cache.evict(accountID)
+		cache.evictAccount(accountID)
 		return accountID, nil
 	})
 	require.NoError(t, err)

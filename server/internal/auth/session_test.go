@@ -48,8 +48,8 @@ func TestNewSignInRevokesPreviousToken(t *testing.T) {
 
 	f.signIn(number)
 
-	_, err := f.Authenticate(t.Context(), previous.Token)
-	requireRefusal(t, api.ErrorCodeUnauthorized, err)
+	_, err := f.AuthenticateToken(t.Context(), previous.Token)
+	requireErrorCode(t, api.ErrorCodeUnauthorized, err)
 }
 
 func TestNewSignInClosesPreviousSocket(t *testing.T) {
@@ -67,7 +67,7 @@ func TestSessionSurvivesRestart(t *testing.T) {
 	session, expected := f.signIn(number)
 	f.restartService()
 
-	actual, err := f.Authenticate(t.Context(), session.Token)
+	actual, err := f.AuthenticateToken(t.Context(), session.Token)
 
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)
@@ -79,12 +79,12 @@ func TestChangedSecretEndsSessions(t *testing.T) {
 	f.dependencies.Secret = "another-secret"
 	f.restartService()
 
-	_, err := f.Authenticate(t.Context(), session.Token)
+	_, err := f.AuthenticateToken(t.Context(), session.Token)
 
-	requireRefusal(t, api.ErrorCodeUnauthorized, err)
+	requireErrorCode(t, api.ErrorCodeUnauthorized, err)
 }
 
-func TestAuthenticateRefusesTokensThatWereNotIssued(t *testing.T) {
+func TestAuthenticateRejectsTokensThatWereNotIssued(t *testing.T) {
 	f := newFixture(t)
 	session, accountID := f.signIn(number)
 	claims := jwt.RegisteredClaims{Subject: accountID.String()}
@@ -92,9 +92,9 @@ func TestAuthenticateRefusesTokensThatWereNotIssued(t *testing.T) {
 	require.NoError(t, err)
 
 	for _, token := range []string{"", "text", session.Token + "x", correctlySigned} {
-		_, err := f.Authenticate(t.Context(), token)
+		_, err := f.AuthenticateToken(t.Context(), token)
 
-		requireRefusal(t, api.ErrorCodeUnauthorized, err)
+		requireErrorCode(t, api.ErrorCodeUnauthorized, err)
 	}
 }
 
@@ -114,7 +114,7 @@ func TestCachedSessionNeedsNoDatabase(t *testing.T) {
 	session, expected := f.signIn(number)
 	f.dependencies.Pool.Close()
 
-	actual, err := f.Authenticate(t.Context(), session.Token)
+	actual, err := f.AuthenticateToken(t.Context(), session.Token)
 
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)
@@ -126,7 +126,7 @@ func TestDatabaseFailureIsNotUnauthorized(t *testing.T) {
 	f.restartService()
 	f.dependencies.Pool.Close()
 
-	_, err := f.Authenticate(t.Context(), session.Token)
+	_, err := f.AuthenticateToken(t.Context(), session.Token)
 
 	require.Error(t, err)
 	assert.Empty(t, apperror.GetCode(err))

@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
@@ -20,8 +19,12 @@ import (
 // withdrawn. Accepting the won bid again returns its trip and repeats the event, which is lost if
 // the database connection fails during the commit.
 func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, error) {
+	bid, err := s.queries.GetBid(ctx, bidID)
+	if err != nil {
+		return api.Trip{}, wrapLookupError(err, "bid", bidID)
+	}
 	var trip db.Trip
-	err := s.runTransaction(ctx, exclusiveLock, func(tx *transaction) error {
+	err = s.runDriverTransaction(ctx, bid.DriverID, exclusiveLock, func(tx *transaction, _ *db.Driver) error {
 		row, err := tx.queries.GetBidForAcceptance(ctx, bidID)
 		if err != nil {
 			return wrapLookupError(err, "bid", bidID)
@@ -40,7 +43,7 @@ func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, err
 			return apperror.New(api.ErrorCodeBidClosed, "bid status is %s, not open", row.Bid.Status)
 		}
 
-		if trip, err = tx.insertTrip(ctx, row, s.settings.Get().CommissionRate); err != nil {
+		if trip, err = tx.insertTrip(ctx, row, s.settings.GetSettings().CommissionRate); err != nil {
 			return err
 		}
 		// Events are published in the order queued, so the winner is told before the other recipients.
@@ -49,19 +52,22 @@ func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, err
 		}
 		return tx.closeRequest(ctx, row.Request.ID, api.RequestStatusAssigned)
 	})
+	if errors.Is(err, errDriverNotFound) {
+		return api.Trip{}, apperror.New(api.ErrorCodeBidClosed, "the driver of bid %s was deleted", bidID)
+	}
 	if err != nil {
 		return api.Trip{}, err
 	}
-	return record.Trip(trip), nil
+	return record.ConvertTrip(trip), nil
 }
 
 func (tx *transaction) insertTrip(ctx context.Context, row db.GetBidForAcceptanceRow, commissionRate float64) (db.Trip, error) {
 	// An open bid implies an online driver, who has a location.
-	driverLocation := api.Location{Lat: *row.Driver.LastLat, Lng: *row.Driver.LastLng}
+	driverLocation := api.Location{Lat: *row.DriverLocation.Lat, Lng: *row.DriverLocation.Lng}
 	pickup := api.Location{Lat: row.Request.PickupLat, Lng: row.Request.PickupLng}
 	params := db.InsertTripParams{
 		RequestID:             row.Request.ID,
-		DriverID:              row.Driver.ID,
+		DriverID:              row.Bid.DriverID,
 		FareLkr:               row.Bid.FareLkr,
 		CommissionBasisPoints: pricing.ConvertToBasisPoints(commissionRate),
 		PickupDistanceKm:      estimateRoadKm(driverLocation, pickup),
@@ -69,10 +75,6 @@ func (tx *transaction) insertTrip(ctx context.Context, row db.GetBidForAcceptanc
 	}
 	params.CommissionLkr, params.NetLkr = pricing.SplitFare(params.FareLkr, params.CommissionBasisPoints)
 	trip, err := tx.queries.InsertTrip(ctx, params)
-	if errors.Is(err, pgx.ErrNoRows) {
-		// The bid was created while resumeCancelledTrip was withdrawing the driver's other bids.
-		return db.Trip{}, newActiveTripError()
-	}
 	if err != nil {
 		return db.Trip{}, fmt.Errorf("insert trip: %w", err)
 	}
@@ -92,9 +94,9 @@ func (tx *transaction) resolveWinnerBids(ctx context.Context, bidID uuid.UUID, t
 
 // queueWinnerBidUpdate attaches trip to the bid that won it.
 func (tx *transaction) queueWinnerBidUpdate(row db.Bid, trip db.Trip) {
-	bid := record.Bid(row)
+	bid := record.ConvertBid(row)
 	if bid.Status == api.BidStatusWon {
-		bid.Trip = new(record.Trip(trip))
+		bid.Trip = new(record.ConvertTrip(trip))
 	}
 	tx.queueEvent(bid.DriverID, events.BidUpdate, bid)
 }

@@ -107,14 +107,14 @@ func TestRepeatedAcceptancePublishesTheWinAgain(t *testing.T) {
 	assert.Equal(t, []any{expected, expected}, f.publisher.ListPayloads(bid.DriverID, events.BidUpdate))
 }
 
-func TestAcceptBidRefusesAWithdrawnBid(t *testing.T) {
+func TestAcceptBidRejectsAWithdrawnBid(t *testing.T) {
 	f := newFixture(t)
 	bid := f.withdrawBid(f.bidOnNewRequest(f.addOnlineDriver()))
 
 	assertCode(t, api.ErrorCodeBidClosed, f.tryAcceptance(bid))
 }
 
-func TestAcceptBidRefusesARequestPastItsDeadline(t *testing.T) {
+func TestAcceptBidRejectsARequestPastItsDeadline(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
 	f.clock.Advance(90 * time.Second)
@@ -122,7 +122,7 @@ func TestAcceptBidRefusesARequestPastItsDeadline(t *testing.T) {
 	assertCode(t, api.ErrorCodeRequestClosed, f.tryAcceptance(bid))
 }
 
-func TestAcceptBidRefusesAnUnknownBid(t *testing.T) {
+func TestAcceptBidRejectsAnUnknownBid(t *testing.T) {
 	f := newFixture(t)
 
 	assertCode(t, api.ErrorCodeNotFound, f.tryAcceptance(api.Bid{ID: uuid.New()}))
@@ -140,7 +140,7 @@ func TestWinnerGetsTheRelayNumberInsteadOfThePassengersOwn(t *testing.T) {
 }
 
 func (f *fixture) setCommissionRate(rate float64) {
-	_, err := f.settings.Update(f.t.Context(), api.SettingsPatch{CommissionRate: &rate})
+	_, err := f.settings.UpdateSettings(f.t.Context(), api.SettingsPatch{CommissionRate: &rate})
 	require.NoError(f.t, err)
 }
 

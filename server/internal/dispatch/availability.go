@@ -17,60 +17,77 @@ import (
 func (s *Service) GoOnline(ctx context.Context, driverID uuid.UUID, body api.GoOnlineBody) (api.Driver, error) {
 	s.RecordPacket(driverID)
 	driver, err := s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
+		if err := tx.removeExpiredBlock(ctx, driver); err != nil {
+			return err
+		}
 		driver.IsRooted = body.Integrity.IsRooted
 		if body.Integrity.IsEmulator {
-			blockForIntegrity(driver, emulatorBlockReason, tx.now)
+			return tx.blockForIntegrity(ctx, driver, emulatorBlockReason)
 		}
-		if driver.Status == api.DriverStatusApproved {
-			setOnline(driver)
-			driver.LastLat, driver.LastLng, driver.LastLocationAt = &body.Location.Lat, &body.Location.Lng, &tx.now
-		}
-		return nil
+		return tx.setDriverOnline(ctx, driver, body.Location)
 	})
-	if apperror.GetCode(err) == api.ErrorCodeNotFound {
+	if errors.Is(err, errDriverNotFound) {
 		return api.Driver{}, newUnregisteredError()
 	}
 	if err != nil {
 		return api.Driver{}, err
 	}
-	// The refusal follows the commit, because an error inside the transaction would undo a new block.
+	// An emulator is rejected after the commit, because an error would roll back its block.
 	if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
 		return api.Driver{}, err
 	}
 	return driver, nil
 }
 
-// GoOffline sets the driver offline and withdraws the open bids. It is refused during a trip.
+func (tx *transaction) setDriverOnline(ctx context.Context, driver *db.Driver, location api.Location) error {
+	if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
+		return err
+	}
+	params := db.SetDriverLocationParams{DriverID: driver.ID, Lat: location.Lat, Lng: location.Lng, LocatedAt: tx.now}
+	if err := tx.queries.SetDriverLocation(ctx, params); err != nil {
+		return fmt.Errorf("set driver location: %w", err)
+	}
+	setOnline(driver)
+	return tx.saveDriver(ctx, driver)
+}
+
+// GoOffline sets the driver offline and withdraws the open bids. It is rejected during a trip.
 func (s *Service) GoOffline(ctx context.Context, driverID uuid.UUID) (api.Driver, error) {
 	return s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
-		return tx.setIdleDriverOffline(ctx, driver, nil)
+		if err := checkIdle(ctx, tx.queries, driverID); err != nil {
+			return err
+		}
+		if !driver.IsOnline && driver.OfflineReason == nil {
+			return nil
+		}
+		setOffline(driver, nil)
+		return tx.saveDriver(ctx, driver)
 	})
 }
 
-// RunWithDriverOffline does what GoOffline does and then runs operation in a transaction that locks
-// the driver's row, so that the driver stays offline and no bid can win. That transaction takes no
-// dispatch lock, so a slow operation delays no hire. An unregistered account only runs operation.
+// RunWithDriverOffline does what GoOffline does and then runs operation in an account transaction
+// that locks the driver, who thus stays offline. An unregistered account only runs operation.
 func (s *Service) RunWithDriverOffline(
 	ctx context.Context, driverID uuid.UUID, operation func(context.Context, *db.Queries) error,
 ) error {
-	if _, err := s.GoOffline(ctx, driverID); err != nil && apperror.GetCode(err) != api.ErrorCodeNotFound {
+	if _, err := s.GoOffline(ctx, driverID); err != nil && !errors.Is(err, errDriverNotFound) {
 		return err
 	}
-	return s.runTransaction(ctx, noLock, func(tx *transaction) error {
+	return s.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) error {
 		// A registration locks the account before the driver, so the opposite order would deadlock.
-		if _, err := tx.queries.LockAccount(ctx, driverID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		if _, err := queries.LockAccount(ctx, driverID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
 			return fmt.Errorf("lock account: %w", err)
 		}
-		if err := tx.lockOfflineDriver(ctx, driverID); err != nil {
+		if err := lockOfflineDriver(ctx, queries, driverID); err != nil {
 			return err
 		}
-		return operation(ctx, tx.queries)
+		return operation(ctx, queries)
 	})
 }
 
-// lockOfflineDriver refuses a driver whom a concurrent call has set online or returned to a trip.
-func (tx *transaction) lockOfflineDriver(ctx context.Context, driverID uuid.UUID) error {
-	driver, err := tx.queries.LockDriver(ctx, driverID)
+// lockOfflineDriver rejects a driver whom a concurrent call has set online or returned to a trip.
+func lockOfflineDriver(ctx context.Context, queries *db.Queries, driverID uuid.UUID) error {
+	driver, err := queries.LockDriver(ctx, driverID)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return nil
@@ -79,21 +96,12 @@ func (tx *transaction) lockOfflineDriver(ctx context.Context, driverID uuid.UUID
 	case driver.IsOnline:
 		return apperror.New(api.ErrorCodeInvalidTransition, "driver went online during the call")
 	default:
-		return tx.checkIdle(ctx, driverID)
+		return checkIdle(ctx, queries, driverID)
 	}
 }
 
-// setIdleDriverOffline is setOffline for a driver without an active trip, and refuses any other.
-func (tx *transaction) setIdleDriverOffline(ctx context.Context, driver *db.Driver, reason *api.OfflineReason) error {
-	if err := tx.checkIdle(ctx, driver.ID); err != nil {
-		return err
-	}
-	setOffline(driver, reason)
-	return nil
-}
-
-func (tx *transaction) checkIdle(ctx context.Context, driverID uuid.UUID) error {
-	hasActiveTrip, err := tx.queries.HasActiveTrip(ctx, driverID)
+func checkIdle(ctx context.Context, queries *db.Queries, driverID uuid.UUID) error {
+	hasActiveTrip, err := queries.HasActiveTrip(ctx, driverID)
 	if err != nil {
 		return fmt.Errorf("find active trip: %w", err)
 	}

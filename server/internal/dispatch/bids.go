@@ -1,10 +1,10 @@
 package dispatch
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -17,6 +17,9 @@ import (
 	"akuhire/server/internal/record"
 )
 
+// maxOpenBidCount equals the number of slots in the bids table.
+const maxOpenBidCount = 3
+
 // CreateBid creates an open bid on a request that the driver was sent. Repeating an ID returns that
 // bid with its current status.
 func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (api.Bid, error) {
@@ -25,111 +28,103 @@ func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.Cr
 			"fareLkr must be from %d to %d, not %d", pricing.MinFareLkr, pricing.MaxFareLkr, body.FareLkr)
 	}
 
-	// Overdue bids and repeated IDs are looked for only after a refusal, so that a successful bid
-	// costs one round trip.
-	bid, err := s.insertBid(ctx, driverID, body)
+	bid, err := s.runBidTransaction(ctx, driverID, body)
 	if apperror.GetCode(err) == api.ErrorCodeBidLimitReached {
+		// A bid past its deadline occupies a slot until its request is closed.
 		if err := s.ExpireRequests(ctx); err != nil {
 			return api.Bid{}, err
 		}
-		bid, err = s.insertBid(ctx, driverID, body)
+		bid, err = s.runBidTransaction(ctx, driverID, body)
 	}
-	if apperror.GetCode(err) != "" {
-		bid, err = s.findRepeatedBid(ctx, driverID, body, err)
+	if errors.Is(err, errDriverNotFound) {
+		return api.Bid{}, newUnregisteredError()
 	}
 	if err != nil {
 		return api.Bid{}, err
 	}
-	return record.Bid(bid), nil
+	return record.ConvertBid(bid), nil
 }
 
-func (s *Service) insertBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
-	params := db.InsertBidParams{
-		ID:        body.ID,
-		RequestID: body.RequestID,
-		DriverID:  driverID,
-		FareLkr:   body.FareLkr,
-		Now:       s.clock.Now(),
-	}
-	var row db.InsertBidRow
-	var err error
-	results := db.New(driverLockingPool{s.pool, driverID}).InsertBid(ctx, []db.InsertBidParams{params})
-	results.QueryRow(func(_ int, result db.InsertBidRow, resultErr error) { row, err = result, resultErr })
-	// Only Close reports a failed commit.
-	err = cmp.Or(results.Close(), err)
-	switch {
-	case errors.Is(err, pgx.ErrNoRows):
-		return db.Bid{}, newUnregisteredError()
-	case err != nil:
-		return db.Bid{}, fmt.Errorf("insert bid: %w", err)
-	case row.BidCreatedAt == nil:
-		return db.Bid{}, s.diagnoseBidRefusal(ctx, params, row)
-	}
-	return db.Bid{
-		ID:        body.ID,
-		RequestID: body.RequestID,
-		DriverID:  driverID,
-		FareLkr:   body.FareLkr,
-		Status:    api.BidStatusOpen,
-		CreatedAt: *row.BidCreatedAt,
-	}, nil
+func (s *Service) runBidTransaction(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
+	var bid db.Bid
+	err := s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, driver *db.Driver) (err error) {
+		bid, err = tx.queries.GetBid(ctx, body.ID)
+		if err == nil {
+			return checkRepeatedBid(bid, driverID, body)
+		}
+		if !errors.Is(err, pgx.ErrNoRows) {
+			return fmt.Errorf("get bid: %w", err)
+		}
+		if err := tx.checkNewBid(ctx, driver, body.RequestID); err != nil {
+			return err
+		}
+		bid, err = tx.insertBid(ctx, driverID, body)
+		return err
+	})
+	return bid, err
 }
 
-func (s *Service) diagnoseBidRefusal(ctx context.Context, params db.InsertBidParams, row db.InsertBidRow) error {
-	if err := checkApproved(row.DriverStatus, row.BlockKind); err != nil {
+func checkRepeatedBid(stored db.Bid, driverID uuid.UUID, body api.CreateBidBody) error {
+	if stored.DriverID != driverID || stored.RequestID != body.RequestID {
+		return newBidIDConflictError(body.ID)
+	}
+	return nil
+}
+
+func (tx *transaction) checkNewBid(ctx context.Context, driver *db.Driver, requestID uuid.UUID) error {
+	if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
 		return err
 	}
-	if row.RequestStatus == nil {
-		return newNotFoundError("request", params.RequestID)
-	}
-	if err := checkRequestOpen(*row.RequestStatus, *row.RequestExpiresAt, params.Now); err != nil {
-		return err
-	}
-	switch {
-	case !row.IsRecipient:
-		return newNotFoundError("request", params.RequestID)
-	case row.HasActiveTrip:
-		return newActiveTripError()
-	case !row.IsOnline:
-		return apperror.New(api.ErrorCodeDriverOffline, "driver is offline")
-	default:
-		return s.diagnoseBidConflict(ctx, params.DriverID, params.RequestID)
-	}
-}
-
-func (s *Service) diagnoseBidConflict(ctx context.Context, driverID, requestID uuid.UUID) error {
-	hasOpenBid, err := s.queries.HasOpenBid(ctx, db.HasOpenBidParams{DriverID: driverID, RequestID: requestID})
+	conditions, err := tx.queries.GetBidConditions(ctx, db.GetBidConditionsParams{RequestID: requestID, DriverID: driver.ID})
 	if err != nil {
-		return fmt.Errorf("find open bid: %w", err)
+		return wrapLookupError(err, "request", requestID)
 	}
-	if hasOpenBid {
-		return apperror.New(api.ErrorCodeBidExists, "driver already has an open bid on request %s", requestID)
+	if err := checkRequestOpen(conditions.RequestStatus, conditions.RequestExpiresAt, tx.now); err != nil {
+		return err
 	}
-	return apperror.New(api.ErrorCodeBidLimitReached, "driver already has 3 open bids")
-}
-
-// findRepeatedBid returns the stored bid with body.ID, or refusal if the ID is new.
-func (s *Service) findRepeatedBid(
-	ctx context.Context, driverID uuid.UUID, body api.CreateBidBody, refusal error,
-) (db.Bid, error) {
-	bid, err := s.queries.GetBid(ctx, body.ID)
 	switch {
-	case errors.Is(err, pgx.ErrNoRows):
-		return db.Bid{}, refusal
-	case err != nil:
-		return db.Bid{}, fmt.Errorf("get bid: %w", err)
-	case bid.DriverID != driverID || bid.RequestID != body.RequestID:
-		return db.Bid{}, apperror.NewForField(api.ErrorCodeIDConflict, "id", "id %s belongs to another bid", body.ID)
+	case !conditions.IsRecipient:
+		return newNotFoundError("request", requestID)
+	case conditions.HasActiveTrip:
+		return newActiveTripError()
+	case !driver.IsOnline:
+		return apperror.New(api.ErrorCodeDriverOffline, "driver is offline")
+	case slices.Contains(conditions.OpenBidRequestIds, requestID):
+		return apperror.New(api.ErrorCodeBidExists, "driver already has an open bid on request %s", requestID)
+	case len(conditions.OpenBidRequestIds) >= maxOpenBidCount:
+		return apperror.New(api.ErrorCodeBidLimitReached, "driver already has %d open bids", maxOpenBidCount)
 	default:
-		return bid, nil
+		return nil
 	}
 }
 
-// WithdrawBid withdraws an open bid. A bid that has won is refused; any other closed bid is
+func (tx *transaction) insertBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
+	bid, err := tx.queries.InsertBid(ctx, db.InsertBidParams{
+		ID:        body.ID,
+		RequestID: body.RequestID,
+		DriverID:  driverID,
+		FareLkr:   body.FareLkr,
+		CreatedAt: tx.now,
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		// Another driver's concurrent bid has the same ID.
+		return db.Bid{}, newBidIDConflictError(body.ID)
+	}
+	if err != nil {
+		return db.Bid{}, fmt.Errorf("insert bid: %w", err)
+	}
+	return bid, nil
+}
+
+func newBidIDConflictError(bidID uuid.UUID) error {
+	return apperror.NewForField(api.ErrorCodeIDConflict, "id", "id %s belongs to another bid", bidID)
+}
+
+// WithdrawBid withdraws an open bid. A bid that has won is rejected; any other closed bid is
 // returned unchanged.
 func (s *Service) WithdrawBid(ctx context.Context, driverID, bidID uuid.UUID) (api.Bid, error) {
 	var bid db.Bid
-	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, _ *db.Driver) (err error) {
+	err := s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, _ *db.Driver) (err error) {
 		bid, err = tx.queries.GetBid(ctx, bidID)
 		switch {
 		case err != nil:
@@ -150,7 +145,7 @@ func (s *Service) WithdrawBid(ctx context.Context, driverID, bidID uuid.UUID) (a
 	if err != nil {
 		return api.Bid{}, err
 	}
-	return record.Bid(bid), nil
+	return record.ConvertBid(bid), nil
 }
 
 func (tx *transaction) withdrawDriverBids(ctx context.Context, driverID uuid.UUID) error {
@@ -164,6 +159,6 @@ func (tx *transaction) withdrawDriverBids(ctx context.Context, driverID uuid.UUI
 
 func (tx *transaction) queueBidUpdates(bids ...db.Bid) {
 	for _, bid := range bids {
-		tx.queueEvent(bid.DriverID, events.BidUpdate, record.Bid(bid))
+		tx.queueEvent(bid.DriverID, events.BidUpdate, record.ConvertBid(bid))
 	}
 }

@@ -28,7 +28,7 @@ func TestCreateBidAcceptsFaresFrom100To10000(t *testing.T) {
 	}
 }
 
-func TestCreateBidRefusesAFareOutOfRange(t *testing.T) {
+func TestCreateBidRejectsAFareOutOfRange(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 	request := f.createRequest()
@@ -41,7 +41,7 @@ func TestCreateBidRefusesAFareOutOfRange(t *testing.T) {
 	assert.Empty(t, f.getRequestDetail(request.ID).Bids)
 }
 
-func TestCreateBidRefusesAnIneligibleDriver(t *testing.T) {
+func TestCreateBidRejectsAnIneligibleDriver(t *testing.T) {
 	f := newFixture(t)
 	offlineID, blockedID, busyID := f.addOnlineDriver(), f.addOnlineDriver(), f.addOnlineDriver()
 	request := f.createRequest()
@@ -55,20 +55,20 @@ func TestCreateBidRefusesAnIneligibleDriver(t *testing.T) {
 	}
 }
 
-func TestCreateBidRefusesARequestThatTheDriverWasNotSent(t *testing.T) {
+func TestCreateBidRejectsARequestThatTheDriverWasNotSent(t *testing.T) {
 	f := newFixture(t)
 	request := f.createRequest()
 
 	assertCode(t, api.ErrorCodeNotFound, f.tryBid(f.addOnlineDriver(), newBidBody(request.ID)))
 }
 
-func TestCreateBidRefusesAnUnknownRequest(t *testing.T) {
+func TestCreateBidRejectsAnUnknownRequest(t *testing.T) {
 	f := newFixture(t)
 
 	assertCode(t, api.ErrorCodeNotFound, f.tryBid(f.addOnlineDriver(), newBidBody(uuid.New())))
 }
 
-func TestCreateBidRefusesAClosedRequest(t *testing.T) {
+func TestCreateBidRejectsAClosedRequest(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 	request := f.createRequest()
@@ -77,7 +77,7 @@ func TestCreateBidRefusesAClosedRequest(t *testing.T) {
 	assertCode(t, api.ErrorCodeRequestClosed, f.tryBid(driverID, newBidBody(request.ID)))
 }
 
-func TestCreateBidRefusesARequestPastItsDeadline(t *testing.T) {
+func TestCreateBidRejectsARequestPastItsDeadline(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 	request := f.createRequest()
@@ -86,7 +86,7 @@ func TestCreateBidRefusesARequestPastItsDeadline(t *testing.T) {
 	assertCode(t, api.ErrorCodeRequestClosed, f.tryBid(driverID, newBidBody(request.ID)))
 }
 
-func TestCreateBidRefusesASecondOpenBidOnARequest(t *testing.T) {
+func TestCreateBidRejectsASecondOpenBidOnARequest(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
 
@@ -98,7 +98,7 @@ func (f *fixture) addDriverWithThreeBids() (uuid.UUID, []api.Bid) {
 	return driverID, []api.Bid{f.bidOnNewRequest(driverID), f.bidOnNewRequest(driverID), f.bidOnNewRequest(driverID)}
 }
 
-func TestCreateBidRefusesAFourthOpenBid(t *testing.T) {
+func TestCreateBidRejectsAFourthOpenBid(t *testing.T) {
 	f := newFixture(t)
 	driverID, _ := f.addDriverWithThreeBids()
 
@@ -150,7 +150,7 @@ func TestRepeatedBidIDReturnsTheBidWithItsCurrentStatus(t *testing.T) {
 	}
 }
 
-func TestCreateBidRefusesTheIDOfAnotherDriversBid(t *testing.T) {
+func TestCreateBidRejectsTheIDOfAnotherDriversBid(t *testing.T) {
 	f := newFixture(t)
 	rivalID := f.addOnlineDriver()
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
@@ -174,7 +174,7 @@ func TestWithdrawBidLeavesALostBidUnchanged(t *testing.T) {
 	assert.Equal(t, api.BidStatusLost, f.withdrawBid(bid).Status)
 }
 
-func TestWithdrawBidRefusesAWonBid(t *testing.T) {
+func TestWithdrawBidRejectsAWonBid(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
 	f.acceptBid(bid)
@@ -184,7 +184,7 @@ func TestWithdrawBidRefusesAWonBid(t *testing.T) {
 	assertCode(t, api.ErrorCodeBidAlreadyWon, err)
 }
 
-func TestWithdrawBidRefusesAnotherDriversBid(t *testing.T) {
+func TestWithdrawBidRejectsAnotherDriversBid(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())
 

@@ -38,7 +38,7 @@ func (s *Service) BlockDriver(ctx context.Context, driverID uuid.UUID, reason st
 			return newDriverTransitionError("block", driver.Status)
 		}
 		setBlock(driver, api.BlockKindOperator, reason, tx.now)
-		return nil
+		return tx.saveDriver(ctx, driver)
 	})
 }
 
@@ -49,7 +49,7 @@ func (s *Service) UnblockDriver(ctx context.Context, driverID uuid.UUID) (api.Dr
 			return newDriverTransitionError("unblock", driver.Status)
 		}
 		if driver.Status == api.DriverStatusBlocked {
-			removeBlock(driver, tx.now)
+			return tx.removeBlock(ctx, driver)
 		}
 		return nil
 	})
@@ -61,41 +61,36 @@ func (s *Service) ExpireBlocks(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list expired blocks: %w", err)
 	}
-	for _, driverID := range driverIDs {
-		// updateDriver removes an expired block before any change.
-		if _, err := s.updateDriver(ctx, driverID, func(*transaction, *db.Driver) error { return nil }); err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.sweepDrivers(ctx, driverIDs, func(tx *transaction, driver *db.Driver) error {
+		return tx.removeExpiredBlock(ctx, driver)
+	})
 }
 
 // countCancellation records a cancellation by the driver and blocks at cancellationLimit.
-func countCancellation(driver *db.Driver, cancelledAt, now time.Time) {
+func (tx *transaction) countCancellation(ctx context.Context, driver *db.Driver, cancelledAt time.Time) error {
 	if driver.LastBlockedAt != nil && cancelledAt.Before(*driver.LastBlockedAt) {
-		return
+		return nil
 	}
-	recentTimes := slices.DeleteFunc(slices.Clone(driver.CancellationTimes), func(earlier time.Time) bool {
+	recentTimes := slices.DeleteFunc(driver.CancellationTimes, func(earlier time.Time) bool {
 		return cancelledAt.Sub(earlier) >= cancellationWindow
 	})
 	driver.CancellationTimes = append(recentTimes, cancelledAt)
 	// A block empties CancellationTimes and leaves at most one trip to cancel, so a blocked driver
 	// never reaches the limit and this block never replaces an indefinite one.
 	if len(driver.CancellationTimes) >= cancellationLimit {
-		setBlock(driver, api.BlockKindCancellations, cancellationBlockReason, now)
-		driver.BlockedUntil = new(now.Add(cancellationBlockDuration))
+		setBlock(driver, api.BlockKindCancellations, cancellationBlockReason, tx.now)
+		driver.BlockedUntil = new(tx.now.Add(cancellationBlockDuration))
 	}
+	return tx.saveDriver(ctx, driver)
 }
 
-func blockForIntegrity(driver *db.Driver, reason string, now time.Time) {
-	if canBlockForIntegrity(driver.Status, driver.BlockedUntil) {
-		setBlock(driver, api.BlockKindDeviceIntegrity, reason, now)
+// blockForIntegrity blocks a driver who is approved or has only a timed block.
+func (tx *transaction) blockForIntegrity(ctx context.Context, driver *db.Driver, reason string) error {
+	if driver.Status != api.DriverStatusApproved && driver.BlockedUntil == nil {
+		return nil
 	}
-}
-
-// canBlockForIntegrity reports whether the driver is approved or has only a timed block.
-func canBlockForIntegrity(status api.DriverStatus, blockedUntil *time.Time) bool {
-	return status == api.DriverStatusApproved || blockedUntil != nil
+	setBlock(driver, api.BlockKindDeviceIntegrity, reason, tx.now)
+	return tx.saveDriver(ctx, driver)
 }
 
 // setBlock applies an indefinite block. An active trip continues.
@@ -107,15 +102,19 @@ func setBlock(driver *db.Driver, kind api.BlockKind, reason string, now time.Tim
 	setOffline(driver, new(api.OfflineReasonBlocked))
 }
 
-func removeExpiredBlock(driver *db.Driver, now time.Time) {
-	if driver.BlockedUntil != nil && !now.Before(*driver.BlockedUntil) {
-		removeBlock(driver, now)
+func (tx *transaction) removeExpiredBlock(ctx context.Context, driver *db.Driver) error {
+	if driver.BlockedUntil == nil || tx.now.Before(*driver.BlockedUntil) {
+		return nil
 	}
+	return tx.removeBlock(ctx, driver)
 }
 
-func removeBlock(driver *db.Driver, now time.Time) {
+func (tx *transaction) removeBlock(ctx context.Context, driver *db.Driver) error {
+	if err := tx.queries.ResetMockedFixCount(ctx, db.ResetMockedFixCountParams{DriverID: driver.ID, Now: tx.now}); err != nil {
+		return fmt.Errorf("reset mocked fix count: %w", err)
+	}
 	driver.Status = api.DriverStatusApproved
 	driver.BlockKind, driver.BlockReason, driver.BlockedUntil = nil, nil, nil
 	driver.OfflineReason = nil
-	driver.MockedFixCount, driver.FixesCountedUntil = 0, &now
+	return tx.saveDriver(ctx, driver)
 }

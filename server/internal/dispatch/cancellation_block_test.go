@@ -125,13 +125,20 @@ func TestQueuedCancellationFromBeforeTheLatestBlockDoesNotCount(t *testing.T) {
 	assert.Empty(t, f.getDriver(trip.DriverID).CancellationTimes)
 }
 
-func TestTimedBlockExpiresAtItsEndTime(t *testing.T) {
+func TestTimedBlockLastsUntilItsEndTime(t *testing.T) {
 	f := newFixture(t)
 	driver := f.cancelTrips(f.addOnlineDriver(), 5)
 
 	f.expireBlocksAfter(24*time.Hour - time.Second)
-	require.Equal(t, api.DriverStatusBlocked, f.getDriver(driver.ID).Status)
-	f.expireBlocksAfter(time.Second)
+
+	assert.Equal(t, api.DriverStatusBlocked, f.getDriver(driver.ID).Status)
+}
+
+func TestTimedBlockExpiresAtItsEndTime(t *testing.T) {
+	f := newFixture(t)
+	driver := f.cancelTrips(f.addOnlineDriver(), 5)
+
+	f.expireBlocksAfter(24 * time.Hour)
 
 	actual := f.getLastEvent(driver.ID, events.DriverUpdate).(api.Driver)
 	assert.Equal(t, api.DriverStatusApproved, actual.Status)

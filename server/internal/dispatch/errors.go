@@ -23,18 +23,6 @@ func wrapLookupError(err error, entity string, id uuid.UUID) error {
 	return fmt.Errorf("get %s %s: %w", entity, id, err)
 }
 
-func newUnregisteredError() error {
-	return apperror.New(api.ErrorCodeDriverNotApproved, "account has no driver registration")
-}
-
-func newDriverTransitionError(action string, status api.DriverStatus) error {
-	return apperror.New(api.ErrorCodeInvalidTransition, "%s is invalid for a driver with status %s", action, status)
-}
-
-func newTripTransitionError(action api.TripAction, state api.TripState) error {
-	return apperror.New(api.ErrorCodeInvalidTransition, "%s is invalid for a trip in state %s", action, state)
-}
-
 func newActiveTripError() error {
 	return apperror.New(api.ErrorCodeTripActive, "driver has an active trip")
 }

@@ -62,12 +62,12 @@ func newSerialFixture(t testing.TB) *fixture {
 	f := &fixture{
 		t:         t,
 		pool:      postgrestest.NewPool(t),
-		clock:     clocktest.New(),
-		publisher: eventstest.New(),
+		clock:     clocktest.NewFakeClock(),
+		publisher: eventstest.NewFakePublisher(),
 		router:    &routingtest.FakeRouter{},
 	}
 	var err error
-	f.settings, err = settings.NewService(t.Context(), f.pool, f.publisher)
+	f.settings, err = settings.NewService(t.Context(), settings.Dependencies{Pool: f.pool, Publisher: f.publisher})
 	require.NoError(t, err)
 	f.startService(f.router, f.publisher)
 	f.setVerification(passengerPhone, true)
@@ -81,8 +81,10 @@ func (f *fixture) startService(router routing.Router, publisher events.Publisher
 		Clock:     f.clock,
 		Publisher: publisher,
 		Settings:  f.settings,
-		Routing:   routing.NewService(f.pool, router, f.settings, f.clock, publisher),
-		Logger:    slog.New(slog.DiscardHandler),
+		Routing: routing.NewService(routing.Dependencies{
+			Pool: f.pool, Clock: f.clock, Publisher: publisher, Settings: f.settings, Router: router,
+		}),
+		Logger: slog.New(slog.DiscardHandler),
 	})
 }
 

@@ -128,3 +128,14 @@ func TestIntegrityBlockKeepsTheOperatorsBlock(t *testing.T) {
 
 	assert.Equal(t, expected.BlockReason, f.getDriver(expected.ID).BlockReason)
 }
+
+func TestLocationSpikesDoNotBlock(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+
+	for range 3 {
+		f.recordPings(driverID, f.newPing(nil, pickup), f.newPing(nil, dropoff))
+	}
+
+	assert.Equal(t, api.DriverStatusApproved, f.getDriver(driverID).Status)
+}

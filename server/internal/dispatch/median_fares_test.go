@@ -38,7 +38,7 @@ func TestMedianFare(t *testing.T) {
 		"excludes trips 50% longer":           {dbtest.Trip{DistanceKm: 4.5}, 10, 3, nil},
 		"excludes the other vehicle type":     {dbtest.Trip{VehicleType: api.VehicleTypeBike}, 10, 3, nil},
 		"excludes cancelled trips":            {dbtest.Trip{IsCancelled: true}, 10, 3, nil},
-		"excludes trips older than 30 days":   {dbtest.Trip{EndedAt: clocktest.New().Now().AddDate(0, 0, -31)}, 10, 3, nil},
+		"excludes trips older than 30 days":   {dbtest.Trip{EndedAt: clocktest.NewFakeClock().Now().AddDate(0, 0, -31)}, 10, 3, nil},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -24,7 +24,7 @@ func (s *Service) SetPassengerVerification(
 		return api.PassengerVerification{}, err
 	}
 	isVerified := verification.IsVerified
-	err = s.runTransaction(ctx, exclusiveLock, func(tx *transaction) error {
+	err = s.runDispatchTransaction(ctx, exclusiveLock, func(tx *transaction) error {
 		err := tx.queries.UpsertPassenger(ctx, db.UpsertPassengerParams{Phone: number, IsVerified: isVerified})
 		if err != nil {
 			return fmt.Errorf("store passenger: %w", err)
@@ -46,7 +46,7 @@ func (tx *transaction) updatePassengerBadges(ctx context.Context, number string,
 		return fmt.Errorf("update verification of active trips: %w", err)
 	}
 	for _, trip := range trips {
-		tx.queueEvent(trip.DriverID, events.TripUpdate, record.Trip(trip))
+		tx.queueEvent(trip.DriverID, events.TripUpdate, record.ConvertTrip(trip))
 	}
 	return nil
 }
@@ -54,7 +54,7 @@ func (tx *transaction) updatePassengerBadges(ctx context.Context, number string,
 // ListPassengers returns one page of passengers in phone number order. A cursor is the previous
 // page's last number without its plus sign, which a query string would decode as a space.
 func (s *Service) ListPassengers(ctx context.Context, params api.ListPassengersParams) (api.PassengerPage, error) {
-	page, err := pagination.Parse(nil, params.Limit)
+	page, err := pagination.ParsePage(nil, params.Limit)
 	if err != nil {
 		return api.PassengerPage{}, err
 	}

@@ -57,7 +57,7 @@ func TestListPassengersPagesByPhoneNumber(t *testing.T) {
 	assert.Equal(t, api.PassengerPage{Passengers: expected[2:]}, second)
 }
 
-func TestListPassengersRefusesAnInvalidCursor(t *testing.T) {
+func TestListPassengersRejectsAnInvalidCursor(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.ListPassengers(t.Context(), api.ListPassengersParams{Cursor: new("\x00")})

@@ -1,6 +1,7 @@
 package dispatch
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -38,7 +39,7 @@ func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []a
 			return err
 		}
 	}
-	if state.MockedFixCount >= mockedFixLimit && canBlockForIntegrity(state.Status, state.BlockedUntil) {
+	if state.MockedFixCount >= mockedFixLimit {
 		return s.blockForMockedFixes(ctx, driverID)
 	}
 	return nil
@@ -50,7 +51,8 @@ func isValidPing(ping api.Ping, now time.Time) bool {
 		ping.At.Before(now.Add(maxClockSkew))
 }
 
-// storePings writes pings in one transaction, and returns the driver's state after the last of them.
+// storePings writes pings as one batch, without the dispatch lock, and returns the driver's state
+// after the last of them.
 func (s *Service) storePings(
 	ctx context.Context, driverID uuid.UUID, pings []api.Ping, now time.Time,
 ) (db.RecordPingRow, error) {
@@ -67,11 +69,17 @@ func (s *Service) storePings(
 			RecordedAt:     ping.At,
 			LocatedAt:      clampToNow(ping.At, now),
 			MockedFixLimit: mockedFixLimit,
-			LockKey:        lockKey,
 		}
 	}
 
-	state, err := s.pingWriter.writePings(ctx, params)
+	var state db.RecordPingRow
+	err := s.connectionLimiter.RunInSlot(ctx, driverID, func() error {
+		var rowErr error
+		results := s.queries.RecordPing(ctx, params)
+		results.QueryRow(func(_ int, row db.RecordPingRow, err error) { state, rowErr = row, err })
+		// Only Close reports a failed commit.
+		return cmp.Or(results.Close(), rowErr)
+	})
 	if errors.Is(err, pgx.ErrNoRows) {
 		return state, newUnregisteredError()
 	}
@@ -92,7 +100,7 @@ func dropNegative(value *float64) *float64 {
 // startWaitAtPickup starts the no-show wait of a driver who arrived from too far away, at the first
 // of pings that is at the pickup.
 func (s *Service) startWaitAtPickup(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
-	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, _ *db.Driver) error {
+	return s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, _ *db.Driver) error {
 		trip, err := tx.queries.GetActiveTrip(ctx, driverID)
 		switch {
 		case errors.Is(err, pgx.ErrNoRows):
@@ -111,15 +119,18 @@ func (s *Service) startWaitAtPickup(ctx context.Context, driverID uuid.UUID, pin
 		}
 		return nil
 	})
-	return err
 }
 
 func (s *Service) blockForMockedFixes(ctx context.Context, driverID uuid.UUID) error {
-	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
-		if driver.MockedFixCount >= mockedFixLimit {
-			blockForIntegrity(driver, mockedFixBlockReason, tx.now)
+	return s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, driver *db.Driver) error {
+		// An unblock may have reset the count since the pings were stored.
+		location, err := tx.queries.GetDriverLocation(ctx, driverID)
+		if err != nil {
+			return fmt.Errorf("get driver location: %w", err)
 		}
-		return nil
+		if location.MockedFixCount < mockedFixLimit {
+			return nil
+		}
+		return tx.blockForIntegrity(ctx, driver, mockedFixBlockReason)
 	})
-	return err
 }

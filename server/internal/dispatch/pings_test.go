@@ -112,7 +112,7 @@ func TestPingWithAFutureTimeDoesNotHideLaterPings(t *testing.T) {
 	assert.Equal(t, convertToTimedLocation(later), f.getDriver(driverID).LastLocation)
 }
 
-func TestPingsOfAnUnregisteredAccountAreRefused(t *testing.T) {
+func TestPingsOfAnUnregisteredAccountAreRejected(t *testing.T) {
 	f := newFixture(t)
 
 	err := f.service.RecordPings(t.Context(), uuid.New(), []api.Ping{f.newPing(nil, pickup)})
@@ -130,4 +130,16 @@ func TestPingsAreDeletedAfter90Days(t *testing.T) {
 	require.NoError(t, f.service.DeleteExpiredPings(t.Context()))
 
 	assert.Equal(t, []api.Ping{newer}, f.listPings(trip))
+}
+
+func TestPingWhoseCommitFailsIsNotAcknowledged(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	// A trip's ID is never a driver's, and a deferred constraint is checked only by the commit.
+	_, err := f.pool.Exec(t.Context(), "ALTER TABLE pings ADD FOREIGN KEY (trip_id) REFERENCES drivers INITIALLY DEFERRED")
+	require.NoError(t, err)
+
+	err = f.service.RecordPings(t.Context(), trip.DriverID, []api.Ping{f.newPing(&trip.ID, pickup)})
+
+	assert.ErrorContains(t, err, "foreign key")
 }

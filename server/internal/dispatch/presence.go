@@ -4,13 +4,13 @@ import (
 	"context"
 	"fmt"
 	"maps"
+	"slices"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
 
 	"akuhire/server/api"
-	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 )
 
@@ -29,29 +29,17 @@ func (s *Service) ExpirePresence(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list idle drivers: %w", err)
 	}
-	for _, driverID := range driverIDs {
-		if !s.presence.isExpired(driverID, now) {
-			continue
-		}
-		if err := s.expireDriverPresence(ctx, driverID); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func (s *Service) expireDriverPresence(ctx context.Context, driverID uuid.UUID) error {
-	_, err := s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
-		if !driver.IsOnline || !s.presence.isExpired(driverID, tx.now) {
+	expiredIDs := slices.DeleteFunc(driverIDs, func(driverID uuid.UUID) bool { return !s.presence.isExpired(driverID, now) })
+	return s.sweepDrivers(ctx, expiredIDs, func(tx *transaction, driver *db.Driver) error {
+		if !driver.IsOnline || !s.presence.isExpired(driver.ID, tx.now) {
 			return nil
 		}
-		return tx.setIdleDriverOffline(ctx, driver, new(api.OfflineReasonConnectionLost))
+		if err := checkIdle(ctx, tx.queries, driver.ID); err != nil {
+			return err
+		}
+		setOffline(driver, new(api.OfflineReasonConnectionLost))
+		return tx.saveDriver(ctx, driver)
 	})
-	// A refusal means that the driver won a trip or was deleted after the list was read.
-	if apperror.GetCode(err) != "" {
-		return nil
-	}
-	return err
 }
 
 // presence holds the time of each driver's last packet. A driver without an entry was last seen at

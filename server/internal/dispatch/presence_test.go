@@ -5,19 +5,25 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/events"
 )
 
-func TestPresenceExpiresAfter60Seconds(t *testing.T) {
+func TestDriverStaysOnlineFor60SecondsWithoutAPacket(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 
 	f.expirePresenceAfter(60 * time.Second)
-	require.True(t, f.getDriver(driverID).Online)
-	f.expirePresenceAfter(time.Second)
+
+	assert.True(t, f.getDriver(driverID).Online)
+}
+
+func TestPresenceExpiresAfter60Seconds(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+
+	f.expirePresenceAfter(61 * time.Second)
 
 	actual := f.getLastEvent(driverID, events.DriverUpdate).(api.Driver)
 	assert.False(t, actual.Online)
@@ -61,9 +67,17 @@ func TestRestartGivesEveryDriverANew60Seconds(t *testing.T) {
 	f.startService(f.router, f.publisher)
 
 	f.expirePresenceAfter(60 * time.Second)
-	assert.True(t, f.getDriver(driverID).Online)
 
-	f.expirePresenceAfter(time.Second)
+	assert.True(t, f.getDriver(driverID).Online)
+}
+
+func TestPresenceExpiresWithoutAnyPacketSinceTheRestart(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	f.startService(f.router, f.publisher)
+
+	f.expirePresenceAfter(61 * time.Second)
+
 	assert.False(t, f.getDriver(driverID).Online)
 }
 
@@ -75,9 +89,15 @@ func TestGoOnlineRestartsThePresenceTimeout(t *testing.T) {
 	f.goOnline(driverID, pickup)
 	f.expirePresenceAfter(time.Second)
 
-	actual := f.getDriver(driverID)
-	assert.True(t, actual.Online)
-	assert.Nil(t, actual.OfflineReason)
+	assert.True(t, f.getDriver(driverID).Online)
+}
+
+func TestGoOnlineRemovesTheOfflineReason(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	f.expirePresenceAfter(61 * time.Second)
+
+	assert.Nil(t, f.goOnline(driverID, pickup).OfflineReason)
 }
 
 func TestGoOfflineRemovesTheOfflineReason(t *testing.T) {

@@ -22,12 +22,15 @@ func isVoidedByCancellation(command api.TripCommand, trip *db.Trip) bool {
 
 // resumeCancelledTrip makes trip active again for a start that was given before its cancellation.
 func (tx *transaction) resumeCancelledTrip(ctx context.Context, driver *db.Driver, trip *db.Trip) error {
-	if err := tx.checkIdle(ctx, driver.ID); err != nil {
+	if err := checkIdle(ctx, tx.queries, driver.ID); err != nil {
 		return err
 	}
 	// The presence timeout applied only because the cancellation made the driver appear idle.
 	if driver.OfflineReason != nil && *driver.OfflineReason == api.OfflineReasonConnectionLost {
 		setOnline(driver)
+		if err := tx.saveDriver(ctx, driver); err != nil {
+			return err
+		}
 	}
 	if err := tx.withdrawDriverBids(ctx, driver.ID); err != nil {
 		return err
@@ -35,7 +38,7 @@ func (tx *transaction) resumeCancelledTrip(ctx context.Context, driver *db.Drive
 	return tx.removeCancellation(ctx, trip)
 }
 
-// removeCancellation reverses setCancellation. The caller sets the new state and saves trip.
+// removeCancellation reverses cancelTrip. The caller sets the new state and saves trip.
 func (tx *transaction) removeCancellation(ctx context.Context, trip *db.Trip) error {
 	trip.CancelledBy, trip.EndedAt = nil, nil
 	trip.CommissionLkr, trip.NetLkr = pricing.SplitFare(trip.FareLkr, trip.CommissionBasisPoints)

@@ -43,7 +43,7 @@ func TestQueuedArrivalAloneLeavesTheTripCancelled(t *testing.T) {
 	assert.Equal(t, api.TripStateCancelled, f.applyCommand(trip, arrival).State)
 }
 
-func TestStartTimedAfterTheCancellationIsRefused(t *testing.T) {
+func TestStartTimedAfterTheCancellationIsRejected(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addArrivedTrip()
 	f.cancelRequest(trip.RequestID)
@@ -70,7 +70,7 @@ func TestRepeatedStartDoesNotResumeATripThatTheOperatorClosed(t *testing.T) {
 	assert.Equal(t, expected, f.applyCommand(trip, start))
 }
 
-func TestQueuedStartIsRefusedDuringAnotherTrip(t *testing.T) {
+func TestQueuedStartIsRejectedDuringAnotherTrip(t *testing.T) {
 	f := newFixture(t)
 	trip, start := f.cancelAfterQueuedStart()
 	f.winTrip(trip.DriverID)

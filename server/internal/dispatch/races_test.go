@@ -19,7 +19,7 @@ const (
 )
 
 // runConcurrently starts the operations together and returns the error code of each. Any error that
-// is not a refusal, such as a deadlock, fails the test.
+// has no code, such as a deadlock, fails the test.
 func runConcurrently(t *testing.T, operations ...func() error) []api.ErrorCode {
 	t.Helper()
 	codes := make([]api.ErrorCode, len(operations))
@@ -49,6 +49,10 @@ func (f *fixture) prepareBid(driverID uuid.UUID, body api.CreateBidBody) func() 
 
 func (f *fixture) prepareCommand(trip api.Trip, action api.TripAction) func() error {
 	return func() error { return f.tryCommand(trip, f.newCommand(trip, action)) }
+}
+
+func (f *fixture) preparePing(driverID uuid.UUID, ping api.Ping) func() error {
+	return func() error { return f.service.RecordPings(f.t.Context(), driverID, []api.Ping{ping}) }
 }
 
 func TestSixConcurrentBidsLeaveThreeOpen(t *testing.T) {

@@ -38,14 +38,14 @@ func (s *Service) CreateRequest(ctx context.Context, body api.CreateRequestBody)
 	if err != nil {
 		return api.RideRequest{}, err
 	}
-	if !isSameRide(request, body) {
+	if !isSameRequest(request, body) {
 		return api.RideRequest{}, apperror.NewForField(api.ErrorCodeIDConflict, "id",
 			"id %s belongs to a request with another passenger, pickup, dropoff or vehicleType", body.ID)
 	}
-	return record.RideRequest(request), nil
+	return record.ConvertRideRequest(request), nil
 }
 
-func isSameRide(request db.Request, body api.CreateRequestBody) bool {
+func isSameRequest(request db.Request, body api.CreateRequestBody) bool {
 	number, err := phone.ParseMobile("passenger.phone", body.Passenger.Phone)
 	return err == nil && number == request.PassengerPhone && body.VehicleType == request.VehicleType &&
 		body.Pickup.Lat == request.PickupLat && body.Pickup.Lng == request.PickupLng &&
@@ -60,7 +60,7 @@ func (s *Service) dispatchRequest(ctx context.Context, body api.CreateRequestBod
 
 	var request db.Request
 	var selected recipients
-	err = s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+	err = s.runDispatchTransaction(ctx, sharedLock, func(tx *transaction) error {
 		params.CreatedAt, params.ExpiresAt = tx.now, tx.now.Add(requestLifetime)
 		if request, err = tx.queries.InsertRequest(ctx, params); err != nil {
 			return fmt.Errorf("insert request: %w", err)
@@ -75,7 +75,7 @@ func (s *Service) dispatchRequest(ctx context.Context, body api.CreateRequestBod
 	if err != nil {
 		return db.Request{}, err
 	}
-	return request, s.sendRequest(context.WithoutCancel(ctx), record.RideRequest(request), selected)
+	return request, s.sendRequest(context.WithoutCancel(ctx), record.ConvertRideRequest(request), selected)
 }
 
 // prepareRequest validates, routes and prices a request, before the dispatch lock is taken.
@@ -85,7 +85,7 @@ func (s *Service) prepareRequest(ctx context.Context, body api.CreateRequestBody
 		return db.InsertRequestParams{}, err
 	}
 	route, isApproximate := s.planRoute(ctx, body)
-	fare := pricing.SuggestFare(s.settings.Get(), body.VehicleType, route.DistanceKm)
+	fare := pricing.SuggestFare(s.settings.GetSettings(), body.VehicleType, route.DistanceKm)
 	return db.InsertRequestParams{
 		ID:                 body.ID,
 		VehicleType:        body.VehicleType,
@@ -143,7 +143,7 @@ func (s *Service) sendRequest(ctx context.Context, request api.RideRequest, sele
 	if len(undelivered.DriverIds) == 0 {
 		return nil
 	}
-	return s.runTransaction(ctx, sharedLock, func(tx *transaction) error {
+	return s.runDispatchTransaction(ctx, sharedLock, func(tx *transaction) error {
 		return tx.queries.MarkRecipientsUndelivered(ctx, undelivered)
 	})
 }

@@ -57,7 +57,7 @@ func TestCreateRequestSkipsIneligibleDrivers(t *testing.T) {
 		"offline":            f.goOffline(f.addOnlineDriver()).ID,
 		"blocked":            f.blockDriver(f.addOnlineDriver()).ID,
 	}
-	publisher := eventstest.New()
+	publisher := eventstest.NewFakePublisher()
 	f.startService(f.router, publisher)
 
 	f.createRequest()
@@ -88,7 +88,7 @@ func TestCreateRequestIsIdempotent(t *testing.T) {
 	assert.Len(t, f.publisher.ListPayloads(driverID, events.RequestNew), 1)
 }
 
-func TestCreateRequestRefusesTheIDOfAnotherRide(t *testing.T) {
+func TestCreateRequestRejectsTheIDOfAnotherRequest(t *testing.T) {
 	f := newFixture(t)
 	for name, change := range map[string]func(*api.CreateRequestBody){
 		"passenger":    func(body *api.CreateRequestBody) { body.Passenger.Phone = "0770000001" },
@@ -106,7 +106,7 @@ func TestCreateRequestRefusesTheIDOfAnotherRide(t *testing.T) {
 	}
 }
 
-func TestCreateRequestRefusesAnInvalidPassenger(t *testing.T) {
+func TestCreateRequestRejectsAnInvalidPassenger(t *testing.T) {
 	f := newFixture(t)
 	f.setVerification("0770000001", false)
 	testCases := map[string]struct {

@@ -25,7 +25,7 @@ func (s *Service) GetRequest(ctx context.Context, requestID uuid.UUID) (api.Requ
 		if err != nil {
 			return wrapLookupError(err, "request", requestID)
 		}
-		detail.Request = record.RideRequest(request)
+		detail.Request = record.ConvertRideRequest(request)
 		if detail.Bids, err = listBidsWithBidders(ctx, queries, requestID); err != nil {
 			return err
 		}
@@ -41,7 +41,7 @@ func listBidsWithBidders(ctx context.Context, queries *db.Queries, requestID uui
 	}
 	bids := make([]api.Bid, len(rows))
 	for index, row := range rows {
-		bids[index] = record.Bid(row.Bid)
+		bids[index] = record.ConvertBid(row.Bid)
 		bids[index].Bidder = &api.Bidder{Name: row.Name, Plate: row.Plate}
 	}
 	return bids, nil
@@ -55,22 +55,22 @@ func addRequestTrip(ctx context.Context, queries *db.Queries, detail *api.Reques
 	if err != nil {
 		return fmt.Errorf("get request trip: %w", err)
 	}
-	detail.Trip = new(record.Trip(trip))
+	detail.Trip = new(record.ConvertTrip(trip))
 	if trip.EndedAt != nil {
 		return nil
 	}
-	driver, err := queries.GetDriver(ctx, trip.DriverID)
+	location, err := queries.GetDriverLocation(ctx, trip.DriverID)
 	if err != nil {
-		return fmt.Errorf("get trip driver: %w", err)
+		return fmt.Errorf("get driver location: %w", err)
 	}
-	detail.DriverLocation = record.LastLocation(driver)
+	detail.DriverLocation = record.ConvertLocation(location)
 	return nil
 }
 
 // CancelRequest cancels an open request, or its trip until that starts. It changes nothing if the
 // request is already cancelled or expired.
 func (s *Service) CancelRequest(ctx context.Context, requestID uuid.UUID) error {
-	return s.runTransaction(ctx, exclusiveLock, func(tx *transaction) error {
+	return s.runDispatchTransaction(ctx, exclusiveLock, func(tx *transaction) error {
 		request, err := tx.queries.GetRequest(ctx, requestID)
 		if err != nil {
 			return wrapLookupError(err, "request", requestID)
@@ -101,7 +101,7 @@ func (s *Service) ExpireRequests(ctx context.Context) error {
 }
 
 func (s *Service) expireRequest(ctx context.Context, requestID uuid.UUID) error {
-	return s.runTransaction(ctx, exclusiveLock, func(tx *transaction) error {
+	return s.runDispatchTransaction(ctx, exclusiveLock, func(tx *transaction) error {
 		request, err := tx.queries.GetRequest(ctx, requestID)
 		if err != nil {
 			return wrapLookupError(err, "request", requestID)

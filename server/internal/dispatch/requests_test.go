@@ -37,7 +37,7 @@ func TestGetRequestHidesTheDriverLocationAfterTheTrip(t *testing.T) {
 	assert.Nil(t, f.getRequestDetail(f.addCompletedTrip().RequestID).DriverLocation)
 }
 
-func TestGetRequestRefusesAnUnknownID(t *testing.T) {
+func TestGetRequestRejectsAnUnknownID(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.GetRequest(t.Context(), uuid.New())
@@ -79,14 +79,21 @@ func TestClosedRequestIsPublishedBeforeTheLostBid(t *testing.T) {
 	assert.IsType(t, api.ClosedRequest{}, publisher.payloads[0])
 }
 
+func TestRequestStaysOpenUntilItsDeadline(t *testing.T) {
+	f := newFixture(t)
+	request := f.createRequest()
+
+	f.expireRequestsAfter(89 * time.Second)
+
+	assert.Equal(t, api.RequestStatusOpen, f.getRequestStatus(request.ID))
+}
+
 func TestRequestExpiresAfter90Seconds(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 	request := f.createRequest()
 
-	f.expireRequestsAfter(89 * time.Second)
-	require.Equal(t, api.RequestStatusOpen, f.getRequestStatus(request.ID))
-	f.expireRequestsAfter(time.Second)
+	f.expireRequestsAfter(90 * time.Second)
 
 	expected := api.ClosedRequest{ID: request.ID, Status: api.RequestStatusExpired}
 	assert.Equal(t, expected, f.getLastEvent(driverID, events.RequestClosed))

@@ -12,12 +12,15 @@ import (
 
 // ApproveDriver approves a pending or rejected registration. It does not remove a block.
 func (s *Service) ApproveDriver(ctx context.Context, driverID uuid.UUID) (api.Driver, error) {
-	return s.updateDriver(ctx, driverID, func(_ *transaction, driver *db.Driver) error {
-		if driver.Status == api.DriverStatusBlocked {
+	return s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
+		switch driver.Status {
+		case api.DriverStatusApproved:
+			return nil
+		case api.DriverStatusBlocked:
 			return newDriverTransitionError("approve", driver.Status)
 		}
 		driver.Status, driver.RejectionReason = api.DriverStatusApproved, nil
-		return nil
+		return tx.saveDriver(ctx, driver)
 	})
 }
 
@@ -27,12 +30,12 @@ func (s *Service) RejectDriver(ctx context.Context, driverID uuid.UUID, reason s
 	if reason == "" {
 		return api.Driver{}, newBlankFieldError("reason")
 	}
-	return s.updateDriver(ctx, driverID, func(_ *transaction, driver *db.Driver) error {
+	return s.updateDriver(ctx, driverID, func(tx *transaction, driver *db.Driver) error {
 		if hasPassedReview(driver.Status) {
 			return newDriverTransitionError("reject", driver.Status)
 		}
 		driver.Status, driver.RejectionReason = api.DriverStatusRejected, &reason
-		return nil
+		return tx.saveDriver(ctx, driver)
 	})
 }
 

@@ -40,7 +40,7 @@ func TestApproveDriverDoesNotRemoveABlock(t *testing.T) {
 	assertCode(t, api.ErrorCodeInvalidTransition, err)
 }
 
-func TestApproveDriverRefusesAnUnknownID(t *testing.T) {
+func TestApproveDriverRejectsAnUnknownID(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.ApproveDriver(t.Context(), uuid.New())
@@ -58,7 +58,7 @@ func TestRejectDriverStoresTheReason(t *testing.T) {
 	assert.Equal(t, new("Plate unreadable"), actual.RejectionReason)
 }
 
-func TestRejectDriverRefusesAnApprovedDriver(t *testing.T) {
+func TestApprovedDriverCannotBeRejected(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.RejectDriver(t.Context(), f.addOnlineDriver(), "Plate unreadable")
@@ -66,36 +66,55 @@ func TestRejectDriverRefusesAnApprovedDriver(t *testing.T) {
 	assertCode(t, api.ErrorCodeInvalidTransition, err)
 }
 
-func TestBlankReasonIsRefused(t *testing.T) {
+func TestRejectDriverNeedsAReason(t *testing.T) {
 	f := newFixture(t)
 
-	_, rejectErr := f.service.RejectDriver(t.Context(), f.insertDriver(api.DriverStatusPending), " ")
-	_, blockErr := f.service.BlockDriver(t.Context(), f.addOnlineDriver(), " ")
+	_, err := f.service.RejectDriver(t.Context(), f.insertDriver(api.DriverStatusPending), " ")
 
-	assertCode(t, api.ErrorCodeInvalidValue, rejectErr)
-	assertCode(t, api.ErrorCodeInvalidValue, blockErr)
+	assertCode(t, api.ErrorCodeInvalidValue, err)
 }
 
-func TestBlockForcesTheDriverOfflineAndWithdrawsBids(t *testing.T) {
+func TestBlockDriverNeedsAReason(t *testing.T) {
 	f := newFixture(t)
-	bid := f.bidOnNewRequest(f.addOnlineDriver())
 
-	actual := f.blockDriver(bid.DriverID)
+	_, err := f.service.BlockDriver(t.Context(), f.addOnlineDriver(), " ")
+
+	assertCode(t, api.ErrorCodeInvalidValue, err)
+}
+
+func TestBlockSetsTheDriverOffline(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.blockDriver(f.addOnlineDriver())
 
 	assert.False(t, actual.Online)
 	assert.Equal(t, new(api.OfflineReasonBlocked), actual.OfflineReason)
+}
+
+func TestBlockWithdrawsOpenBids(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+
+	f.blockDriver(bid.DriverID)
+
 	assert.Equal(t, api.BidStatusWithdrawn, f.getBidStatus(bid))
 }
 
-func TestBlockLetsTheActiveTripFinishAndSync(t *testing.T) {
+func TestBlockedDriverCanCompleteTheActiveTrip(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addStartedTrip()
+	f.blockDriver(trip.DriverID)
+
+	assert.Equal(t, api.TripStateCompleted, f.applyAction(trip, api.TripActionComplete).State)
+}
+
+func TestPingsOfABlockedDriversTripAreStored(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addStartedTrip()
 	f.blockDriver(trip.DriverID)
 
 	f.recordPings(trip.DriverID, f.newPing(&trip.ID, pickup))
-	actual := f.applyAction(trip, api.TripActionComplete)
 
-	assert.Equal(t, api.TripStateCompleted, actual.State)
 	assert.Len(t, f.listPings(trip), 1)
 }
 
@@ -110,7 +129,7 @@ func TestUnblockLeavesTheDriverApprovedAndOffline(t *testing.T) {
 	assert.Nil(t, actual.OfflineReason)
 }
 
-func TestBlockAndUnblockRefuseAPendingDriver(t *testing.T) {
+func TestBlockAndUnblockRejectAPendingDriver(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.insertDriver(api.DriverStatusPending)
 

@@ -11,11 +11,12 @@ import (
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
+	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/settings"
 )
 
-// Dependencies are the collaborators of a Service.
+// Dependencies are the arguments of NewService.
 type Dependencies struct {
 	Pool      *pgxpool.Pool
 	Clock     clock.Clock
@@ -35,22 +36,24 @@ type Service struct {
 	routing     *routing.Service
 	logger      *slog.Logger
 	presence    *presence
-	pingWriter  *pingWriter
 	medianFares atomic.Pointer[[]db.ListMedianFaresRow]
+	// connectionLimiter gives the writes for one driver one pooled connection. Otherwise retries that
+	// wait for that driver's row would occupy the whole pool.
+	connectionLimiter *ratelimit.ConcurrencyLimiter
 }
 
 // NewService returns a Service that gives every online driver a full presence timeout from now.
 func NewService(dependencies Dependencies) *Service {
 	service := &Service{
-		pool:       dependencies.Pool,
-		queries:    db.New(dependencies.Pool),
-		clock:      dependencies.Clock,
-		publisher:  dependencies.Publisher,
-		settings:   dependencies.Settings,
-		routing:    dependencies.Routing,
-		logger:     dependencies.Logger,
-		presence:   newPresence(dependencies.Clock.Now()),
-		pingWriter: newPingWriter(db.New(dependencies.Pool)),
+		pool:              dependencies.Pool,
+		queries:           db.New(dependencies.Pool),
+		clock:             dependencies.Clock,
+		publisher:         dependencies.Publisher,
+		settings:          dependencies.Settings,
+		routing:           dependencies.Routing,
+		logger:            dependencies.Logger,
+		presence:          newPresence(dependencies.Clock.Now()),
+		connectionLimiter: ratelimit.NewConcurrencyLimiter(1),
 	}
 	service.medianFares.Store(&[]db.ListMedianFaresRow{})
 	return service

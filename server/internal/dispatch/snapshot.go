@@ -23,7 +23,7 @@ func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snap
 	snapshot := api.Snapshot{
 		OpenBids:     []api.Bid{},
 		BidRequests:  []api.RideRequest{},
-		Settings:     s.settings.Get(),
+		Settings:     s.settings.GetSettings(),
 		RoadClosures: roadClosures,
 	}
 	err = db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) error {
@@ -34,22 +34,22 @@ func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snap
 }
 
 func addDriverState(ctx context.Context, queries *db.Queries, driverID uuid.UUID, snapshot *api.Snapshot) error {
-	driver, err := queries.GetDriver(ctx, driverID)
+	driver, err := record.LoadDriver(ctx, queries, driverID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil
 	}
 	if err != nil {
-		return fmt.Errorf("get driver: %w", err)
+		return err
 	}
-	snapshot.Driver = new(record.Driver(driver))
+	snapshot.Driver = &driver
 
 	rows, err := queries.ListOpenBids(ctx, db.ListOpenBidsParams{DriverID: driverID, Now: snapshot.ServerTime})
 	if err != nil {
 		return fmt.Errorf("list open bids: %w", err)
 	}
 	for _, row := range rows {
-		snapshot.OpenBids = append(snapshot.OpenBids, record.Bid(row.Bid))
-		snapshot.BidRequests = append(snapshot.BidRequests, record.RideRequest(row.Request))
+		snapshot.OpenBids = append(snapshot.OpenBids, record.ConvertBid(row.Bid))
+		snapshot.BidRequests = append(snapshot.BidRequests, record.ConvertRideRequest(row.Request))
 	}
 
 	trip, err := queries.GetActiveTrip(ctx, driverID)
@@ -59,6 +59,6 @@ func addDriverState(ctx context.Context, queries *db.Queries, driverID uuid.UUID
 	if err != nil {
 		return fmt.Errorf("get active trip: %w", err)
 	}
-	snapshot.ActiveTrip = new(record.Trip(trip))
+	snapshot.ActiveTrip = new(record.ConvertTrip(trip))
 	return nil
 }

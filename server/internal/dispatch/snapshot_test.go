@@ -19,7 +19,7 @@ func TestSnapshotBeforeRegistrationHasNoDriver(t *testing.T) {
 		OpenBids:     []api.Bid{},
 		BidRequests:  []api.RideRequest{},
 		RoadClosures: []api.RoadClosure{},
-		Settings:     f.settings.Get(),
+		Settings:     f.settings.GetSettings(),
 		ServerTime:   f.clock.Now(),
 	}
 	assert.Equal(t, expected, actual)

@@ -36,8 +36,10 @@ func (s *Service) cancelTripForDriver(ctx context.Context, driverID uuid.UUID, c
 			}
 		}
 		trip.CancelReason = command.Reason
-		countCancellation(driver, cancelledAt, tx.now)
-		return tx.setCancellation(ctx, trip, api.CancelledByDriver, cancelledAt)
+		if err := tx.cancelTrip(ctx, trip, api.CancelledByDriver, cancelledAt); err != nil {
+			return err
+		}
+		return tx.countCancellation(ctx, driver, cancelledAt)
 	})
 }
 
@@ -68,16 +70,13 @@ func (tx *transaction) cancelTripForPassenger(ctx context.Context, requestID uui
 	case trip.StartedAt != nil:
 		return newTripTransitionError(api.TripActionCancel, trip.State)
 	}
-	if err := tx.setCancellation(ctx, &trip, api.CancelledByPassenger, tx.now); err != nil {
-		return err
-	}
-	return tx.saveTrip(ctx, &trip)
+	return tx.cancelTrip(ctx, &trip, api.CancelledByPassenger, tx.now)
 }
 
 // CloseTrip cancels an active trip for the operator, without counting it against the driver.
 func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, error) {
 	var trip db.Trip
-	err := s.runTransaction(ctx, exclusiveLock, func(tx *transaction) (err error) {
+	err := s.runDispatchTransaction(ctx, exclusiveLock, func(tx *transaction) (err error) {
 		trip, err = tx.queries.GetTrip(ctx, tripID)
 		switch {
 		case err != nil:
@@ -88,26 +87,26 @@ func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, er
 		case trip.State == api.TripStateCompleted:
 			return newTripTransitionError(api.TripActionCancel, trip.State)
 		}
-		if err := tx.setCancellation(ctx, &trip, api.CancelledByOperator, tx.now); err != nil {
-			return err
-		}
-		return tx.saveTrip(ctx, &trip)
+		return tx.cancelTrip(ctx, &trip, api.CancelledByOperator, tx.now)
 	})
 	if err != nil {
 		return api.Trip{}, err
 	}
-	return record.Trip(trip), nil
+	return record.ConvertTrip(trip), nil
 }
 
 // repeatTripUpdate answers a retry. The first event is lost if the database connection fails during
 // the commit.
 func (tx *transaction) repeatTripUpdate(trip db.Trip) {
-	tx.queueEvent(trip.DriverID, events.TripUpdate, record.Trip(trip))
+	tx.queueEvent(trip.DriverID, events.TripUpdate, record.ConvertTrip(trip))
 }
 
-// setCancellation cancels trip, which the caller saves, and its request.
-func (tx *transaction) setCancellation(ctx context.Context, trip *db.Trip, actor api.CancelledBy, at time.Time) error {
+// cancelTrip cancels and saves trip and its request.
+func (tx *transaction) cancelTrip(ctx context.Context, trip *db.Trip, actor api.CancelledBy, at time.Time) error {
+	if err := tx.setRequestStatus(ctx, trip.RequestID, api.RequestStatusCancelled); err != nil {
+		return err
+	}
 	trip.State, trip.CancelledBy, trip.EndedAt = api.TripStateCancelled, &actor, &at
 	trip.CommissionLkr, trip.NetLkr = 0, 0
-	return tx.setRequestStatus(ctx, trip.RequestID, api.RequestStatusCancelled)
+	return tx.saveTrip(ctx, trip)
 }

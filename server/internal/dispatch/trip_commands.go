@@ -17,7 +17,7 @@ import (
 const (
 	pickupRadiusM = 150
 	// pickupToleranceM covers the 0.7% by which geo's spherical distance can exceed the app's, so that
-	// the server never refuses a start that the app accepted without signal.
+	// the server never rejects a start that the app accepted without signal.
 	pickupToleranceM = 1.5
 )
 
@@ -47,7 +47,7 @@ func (s *Service) arriveAtPickup(ctx context.Context, driverID uuid.UUID, comman
 		case trip.State == api.TripStateToPickup:
 			trip.State = api.TripStateArrived
 		case precedesCancellation(command, trip):
-			// The arrival is recorded and the trip stays cancelled. A refusal would make the app drop a
+			// The arrival is recorded and the trip stays cancelled. An error would make the app drop a
 			// start that is queued behind this command.
 		default:
 			return newTripTransitionError(command.Action, trip.State)
@@ -56,7 +56,7 @@ func (s *Service) arriveAtPickup(ctx context.Context, driverID uuid.UUID, comman
 		if checkAtPickup(command.Location, trip) == nil {
 			trip.WaitStartedAt = trip.ArrivedAt
 		}
-		return nil
+		return tx.saveTrip(ctx, trip)
 	})
 }
 
@@ -77,7 +77,7 @@ func (s *Service) startTrip(ctx context.Context, driverID uuid.UUID, command api
 			}
 		}
 		trip.State, trip.StartedAt = api.TripStateInProgress, new(clampTripTime(command.At, trip, tx.now))
-		return nil
+		return tx.saveTrip(ctx, trip)
 	})
 }
 

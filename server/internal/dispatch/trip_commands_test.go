@@ -48,7 +48,7 @@ func TestLateCommandDoesNotMoveATripBackwards(t *testing.T) {
 	assert.Equal(t, expected, f.applyAction(expected, api.TripActionStart))
 }
 
-func TestTransitionOutOfOrderIsRefused(t *testing.T) {
+func TestTransitionOutOfOrderIsRejected(t *testing.T) {
 	f := newFixture(t)
 	testCases := map[string]struct {
 		trip   api.Trip
@@ -71,7 +71,7 @@ func TestTransitionOutOfOrderIsRefused(t *testing.T) {
 	}
 }
 
-func TestCommandOnAnotherDriversTripIsRefused(t *testing.T) {
+func TestCommandOnAnotherDriversTripIsRejected(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addStartedTrip()
 	otherDriverID := f.addOnlineDriver()
@@ -113,7 +113,7 @@ func TestStartIsAcceptedAt150Metres(t *testing.T) {
 	assert.NoError(t, f.tryCommand(trip, command))
 }
 
-func TestStartBeyond150MetresIsRefusedWithTheDistance(t *testing.T) {
+func TestStartBeyond150MetresIsRejectedWithTheDistance(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addArrivedTrip()
 	for _, expectedM := range []int{152, 400} {

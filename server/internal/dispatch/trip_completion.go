@@ -40,7 +40,7 @@ func (s *Service) completeTrip(ctx context.Context, driverID uuid.UUID, command 
 			}
 		}
 		setCompletion(trip, completedAt, toPickup, toDropoff)
-		return nil
+		return tx.saveTrip(ctx, trip)
 	})
 }
 

@@ -18,7 +18,7 @@ func (s *Service) GetTrip(ctx context.Context, driverID, tripID uuid.UUID) (api.
 	if err != nil {
 		return api.Trip{}, err
 	}
-	return record.Trip(trip), nil
+	return record.ConvertTrip(trip), nil
 }
 
 // getDriverTrip gives the same error for another driver's trip as for an unknown ID.
@@ -35,7 +35,7 @@ func getDriverTrip(ctx context.Context, queries *db.Queries, driverID, tripID uu
 
 // ListTrips returns one page of all drivers' trips, most recently accepted first.
 func (s *Service) ListTrips(ctx context.Context, params api.ListTripsParams) (api.TripPage, error) {
-	page, err := pagination.Parse(params.Cursor, params.Limit)
+	page, err := pagination.ParsePage(params.Cursor, params.Limit)
 	if err != nil {
 		return api.TripPage{}, err
 	}
@@ -50,12 +50,12 @@ func (s *Service) ListTrips(ctx context.Context, params api.ListTripsParams) (ap
 		return api.TripPage{}, fmt.Errorf("list trips: %w", err)
 	}
 
-	rows, nextCursor := pagination.Trim(page, rows, func(row db.Trip) pagination.Cursor {
+	rows, nextCursor := pagination.TrimRows(page, rows, func(row db.Trip) pagination.Cursor {
 		return pagination.Cursor{Time: row.AcceptedAt, ID: row.ID}
 	})
 	trips := make([]api.Trip, len(rows))
 	for index, row := range rows {
-		trips[index] = record.Trip(row)
+		trips[index] = record.ConvertTrip(row)
 	}
 	return api.TripPage{Trips: trips, NextCursor: nextCursor}, nil
 }
@@ -76,7 +76,7 @@ func (s *Service) listPings(ctx context.Context, tripID uuid.UUID) ([]api.Ping, 
 	}
 	pings := make([]api.Ping, len(rows))
 	for index, row := range rows {
-		pings[index] = record.Ping(row)
+		pings[index] = record.ConvertPing(row)
 	}
 	return pings, nil
 }

@@ -18,7 +18,7 @@ func (f *fixture) listTrips(params api.ListTripsParams) api.TripPage {
 	return page
 }
 
-func TestGetTripRefusesAnotherDriversTrip(t *testing.T) {
+func TestGetTripRejectsAnotherDriversTrip(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.GetTrip(t.Context(), f.addOnlineDriver(), f.addTrip().ID)
@@ -54,7 +54,7 @@ func TestListTripsFiltersByState(t *testing.T) {
 	}
 }
 
-func TestListTripPingsRefusesAnUnknownTrip(t *testing.T) {
+func TestListTripPingsRejectsAnUnknownTrip(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.ListTripPings(t.Context(), uuid.New())

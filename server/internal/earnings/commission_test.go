@@ -79,7 +79,7 @@ func TestRepeatedPaymentIsStoredOnce(t *testing.T) {
 	assert.Equal(t, 100, f.getBalance().PaidLkr)
 }
 
-func TestInvalidPaymentIsRefused(t *testing.T) {
+func TestInvalidPaymentIsRejected(t *testing.T) {
 	f := newFixture(t)
 	existingID := f.payCommission(uuid.New(), 100).ID
 	otherDriverID := dbtest.InsertDriver(t, f.pool, dbtest.Driver{}).ID

@@ -15,15 +15,21 @@ import (
 	"akuhire/server/internal/record"
 )
 
+// Dependencies are the arguments of NewService.
+type Dependencies struct {
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+}
+
 // Service is safe for concurrent use.
 type Service struct {
 	pool  *pgxpool.Pool
 	clock clock.Clock
 }
 
-// New returns a Service.
-func New(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool: pool, clock: clock}
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{pool: dependencies.Pool, clock: dependencies.Clock}
 }
 
 // GetEarnings returns the totals of the current period and one page of its trips.
@@ -32,7 +38,7 @@ func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params ap
 	if err != nil {
 		return api.Earnings{}, err
 	}
-	page, err := pagination.Parse(params.Cursor, params.Limit)
+	page, err := pagination.ParsePage(params.Cursor, params.Limit)
 	if err != nil {
 		return api.Earnings{}, err
 	}
@@ -83,7 +89,7 @@ func listTrips(
 	if err != nil {
 		return nil, nil, fmt.Errorf("list earnings trips: %w", err)
 	}
-	rows, nextCursor = pagination.Trim(page, rows, func(row db.Trip) pagination.Cursor {
+	rows, nextCursor = pagination.TrimRows(page, rows, func(row db.Trip) pagination.Cursor {
 		return pagination.Cursor{Time: *row.EndedAt, ID: row.ID}
 	})
 	trips = make([]api.EarningsTrip, len(rows))
@@ -94,7 +100,7 @@ func listTrips(
 }
 
 func convertTrip(row db.Trip) api.EarningsTrip {
-	trip := record.Trip(row)
+	trip := record.ConvertTrip(row)
 	return api.EarningsTrip{
 		ID:             trip.ID,
 		RequestID:      trip.RequestID,

@@ -28,9 +28,9 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	pool, clock := postgrestest.NewPool(t), clocktest.New()
+	pool, clock := postgrestest.NewPool(t), clocktest.NewFakeClock()
 	driverID := dbtest.InsertDriver(t, pool, dbtest.Driver{}).ID
-	return &fixture{Service: earnings.New(pool, clock), t: t, pool: pool, clock: clock, driverID: driverID}
+	return &fixture{Service: earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock}), t: t, pool: pool, clock: clock, driverID: driverID}
 }
 
 func (f *fixture) insertTrip(trip dbtest.Trip) uuid.UUID {
@@ -173,7 +173,7 @@ func TestWeekHasOneBucketPerColomboDay(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestInvalidParametersAreRefused(t *testing.T) {
+func TestInvalidParametersAreRejected(t *testing.T) {
 	f := newFixture(t)
 	for _, params := range []api.GetEarningsParams{{Range: "year"}, {Range: api.EarningsRangeWeek, Cursor: new("text")}} {
 		_, err := f.GetEarnings(t.Context(), f.driverID, params)

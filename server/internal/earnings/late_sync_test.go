@@ -19,7 +19,7 @@ func TestCompletionSyncedAfterMidnightFromDubaiTimeCountsOnItsColomboDay(t *test
 	tripID := f.insertTrip(dbtest.Trip{EndedAt: completedAt})
 	_, err := f.pool.Exec(t.Context(), `UPDATE trips SET state = 'in_progress', ended_at = NULL`)
 	require.NoError(t, err)
-	dispatchService := dispatch.NewService(dispatch.Dependencies{Pool: f.pool, Clock: f.clock, Publisher: eventstest.New()})
+	dispatchService := dispatch.NewService(dispatch.Dependencies{Pool: f.pool, Clock: f.clock, Publisher: eventstest.NewFakePublisher()})
 
 	f.clock.Set(parseColomboTime(t, "2027-01-08 00:10"))
 	command := api.TripCommand{TripID: tripID, Action: api.TripActionComplete, At: completedAt}

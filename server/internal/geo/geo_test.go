@@ -53,7 +53,7 @@ func TestDecodePolylineUsesPrecision5(t *testing.T) {
 	assert.Equal(t, referencePath, actual)
 }
 
-func TestDecodePolylineRefusesTruncatedInput(t *testing.T) {
+func TestDecodePolylineRejectsTruncatedInput(t *testing.T) {
 	_, err := geo.DecodePolyline(referencePolyline[:7])
 	assert.Error(t, err)
 }
@@ -68,7 +68,7 @@ func TestParseLocationAllowsSpaces(t *testing.T) {
 
 var invalidLocationTexts = []string{"", "7.365", "7.365,", "a,b", "7,80,5", "NaN,80", "7,Inf", "90.1,80", "7,-180.1", "1e999,0"}
 
-func TestParseLocationRefusesInvalidText(t *testing.T) {
+func TestParseLocationRejectsInvalidText(t *testing.T) {
 	for _, text := range invalidLocationTexts {
 		_, err := geo.ParseLocation(text)
 		assert.Error(t, err, text)

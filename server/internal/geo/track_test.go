@@ -147,7 +147,7 @@ func TestFilterTrackKeepsTheLegsOfAHairpinApart(t *testing.T) {
 	assert.InEpsilon(t, 1.62, measureTripKm(t, pings, hairpin), 0.03)
 }
 
-func TestFilterTrackRefusesAnInvalidPlannedPolyline(t *testing.T) {
+func TestFilterTrackRejectsAnInvalidPlannedPolyline(t *testing.T) {
 	_, err := geo.FilterTrack(nil, "!", startedAt, startedAt)
 	assert.Error(t, err)
 }

@@ -20,9 +20,9 @@ const (
 	operatorScheme  = "operatorKey"
 )
 
-// authorize checks the bearer token against the operation's security and applies the caller's rate
+// authorizeRequest checks the bearer token against the operation's security and applies the caller's rate
 // limit. Only an explicit `security: []` makes an operation public.
-func (s *server) authorize(operation *openapi3.Operation, r *http.Request) error {
+func (s *server) authorizeRequest(operation *openapi3.Operation, r *http.Request) error {
 	token := getBearerToken(r)
 	switch {
 	case operation.Security != nil && len(*operation.Security) == 0:
@@ -40,7 +40,7 @@ func (s *server) authorize(operation *openapi3.Operation, r *http.Request) error
 }
 
 func (s *server) authorizeDriver(r *http.Request, token string) error {
-	driverID, err := s.Auth.Authenticate(r.Context(), token)
+	driverID, err := s.Auth.AuthenticateToken(r.Context(), token)
 	if err != nil {
 		return err
 	}

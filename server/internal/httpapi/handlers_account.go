@@ -10,20 +10,6 @@ import (
 	"akuhire/server/internal/apperror"
 )
 
-func (s *server) SendCode(ctx context.Context, request api.SendCodeRequestObject) (api.SendCodeResponseObject, error) {
-	sentCode, err := s.Auth.SendCode(ctx, *request.Body, getRequestState(ctx).clientAddress)
-	return api.SendCode200JSONResponse(sentCode), err
-}
-
-func (s *server) VerifyCode(ctx context.Context, request api.VerifyCodeRequestObject) (api.VerifyCodeResponseObject, error) {
-	session, err := s.Auth.VerifyCode(ctx, *request.Body)
-	return api.VerifyCode200JSONResponse(session), err
-}
-
-func (s *server) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
-	return api.SignOut204Response{}, s.Account.SignOut(ctx, getDriverID(ctx))
-}
-
 func (s *server) RegisterDriver(ctx context.Context, request api.RegisterDriverRequestObject) (api.RegisterDriverResponseObject, error) {
 	var form api.RegistrationForm
 	removeFiles, err := s.readUpload(ctx, request.Body, &form)
@@ -31,7 +17,7 @@ func (s *server) RegisterDriver(ctx context.Context, request api.RegisterDriverR
 		return nil, err
 	}
 	defer removeFiles()
-	driver, err := s.Account.Register(ctx, getDriverID(ctx), form)
+	driver, err := s.Account.RegisterDriver(ctx, getDriverID(ctx), form)
 	return api.RegisterDriver201JSONResponse(driver), err
 }
 
@@ -52,7 +38,7 @@ func (s *server) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject
 }
 
 func (s *server) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
-	return api.DeleteMe204Response{}, s.Account.Delete(ctx, getDriverID(ctx))
+	return api.DeleteMe204Response{}, s.Account.DeleteAccount(ctx, getDriverID(ctx))
 }
 
 func (s *server) GetDriverPhoto(ctx context.Context, request api.GetDriverPhotoRequestObject) (api.GetDriverPhotoResponseObject, error) {
@@ -62,14 +48,4 @@ func (s *server) GetDriverPhoto(ctx context.Context, request api.GetDriverPhotoR
 	}
 	image, err := s.Account.ReadPhoto(ctx, request.ID)
 	return api.GetDriverPhoto200ImageJpegResponse{Body: bytes.NewReader(image), ContentLength: int64(len(image))}, err
-}
-
-func (s *server) GetEarnings(ctx context.Context, request api.GetEarningsRequestObject) (api.GetEarningsResponseObject, error) {
-	earnings, err := s.Earnings.GetEarnings(ctx, getDriverID(ctx), request.Params)
-	return api.GetEarnings200JSONResponse(earnings), err
-}
-
-func (s *server) GetCommissionBalance(ctx context.Context, _ api.GetCommissionBalanceRequestObject) (api.GetCommissionBalanceResponseObject, error) {
-	balance, err := s.Earnings.GetCommissionBalance(ctx, getDriverID(ctx))
-	return api.GetCommissionBalance200JSONResponse(balance), err
 }

@@ -57,6 +57,8 @@ type server struct {
 	driverLimiter      *ratelimit.Limiter[uuid.UUID]
 	uploadLimiter      *ratelimit.Limiter[uuid.UUID]
 	diagnosticsLimiter *ratelimit.Limiter[uuid.UUID]
+
+	uploadConcurrencyLimiter *ratelimit.ConcurrencyLimiter
 }
 
 // NewHandler returns the handler of the public address.
@@ -64,14 +66,16 @@ func NewHandler(dependencies Dependencies) http.Handler {
 	limits := dependencies.RateLimits
 	s := &server{
 		Dependencies:       dependencies,
-		addressLimiter:     ratelimit.New[string](limits.Address, dependencies.Clock),
-		driverLimiter:      ratelimit.New[uuid.UUID](limits.Driver, dependencies.Clock),
-		uploadLimiter:      ratelimit.New[uuid.UUID](limits.Upload, dependencies.Clock),
-		diagnosticsLimiter: ratelimit.New[uuid.UUID](limits.Diagnostics, dependencies.Clock),
+		addressLimiter:     ratelimit.NewLimiter[string](limits.Address, dependencies.Clock),
+		driverLimiter:      ratelimit.NewLimiter[uuid.UUID](limits.Driver, dependencies.Clock),
+		uploadLimiter:      ratelimit.NewLimiter[uuid.UUID](limits.Upload, dependencies.Clock),
+		diagnosticsLimiter: ratelimit.NewLimiter[uuid.UUID](limits.Diagnostics, dependencies.Clock),
+
+		uploadConcurrencyLimiter: ratelimit.NewConcurrencyLimiter(maxConcurrentUploadCount),
 	}
 
 	mux := http.NewServeMux()
-	mux.Handle("/", s.observe(refuseUnknownRoute))
+	mux.Handle("/", s.observeRequest(rejectUnknownRoute))
 	mux.HandleFunc("/socket.io/", s.serveSocket)
 	strictHandler := api.NewStrictHandlerWithOptions(s, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
@@ -93,10 +97,10 @@ type guardedMux struct {
 func (m guardedMux) HandleFunc(pattern string, handler func(http.ResponseWriter, *http.Request)) {
 	method, path, _ := strings.Cut(pattern, " ")
 	operation := transport.GetSpec().Paths.Value(path).GetOperation(method)
-	m.Handle(pattern, gzhttp.GzipHandler(dropEmptyParameters(m.server.observe(m.server.guard(operation, handler)))))
+	m.Handle(pattern, gzhttp.GzipHandler(dropEmptyParameters(m.server.observeRequest(m.server.guardOperation(operation, handler)))))
 }
 
-func refuseUnknownRoute(http.ResponseWriter, *http.Request) error {
+func rejectUnknownRoute(http.ResponseWriter, *http.Request) error {
 	return apperror.New(api.ErrorCodeNotFound, "no operation has this method and path")
 }
 
@@ -104,7 +108,7 @@ func refuseUnknownRoute(http.ResponseWriter, *http.Request) error {
 func (s *server) serveSocket(w http.ResponseWriter, r *http.Request) {
 	if r.URL.Query().Get("sid") == "" {
 		if err := s.addressLimiter.TakeToken(getClientAddress(r, s.TrustedProxies)); err != nil {
-			s.observe(func(http.ResponseWriter, *http.Request) error { return err })(w, r)
+			s.observeRequest(func(http.ResponseWriter, *http.Request) error { return err })(w, r)
 			return
 		}
 	}

@@ -41,8 +41,8 @@ func (handle fallibleHandler) serveWithRecovery(w http.ResponseWriter, r *http.R
 	return handle(w, r)
 }
 
-// observe assigns the request ID, answers the error or panic of next and logs the request.
-func (s *server) observe(next fallibleHandler) http.HandlerFunc {
+// observeRequest assigns the request ID, answers the error or panic of next and logs the request.
+func (s *server) observeRequest(next fallibleHandler) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		requestID := rand.Text()
 		w.Header().Set("X-Request-Id", requestID)
@@ -67,8 +67,8 @@ func (s *server) observe(next fallibleHandler) http.HandlerFunc {
 	}
 }
 
-// guard enforces the security and the schemas of operation, which the generated code does not.
-func (s *server) guard(operation *openapi3.Operation, next http.HandlerFunc) fallibleHandler {
+// guardOperation enforces the security and the schemas of operation, which the generated code does not.
+func (s *server) guardOperation(operation *openapi3.Operation, next http.HandlerFunc) fallibleHandler {
 	timeout := transport.CallTimeout
 	if getBodySchema(operation, multipartMediaType) != nil {
 		timeout = transport.UploadTimeout
@@ -79,7 +79,7 @@ func (s *server) guard(operation *openapi3.Operation, next http.HandlerFunc) fal
 		defer cancel()
 		r = r.WithContext(ctx)
 
-		if err := s.authorize(operation, r); err != nil {
+		if err := s.authorizeRequest(operation, r); err != nil {
 			return err
 		}
 		if err := validateParameters(operation, r); err != nil {

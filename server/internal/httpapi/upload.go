@@ -7,6 +7,7 @@ import (
 	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"slices"
 
 	"github.com/oapi-codegen/runtime"
 
@@ -18,9 +19,9 @@ import (
 const (
 	maxFormTextBytes = 64 << 10
 	maxFormBytes     = photo.MaxBytes + maxFormTextBytes
-	// readFormReserveBytes is what ReadForm adds to its memory limit for text. Subtracting it limits
-	// text to maxFormTextBytes and sends every file to a temporary file.
-	readFormReserveBytes = 10 << 20
+	// maxConcurrentUploadCount bounds the memory that one driver can occupy. ReadForm writes large
+	// files to disk, but keeps up to 10 MB of text in memory.
+	maxConcurrentUploadCount = 3
 )
 
 // readUpload decodes a multipart body into form. The caller runs removeFiles after using form.
@@ -28,9 +29,15 @@ func (s *server) readUpload(ctx context.Context, reader *multipart.Reader, form 
 	if err := s.uploadLimiter.TakeToken(getDriverID(ctx)); err != nil {
 		return nil, err
 	}
-	parts, err := reader.ReadForm(maxFormTextBytes - readFormReserveBytes)
+	var parts *multipart.Form
+	err = s.uploadConcurrencyLimiter.RunInSlot(ctx, getDriverID(ctx), func() (err error) {
+		if parts, err = reader.ReadForm(maxFormTextBytes); err != nil {
+			return describeFormError(err)
+		}
+		return nil
+	})
 	if err != nil {
-		return nil, describeFormError(err)
+		return nil, err
 	}
 	removeFiles = func() { _ = parts.RemoveAll() }
 	if err := bindForm(parts, form); err != nil {
@@ -48,7 +55,7 @@ func describeFormError(err error) error {
 		return apperror.NewForField(api.ErrorCodePhotoTooLarge, "photo", "photo exceeds %d bytes", photo.MaxBytes)
 	}
 	if errors.Is(err, multipart.ErrMessageTooLarge) {
-		return apperror.New(api.ErrorCodePayloadTooLarge, "the parts without a filename exceed %d bytes", maxFormTextBytes)
+		return apperror.New(api.ErrorCodePayloadTooLarge, "the form has too many parts or headers")
 	}
 	return apperror.New(api.ErrorCodeMalformedRequest, "the body is not valid multipart/form-data")
 }
@@ -57,6 +64,11 @@ func bindForm(parts *multipart.Form, form any) error {
 	// BindForm would ignore such a part, and a profile change would succeed without its photo.
 	if cmp.Or(parts.Value["photo"]...) != "" {
 		return apperror.NewForField(api.ErrorCodeInvalidPhoto, "photo", "photo must be a part with a filename")
+	}
+	for _, values := range parts.Value {
+		if slices.ContainsFunc(values, func(value string) bool { return len(value) > maxFormTextBytes }) {
+			return apperror.New(api.ErrorCodePayloadTooLarge, "a part without a filename exceeds %d bytes", maxFormTextBytes)
+		}
 	}
 	if err := runtime.BindForm(form, parts.Value, parts.File, nil); err != nil {
 		return apperror.New(api.ErrorCodeMalformedRequest, "the form's fields do not fit the operation")

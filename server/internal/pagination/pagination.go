@@ -35,9 +35,9 @@ type Page struct {
 	RowLimit int32
 }
 
-// Parse reads the cursor and limit query parameters, either of which may be nil. The API's schema
+// ParsePage reads the cursor and limit query parameters, either of which may be nil. The API's schema
 // bounds limit.
-func Parse(cursor *string, limit *int) (Page, error) {
+func ParsePage(cursor *string, limit *int) (Page, error) {
 	page := Page{Before: firstPageCursor, RowLimit: defaultLimit + 1}
 	if limit != nil {
 		page.RowLimit = int32(*limit) + 1
@@ -52,8 +52,8 @@ func Parse(cursor *string, limit *int) (Page, error) {
 	return page, nil
 }
 
-// Trim returns the page's rows and the next page's cursor, which is nil on the last page.
-func Trim[Row any](page Page, rows []Row, getCursor func(Row) Cursor) ([]Row, *string) {
+// TrimRows returns the page's rows and the next page's cursor, which is nil on the last page.
+func TrimRows[Row any](page Page, rows []Row, getCursor func(Row) Cursor) ([]Row, *string) {
 	pageSize := int(page.RowLimit) - 1
 	if len(rows) <= pageSize {
 		return rows, nil

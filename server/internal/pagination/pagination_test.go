@@ -18,15 +18,15 @@ func trimToTwo(t *testing.T, rowCount int) ([]pagination.Cursor, *string) {
 	for index := range rows {
 		rows[index] = pagination.Cursor{Time: time.UnixMicro(1_800_000_000_123_456 - int64(index)).UTC(), ID: uuid.New()}
 	}
-	page, err := pagination.Parse(nil, new(2))
+	page, err := pagination.ParsePage(nil, new(2))
 	require.NoError(t, err)
-	return pagination.Trim(page, rows, func(row pagination.Cursor) pagination.Cursor { return row })
+	return pagination.TrimRows(page, rows, func(row pagination.Cursor) pagination.Cursor { return row })
 }
 
 func TestNextPageStartsAfterTheLastRowReturned(t *testing.T) {
 	rows, nextCursor := trimToTwo(t, 3)
 
-	nextPage, err := pagination.Parse(nextCursor, nil)
+	nextPage, err := pagination.ParsePage(nextCursor, nil)
 
 	require.NoError(t, err)
 	require.Len(t, rows, 2)
@@ -41,16 +41,16 @@ func TestExactlyFullLastPageHasNoCursor(t *testing.T) {
 }
 
 func TestEmptyCursorSelectsTheFirstThirtyRows(t *testing.T) {
-	page, err := pagination.Parse(new(""), nil)
+	page, err := pagination.ParsePage(new(""), nil)
 
 	require.NoError(t, err)
 	require.EqualValues(t, 31, page.RowLimit)
 	require.Equal(t, 9999, page.Before.Time.Year())
 }
 
-func TestInvalidCursorIsRefused(t *testing.T) {
+func TestInvalidCursorIsRejected(t *testing.T) {
 	for _, cursor := range []string{"abc", "!!!", "\x00", "MjAyNy0wMS0wOFQwNDowMDowMFos"} {
-		_, err := pagination.Parse(&cursor, nil)
+		_, err := pagination.ParsePage(&cursor, nil)
 
 		require.Equal(t, api.ErrorCodeInvalidValue, apperror.GetCode(err), "cursor %q", cursor)
 	}

@@ -42,9 +42,9 @@ func ParseMobileOrLandline(field, input string) (string, error) {
 	return countryCode + match[1], nil
 }
 
-// Mask hides the middle digits of a parsed number: +94771234567 becomes +94 77 *** **67. The
+// MaskNumber hides the middle digits of a parsed number: +94771234567 becomes +94 77 *** **67. The
 // empty number of an anonymised record stays empty.
-func Mask(number string) string {
+func MaskNumber(number string) string {
 	if number == "" {
 		return ""
 	}

@@ -39,11 +39,11 @@ func TestParseMobileOrLandlineAcceptsLandline(t *testing.T) {
 }
 
 func TestMaskHidesMiddleDigits(t *testing.T) {
-	assert.Equal(t, "+94 77 *** **67", phone.Mask("+94771234567"))
+	assert.Equal(t, "+94 77 *** **67", phone.MaskNumber("+94771234567"))
 }
 
 func TestMaskKeepsAnonymisedNumberEmpty(t *testing.T) {
-	assert.Empty(t, phone.Mask(""))
+	assert.Empty(t, phone.MaskNumber(""))
 }
 
 func FuzzParseMobile(f *testing.F) {

@@ -28,9 +28,9 @@ const (
 	pngSignature        = "\x89PNG"
 )
 
-// Convert returns a JPEG or PNG upload as an upright, downscaled JPEG without metadata. It streams
+// ConvertUpload returns a JPEG or PNG upload as an upright, downscaled JPEG without metadata. It streams
 // upload, so a conversion that waits for its turn holds none of it in memory.
-func (s *Store) Convert(ctx context.Context, upload api.PhotoFile) ([]byte, error) {
+func (s *Store) ConvertUpload(ctx context.Context, upload api.PhotoFile) ([]byte, error) {
 	pixelCount, err := validateHeader(upload)
 	if err != nil {
 		return nil, err

@@ -49,7 +49,7 @@ func tryConversion(t *testing.T, content []byte) ([]byte, error) {
 	t.Helper()
 	var upload api.PhotoFile
 	upload.InitFromBytes(content, "vehicle")
-	return newStore(t).Convert(t.Context(), upload)
+	return newStore(t).ConvertUpload(t.Context(), upload)
 }
 
 func convertUpload(t *testing.T, upload []byte) image.Image {
@@ -92,7 +92,7 @@ func TestConvertDrawsTransparentPNGOnWhite(t *testing.T) {
 	assert.InDelta(t, 255, getLuminance(actual, 4, 4), 5)
 }
 
-func TestConvertRefusesOtherContent(t *testing.T) {
+func TestConvertRejectsOtherContent(t *testing.T) {
 	validPNG := encodeImage(t, imaging.New(64, 64, color.White), imaging.PNG)
 	uploads := map[string][]byte{
 		"empty":         nil,
@@ -107,7 +107,7 @@ func TestConvertRefusesOtherContent(t *testing.T) {
 	}
 }
 
-func TestConvertRefusesUploadOverByteLimit(t *testing.T) {
+func TestConvertRejectsUploadOverByteLimit(t *testing.T) {
 	upload := append(newRotatedJPEG(t), make([]byte, photo.MaxBytes)...)
 
 	_, err := tryConversion(t, upload)
@@ -115,7 +115,7 @@ func TestConvertRefusesUploadOverByteLimit(t *testing.T) {
 	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
 }
 
-func TestConvertRefusesHeaderOverPixelLimitWithoutDecoding(t *testing.T) {
+func TestConvertRejectsHeaderOverPixelLimitWithoutDecoding(t *testing.T) {
 	upload := newRotatedJPEG(t)
 	frameHeader := upload[bytes.Index(upload, []byte{0xff, 0xc0}):]
 	binary.BigEndian.PutUint16(frameHeader[5:], 4001)
@@ -126,7 +126,7 @@ func TestConvertRefusesHeaderOverPixelLimitWithoutDecoding(t *testing.T) {
 	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
 }
 
-func TestConvertRefusesASideOverItsLimit(t *testing.T) {
+func TestConvertRejectsASideOverItsLimit(t *testing.T) {
 	_, err := tryConversion(t, encodeImage(t, imaging.New(10_001, 1, color.White), imaging.PNG))
 
 	assert.Equal(t, api.ErrorCodePhotoTooLarge, apperror.GetCode(err))
@@ -134,9 +134,9 @@ func TestConvertRefusesASideOverItsLimit(t *testing.T) {
 
 func TestReadReturnsWrittenContent(t *testing.T) {
 	store, id := newStore(t), uuid.New()
-	require.NoError(t, store.Write(id, []byte("content")))
+	require.NoError(t, store.WritePhoto(id, []byte("content")))
 
-	actual, err := store.Read(id)
+	actual, err := store.ReadPhoto(id)
 
 	require.NoError(t, err)
 	assert.Equal(t, "content", string(actual))
@@ -144,11 +144,11 @@ func TestReadReturnsWrittenContent(t *testing.T) {
 
 func TestDeleteIsIdempotent(t *testing.T) {
 	store, id := newStore(t), uuid.New()
-	require.NoError(t, store.Write(id, []byte("content")))
+	require.NoError(t, store.WritePhoto(id, []byte("content")))
 
-	require.NoError(t, store.Delete(id))
-	require.NoError(t, store.Delete(id))
+	require.NoError(t, store.DeletePhoto(id))
+	require.NoError(t, store.DeletePhoto(id))
 
-	_, err := store.Read(id)
+	_, err := store.ReadPhoto(id)
 	assert.ErrorIs(t, err, fs.ErrNotExist)
 }

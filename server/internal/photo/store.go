@@ -27,26 +27,26 @@ func NewStore(directory string) (*Store, error) {
 	return &Store{directory: directory, decodedPixels: semaphore.NewWeighted(maxPixelCount)}, nil
 }
 
-// Write flushes the result of Convert to disk. A failure leaves no file.
-func (s *Store) Write(id uuid.UUID, content []byte) error {
+// WritePhoto flushes the result of ConvertUpload to disk. A failure leaves no file.
+func (s *Store) WritePhoto(id uuid.UUID, content []byte) error {
 	file, err := os.OpenFile(s.getPath(id), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
 	if err != nil {
 		return fmt.Errorf("create photo file: %w", err)
 	}
 	_, err = file.Write(content)
 	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
-		return errors.Join(fmt.Errorf("write photo file: %w", err), s.Delete(id))
+		return errors.Join(fmt.Errorf("write photo file: %w", err), s.DeletePhoto(id))
 	}
 	return nil
 }
 
-// Read returns the JPEG content of a photo.
-func (s *Store) Read(id uuid.UUID) ([]byte, error) {
+// ReadPhoto returns the JPEG content of a photo.
+func (s *Store) ReadPhoto(id uuid.UUID) ([]byte, error) {
 	return os.ReadFile(s.getPath(id))
 }
 
-// Delete succeeds also if the file is already gone.
-func (s *Store) Delete(id uuid.UUID) error {
+// DeletePhoto succeeds also if the file is already gone.
+func (s *Store) DeletePhoto(id uuid.UUID) error {
 	if err := os.Remove(s.getPath(id)); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		return fmt.Errorf("delete photo file: %w", err)
 	}

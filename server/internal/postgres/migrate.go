@@ -12,9 +12,9 @@ import (
 	"akuhire/server/migrations"
 )
 
-// Migrate applies the pending migrations. It opens its own connection, because a migration may
+// MigrateDatabase applies the pending migrations. It opens its own connection, because a migration may
 // need longer than the pool's statement timeout.
-func Migrate(databaseURL string) (err error) {
+func MigrateDatabase(databaseURL string) (err error) {
 	source, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)

@@ -30,8 +30,8 @@ var sessionTimeouts = map[string]string{
 	"idle_in_transaction_session_timeout": "30s",
 }
 
-// Open returns a pool that has reached the database at databaseURL.
-func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+// OpenPool returns a pool that has reached the database at databaseURL.
+func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)

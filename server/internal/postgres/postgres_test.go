@@ -20,5 +20,5 @@ func TestTimestampsAreScannedInUTC(t *testing.T) {
 }
 
 func TestMigratingACurrentDatabaseSucceeds(t *testing.T) {
-	require.NoError(t, postgres.Migrate(postgrestest.NewDatabase(t)))
+	require.NoError(t, postgres.MigrateDatabase(postgrestest.NewDatabase(t)))
 }

@@ -72,7 +72,7 @@ func TestIsValidRateAcceptsWholeBasisPoints(t *testing.T) {
 	}
 }
 
-func TestIsValidRateRefusesOtherValues(t *testing.T) {
+func TestIsValidRateRejectsOtherValues(t *testing.T) {
 	for _, rate := range []float64{-0.1, 0.00005, 0.12345, 1.0001, math.NaN(), math.Inf(1)} {
 		assert.False(t, pricing.IsValidRate(rate), rate)
 	}

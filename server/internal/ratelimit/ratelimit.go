@@ -1,4 +1,4 @@
-// Package ratelimit limits call rates with one token bucket per key.
+// Package ratelimit limits the rate and the concurrency of each caller's calls.
 package ratelimit
 
 import (
@@ -35,8 +35,8 @@ type Limits struct {
 	Diagnostics Limit
 }
 
-// DefaultLimits returns the production limits.
-func DefaultLimits() Limits {
+// NewDefaultLimits returns the production limits.
+func NewDefaultLimits() Limits {
 	return Limits{
 		// A carrier puts many drivers behind one address, and they all reconnect after a restart.
 		Address:     Limit{PerSecond: 200, Burst: 5000},
@@ -54,8 +54,8 @@ type Limiter[Key comparable] struct {
 	buckets *lru.Cache[Key, *rate.Limiter]
 }
 
-// New returns a Limiter in which every key starts with a full bucket.
-func New[Key comparable](limit Limit, clock clock.Clock) *Limiter[Key] {
+// NewLimiter returns a Limiter in which every key starts with a full bucket.
+func NewLimiter[Key comparable](limit Limit, clock clock.Clock) *Limiter[Key] {
 	// lru.New fails only for a size below 1.
 	buckets, _ := lru.New[Key, *rate.Limiter](maxKeyCount)
 	return &Limiter[Key]{limit: limit, clock: clock, buckets: buckets}

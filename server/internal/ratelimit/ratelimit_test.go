@@ -1,9 +1,11 @@
 package ratelimit_test
 
 import (
+	"context"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"akuhire/server/internal/apperror"
@@ -12,14 +14,26 @@ import (
 )
 
 func TestCallSucceedsExactlyAfterTheStatedWait(t *testing.T) {
-	clock := clocktest.New()
-	limiter := ratelimit.New[string](ratelimit.Limit{PerSecond: 0.25, Burst: 1}, clock)
+	clock := clocktest.NewFakeClock()
+	limiter := ratelimit.NewLimiter[string](ratelimit.Limit{PerSecond: 0.25, Burst: 1}, clock)
 	require.NoError(t, limiter.TakeToken("key"))
-	var refusal *apperror.Error
-	require.ErrorAs(t, limiter.TakeToken("key"), &refusal)
+	var apiErr *apperror.Error
+	require.ErrorAs(t, limiter.TakeToken("key"), &apiErr)
 
-	clock.Advance(time.Duration(*refusal.RetryAfterSeconds-1) * time.Second)
+	clock.Advance(time.Duration(*apiErr.RetryAfterSeconds-1) * time.Second)
 	require.Error(t, limiter.TakeToken("key"))
 	clock.Advance(time.Second)
 	require.NoError(t, limiter.TakeToken("key"))
+}
+
+func TestCallWaitsWhileItsDriverHasNoFreeSlot(t *testing.T) {
+	limiter, driverID := ratelimit.NewConcurrencyLimiter(1), uuid.New()
+
+	err := limiter.RunInSlot(t.Context(), driverID, func() error {
+		ctx, cancel := context.WithTimeout(t.Context(), time.Millisecond)
+		defer cancel()
+		return limiter.RunInSlot(ctx, driverID, func() error { return nil })
+	})
+
+	require.ErrorIs(t, err, context.DeadlineExceeded)
 }

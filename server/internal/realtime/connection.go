@@ -35,12 +35,12 @@ type connection struct {
 func (h *Hub) AcceptDrivers(dependencies Dependencies) {
 	h.server.Use(func(client *socket.Socket, next func(*socket.ExtendedError)) {
 		connection := &connection{Dependencies: &dependencies, client: client}
-		connection.open(next)
+		connection.acceptSocket(next)
 	})
 }
 
-// open runs on the goroutine that reads the client's packets.
-func (c *connection) open(next func(*socket.ExtendedError)) {
+// acceptSocket runs on the goroutine that reads the client's packets.
+func (c *connection) acceptSocket(next func(*socket.ExtendedError)) {
 	if result := c.runCall("connect", c.identifyDriver); result.Error != nil {
 		next(socket.NewExtendedError(string(result.Error.Code), result.Error))
 		return
@@ -55,18 +55,18 @@ func (c *connection) open(next func(*socket.ExtendedError)) {
 	// A revocation between the first check and the registration found no socket to close.
 	ctx, cancel := context.WithTimeout(context.Background(), transport.CallTimeout)
 	defer cancel()
-	if _, err := c.authenticate(ctx); err != nil {
+	if _, err := c.authenticateSocket(ctx); err != nil {
 		c.client.Disconnect(true)
 	}
 }
 
-func (c *connection) authenticate(ctx context.Context) (uuid.UUID, error) {
+func (c *connection) authenticateSocket(ctx context.Context) (uuid.UUID, error) {
 	token, _ := c.client.Handshake().Auth["token"].(string)
-	return c.Auth.Authenticate(ctx, token)
+	return c.Auth.AuthenticateToken(ctx, token)
 }
 
 func (c *connection) identifyDriver(ctx context.Context) (api.Acknowledgement, error) {
-	driverID, err := c.authenticate(ctx)
+	driverID, err := c.authenticateSocket(ctx)
 	c.driverID = driverID
 	return api.Acknowledgement{Status: http.StatusOK}, err
 }

@@ -11,7 +11,7 @@ import (
 
 const (
 	ringSideCount = 8
-	// Valhalla refuses a request whose exclude_polygons together exceed either default limit.
+	// Valhalla rejects a request whose exclude_polygons together exceed either default limit.
 	maxTotalPerimeterM  = 10_000
 	maxTotalVertexCount = 100
 
@@ -44,7 +44,7 @@ func crossesClosure(path []api.Location, closures []api.RoadClosure) bool {
 	})
 }
 
-// checkClosureLimits refuses a set of closures with which every route request would fail.
+// checkClosureLimits rejects a set of closures with which every route request would fail.
 func checkClosureLimits(closures []api.RoadClosure) error {
 	if len(closures) > maxClosureCount {
 		return apperror.New(api.ErrorCodeInvalidValue,

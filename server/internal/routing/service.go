@@ -14,6 +14,15 @@ import (
 	"akuhire/server/internal/settings"
 )
 
+// Dependencies are the arguments of NewService.
+type Dependencies struct {
+	Pool      *pgxpool.Pool
+	Clock     clock.Clock
+	Publisher events.Publisher
+	Settings  *settings.Service
+	Router    Router
+}
+
 // Service computes routes with the operator's road closures and duration factor applied.
 type Service struct {
 	queries   *db.Queries
@@ -27,9 +36,15 @@ type Service struct {
 	closures []api.RoadClosure
 }
 
-// NewService returns a Service that routes with router.
-func NewService(pool *pgxpool.Pool, router Router, settings *settings.Service, clock clock.Clock, publisher events.Publisher) *Service {
-	return &Service{queries: db.New(pool), router: router, settings: settings, clock: clock, publisher: publisher}
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		queries:   db.New(dependencies.Pool),
+		router:    dependencies.Router,
+		settings:  dependencies.Settings,
+		clock:     dependencies.Clock,
+		publisher: dependencies.Publisher,
+	}
 }
 
 // ComputeRoute returns a route around the active closures. A closure that contains an endpoint is
@@ -46,6 +61,6 @@ func (s *Service) ComputeRoute(ctx context.Context, query Query) (api.Route, err
 	if err != nil {
 		return api.Route{}, err
 	}
-	route.DurationMin *= s.settings.Get().DurationFactor
+	route.DurationMin *= s.settings.GetSettings().DurationFactor
 	return route, nil
 }

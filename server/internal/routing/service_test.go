@@ -44,16 +44,18 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) *fixture {
-	f := &fixture{t: t, pool: postgrestest.NewPool(t), router: &fakeRecordingRouter{}, clock: clocktest.New(), publisher: eventstest.New()}
+	f := &fixture{t: t, pool: postgrestest.NewPool(t), router: &fakeRecordingRouter{}, clock: clocktest.NewFakeClock(), publisher: eventstest.NewFakePublisher()}
 	var err error
-	f.settings, err = settings.NewService(t.Context(), f.pool, f.publisher)
+	f.settings, err = settings.NewService(t.Context(), settings.Dependencies{Pool: f.pool, Publisher: f.publisher})
 	require.NoError(t, err)
 	f.startService()
 	return f
 }
 
 func (f *fixture) startService() {
-	f.service = routing.NewService(f.pool, f.router, f.settings, f.clock, f.publisher)
+	f.service = routing.NewService(routing.Dependencies{
+		Pool: f.pool, Clock: f.clock, Publisher: f.publisher, Settings: f.settings, Router: f.router,
+	})
 }
 
 func (f *fixture) buildClosureBody(radiusM int) api.CreateRoadClosureBody {
@@ -80,7 +82,7 @@ func (f *fixture) listAppliedClosures() []api.RoadClosure {
 
 func TestComputeRouteScalesTheDuration(t *testing.T) {
 	f := newFixture(t)
-	_, err := f.settings.Update(t.Context(), api.SettingsPatch{DurationFactor: new(2.5)})
+	_, err := f.settings.UpdateSettings(t.Context(), api.SettingsPatch{DurationFactor: new(2.5)})
 	require.NoError(t, err)
 	unscaled, err := f.router.ComputeRoute(t.Context(), tukQuery, nil)
 	require.NoError(t, err)
@@ -152,7 +154,7 @@ func TestRetryOfADeletionThatCommittedUnnoticedReopensTheRoad(t *testing.T) {
 	assert.Empty(t, f.listAppliedClosures())
 }
 
-func TestCreateClosureRefusesToExceedThePerimeterLimit(t *testing.T) {
+func TestCreateClosureRejectsToExceedThePerimeterLimit(t *testing.T) {
 	f := newFixture(t)
 	for range 3 {
 		f.createClosure(f.buildClosureBody(500))
@@ -164,7 +166,7 @@ func TestCreateClosureRefusesToExceedThePerimeterLimit(t *testing.T) {
 	assert.Len(t, f.listClosures(), 3)
 }
 
-func TestCreateClosureRefusesToExceedTheVertexLimit(t *testing.T) {
+func TestCreateClosureRejectsToExceedTheVertexLimit(t *testing.T) {
 	f := newFixture(t)
 	for range 11 {
 		f.createClosure(f.buildClosureBody(10))
@@ -175,7 +177,7 @@ func TestCreateClosureRefusesToExceedTheVertexLimit(t *testing.T) {
 	assert.ErrorContains(t, err, "invalid_value: at most 11 road closures")
 }
 
-func TestCreateClosureRefusesAPastExpiry(t *testing.T) {
+func TestCreateClosureRejectsAPastExpiry(t *testing.T) {
 	f := newFixture(t)
 	body := f.buildClosureBody(30)
 	body.ExpiresAt = f.clock.Now()
@@ -185,7 +187,7 @@ func TestCreateClosureRefusesAPastExpiry(t *testing.T) {
 	assert.ErrorContains(t, err, "invalid_value: expiresAt")
 }
 
-func TestCreateClosureRefusesALocationOutsideSriLanka(t *testing.T) {
+func TestCreateClosureRejectsALocationOutsideSriLanka(t *testing.T) {
 	f := newFixture(t)
 	for _, location := range []api.Location{{Lat: 80.617, Lng: 7.365}, {Lat: 7.365, Lng: 180}} {
 		body := f.buildClosureBody(30)
@@ -197,7 +199,7 @@ func TestCreateClosureRefusesALocationOutsideSriLanka(t *testing.T) {
 	}
 }
 
-func TestCreateClosureRefusesAnInvalidLabel(t *testing.T) {
+func TestCreateClosureRejectsAnInvalidLabel(t *testing.T) {
 	f := newFixture(t)
 	for _, label := range []string{"  ", "Flood\x00"} {
 		body := f.buildClosureBody(30)

@@ -160,7 +160,7 @@ func TestClosureOnTheOnlyRoadGivesNoRoute(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeNoRoute, apperror.GetCode(err))
 }
 
-func TestValhallaRefusalsHaveTheirOwnCodes(t *testing.T) {
+func TestValhallaErrorsHaveTheirOwnCodes(t *testing.T) {
 	for responseName, expected := range map[string]api.ErrorCode{
 		"no_road_nearby": api.ErrorCodeNoRoadNearby,
 		"no_path":        api.ErrorCodeNoRoute,
@@ -171,7 +171,7 @@ func TestValhallaRefusalsHaveTheirOwnCodes(t *testing.T) {
 	}
 }
 
-func TestConnectionIsReusedAfterARefusal(t *testing.T) {
+func TestConnectionIsReusedAfterAnError(t *testing.T) {
 	router, fake := startFakeValhalla(t, "no_path", "town")
 	_, err := router.ComputeRoute(t.Context(), tukQuery, nil)
 	require.Error(t, err)

@@ -18,6 +18,12 @@ import (
 	"akuhire/server/internal/pricing"
 )
 
+// Dependencies are the arguments of NewService.
+type Dependencies struct {
+	Pool      *pgxpool.Pool
+	Publisher events.Publisher
+}
+
 // Service serves the settings from memory, since this process is their only writer.
 type Service struct {
 	queries     *db.Queries
@@ -27,8 +33,8 @@ type Service struct {
 }
 
 // NewService loads the stored settings.
-func NewService(ctx context.Context, pool *pgxpool.Pool, publisher events.Publisher) (*Service, error) {
-	service := &Service{queries: db.New(pool), publisher: publisher}
+func NewService(ctx context.Context, dependencies Dependencies) (*Service, error) {
+	service := &Service{queries: db.New(dependencies.Pool), publisher: dependencies.Publisher}
 	row, err := service.queries.GetSettings(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("load settings: %w", err)
@@ -37,14 +43,14 @@ func NewService(ctx context.Context, pool *pgxpool.Pool, publisher events.Publis
 	return service, nil
 }
 
-// Get returns the current settings.
-func (s *Service) Get() api.Settings {
+// GetSettings returns the current settings.
+func (s *Service) GetSettings() api.Settings {
 	return *s.current.Load()
 }
 
-// Update changes the settings that patch sets and broadcasts the result. An empty officePhone
+// UpdateSettings changes the settings that patch sets and broadcasts the result. An empty officePhone
 // removes the number.
-func (s *Service) Update(ctx context.Context, patch api.SettingsPatch) (api.Settings, error) {
+func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (api.Settings, error) {
 	params, err := parsePatch(patch)
 	if err != nil {
 		return api.Settings{}, err

@@ -19,14 +19,14 @@ import (
 var defaults = api.Settings{CommissionRate: 0.1, BaseFareLkr: 100, TukRatePerKmLkr: 80, BikeRatePerKmLkr: 50, DurationFactor: 1.7}
 
 func newService(t *testing.T, pool *pgxpool.Pool) (*settings.Service, *eventstest.FakePublisher) {
-	publisher := eventstest.New()
-	service, err := settings.NewService(t.Context(), pool, publisher)
+	publisher := eventstest.NewFakePublisher()
+	service, err := settings.NewService(t.Context(), settings.Dependencies{Pool: pool, Publisher: publisher})
 	require.NoError(t, err)
 	return service, publisher
 }
 
 func applyPatch(t *testing.T, service *settings.Service, patch api.SettingsPatch) api.Settings {
-	updated, err := service.Update(t.Context(), patch)
+	updated, err := service.UpdateSettings(t.Context(), patch)
 	require.NoError(t, err)
 	return updated
 }
@@ -34,7 +34,7 @@ func applyPatch(t *testing.T, service *settings.Service, patch api.SettingsPatch
 func TestNewDatabaseHasTheDefaults(t *testing.T) {
 	service, _ := newService(t, postgrestest.NewPool(t))
 
-	assert.Equal(t, defaults, service.Get())
+	assert.Equal(t, defaults, service.GetSettings())
 }
 
 func TestUpdateChangesOnlyTheGivenSettings(t *testing.T) {
@@ -44,7 +44,7 @@ func TestUpdateChangesOnlyTheGivenSettings(t *testing.T) {
 
 	expected := defaults
 	expected.CommissionRate, expected.BaseFareLkr = 0.175, 0
-	assert.Equal(t, expected, service.Get())
+	assert.Equal(t, expected, service.GetSettings())
 }
 
 func TestUpdateSurvivesARestart(t *testing.T) {
@@ -54,7 +54,7 @@ func TestUpdateSurvivesARestart(t *testing.T) {
 
 	restarted, _ := newService(t, pool)
 
-	assert.Equal(t, expected, restarted.Get())
+	assert.Equal(t, expected, restarted.GetSettings())
 }
 
 func TestUpdateBroadcastsTheSettings(t *testing.T) {
@@ -65,13 +65,13 @@ func TestUpdateBroadcastsTheSettings(t *testing.T) {
 	assert.Equal(t, []any{expected}, publisher.ListPayloads(uuid.Nil, events.SettingsUpdate))
 }
 
-func TestUpdateRefusesAFractionOfABasisPoint(t *testing.T) {
+func TestUpdateRejectsAFractionOfABasisPoint(t *testing.T) {
 	service, _ := newService(t, postgrestest.NewPool(t))
 
-	_, err := service.Update(t.Context(), api.SettingsPatch{CommissionRate: new(0.12345), BaseFareLkr: new(120)})
+	_, err := service.UpdateSettings(t.Context(), api.SettingsPatch{CommissionRate: new(0.12345), BaseFareLkr: new(120)})
 
 	assert.Equal(t, api.ErrorCodeInvalidValue, apperror.GetCode(err))
-	assert.Equal(t, defaults, service.Get())
+	assert.Equal(t, defaults, service.GetSettings())
 }
 
 func TestUpdateNormalizesALandlineOfficePhone(t *testing.T) {

@@ -57,7 +57,7 @@ func TestSendAcceptsQueuedStatus(t *testing.T) {
 
 func TestSendReportsBadResponseWithoutURL(t *testing.T) {
 	handlers := map[string]http.HandlerFunc{
-		"refusal": func(w http.ResponseWriter, r *http.Request) { http.Error(w, r.RequestURI, http.StatusForbidden) },
+		"apiErr": func(w http.ResponseWriter, r *http.Request) { http.Error(w, r.RequestURI, http.StatusForbidden) },
 		"redirect": func(w http.ResponseWriter, r *http.Request) {
 			if r.URL.Path != "/login" {
 				http.Redirect(w, r, "/login", http.StatusFound)
@@ -102,7 +102,7 @@ func TestSendReportsTimeoutWithoutURL(t *testing.T) {
 	assert.NotRegexp(t, secretPattern, err.Error())
 }
 
-func TestNewGatewayRefusesInvalidTemplateWithoutQuotingIt(t *testing.T) {
+func TestNewGatewayRejectsInvalidTemplateWithoutQuotingIt(t *testing.T) {
 	for _, template := range []string{
 		"http://gateway.invalid/?password=hunter2&to={phone}",
 		"gateway.invalid/?password=hunter2&to={phone}&text={message}",

@@ -16,9 +16,9 @@ import (
 // DescribeError returns the status and body for the client. Only the text of an apperror.Error
 // reaches the body.
 func DescribeError(err error) (int, api.Error) {
-	appErr, isRefusal := errors.AsType[*apperror.Error](err)
+	appErr, isAppErr := errors.AsType[*apperror.Error](err)
 	switch {
-	case isRefusal:
+	case isAppErr:
 	case postgres.IsUnavailable(err):
 		appErr = apperror.New(api.ErrorCodeServiceUnavailable, "the service is temporarily unavailable")
 	default:

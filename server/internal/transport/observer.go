@@ -65,7 +65,7 @@ func (o *Observer) RecordCall(ctx context.Context, call Call) {
 		level = slog.LevelError
 		attributes = append(attributes, slog.Any("error", call.Err))
 	case call.Err != nil:
-		// A refusal's message can quote the input, so only its code is logged.
+		// An error's message can quote the input, so only its code is logged.
 		attributes = append(attributes, slog.String("error_code", string(apperror.GetCode(call.Err))))
 	case slices.Contains(periodicOperations, call.Operation):
 		level = slog.LevelDebug

@@ -27,7 +27,7 @@ var GetSpec = sync.OnceValue(func() *openapi3.T {
 })
 
 // WithFormats adds the string formats to a schema validation. The UUID pattern is the one that the
-// app applies, so the server stores no ID that the app would refuse to parse.
+// app applies, so the server stores no ID that the app would reject to parse.
 var WithFormats = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
 	"uuid":      openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringForUUIDOfRFC9562),
 	"date-time": openapi3.NewCallbackValidator(validateTime),
@@ -76,7 +76,7 @@ func ValidateJSON(schema *openapi3.Schema, value any) ([]byte, error) {
 	return json.Marshal(value)
 }
 
-// DescribeInvalidValue converts a validation error to a 422 refusal. An empty field is taken from
+// DescribeInvalidValue converts a validation error to a 422 error. An empty field is taken from
 // the error's position in the JSON value.
 func DescribeInvalidValue(field string, err error) error {
 	code, reason := api.ErrorCodeInvalidValue, "value is missing or has the wrong type"
@@ -98,7 +98,7 @@ func normalizeJSON(schema *openapi3.Schema, value any) any {
 	case map[string]any:
 		normalizeObject(schema, value)
 	case []any:
-		// An array above its limit stays as it is, so that the schema refuses it before any item is checked.
+		// An array above its limit stays as it is, so that the schema rejects it before any item is checked.
 		if schema.Items != nil && (schema.MaxItems == nil || uint64(len(value)) <= *schema.MaxItems) {
 			return normalizeArray(schema.Items.Value, value)
 		}
@@ -121,7 +121,7 @@ func normalizeObject(schema *openapi3.Schema, object map[string]any) {
 	}
 }
 
-// normalizeArray also removes invalid pings, because the app discards a refused batch as a whole.
+// normalizeArray also removes invalid pings, because the app discards a rejected batch as a whole.
 func normalizeArray(itemSchema *openapi3.Schema, items []any) []any {
 	for index, item := range items {
 		items[index] = normalizeJSON(itemSchema, item)

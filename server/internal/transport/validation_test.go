@@ -32,7 +32,7 @@ func TestIntegerMayBeWrittenWithAZeroFraction(t *testing.T) {
 	require.Equal(t, 350, actual.FareLkr)
 }
 
-func TestFareRefusalStatesTheRange(t *testing.T) {
+func TestFareErrorStatesTheRange(t *testing.T) {
 	_, err := decodeBid(t, `"fareLkr": 50`)
 
 	require.EqualError(t, err, "invalid_fare: fareLkr: value must be an integer from 100 to 10000")

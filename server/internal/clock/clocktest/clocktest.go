@@ -12,8 +12,8 @@ type FakeClock struct {
 	now   time.Time
 }
 
-// New returns a clock at 09:30 Colombo time on Friday, 8 January 2027.
-func New() *FakeClock {
+// NewFakeClock returns a clock at 09:30 Colombo time on Friday, 8 January 2027.
+func NewFakeClock() *FakeClock {
 	return &FakeClock{now: time.Date(2027, time.January, 8, 4, 0, 0, 0, time.UTC)}
 }
 

@@ -43,10 +43,12 @@ func InsertDriver(t testing.TB, pool *pgxpool.Pool, driver Driver) db.Driver {
 			"vehicle_type": cmp.Or(driver.VehicleType, api.VehicleTypeTuk),
 			"status":       cmp.Or(driver.Status, api.DriverStatusApproved),
 			"block_kind":   blockKind,
-			"now":          clocktest.New().Now(),
+			"now":          clocktest.NewFakeClock().Now(),
 		})
 	require.NoError(t, err)
-	row, err := db.New(pool).GetDriver(t.Context(), id)
+	queries := db.New(pool)
+	require.NoError(t, queries.InsertDriverLocation(t.Context(), id))
+	row, err := queries.GetDriver(t.Context(), id)
 	require.NoError(t, err)
 	return row
 }

@@ -109,7 +109,7 @@ func SeedTrip(ctx context.Context, connection db.DBTX, trip Trip) (db.Trip, erro
 }
 
 func (t *Trip) applyDefaults() {
-	t.EndedAt = cmp.Or(t.EndedAt, clocktest.New().Now())
+	t.EndedAt = cmp.Or(t.EndedAt, clocktest.NewFakeClock().Now())
 	t.FareLkr = cmp.Or(t.FareLkr, 500)
 	t.CommissionBasisPoints = cmp.Or(t.CommissionBasisPoints, 1000)
 	t.VehicleType = cmp.Or(t.VehicleType, api.VehicleTypeTuk)

@@ -1,7 +1,7 @@
 -- name: LockAccount :one
 SELECT * FROM accounts WHERE id = @id FOR NO KEY UPDATE;
 
--- name: UpsertRegistration :one
+-- name: UpsertRegistration :exec
 INSERT INTO drivers (
     id, phone, name, vehicle_type, plate, plate_key, photo_id, created_at, submitted_at,
     was_deleted_with_block_or_debt
@@ -18,27 +18,14 @@ ON CONFLICT (id) DO UPDATE SET
     submitted_at = excluded.submitted_at,
     status = 'pending',
     rejection_reason = NULL,
-    version = drivers.version + 1
-RETURNING *;
+    version = drivers.version + 1;
 
--- name: UpdateProfile :one
+-- name: UpdateProfile :exec
 UPDATE drivers SET
     name = coalesce(sqlc.narg(name), name),
     photo_id = coalesce(sqlc.narg(photo_id), photo_id),
     version = version + 1
-WHERE id = @id
-RETURNING *;
-
--- name: ListDrivers :many
-SELECT * FROM drivers
-WHERE deleted_at IS NULL
-    AND (sqlc.narg(status)::driver_status IS NULL OR status = sqlc.narg(status))
-    AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY created_at DESC, id DESC
-LIMIT @row_limit;
-
--- name: ListDuplicatePlateKeys :many
-SELECT plate_key FROM drivers WHERE deleted_at IS NULL GROUP BY plate_key HAVING count(*) > 1;
+WHERE id = @id;
 
 -- name: InsertOrphanedPhoto :exec
 -- Records the driver's current photo, before a statement that replaces or removes it.

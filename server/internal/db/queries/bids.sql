@@ -1,57 +1,39 @@
 -- name: GetBid :one
 SELECT * FROM bids WHERE id = @id;
 
--- name: InsertBid :batchone
--- Returns no row for an unregistered account. bid_created_at is NULL if nothing was inserted: either
--- the other columns show why, or the ID exists, the request has this driver's open bid, or no slot
--- is free. Only an approved driver can be online, and only an open request has recipients.
-WITH bidder AS (
-    SELECT
-        drivers.status AS driver_status,
-        drivers.block_kind,
-        drivers.is_online,
-        requests.status AS request_status,
-        requests.expires_at AS request_expires_at,
-        EXISTS (
-            SELECT 1 FROM request_recipients
-            WHERE request_recipients.request_id = @request_id
-                AND request_recipients.driver_id = @driver_id
-        ) AS is_recipient,
-        EXISTS (
-            SELECT 1 FROM trips WHERE trips.driver_id = @driver_id AND trips.ended_at IS NULL
-        ) AS has_active_trip
-    FROM drivers
-    LEFT JOIN requests ON requests.id = @request_id
-    WHERE drivers.id = @driver_id AND drivers.deleted_at IS NULL
-), bid AS (
-    INSERT INTO bids (id, request_id, driver_id, slot, fare_lkr, created_at)
-    SELECT @id, @request_id, @driver_id, free_slot, @fare_lkr, @now::timestamptz
-    FROM bidder, generate_series(1, 3) AS free_slot
-    WHERE bidder.is_online AND bidder.is_recipient AND NOT bidder.has_active_trip
-        AND bidder.request_expires_at > @now::timestamptz
-        AND free_slot NOT IN (
-            SELECT open_bids.slot FROM bids AS open_bids
-            WHERE open_bids.driver_id = @driver_id AND open_bids.status = 'open'
-        )
-    LIMIT 1
-    ON CONFLICT DO NOTHING
-    RETURNING driver_id, created_at
-), streak AS (
-    UPDATE drivers SET decline_streak = 0
-    WHERE drivers.id = (SELECT bid.driver_id FROM bid) AND decline_streak > 0
-)
-SELECT bidder.*, bid.created_at AS bid_created_at FROM bidder LEFT JOIN bid ON true;
+-- name: GetBidConditions :one
+-- Returns no row for an unknown request.
+SELECT
+    requests.status AS request_status,
+    requests.expires_at AS request_expires_at,
+    EXISTS (
+        SELECT FROM request_recipients
+        WHERE request_recipients.request_id = @request_id AND request_recipients.driver_id = @driver_id
+    ) AS is_recipient,
+    EXISTS (SELECT FROM trips WHERE trips.driver_id = @driver_id AND ended_at IS NULL) AS has_active_trip,
+    ARRAY(
+        SELECT bids.request_id FROM bids WHERE bids.driver_id = @driver_id AND bids.status = 'open'
+    )::uuid[] AS open_bid_request_ids
+FROM requests
+WHERE requests.id = @request_id;
 
--- name: HasOpenBid :one
-SELECT EXISTS (
-    SELECT 1 FROM bids WHERE driver_id = @driver_id AND request_id = @request_id AND status = 'open'
-);
+-- name: InsertBid :one
+-- Takes the driver's first free slot and resets the decline streak. Returns no row if the ID exists.
+WITH streak AS (
+    UPDATE decline_streaks SET request_count = 0 WHERE driver_id = @driver_id AND request_count > 0
+)
+INSERT INTO bids (id, request_id, driver_id, slot, fare_lkr, created_at)
+SELECT @id, @request_id, @driver_id, min(free_slot), @fare_lkr, @created_at
+FROM generate_series(1, 3) AS free_slot
+WHERE free_slot NOT IN (SELECT slot FROM bids WHERE driver_id = @driver_id AND status = 'open')
+ON CONFLICT (id) DO NOTHING
+RETURNING *;
 
 -- name: GetBidForAcceptance :one
-SELECT sqlc.embed(bids), sqlc.embed(requests), sqlc.embed(drivers)
+SELECT sqlc.embed(bids), sqlc.embed(requests), sqlc.embed(driver_locations)
 FROM bids
 JOIN requests ON requests.id = bids.request_id
-JOIN drivers ON drivers.id = bids.driver_id
+JOIN driver_locations ON driver_locations.driver_id = bids.driver_id
 WHERE bids.id = @id;
 
 -- name: ResolveWinnerBids :many

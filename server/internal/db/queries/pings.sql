@@ -1,19 +1,12 @@
 -- name: RecordPing :batchone
--- Updates the driver's last location and mocked_fix_count, and stores the ping if trip_id names a
--- trip of this driver. A count that has reached mocked_fix_limit stays until an unblock, so that
--- the block follows even if the server stops directly after this statement. The join takes the
--- dispatch lock before the row lock, without another statement.
-WITH driver AS (
-    UPDATE drivers SET
-        last_lat = CASE
-            WHEN last_location_at > @located_at::timestamptz THEN last_lat
-            ELSE @lat::double precision
-        END,
-        last_lng = CASE
-            WHEN last_location_at > @located_at THEN last_lng
-            ELSE @lng::double precision
-        END,
-        last_location_at = greatest(last_location_at, @located_at),
+-- Updates the driver's location and mocked_fix_count, and stores the ping if trip_id names a trip
+-- of this driver. A count that has reached mocked_fix_limit stays until an unblock, so that the
+-- driver is blocked even if the server stops directly after this statement.
+WITH location AS (
+    UPDATE driver_locations SET
+        lat = CASE WHEN located_at > @located_at::timestamptz THEN lat ELSE @lat::double precision END,
+        lng = CASE WHEN located_at > @located_at THEN lng ELSE @lng::double precision END,
+        located_at = greatest(located_at, @located_at),
         mocked_fix_count = CASE
             WHEN fixes_counted_until >= @recorded_at::timestamptz
                 OR mocked_fix_count >= @mocked_fix_limit::integer THEN mocked_fix_count
@@ -21,22 +14,19 @@ WITH driver AS (
             ELSE 0
         END,
         fixes_counted_until = greatest(fixes_counted_until, @recorded_at)
-    FROM pg_advisory_xact_lock_shared(@lock_key::bigint)
-    WHERE drivers.id = @driver_id AND deleted_at IS NULL
-    RETURNING drivers.id, status, blocked_until, mocked_fix_count
+    WHERE driver_locations.driver_id = @driver_id
+    RETURNING driver_id, mocked_fix_count
 ), ping AS (
     INSERT INTO pings (driver_id, recorded_at, trip_id, lat, lng, speed, accuracy_m, is_mocked)
     SELECT
         trips.driver_id, @recorded_at, trips.id, @lat, @lng,
         sqlc.narg(speed)::double precision, sqlc.narg(accuracy_m)::double precision, @is_mocked
     FROM trips
-    WHERE trips.id = sqlc.narg(trip_id) AND trips.driver_id = (SELECT driver.id FROM driver)
+    WHERE trips.id = sqlc.narg(trip_id) AND trips.driver_id = (SELECT location.driver_id FROM location)
     ON CONFLICT DO NOTHING
 )
 SELECT
-    driver.status,
-    driver.blocked_until,
-    driver.mocked_fix_count,
+    location.mocked_fix_count,
     EXISTS (
         SELECT 1 FROM trips
         WHERE trips.driver_id = @driver_id
@@ -44,7 +34,7 @@ SELECT
             AND trips.state = 'arrived'
             AND trips.wait_started_at IS NULL
     ) AS is_wait_pending
-FROM driver;
+FROM location;
 
 -- name: ListTripPings :many
 SELECT * FROM pings WHERE trip_id = @trip_id ORDER BY recorded_at;

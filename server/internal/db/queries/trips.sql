@@ -11,7 +11,6 @@ SELECT * FROM trips WHERE driver_id = @driver_id AND ended_at IS NULL;
 SELECT EXISTS (SELECT 1 FROM trips WHERE driver_id = @driver_id AND ended_at IS NULL);
 
 -- name: InsertTrip :one
--- Returns no row if the driver has an active trip.
 INSERT INTO trips (
     request_id, vehicle_type, passenger_first_name, contact_phone, is_passenger_verified,
     pickup_lat, pickup_lng, pickup_label, dropoff_lat, dropoff_lng, dropoff_label,
@@ -27,7 +26,6 @@ SELECT
     @pickup_distance_km, @accepted_at
 FROM requests AS r
 WHERE r.id = @request_id
-ON CONFLICT (driver_id) WHERE ended_at IS NULL DO NOTHING
 RETURNING *;
 
 -- name: UpdateTrip :one

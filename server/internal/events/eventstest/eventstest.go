@@ -21,8 +21,8 @@ type FakePublisher struct {
 	disconnected map[uuid.UUID]bool
 }
 
-// New returns a publisher for which every driver is connected.
-func New() *FakePublisher {
+// NewFakePublisher returns a publisher for which every driver is connected.
+func NewFakePublisher() *FakePublisher {
 	return &FakePublisher{payloads: map[topic][]any{}, disconnected: map[uuid.UUID]bool{}}
 }
 

@@ -54,7 +54,7 @@ func NewDatabase(t testing.TB) string {
 // NewPool returns a pool with the production settings on a new database.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	pool, err := postgres.Open(t.Context(), NewDatabase(t))
+	pool, err := postgres.OpenPool(t.Context(), NewDatabase(t))
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
@@ -67,5 +67,5 @@ func (migrator) Hash() (string, error) {
 }
 
 func (migrator) Migrate(_ context.Context, _ *sql.DB, config pgtestdb.Config) error {
-	return postgres.Migrate(config.URL())
+	return postgres.MigrateDatabase(config.URL())
 }

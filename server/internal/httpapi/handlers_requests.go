@@ -19,8 +19,3 @@ func (s *server) GetRequest(ctx context.Context, request api.GetRequestRequestOb
 func (s *server) CancelRequest(ctx context.Context, request api.CancelRequestRequestObject) (api.CancelRequestResponseObject, error) {
 	return api.CancelRequest204Response{}, s.Dispatch.CancelRequest(ctx, request.ID)
 }
-
-func (s *server) AcceptBid(ctx context.Context, request api.AcceptBidRequestObject) (api.AcceptBidResponseObject, error) {
-	trip, err := s.Dispatch.AcceptBid(ctx, request.ID)
-	return api.AcceptBid200JSONResponse(trip), err
-}

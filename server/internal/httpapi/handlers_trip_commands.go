@@ -8,35 +8,6 @@ import (
 	"akuhire/server/api"
 )
 
-func (s *server) GoOnline(ctx context.Context, request api.GoOnlineRequestObject) (api.GoOnlineResponseObject, error) {
-	driver, err := s.Dispatch.GoOnline(ctx, getDriverID(ctx), *request.Body)
-	return api.GoOnline200JSONResponse(driver), err
-}
-
-func (s *server) GoOffline(ctx context.Context, _ api.GoOfflineRequestObject) (api.GoOfflineResponseObject, error) {
-	driver, err := s.Dispatch.GoOffline(ctx, getDriverID(ctx))
-	return api.GoOffline200JSONResponse(driver), err
-}
-
-func (s *server) RecordPings(ctx context.Context, request api.RecordPingsRequestObject) (api.RecordPingsResponseObject, error) {
-	return api.RecordPings204Response{}, s.Dispatch.RecordPings(ctx, getDriverID(ctx), request.Body.Pings)
-}
-
-func (s *server) CreateBid(ctx context.Context, request api.CreateBidRequestObject) (api.CreateBidResponseObject, error) {
-	bid, err := s.Dispatch.CreateBid(ctx, getDriverID(ctx), *request.Body)
-	return api.CreateBid201JSONResponse(bid), err
-}
-
-func (s *server) WithdrawBid(ctx context.Context, request api.WithdrawBidRequestObject) (api.WithdrawBidResponseObject, error) {
-	bid, err := s.Dispatch.WithdrawBid(ctx, getDriverID(ctx), request.ID)
-	return api.WithdrawBid200JSONResponse(bid), err
-}
-
-func (s *server) GetTrip(ctx context.Context, request api.GetTripRequestObject) (api.GetTripResponseObject, error) {
-	trip, err := s.Dispatch.GetTrip(ctx, getDriverID(ctx), request.ID)
-	return api.GetTrip200JSONResponse(trip), err
-}
-
 func (s *server) ArriveAtPickup(ctx context.Context, request api.ArriveAtPickupRequestObject) (api.ArriveAtPickupResponseObject, error) {
 	trip, err := s.Dispatch.ApplyTripCommand(ctx, getDriverID(ctx), newTripCommand(api.TripActionArrive, request.ID, request.Body))
 	return api.ArriveAtPickup200JSONResponse(trip), err

@@ -1,0 +1,84 @@
+package app_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/app"
+	"akuhire/server/internal/clock/clocktest"
+	"akuhire/server/internal/db/dbtest"
+)
+
+func TestScheduleExpiresRequests(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	driverSocket := server.connectSocket(t, server.createOnlineDriver(t, driverPhone).token)
+	request := server.createRequest(t)
+
+	server.clock.Set(request.ExpiresAt)
+
+	expected := api.ClosedRequest{ID: request.ID, Status: api.RequestStatusExpired}
+	require.Equal(t, expected, waitForEvent[api.ClosedRequest](t, driverSocket, "request:closed"))
+}
+
+// Every job runs once at the start, and stop waits for those runs.
+func TestScheduleLeavesNoOverdueRow(t *testing.T) {
+	t.Parallel()
+	overdueRowSets := []string{
+		"requests WHERE status = 'open'", "drivers WHERE status = 'blocked'",
+		"pings", "sign_in_codes", "code_sends", "flagged_phone_hashes", "orphaned_photos",
+	}
+	countRows := func(pool *pgxpool.Pool, rowSet string) (rowCount int) {
+		require.NoError(t, pool.QueryRow(t.Context(), "SELECT count(*) FROM "+rowSet).Scan(&rowCount))
+		return rowCount
+	}
+	server := startServer(t, func(dependencies *app.Dependencies) {
+		restoreRelease(t, dependencies)
+		_, err := dependencies.Pool.Exec(t.Context(), "UPDATE drivers SET blocked_until = last_blocked_at")
+		require.NoError(t, err)
+		dependencies.Clock.(*clocktest.FakeClock).Advance(365 * 24 * time.Hour)
+		for _, rowSet := range overdueRowSets {
+			require.Positive(t, countRows(dependencies.Pool, rowSet), rowSet)
+		}
+	})
+
+	require.NoError(t, server.stop())
+
+	for _, rowSet := range overdueRowSets {
+		assert.Zero(t, countRows(server.Pool, rowSet), rowSet)
+	}
+}
+
+func TestScheduleComputesMedianFares(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, func(dependencies *app.Dependencies) {
+		for range 10 {
+			driver := dbtest.InsertDriver(t, dependencies.Pool, dbtest.Driver{})
+			dbtest.InsertTrip(t, dependencies.Pool, dbtest.Trip{DriverID: driver.ID, DistanceKm: 1.5, FareLkr: 260})
+		}
+	})
+	server.callAPI(t, operatorKey, "PUT", "/operator/passenger-verification", object{"phone": passengerPhone, "isVerified": true})
+	require.NoError(t, server.stop())
+
+	actual, err := server.Dispatch.CreateRequest(t.Context(), newRequestBody())
+
+	require.NoError(t, err)
+	require.Equal(t, new(260), actual.MedianFareLkr)
+}
+
+func TestFailedJobIsLogged(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, func(dependencies *app.Dependencies) {
+		_, err := dependencies.Pool.Exec(t.Context(), "DROP TABLE orphaned_photos")
+		require.NoError(t, err)
+	})
+
+	require.NoError(t, server.stop())
+
+	require.Contains(t, server.log.String(), `"msg":"job failed","name":"delete_orphaned_photos"`)
+}

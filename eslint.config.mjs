@@ -2,22 +2,16 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
-/** A feature may import only the features before it, which rules out cycles. */
-const FEATURES = [
-  'settings',
-  'auth',
-  'account',
-  'sync',
-  'tracking',
-  'safety',
-  'navigation',
-  'trip',
-  'earnings',
-  'bidding',
-  'availability',
-  'connection',
-  'profile',
-  'launch',
+/** A feature may import only those of a lower level, which rules out cycles. */
+const FEATURE_LEVELS = [
+  ['settings', 'sync'],
+  ['auth', 'tracking'],
+  ['account'],
+  ['navigation', 'safety'],
+  ['trip'],
+  ['availability', 'bidding', 'earnings'],
+  ['phoneCheck'],
+  ['home', 'profile'],
 ];
 
 /** A layer may import only the layers before it. */
@@ -37,17 +31,25 @@ function restrictImports(files, forbiddenPatterns) {
   };
 }
 
-const featureBoundaries = FEATURES.flatMap((feature, featureIndex) =>
-  LAYERS.map((layer, layerIndex) =>
+function restrictFeatureImports(feature, level) {
+  const forbiddenFeatures = FEATURE_LEVELS.slice(level)
+    .flat()
+    .filter((name) => name !== feature);
+  return LAYERS.map((layer, layerIndex) =>
     restrictImports(`mobile/src/features/${feature}/${layer}/**`, [
-      ...FEATURES.slice(featureIndex + 1).map((name) => `@/features/${name}/**`),
+      '@/shell/**',
+      ...forbiddenFeatures.map((name) => `@/features/${name}/**`),
       ...LAYERS.slice(layerIndex + 1).map((name) => `**/${name}/**`),
     ]),
-  ),
+  );
+}
+
+const featureBoundaries = FEATURE_LEVELS.flatMap((features, level) =>
+  features.flatMap((feature) => restrictFeatureImports(feature, level)),
 );
 
 export default defineConfig(
-  globalIgnores(['build/', '**/.expo/', '**/expo-env.d.ts', 'mobile/src/core/http/generated/']),
+  globalIgnores(['build/', '**/.expo/', '**/expo-env.d.ts', '**/generated/']),
   expoConfig,
   {
     rules: {
@@ -88,7 +90,7 @@ export default defineConfig(
     },
   },
   restrictImports('mobile/**', []),
-  restrictImports('mobile/src/core/**', ['@/features/**', '@/shared/**']),
-  restrictImports('mobile/src/shared/**', ['@/features/**']),
+  restrictImports('mobile/src/core/**', ['@/shell/**', '@/features/**', '@/shared/**']),
+  restrictImports('mobile/src/shared/**', ['@/shell/**', '@/features/**']),
   featureBoundaries,
 );

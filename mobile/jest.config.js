@@ -1,7 +1,16 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['cheap-ruler', '@notifee', '@shopify/flash-list', '@gorhom'];
+const ES_MODULE_PACKAGES = [
+  'cheap-ruler',
+  '@notifee',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nanoevents',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+];
 
 // Neither Colombo nor UTC, so that code which depends on the phone's time zone fails its tests.
 process.env.TZ = 'Asia/Dubai';

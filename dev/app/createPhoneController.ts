@@ -1,6 +1,6 @@
 import { decodePolyline } from '@/core/geo/geometry';
 import type { Location } from '@/core/http/generated/types.gen';
-import type { Services } from '@/createServices';
+import type { Services } from '@/shell/services';
 
 import { DriverApi } from './api/driverApi';
 import type { FakePhone } from './fakes/fakePhone';
@@ -40,8 +40,8 @@ export function createPhoneController(phone: FakePhone, services: Services): Pho
     driveTo: async (destination) => vehicle.driveAlong(await findPath(destination)),
     takeWrongTurn,
     stopDriving: () => vehicle.stopDriving(),
-    pushRequest: phone.pushedRequests.emit,
-    dismissNotification: phone.notificationDismissals.emit,
+    pushRequest: (request) => phone.events.emit('message', request),
+    dismissNotification: () => phone.events.emit('dismiss'),
     setPreferences: services.preferences.update,
   };
 }

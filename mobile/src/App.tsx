@@ -1,8 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Services } from './createServices';
-import { ServicesProvider } from './ServicesProvider';
+import { ServicesProvider } from '@/shell/presentation/ServicesProvider';
+import type { Services } from '@/shell/services';
 
 const routes = require.context('./app');
 

@@ -6,22 +6,22 @@ import { registerPhoneHandlers } from './registerPhoneHandlers';
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
-const connection = { handleBackgroundFixes: jest.fn() };
+const handleBackgroundFixes = jest.fn();
 const diagnostics = { reportError: jest.fn() };
 const defaultErrorHandler = jest.fn();
 
 beforeEach(() => {
   jest.clearAllMocks();
   ErrorUtils.setGlobalHandler(defaultErrorHandler);
-  registerPhoneHandlers({ connection, diagnostics });
+  registerPhoneHandlers({ diagnostics, handleBackgroundFixes });
 });
 
-it('connects the location task to the connection service', async () => {
+it('connects the location task to the services', async () => {
   const [, executor] = jest.mocked(defineTask).mock.lastCall;
 
   await executor({ data: { locations: [] }, error: null });
 
-  expect(connection.handleBackgroundFixes).toHaveBeenCalled();
+  expect(handleBackgroundFixes).toHaveBeenCalled();
 });
 
 it('registers one background notification handler', () => {

@@ -1,11 +1,13 @@
 import { registerNotificationHandlers } from '@/core/device/expo/alertChannel';
 import { defineLocationTask } from '@/core/device/expo/locationProvider';
-
-import type { Services } from './createServices';
+import type { RunningServices } from '@/shell/startServices';
 
 /** Call this while the entry module loads: the system also starts the app without any screen. */
-export function registerPhoneHandlers({ connection, diagnostics }: Services): void {
-  defineLocationTask(connection.handleBackgroundFixes);
+export function registerPhoneHandlers({
+  diagnostics,
+  handleBackgroundFixes,
+}: RunningServices): void {
+  defineLocationTask(handleBackgroundFixes);
   registerNotificationHandlers();
 
   const defaultErrorHandler = ErrorUtils.getGlobalHandler();

@@ -1,6 +1,7 @@
+import { createNanoEvents } from 'nanoevents';
+
 import type { Network } from '@/core/device/adapters';
 import type { Bid, Driver, ErrorCode, RideRequest, Trip } from '@/core/http/generated/types.gen';
-import { createEmitter } from '@/core/services/createEmitter';
 import { isTripActive } from '@/features/trip/domain/tripRules';
 
 import { FakeSocket } from './FakeSocket';
@@ -32,11 +33,11 @@ export function replyWith(data: unknown = ''): Reply {
   return { status: data === '' ? 204 : 200, data };
 }
 
-export function refuseWith(status: number, code: ErrorCode, details = {}): Reply {
+export function rejectWith(status: number, code: ErrorCode, details = {}): Reply {
   return { status, data: { code, message: code, ...details } };
 }
 
-/** Stands in for the server of one driver. It enforces no rules; a test scripts each refusal. */
+/** Stands in for the server of one driver. It enforces no rules; a test scripts each error. */
 export class FakeServer {
   driver: Driver | undefined = buildDriver();
   trip: Trip | undefined;
@@ -51,7 +52,7 @@ export class FakeServer {
   socket: FakeSocket | undefined;
 
   private readonly calls: Call[] = [];
-  private readonly networkChanges = createEmitter();
+  private readonly events = createNanoEvents();
   private readonly handlers: [RegExp, Handler][] = [
     [/^GET \/me$/, () => replyWith(this.buildSnapshot())],
     [/^POST \/online$/, () => replyWith(this.updateDriver({ online: true }))],
@@ -60,16 +61,18 @@ export class FakeServer {
     [/^GET \/trips\//, () => replyWith(this.trip)],
     [/^POST \/trips\//, (call) => replyWith(this.applyCommand(call))],
     [/^POST \/(pings|diagnostics|auth\/sign-out)$|^DELETE \/me$/, () => replyWith()],
-    [/./, () => refuseWith(503, 'service_unavailable')],
+    [/./, () => rejectWith(503, 'service_unavailable')],
   ];
 
   readonly network = {
-    onChange: this.networkChanges.subscribe,
+    onChange: (listener) => this.events.on('networkChange', listener),
     openSocket: () => (this.socket = new FakeSocket(this)),
-    httpAdapter: async ({ method, url, data, params }) => {
-      const route = `${method.toUpperCase()} ${url}`;
-      const body = typeof data === 'string' ? JSON.parse(data) : data;
-      return this.handleCall({ route, body, params, transport: 'http' });
+    httpAdapter: async (config) => {
+      const { pathname, searchParams } = new URL(config.url);
+      const route = `${config.method.toUpperCase()} ${pathname}`;
+      const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+      const params = Object.fromEntries(searchParams);
+      return { ...(await this.handleCall({ route, body, params, transport: 'http' })), config };
     },
   } as unknown as Network;
 
@@ -93,7 +96,7 @@ export class FakeServer {
   async handleCall(call: Call) {
     if (!this.isReachable) throw new Error('Network Error');
     this.calls.push(call);
-    if (!this.isTokenValid) return refuseWith(401, 'unauthorized');
+    if (!this.isTokenValid) return rejectWith(401, 'unauthorized');
     const [, handler] = this.handlers.find(([pattern]) => pattern.test(call.route))!;
     const reply = handler(call);
     if (this.isLosingReplies) throw new Error('Network Error');
@@ -107,7 +110,7 @@ export class FakeServer {
   /** Cuts or restores the network, and tells the phone as NetInfo would. */
   setReachable(isReachable: boolean) {
     this.isReachable = isReachable;
-    this.networkChanges.emit();
+    this.events.emit('networkChange');
   }
 
   updateDriver(changes: Partial<Driver>) {

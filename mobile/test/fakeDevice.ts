@@ -1,6 +1,7 @@
+import { createNanoEvents } from 'nanoevents';
+
 import type { DeviceAdapters, DeviceStatus, Network } from '@/core/device/adapters';
 import type { LocationFix } from '@/core/geo/locationFix';
-import { createEmitter } from '@/core/services/createEmitter';
 
 import { buildFix, PICKUP } from './records';
 
@@ -15,9 +16,7 @@ export function createFakeStorage(rows = new Map<string, string>()) {
 }
 
 export function createFakeDevice(network: Network, storedRows: Map<string, string>) {
-  const fixes = createEmitter<LocationFix>();
-  const lifecycleChanges = createEmitter();
-  const notificationDismissals = createEmitter();
+  const events = createNanoEvents();
   const deviceStatus: DeviceStatus = {
     foregroundLocation: true,
     preciseLocation: true,
@@ -36,13 +35,16 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     alertChannel: {
       register: jest.fn(async () => {}),
       onMessage: jest.fn(),
-      onDismiss: notificationDismissals.subscribe,
+      onDismiss: (listener) => events.on('dismiss', listener),
       show: jest.fn(async () => {}),
       showTest: jest.fn(async () => {}),
       dismiss: jest.fn(async () => {}),
       showNotice: jest.fn(async () => {}),
     },
-    appLifecycle: { isForeground: () => isForeground, onChange: lifecycleChanges.subscribe },
+    appLifecycle: {
+      isForeground: () => isForeground,
+      onChange: (listener) => events.on('lifecycleChange', listener),
+    },
     deviceSettings: {
       getStatus: jest.fn(async () => ({ ...deviceStatus })),
       requestPermission: jest.fn(async () => {}),
@@ -50,7 +52,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     },
     location: {
       getCurrentFix: jest.fn(async () => buildFix(PICKUP)),
-      watchFixes: fixes.subscribe,
+      watchFixes: (listener) => events.on('fix', listener),
       startBackgroundUpdates: jest.fn(async () => {}),
       stopBackgroundUpdates: jest.fn(async () => {}),
     },
@@ -58,7 +60,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     photoPicker: {
       pickPhoto: jest.fn(),
       getPendingPhotoUri: jest.fn(async () => null),
-      appendToForm: jest.fn(async (form, fieldName, uri) => form.append(fieldName, uri)),
+      createFormPart: jest.fn(async (uri) => uri),
     },
     secureStorage: createFakeStorage(storedRows),
     soundPlayer: { startRingtone: jest.fn(), stopRingtone: jest.fn(), playEventSound: jest.fn() },
@@ -70,11 +72,11 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
 
   const phone = {
     deviceStatus,
-    sendFix: fixes.emit,
-    dismissNotification: notificationDismissals.emit,
+    sendFix: (fix: LocationFix) => events.emit('fix', fix),
+    dismissNotification: () => events.emit('dismiss'),
     setForeground(nextIsForeground: boolean) {
       isForeground = nextIsForeground;
-      lifecycleChanges.emit();
+      events.emit('lifecycleChange');
     },
   };
 

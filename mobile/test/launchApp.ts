@@ -3,7 +3,7 @@ import { createServices } from '@/createServices';
 import { SESSION_TOKEN_KEY } from '@/features/auth/application/authService';
 
 import { createFakeDevice } from './fakeDevice';
-import { FakeServer } from './FakeServer';
+import { FakeServer, replyWith } from './FakeServer';
 
 type FakeDevice = ReturnType<typeof createFakeDevice>;
 
@@ -66,3 +66,11 @@ export function launchApp({
 }
 
 export type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
+
+/** Signs in with a verified code, as the server's current driver. */
+export async function signIn({ services, server }: LaunchedApp) {
+  server.isTokenValid = true;
+  server.setHandler(/verify$/, () => replyWith({ token: 'new token', isNewDriver: false }));
+  await services.auth.verifyCode('+94771234567', '123456');
+  await flushPromises();
+}

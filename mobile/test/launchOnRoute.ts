@@ -53,7 +53,7 @@ export async function parkAt({ phone }: LaunchedApp, waypoint: Waypoint) {
 export async function driveThrough({ services }: LaunchedApp, ...waypoints: Waypoint[]) {
   for (const fix of createFixes(5, ...waypoints)) {
     jest.setSystemTime(Date.now() + 5000);
-    await services.connection.handleBackgroundFixes([{ ...fix, at: Date.now() }]);
+    await services.handleBackgroundFixes([{ ...fix, at: Date.now() }]);
     await flushPromises();
   }
 }

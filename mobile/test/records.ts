@@ -12,6 +12,7 @@ import type {
 } from '@/core/http/generated/types.gen';
 
 export const DRIVER_ID = '11111111-1111-4111-8111-111111111111';
+export const OTHER_DRIVER_ID = '55555555-5555-4555-8555-555555555555';
 export const PICKUP = { lat: 7.369782, lng: 80.615203, label: 'Grand Mosque' };
 export const DROPOFF = { lat: 7.377853, lng: 80.63423, label: 'Deegala Temple' };
 

@@ -1,6 +1,6 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 
-import { ServicesProvider } from '@/ServicesProvider';
+import { ServicesProvider } from '@/shell/presentation/ServicesProvider';
 
 import { flushPromises, type LaunchedApp } from './launchApp';
 

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { MapViewProps } from '@/core/device/mapView';
-import { createServices, type Services } from '@/createServices';
+import { createServices } from '@/createServices';
+import type { RunningServices } from '@/shell/startServices';
 
 import { DevApi } from '../api/devApi';
 import { createCuttableNetwork } from '../fakes/cuttableNetwork';
@@ -29,7 +30,7 @@ function watchBrowserNetwork(listener: () => void): () => void {
 export function createBrowserServices(
   phone: FakePhone,
   { valhallaUrl, isMapBlank }: LaunchOptions,
-): Services {
+): RunningServices {
   const devApi = new DevApi(phone.configuration.apiUrl);
 
   function MapView(props: MapViewProps): ReactNode {
@@ -46,12 +47,12 @@ export function createBrowserServices(
     );
   }
 
-  const services: Services = createServices({
+  const services: RunningServices = createServices({
     configuration: phone.configuration,
     MapView,
     alertChannel: createFakeAlertChannel(phone, {
-      onMessage: phone.pushedRequests.subscribe,
-      onDismiss: phone.notificationDismissals.subscribe,
+      onMessage: (listener) => phone.events.on('message', listener),
+      onDismiss: (listener) => phone.events.on('dismiss', listener),
     }),
     appLifecycle: {
       isForeground: () => phone.conditions.getState().isForeground,
@@ -59,7 +60,7 @@ export function createBrowserServices(
     },
     deviceSettings: createFakeDeviceSettings(phone),
     location: createFakeLocationProvider(phone, phone.vehicle, (fixes) =>
-      services.connection.handleBackgroundFixes(fixes),
+      services.handleBackgroundFixes(fixes),
     ),
     network: createCuttableNetwork(phone, {
       httpAdapter: getAdapter('xhr'),

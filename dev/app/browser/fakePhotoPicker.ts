@@ -63,9 +63,9 @@ export function createFakePhotoPicker({ conditions }: PhoneState): PhotoPicker {
 
     getPendingPhotoUri: async () => null,
 
-    async appendToForm(form, fieldName, uri) {
+    async createFormPart(uri) {
       const response = await fetch(uri);
-      form.append(fieldName, await response.blob(), 'photo.jpg');
+      return response.blob();
     },
   };
 }

@@ -1,7 +1,8 @@
+import { createNanoEvents, type Unsubscribe } from 'nanoevents';
+
 import { ruler, toLocation, toPoint, type Point } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location } from '@/core/http/generated/types.gen';
-import { createEmitter } from '@/core/services/createEmitter';
 
 import type { PhoneState } from './phoneState';
 
@@ -13,8 +14,9 @@ const HEADING_BASELINE_M = 8;
 
 /** Moves the phone and emits one GPS fix a second. */
 export class FakeVehicle {
-  private readonly fixes = createEmitter<LocationFix>();
-  readonly watchFixes = this.fixes.subscribe;
+  private readonly events = createNanoEvents<{ fix: (fix: LocationFix) => void }>();
+  readonly watchFixes = (listener: (fix: LocationFix) => void): Unsubscribe =>
+    this.events.on('fix', listener);
   private drive: { path: Point[]; progressM: number } | null = null;
 
   constructor(private readonly phone: PhoneState) {
@@ -86,6 +88,6 @@ export class FakeVehicle {
 
   private emitFix(): void {
     const fix = this.getFix();
-    if (fix) this.fixes.emit(fix);
+    if (fix) this.events.emit('fix', fix);
   }
 }

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { AppConfiguration } from '@/core/device/adapters';
 import type { DeviceIntegrity, RideRequest } from '@/core/http/generated/types.gen';
-import { createEmitter, type Emitter } from '@/core/services/createEmitter';
-import { createPersistedStore } from '@/core/storage/createPersistedStore';
 import { SESSION_TOKEN_KEY } from '@/features/auth/application/authService';
 
 import { version } from '../../../mobile/package.json';
@@ -21,27 +21,32 @@ import {
 export interface FakePhone extends PhoneState {
   configuration: AppConfiguration;
   vehicle: FakeVehicle;
-  pushedRequests: Emitter<RideRequest>;
-  notificationDismissals: Emitter<void>;
+  /** The events of the alert channel. */
+  events: Emitter<{ message: (request: RideRequest) => void; dismiss: () => void }>;
   checkIntegrity: () => Promise<DeviceIntegrity>;
 }
 
 export function createFakePhone(options: LaunchOptions): FakePhone {
-  const conditions = createPersistedStore<PhoneConditions>(AsyncStorage, 'devPhoneConditions', {
+  const initialConditions: PhoneConditions = {
     ...DEFAULT_CONDITIONS,
     secureItems: { [SESSION_TOKEN_KEY]: options.token },
     ...options.conditions,
-  });
-  // Storage answers in order, so this ends before the services have loaded their own state.
-  void conditions.load();
+  };
+  // Storage answers in order, so this loads before the services have loaded their own state.
+  const conditions = createStore<PhoneConditions>()(
+    persist(() => initialConditions, {
+      name: 'devPhoneConditions',
+      storage: createJSONStorage(() => AsyncStorage),
+      version: 1,
+    }),
+  );
   const state = { conditions, output: createStore(() => INITIAL_OUTPUT) };
 
   return {
     ...state,
     configuration: { apiUrl: options.apiUrl, appVersion: version },
     vehicle: new FakeVehicle(state),
-    pushedRequests: createEmitter(),
-    notificationDismissals: createEmitter(),
+    events: createNanoEvents(),
     checkIntegrity: async () => ({ isEmulator: conditions.getState().isEmulator, isRooted: false }),
   };
 }

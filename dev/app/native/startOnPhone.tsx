@@ -22,19 +22,18 @@ export function startOnPhone(): ReactNode {
 
   const services = createServices({
     ...adapters,
-    alertChannel: { ...adapters.alertChannel, onMessage: phone.pushedRequests.subscribe },
+    alertChannel: {
+      ...adapters.alertChannel,
+      onMessage: (listener) => phone.events.on('message', listener),
+    },
     checkIntegrity: phone.checkIntegrity,
     location: createSwitchableLocation(phone, adapters.location),
     network: createCuttableNetwork(phone, adapters.network),
   });
 
-  const { connection } = services;
   registerPhoneHandlers({
     ...services,
-    connection: {
-      ...connection,
-      handleBackgroundFixes: (fixes) => connection.handleBackgroundFixes(selectFixes(phone, fixes)),
-    },
+    handleBackgroundFixes: (fixes) => services.handleBackgroundFixes(selectFixes(phone, fixes)),
   });
 
   return (

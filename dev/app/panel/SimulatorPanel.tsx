@@ -12,7 +12,7 @@ import { Label } from './controls';
 import { DriveSection } from './DriveSection';
 import { LogSection } from './LogSection';
 import { OperatorSection } from './OperatorSection';
-import { PanelProvider, type Panel } from './panelContext';
+import { PanelContext, type Panel } from './panelContext';
 import { PassengerSection } from './PassengerSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
@@ -44,7 +44,7 @@ export function SimulatorPanel({ phone, apiUrl }: Pick<Panel, 'phone' | 'apiUrl'
 
   return (
     <QueryClientProvider client={queryClient}>
-      <PanelProvider value={panel}>
+      <PanelContext value={panel}>
         <ScrollView contentContainerStyle={styles.content}>
           <View>
             <Label variant="heading">AkuHire simulator</Label>
@@ -54,7 +54,7 @@ export function SimulatorPanel({ phone, apiUrl }: Pick<Panel, 'phone' | 'apiUrl'
           </View>
           <PanelSections />
         </ScrollView>
-      </PanelProvider>
+      </PanelContext>
     </QueryClientProvider>
   );
 }

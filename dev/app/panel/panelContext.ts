@@ -1,4 +1,4 @@
-import { createServiceContext } from '@/core/services/createServiceContext';
+import { createContext, useContext } from 'react';
 
 import type { DevApi } from '../api/devApi';
 import type { OperatorApi } from '../api/operatorApi';
@@ -13,4 +13,10 @@ export interface Panel {
   passenger: PassengerApi;
 }
 
-export const [PanelProvider, usePanel] = createServiceContext<Panel>('simulator panel');
+export const PanelContext = createContext<Panel | null>(null);
+
+export function usePanel(): Panel {
+  const panel = useContext(PanelContext);
+  if (!panel) throw new Error('usePanel is called outside PanelContext.');
+  return panel;
+}

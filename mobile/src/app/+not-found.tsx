@@ -1,1 +1,1 @@
-export { StageRedirect as default } from '@/features/launch/presentation/StageRedirect';
+export { StageRedirect as default } from '@/shell/presentation/StageRedirect';

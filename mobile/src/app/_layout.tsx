@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/features/launch/presentation/RootLayout';
+export { RootLayout as default } from '@/shell/presentation/RootLayout';

@@ -1,1 +1,1 @@
-export { PhoneCheckScreen as default } from '@/features/availability/presentation/PhoneCheckScreen';
+export { PhoneCheckScreen as default } from '@/features/phoneCheck/presentation/PhoneCheckScreen';

@@ -109,7 +109,8 @@ export interface PhotoPicker {
   pickPhoto: (source: PhotoSource) => Promise<PhotoResult>;
   /** Returns the photo that was being picked when Android destroyed the activity. */
   getPendingPhotoUri: () => Promise<string | null>;
-  appendToForm: (form: FormData, fieldName: string, uri: string) => Promise<void>;
+  /** Returns the value with which FormData uploads the photo. */
+  createFormPart: (uri: string) => Promise<Blob>;
 }
 
 export interface SecureStorage {

@@ -1,5 +1,3 @@
-import { createServiceContext } from '@/core/services/createServiceContext';
+import { createServiceHook } from '@/core/services/servicesContext';
 
-import type { DeviceAdapters } from './adapters';
-
-export const [DeviceProvider, useDevice] = createServiceContext<DeviceAdapters>('device');
+export const useDevice = createServiceHook('device');

@@ -1,25 +1,38 @@
 import { Platform } from 'react-native';
+import { z } from 'zod';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import type { AppErrorReport } from '@/core/http/generated/types.gen';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore } from '@/core/storage/createPersistedStore';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 
 const MAX_REPORT_COUNT = 5;
 const MAX_NAME_LENGTH = 100;
 const MAX_STACK_LENGTH = 4000;
 
+const reportSchema = z.looseObject({
+  name: z.string(),
+  stack: z.string(),
+  isFatal: z.boolean(),
+  appVersion: z.string(),
+  platform: z.string(),
+});
+
+const DIAGNOSTICS_RECORD = {
+  name: 'diagnostics',
+  version: 1,
+  schema: z.object({ reports: z.array(reportSchema).default([]) }),
+};
+
 export interface Diagnostics {
-  load: () => Promise<void>;
   /** Stores a report, because a fatal error ends the process before an upload could finish. */
   reportError: (error: unknown, isFatal?: boolean) => void;
   /** Uploads each stored report once. */
   uploadReports: () => Promise<void>;
 }
 
-export const [DiagnosticsProvider, useDiagnostics] =
-  createServiceContext<Diagnostics>('diagnostics');
+export const useDiagnostics = createServiceHook('diagnostics');
 
 /** Returns the frames without the message, which can quote a name, a number or a position. */
 function getStackFrames(error: Error): string {
@@ -27,10 +40,14 @@ function getStackFrames(error: Error): string {
   return lines.filter((line) => /^\s+at /.test(line)).join('\n');
 }
 
-export function createDiagnostics(device: DeviceAdapters, api: ApiClient): Diagnostics {
-  const store = createPersistedStore(device.storage, 'diagnostics', {
-    reports: [] as AppErrorReport[],
-  });
+interface Dependencies {
+  device: DeviceAdapters;
+  api: ApiClient;
+  records: RecordStorage;
+}
+
+export function createDiagnostics({ device, api, records }: Dependencies): Diagnostics {
+  const store = records.phone.addRecord(DIAGNOSTICS_RECORD);
   let reportCount = 0;
 
   function reportError(cause: unknown, isFatal = false): void {
@@ -51,11 +68,9 @@ export function createDiagnostics(device: DeviceAdapters, api: ApiClient): Diagn
   async function uploadReports(): Promise<void> {
     const { reports } = store.getState();
     if (reports.length === 0) return;
-    store.reset();
-    await Promise.allSettled(
-      reports.map((data) => api.send({ method: 'POST', url: '/diagnostics', data })),
-    );
+    store.setState({ reports: [] });
+    await Promise.allSettled(reports.map((body) => api.reportAppError({ body })));
   }
 
-  return { load: store.load, reportError, uploadReports };
+  return { reportError, uploadReports };
 }

@@ -1,61 +1,71 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
-import type { ZodType } from 'zod';
+import axios, { type AxiosResponse } from 'axios';
+import { createNanoEvents, type Emitter } from 'nanoevents';
 
-import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
-import { createServiceContext } from '@/core/services/createServiceContext';
+import type { DeviceAdapters } from '@/core/device/adapters';
+import { createServiceHook } from '@/core/services/servicesContext';
 
 import { ApiError, createNetworkError } from './apiError';
+import { createClient } from './generated/client';
+import { Sdk } from './generated/sdk.gen';
 import { parseErrorResponse } from './parseErrorResponse';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-/** Calls the server with the session token. Every failure is an ApiError. */
-export interface ApiClient {
-  /** Sends a request and returns its validated body. */
-  request: <Body>(schema: ZodType<Body>, config: AxiosRequestConfig) => Promise<Body>;
-  /** Sends a request and returns its body unvalidated, for calls that have none. */
-  send: (config: AxiosRequestConfig) => Promise<unknown>;
+/**
+ * The generated calls, made with the session token. A call rejects with a ZodError if the body of
+ * its response is invalid, and with an ApiError for every other failure.
+ */
+export interface ApiClient extends Sdk {
   setToken: (token: string | null) => void;
   hasToken: () => boolean;
-  /** Reports each refusal, before the call rejects with it. */
-  onRefusal: Subscribe<ApiError>;
+  events: Emitter<{
+    /** Precedes the rejection of the call. */
+    errorResponse: (error: ApiError) => void;
+  }>;
 }
 
-export const [ApiProvider, useApi] = createServiceContext<ApiClient>('api');
+export const useApi = createServiceHook('api');
 
-export function createApiClient(apiUrl: string, httpAdapter: AxiosAdapter): ApiClient {
+export function createApiClient({ device }: { device: DeviceAdapters }): ApiClient {
   const http = axios.create({
-    baseURL: apiUrl,
-    adapter: httpAdapter,
+    baseURL: device.configuration.apiUrl.replace(/\/+$/, ''),
+    adapter: device.network.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
-  const refusals = createEmitter<ApiError>();
-  let token: string | null = null;
+  const events: ApiClient['events'] = createNanoEvents();
+  let authorization: string | undefined;
 
-  async function send(config: AxiosRequestConfig): Promise<unknown> {
-    const requestToken = token;
-    const headers = { ...config.headers, Authorization: token && `Bearer ${token}` };
-    const response = await http.request({ ...config, headers }).catch((error: Error) => {
-      throw createNetworkError(error.message);
-    });
-    if (requestToken !== token) throw createNetworkError('The session changed during the request.');
-    if (response.status < 300) return response.data;
-
-    const refusal = parseErrorResponse(response.status, response.data);
-    refusals.emit(refusal);
-    throw refusal;
+  function checkResponse(response: AxiosResponse): AxiosResponse {
+    const { status, data, config } = response;
+    if (config.headers.Authorization !== authorization) {
+      throw createNetworkError('The session changed during the request.');
+    }
+    if (status >= 300) {
+      const error = parseErrorResponse(status, data);
+      events.emit('errorResponse', error);
+      throw error;
+    }
+    // A carrier's top-up page answers with 200, and a call without a body has no schema to fail.
+    if (!config.responseType && status !== 204) {
+      const message = `Expected status=204, but received status=${status}.`;
+      throw new ApiError(0, { code: 'unexpected_response', message });
+    }
+    return response;
   }
 
-  async function request<Body>(schema: ZodType<Body>, config: AxiosRequestConfig): Promise<Body> {
-    const result = schema.safeParse(await send(config));
-    if (result.success) return result.data;
-    throw new ApiError(0, { code: 'unexpected_response', message: result.error.message });
+  function setToken(token: string | null): void {
+    authorization = token ? `Bearer ${token}` : undefined;
   }
 
-  function setToken(nextToken: string | null): void {
-    token = nextToken;
-  }
+  http.interceptors.request.use((config) => {
+    config.headers.Authorization = authorization;
+    return config;
+  });
+  http.interceptors.response.use(checkResponse, (error: Error) => {
+    throw createNetworkError(error.message);
+  });
 
-  return { request, send, setToken, hasToken: () => token !== null, onRefusal: refusals.subscribe };
+  const sdk = new Sdk({ client: createClient({ axios: http, throwOnError: true }) });
+  return Object.assign(sdk, { setToken, hasToken: () => authorization !== undefined, events });
 }

@@ -5,7 +5,7 @@ export type ApiErrorCode = ErrorCode | 'network_unavailable' | 'unexpected_respo
 
 type ApiErrorBody = Omit<ErrorBody, 'code'> & { code: ApiErrorCode };
 
-const PERMANENT_REFUSAL_STATUSES = [400, 404, 409, 413, 422];
+const PERMANENT_ERROR_STATUSES = [400, 404, 409, 413, 422];
 
 /** A failed HTTP call or socket command. */
 export class ApiError extends Error {
@@ -32,6 +32,6 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 }
 
 /** Reports whether repeating the call can never succeed. */
-export function isPermanentRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && PERMANENT_REFUSAL_STATUSES.includes(error.status);
+export function isPermanentError(error: unknown): error is ApiError {
+  return error instanceof ApiError && PERMANENT_ERROR_STATUSES.includes(error.status);
 }

@@ -32,7 +32,7 @@ it.each([
   expect(describeError(createError('rate_limited', { retryAfterSeconds }))).toBe(expected);
 });
 
-it('rounds a refused distance up', () => {
+it('rounds a rejected distance up', () => {
   const actual = describeError(createError('too_far_from_pickup', { distanceM: 153 }));
 
   expect(actual).toBe('You’re 160\u00A0m from the pickup. Get within 150\u00A0m.');

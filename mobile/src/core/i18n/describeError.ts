@@ -1,3 +1,5 @@
+import { ZodError } from 'zod';
+
 import { ApiError } from '@/core/http/apiError';
 
 import { getFormatters } from './formatters';
@@ -10,6 +12,7 @@ const DEFAULT_RETRY_SECONDS = 60;
  * so an `ApiErrorCode` without an entry under `errors` does not compile.
  */
 export function describeError(error: unknown): string {
+  if (error instanceof ZodError) return i18n.t('errors.unexpected_response');
   if (!(error instanceof ApiError)) return i18n.t('errors.unknown');
 
   const { code, details } = error;
@@ -37,7 +40,7 @@ function describeIncorrectCode(remainingAttemptCount: number): string {
 }
 
 function describePickupDistance(distanceM: number): string {
-  // Rounded up, so that a refusal at 153 m does not read as the permitted 150 m.
+  // Rounded up, so that a rejection at 153 m does not read as the permitted 150 m.
   const distance = getFormatters().formatDistance(Math.ceil(distanceM / 10) * 10);
   return i18n.t('errors.pickupDistance', { distance });
 }

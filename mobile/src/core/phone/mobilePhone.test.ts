@@ -8,7 +8,7 @@ test.each(validCases)('"$input" gives $expected, as on the server', ({ input, ex
   expect(mobilePhoneSchema.parse(input)).toBe(expected);
 });
 
-test.each(invalidCases)('%j is refused as on the server', ({ input, errorCode }) => {
+test.each(invalidCases)('%j is rejected as on the server', ({ input, errorCode }) => {
   const actual = mobilePhoneSchema.safeParse(input).error?.issues;
 
   expect(actual).toMatchObject([{ message: `errors.${errorCode}` }]);

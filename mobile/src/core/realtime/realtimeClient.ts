@@ -1,7 +1,8 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { Socket } from 'socket.io-client';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import type { Network } from '@/core/device/adapters';
+import type { DeviceAdapters } from '@/core/device/adapters';
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import { REQUEST_TIMEOUT_MS } from '@/core/http/apiClient';
 import { createNetworkError } from '@/core/http/apiError';
@@ -13,8 +14,7 @@ import type {
 } from '@/core/http/generated/types.gen';
 import { zAcknowledgement } from '@/core/http/generated/zod.gen';
 import { parseErrorResponse } from '@/core/http/parseErrorResponse';
-import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
-import { createServiceContext } from '@/core/services/createServiceContext';
+import { createServiceHook } from '@/core/services/servicesContext';
 import { hasElapsed } from '@/core/time/hasElapsed';
 
 import { parseServerEvent, type ServerEvent } from './serverEvents';
@@ -35,31 +35,30 @@ export interface RealtimeClient {
   reconnectIfLost: () => void;
   /** Sends an event and waits for its acknowledgement. Every failure to deliver is an ApiError. */
   send: (name: 'ping' | 'trip:state', payload: PingBatch | TripCommand) => Promise<Acknowledgement>;
-  onEvent: Subscribe<ServerEvent>;
-  onUnauthorized: Subscribe;
+  events: Emitter<{ serverEvent: (event: ServerEvent) => void; unauthorized: () => void }>;
 }
 
-export const [RealtimeProvider, useRealtime] = createServiceContext<RealtimeClient>('realtime');
+export const useRealtime = createServiceHook('realtime');
 
 export function useIsReconnecting(): boolean {
   return useStore(useRealtime().store, (state) => state.status === 'reconnecting');
 }
 
-export function createRealtimeClient(
-  apiUrl: string,
-  network: Network,
-  diagnostics: Diagnostics,
-): RealtimeClient {
+interface Dependencies {
+  device: DeviceAdapters;
+  diagnostics: Diagnostics;
+}
+
+export function createRealtimeClient({ device, diagnostics }: Dependencies): RealtimeClient {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: 'connecting' }));
-  const events = createEmitter<ServerEvent>();
-  const unauthorized = createEmitter();
+  const events: RealtimeClient['events'] = createNanoEvents();
   let socket: Socket | null = null;
   let attemptedAt = 0;
 
   function handleEvent(name: string, payload: unknown): void {
     try {
       const event = parseServerEvent(name, payload);
-      if (event) events.emit(event);
+      if (event) events.emit('serverEvent', event);
     } catch (error) {
       diagnostics.reportError(error);
     }
@@ -67,7 +66,7 @@ export function createRealtimeClient(
 
   function handleConnectError(error: Error & { data?: ErrorBody }): void {
     store.setState({ status: 'reconnecting' });
-    if (error.data?.code === 'unauthorized') unauthorized.emit();
+    if (error.data?.code === 'unauthorized') events.emit('unauthorized');
   }
 
   function handleDisconnect(reason: Socket.DisconnectReason): void {
@@ -79,7 +78,7 @@ export function createRealtimeClient(
   function connect(token: string): void {
     disconnect();
     attemptedAt = Date.now();
-    socket = network.openSocket(apiUrl, token);
+    socket = device.network.openSocket(device.configuration.apiUrl, token);
     socket.on('connect', () => store.setState({ status: 'connected' }));
     socket.on('connect_error', handleConnectError);
     socket.on('disconnect', handleDisconnect);
@@ -119,14 +118,5 @@ export function createRealtimeClient(
     return zAcknowledgement.parse(acknowledgement);
   }
 
-  return {
-    store,
-    connect,
-    disconnect,
-    restart,
-    reconnectIfLost,
-    send,
-    onEvent: events.subscribe,
-    onUnauthorized: unauthorized.subscribe,
-  };
+  return { store, events, connect, disconnect, restart, reconnectIfLost, send };
 }

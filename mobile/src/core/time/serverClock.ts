@@ -1,10 +1,16 @@
-import type { KeyValueStorage } from '@/core/device/adapters';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore } from '@/core/storage/createPersistedStore';
+import { z } from 'zod';
+
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
+
+const CLOCK_RECORD = {
+  name: 'clock',
+  version: 1,
+  schema: z.object({ offsetMs: z.number().default(0) }),
+};
 
 /** The server's time, which every countdown and timestamp uses because the phone's may be wrong. */
 export interface ServerClock {
-  load: () => Promise<void>;
   /** Milliseconds since the epoch. */
   now: () => number;
   toServerTime: (deviceTime: number) => number;
@@ -12,10 +18,10 @@ export interface ServerClock {
   calibrate: (serverTime: string, roundTripMs: number) => void;
 }
 
-export const [ServerClockProvider, useServerClock] = createServiceContext<ServerClock>('clock');
+export const useServerClock = createServiceHook('clock');
 
-export function createServerClock(storage: KeyValueStorage): ServerClock {
-  const store = createPersistedStore(storage, 'clock', { offsetMs: 0 });
+export function createServerClock({ records }: { records: RecordStorage }): ServerClock {
+  const store = records.phone.addRecord(CLOCK_RECORD);
 
   function toServerTime(deviceTime: number): number {
     return Math.round(deviceTime + store.getState().offsetMs);
@@ -30,5 +36,5 @@ export function createServerClock(storage: KeyValueStorage): ServerClock {
     }
   }
 
-  return { load: store.load, now: () => toServerTime(Date.now()), toServerTime, calibrate };
+  return { now: () => toServerTime(Date.now()), toServerTime, calibrate };
 }

@@ -1,1 +1,1 @@
-export { DriverTabs as default } from '@/features/launch/presentation/DriverTabs';
+export { DriverTabs as default } from '@/shell/presentation/DriverTabs';

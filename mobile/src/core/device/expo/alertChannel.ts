@@ -7,13 +7,13 @@ import notifee, {
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
+import { createNanoEvents } from 'nanoevents';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { zRideRequest } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createEmitter } from '@/core/services/createEmitter';
-import { createSerialRunner } from '@/core/services/createSerialRunner';
 import { lightColors } from '@/core/theme/colors';
 
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
@@ -37,11 +37,10 @@ const ANDROID_DEFAULTS: NotificationAndroid = {
   pressAction: OPEN_APP_ACTION,
 };
 
-const messages = createEmitter<RideRequest>();
-const dismissals = createEmitter();
+const events = createNanoEvents<{ message: (request: RideRequest) => void; dismiss: () => void }>();
 
 /** Keeps a dismissal from overtaking the alert that it ends. */
-const runSerially = createSerialRunner();
+const runSerially = pLimit(1);
 
 /** Notifee parses text as HTML on Android, and passengers type the names and labels. */
 function escapeMarkup(text: string): string {
@@ -64,8 +63,8 @@ function isUnexpiredAlert(notification: Notification | undefined): boolean {
 
 async function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
   const request = type === EventType.PRESS && parseRequest(notification);
-  if (request) messages.emit(request);
-  if (type === EventType.DISMISSED && isUnexpiredAlert(notification)) dismissals.emit();
+  if (request) events.emit('message', request);
+  if (type === EventType.DISMISSED && isUnexpiredAlert(notification)) events.emit('dismiss');
 }
 
 /** Call this once, while the entry module loads: Notifee keeps a single background handler. */
@@ -105,7 +104,7 @@ async function displayAlert(
     },
     ios: {
       interruptionLevel: 'timeSensitive',
-      // iOS may refuse to start the ringtone from the background.
+      // iOS may fail to start the ringtone from the background.
       sound: 'horn.wav',
     },
   });
@@ -137,12 +136,12 @@ export const alertChannel: AlertChannel = {
     // A tap that launched the app came before any listener existed.
     void notifee.getInitialNotification().then((initial) => {
       const request = parseRequest(initial?.notification);
-      if (request) messages.emit(request);
+      if (request) events.emit('message', request);
     });
-    return messages.subscribe(listener);
+    return events.on('message', listener);
   },
 
-  onDismiss: dismissals.subscribe,
+  onDismiss: (listener) => events.on('dismiss', listener),
 
   show(request, timeoutMs) {
     const { passengerFirstName, pickup, dropoff } = request;

@@ -44,13 +44,13 @@ it.each([
   expect(mockContext.resize.mock.calls.flat()).toEqual(expected);
 });
 
-it('reports a refused camera permission', async () => {
+it('reports a denied camera permission', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await photoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
-it('reports a refused storage permission, which the camera needs on Android 9', async () => {
+it('reports a denied storage permission, which the camera needs on Android 9', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   picker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
@@ -73,11 +73,9 @@ it.each([
   expect(await photoPicker.getPendingPhotoUri()).toBe(expected);
 });
 
-it('appends a file part with a URI, a name and a type', async () => {
-  const form = { append: jest.fn() };
-
-  await photoPicker.appendToForm(form, 'photo', 'file:///resized.jpeg');
+it('creates a form part with a URI, a name and a type', async () => {
+  const actual = await photoPicker.createFormPart('file:///resized.jpeg');
 
   const expected = { uri: 'file:///resized.jpeg', name: 'photo.jpg', type: 'image/jpeg' };
-  expect(form.append).toHaveBeenCalledWith('photo', expected);
+  expect(actual).toEqual(expected);
 });

@@ -55,9 +55,8 @@ export const photoPicker: PhotoPicker = {
     return asset ? convertToJpeg(asset) : null;
   },
 
-  async appendToForm(form, fieldName, uri) {
+  async createFormPart(uri) {
     // React Native's XMLHttpRequest streams a part of this shape from disk; the DOM types lack it.
-    const filePart = { uri, name: 'photo.jpg', type: 'image/jpeg' };
-    form.append(fieldName, filePart as unknown as Blob);
+    return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
   },
 };

@@ -1,15 +1,13 @@
-import type { KeyValueStorage } from '@/core/device/adapters';
+import type { StoreApi } from 'zustand';
+
 import type { ApiClient } from '@/core/http/apiClient';
 import { hasErrorCode } from '@/core/http/apiError';
 import type { Driver, RoadClosure, Settings, Snapshot } from '@/core/http/generated/types.gen';
-import { zSnapshot } from '@/core/http/generated/zod.gen';
-import { i18n } from '@/core/i18n/i18n';
-import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
-import { showToast } from '@/core/toast/toastStore';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { AuthService } from '@/features/auth/application/authService';
 
+import { ACCOUNT_RECORD, REGISTRATION_RECORD } from '../data/accountRecords';
 import type { RegistrationDraft } from '../domain/driverForms';
 
 /** The driver's record and what the operator publishes. Stored, so the app starts without signal. */
@@ -24,9 +22,9 @@ export interface AccountState {
 }
 
 export interface AccountService {
-  store: PersistedStore<AccountState>;
+  store: StoreApi<AccountState>;
   /** Stored, because Android may restart the app while its camera is open. */
-  draftStore: PersistedStore<{ draft: RegistrationDraft | null }>;
+  draftStore: StoreApi<{ draft: RegistrationDraft | null }>;
   saveDraft: (draft: RegistrationDraft) => void;
   refreshDriver: () => Promise<void>;
   applyDriver: (driver: Driver) => void;
@@ -35,34 +33,29 @@ export interface AccountService {
   applySnapshot: (snapshot: Snapshot) => void;
   acknowledgeApproval: () => void;
   deleteAccount: () => Promise<void>;
-  onDeleted: Subscribe;
+  /** Reports whether DELETE /me succeeded, or is unanswered and no snapshot has disproved it. */
+  isPresumedDeleted: () => boolean;
+  reset: () => void;
 }
 
-export const [AccountProvider, useAccount] = createServiceContext<AccountService>('account');
+export const useAccount = createServiceHook('account');
 
-export function createAccountService(
-  storage: KeyValueStorage,
-  api: ApiClient,
-  auth: AuthService,
-): AccountService {
-  const store = createPersistedStore<AccountState>(storage, 'account', {
-    driver: null,
-    settings: null,
-    roadClosures: [],
-    isApprovalUnseen: false,
-  });
-  const draftStore: AccountService['draftStore'] = createPersistedStore(storage, 'registration', {
-    draft: null,
-  });
-  const deletions = createEmitter();
-  /** True from an unanswered DELETE /me until a snapshot shows that the account still exists. */
-  let isDeletionUnconfirmed = false;
+interface Dependencies {
+  api: ApiClient;
+  records: RecordStorage;
+  auth: AuthService;
+}
+
+export function createAccountService({ api, records, auth }: Dependencies): AccountService {
+  const store = records.session.addRecord(ACCOUNT_RECORD);
+  const draftStore = records.session.addRecord(REGISTRATION_RECORD);
+  let isPresumedDeleted = false;
 
   function applyDriver(driver: Driver): void {
     const { driver: knownDriver, isApprovalUnseen } = store.getState();
     if (knownDriver?.id === driver.id && knownDriver.version >= driver.version) return;
     // The record proves that a submission arrived, even if its response was lost.
-    if (driver.submittedAt !== knownDriver?.submittedAt) draftStore.reset();
+    if (driver.submittedAt !== knownDriver?.submittedAt) draftStore.setState({ draft: null });
     const wasUnderReview = knownDriver?.status === 'pending' || knownDriver?.status === 'rejected';
     store.setState({
       driver,
@@ -71,7 +64,7 @@ export function createAccountService(
   }
 
   function applySnapshot({ driver, settings, roadClosures }: Snapshot): void {
-    isDeletionUnconfirmed = false;
+    isPresumedDeleted = false;
     if (driver) applyDriver(driver);
     store.setState({ settings, roadClosures });
   }
@@ -82,31 +75,25 @@ export function createAccountService(
   }
 
   async function refreshDriver(): Promise<void> {
-    applySnapshot(await api.request(zSnapshot, { url: '/me' }));
+    applySnapshot((await api.getMe()).data);
   }
 
   function deleteAccount(): Promise<void> {
-    return auth.endSession(async () => {
+    return auth.revokeSession(async () => {
       try {
-        await api.send({ method: 'DELETE', url: '/me' });
+        await api.deleteMe();
+        isPresumedDeleted = true;
       } catch (error) {
-        if (hasErrorCode(error, 'network_unavailable')) isDeletionUnconfirmed = true;
+        // If only the response was lost, the server rejects the token next, which ends the session.
+        if (hasErrorCode(error, 'network_unavailable')) isPresumedDeleted = true;
         throw error;
       }
-      confirmDeletion();
     });
   }
 
-  function confirmDeletion(): void {
-    isDeletionUnconfirmed = false;
-    deletions.emit();
-    showToast(i18n.t('account.deletion.done'));
+  function reset(): void {
+    isPresumedDeleted = false;
   }
-
-  // When the response to a deletion was lost, the refusal of the token confirms it.
-  auth.store.subscribe(({ status }) => {
-    if (status === 'signed_out' && isDeletionUnconfirmed) confirmDeletion();
-  });
 
   return {
     store,
@@ -114,11 +101,12 @@ export function createAccountService(
     saveDraft,
     refreshDriver,
     applyDriver,
-    applySettings: (settings) => void store.setState({ settings }),
-    applyRoadClosures: (roadClosures) => void store.setState({ roadClosures }),
+    applySettings: (settings) => store.setState({ settings }),
+    applyRoadClosures: (roadClosures) => store.setState({ roadClosures }),
     applySnapshot,
-    acknowledgeApproval: () => void store.setState({ isApprovalUnseen: false }),
+    acknowledgeApproval: () => store.setState({ isApprovalUnseen: false }),
     deleteAccount,
-    onDeleted: deletions.subscribe,
+    isPresumedDeleted: () => isPresumedDeleted,
+    reset,
   };
 }

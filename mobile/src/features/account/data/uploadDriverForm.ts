@@ -1,20 +1,25 @@
+import type { AxiosProgressEvent } from 'axios';
+
 import type { PhotoPicker } from '@/core/device/adapters';
 import { REQUEST_TIMEOUT_MS, type ApiClient } from '@/core/http/apiClient';
-import type { Driver } from '@/core/http/generated/types.gen';
-import { zDriver } from '@/core/http/generated/zod.gen';
+import type { Driver, ProfileForm, RegistrationForm } from '@/core/http/generated/types.gen';
 
 import type { ProfileChanges, Registration } from '../domain/driverForms';
 
 /** Enough for a 300 kB photo at 20 kbit/s. */
 const PHOTO_TIMEOUT_MS = 120_000;
 
-const ENDPOINTS = {
-  registration: { method: 'POST', url: '/drivers' },
-  profile: { method: 'PATCH', url: '/me' },
-};
-
 export type DriverForm =
   { kind: 'registration'; values: Registration } | { kind: 'profile'; values: ProfileChanges };
+
+/** The generated serializer would convert React Native's file part, which is no Blob, to JSON. */
+function serializeForm(body: unknown): FormData {
+  const formData = new FormData();
+  for (const [fieldName, value] of Object.entries(body as ProfileForm | RegistrationForm)) {
+    if (value !== undefined) formData.append(fieldName, value);
+  }
+  return formData;
+}
 
 /** `onProgress` receives the share of the body that has been sent, from 0 to 1. */
 export async function uploadDriverForm(
@@ -23,15 +28,18 @@ export async function uploadDriverForm(
   form: DriverForm,
   onProgress: (progress: number) => void,
 ): Promise<Driver> {
-  const { photoUri, ...textFields } = form.values;
-  const data = new FormData();
-  for (const [fieldName, value] of Object.entries(textFields)) data.append(fieldName, value);
-  if (photoUri) await photoPicker.appendToForm(data, 'photo', photoUri);
+  const options = {
+    bodySerializer: serializeForm,
+    timeout: form.values.photoUri ? PHOTO_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }: AxiosProgressEvent) => onProgress(progress),
+  };
 
-  return api.request(zDriver, {
-    ...ENDPOINTS[form.kind],
-    data,
-    timeout: photoUri ? PHOTO_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-  });
+  if (form.kind === 'registration') {
+    const { photoUri, ...fields } = form.values;
+    const photo = await photoPicker.createFormPart(photoUri);
+    return (await api.registerDriver({ ...options, body: { ...fields, photo } })).data;
+  }
+  const { photoUri, ...fields } = form.values;
+  const photo = photoUri ? await photoPicker.createFormPart(photoUri) : undefined;
+  return (await api.updateMe({ ...options, body: { ...fields, photo } })).data;
 }

@@ -16,7 +16,7 @@ describe('registration', () => {
     expect(app.services.account.draftStore.getState().draft.photoUri).toBe('file:///cache/tuk.jpg');
   });
 
-  test('leads to Settings after the camera was refused', async () => {
+  test('leads to Settings after the camera was denied', async () => {
     const app = await launchApp({ serverState: { driver: undefined } });
     app.device.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
     await renderApp(app);

@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildFix, buildTrip, PICKUP } from '@test/records';
 
@@ -92,7 +92,7 @@ test("the driver's own sign-out is not reported as an expiry", async () => {
 });
 
 test.each([
-  ['a database outage', refuseWith(503, 'service_unavailable')],
+  ['a database outage', rejectWith(503, 'service_unavailable')],
   ["a proxy's 401", { status: 401, data: '<html>Top up your balance</html>' }],
 ])('%s does not end the session', async (_, reply) => {
   const { services, server } = await launchApp();

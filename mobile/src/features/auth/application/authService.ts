@@ -1,17 +1,18 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
+import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import { hasErrorCode } from '@/core/http/apiError';
 import type { Language } from '@/core/http/generated/types.gen';
-import { zSentCode, zSession } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
-import { rejectAfterTimeout } from '@/core/time/rejectAfterTimeout';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 
+import { SIGN_IN_RECORD } from '../data/signInRecord';
 import type { CodeDelivery } from '../domain/signInCode';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
@@ -28,41 +29,47 @@ type SessionState =
 
 export interface AuthService {
   store: StoreApi<SessionState>;
+  /** The shell starts and ends the session on these. */
+  events: Emitter<{ signedIn: (token: string) => void; signedOut: () => void }>;
   /** Stored, because Android may kill the app while the driver reads the SMS. */
-  deliveryStore: PersistedStore<{ delivery: CodeDelivery | null }>;
+  deliveryStore: StoreApi<{ delivery: CodeDelivery | null }>;
   restoreSession: () => Promise<void>;
   sendCode: (phone: string, language: Language) => Promise<void>;
   recordDelivery: (phone: string, resendAfterSeconds: number) => void;
   verifyCode: (phone: string, code: string) => Promise<void>;
   signOut: () => Promise<void>;
   /** Signs out once `revokeToken` has succeeded. */
-  endSession: (revokeToken: () => Promise<unknown>) => Promise<void>;
-  /** Signs out because the server refused the token. */
+  revokeSession: (revokeToken: () => Promise<unknown>) => Promise<void>;
+  /** Signs out because the server rejected the token. */
   expireSession: () => void;
 }
 
-export const [AuthProvider, useAuth] = createServiceContext<AuthService>('auth');
+export const useAuth = createServiceHook('auth');
 
-export function createAuthService(
-  { secureStorage, storage }: DeviceAdapters,
-  api: ApiClient,
-  clock: ServerClock,
-): AuthService {
+interface Dependencies {
+  device: DeviceAdapters;
+  api: ApiClient;
+  records: RecordStorage;
+  clock: ServerClock;
+}
+
+export function createAuthService({ device, api, records, clock }: Dependencies): AuthService {
+  const { secureStorage } = device;
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
-  const deliveryStore: AuthService['deliveryStore'] = createPersistedStore(storage, 'sign-in', {
-    delivery: null,
-  });
-  let isEndingSession = false;
+  const deliveryStore = records.phone.addRecord(SIGN_IN_RECORD);
+  const events: AuthService['events'] = createNanoEvents();
+  let isRevokingSession = false;
 
   function setSession(session: SessionState): void {
-    api.setToken(session.status === 'signed_in' ? session.token : null);
     store.setState(session, true);
+    if (session.status === 'signed_in') events.emit('signedIn', session.token);
+    if (session.status === 'signed_out') events.emit('signedOut');
   }
 
   async function readStoredSession(): Promise<SessionState> {
     try {
       const storedToken = secureStorage.getItem(SESSION_TOKEN_KEY);
-      const token = await rejectAfterTimeout(storedToken, STORAGE_TIMEOUT_MS);
+      const token = await pTimeout(storedToken, { milliseconds: STORAGE_TIMEOUT_MS });
       return token ? { status: 'signed_in', token } : { status: 'signed_out', hasExpired: false };
     } catch {
       return { status: 'restore_failed' };
@@ -82,20 +89,17 @@ export function createAuthService(
   }
 
   async function sendCode(phone: string, language: Language): Promise<void> {
-    const { resendAfterSeconds } = await api.request(zSentCode, {
-      method: 'POST',
-      url: '/auth/code',
-      data: { phone, language },
+    const { data } = await api.sendCode({
+      body: { phone, language },
       timeout: SEND_CODE_TIMEOUT_MS,
     });
-    recordDelivery(phone, resendAfterSeconds);
+    recordDelivery(phone, data.resendAfterSeconds);
   }
 
   async function verifyCode(phone: string, code: string): Promise<void> {
-    const data = { phone, code };
-    const { token } = await api.request(zSession, { method: 'POST', url: '/auth/verify', data });
+    const { token } = (await api.verifyCode({ body: { phone, code } })).data;
     setSession({ status: 'signed_in', token });
-    deliveryStore.reset();
+    deliveryStore.setState({ delivery: null });
     secureStorage
       .setItem(SESSION_TOKEN_KEY, token)
       .catch(() => showToast(i18n.t('events.sessionNotSaved'), 'error'));
@@ -107,8 +111,8 @@ export function createAuthService(
     secureStorage.removeItem(SESSION_TOKEN_KEY).catch(() => undefined);
   }
 
-  async function endSession(revokeToken: () => Promise<unknown>): Promise<void> {
-    isEndingSession = true;
+  async function revokeSession(revokeToken: () => Promise<unknown>): Promise<void> {
+    isRevokingSession = true;
     try {
       await revokeToken();
       clearSession(false);
@@ -116,28 +120,29 @@ export function createAuthService(
       if (!hasErrorCode(error, 'unauthorized')) throw error;
       clearSession(true);
     } finally {
-      isEndingSession = false;
+      isRevokingSession = false;
     }
   }
 
   function signOut(): Promise<void> {
-    return endSession(() => api.send({ method: 'POST', url: '/auth/sign-out' }));
+    return revokeSession(() => api.signOut());
   }
 
   function expireSession(): void {
-    // The socket is refused as soon as the driver's own sign-out commits, before its response.
-    if (store.getState().status === 'signed_in' && !isEndingSession) clearSession(true);
+    // The socket is rejected as soon as the driver's own sign-out commits, before its response.
+    if (store.getState().status === 'signed_in' && !isRevokingSession) clearSession(true);
   }
 
   return {
     store,
+    events,
     deliveryStore,
     restoreSession,
     sendCode,
     recordDelivery,
     verifyCode,
     signOut,
-    endSession,
+    revokeSession,
     expireSession,
   };
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode, isPermanentRefusal } from '@/core/http/apiError';
+import { hasErrorCode, isPermanentError } from '@/core/http/apiError';
 import { describeError } from '@/core/i18n/describeError';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
@@ -37,11 +37,11 @@ export function CodeStep({ delivery, onChangeNumber }: CodeStepProps): ReactNode
     onMutate: sendCode.reset,
     onError: (error) => {
       playHaptic('impact');
-      if (isPermanentRefusal(error)) setCode('');
+      if (isPermanentError(error)) setCode('');
     },
   });
-  const refusal = isPermanentRefusal(verification.error) ? verification.error : null;
-  const isCodeVoid = isNewCodeRequired(refusal);
+  const codeError = isPermanentError(verification.error) ? verification.error : null;
+  const isCodeVoid = isNewCodeRequired(codeError);
   useHardwareBack(onChangeNumber);
 
   function changeCode(nextCode: string): void {
@@ -70,17 +70,17 @@ export function CodeStep({ delivery, onChangeNumber }: CodeStepProps): ReactNode
 
   return (
     <SignInStep
-      error={sendCode.error ?? (refusal ? null : verification.error)}
+      error={sendCode.error ?? (codeError ? null : verification.error)}
       action={isCodeVoid ? resendButton : submitButton}
     >
       <CodeHeading phone={delivery.phone} onChangeNumber={onChangeNumber} />
       <CodeInput
         code={code}
-        isInvalid={hasErrorCode(refusal, 'code_incorrect')}
+        isInvalid={hasErrorCode(codeError, 'code_incorrect')}
         isDisabled={isCodeVoid}
         onChange={changeCode}
       />
-      {refusal && <FieldError message={describeError(refusal)} />}
+      {codeError && <FieldError message={describeError(codeError)} />}
       {!isCodeVoid && resendButton}
     </SignInStep>
   );

@@ -42,7 +42,7 @@ export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNo
   );
 
   function requestCode(phone: string): void {
-    // The server would refuse a second code this soon, and the first one is still on its way.
+    // The server would reject a second code this soon, and the first one is still on its way.
     const isAlreadySent = lastDelivery?.phone === phone && clock.now() < lastDelivery.resendAt;
     if (isAlreadySent) onCodeSent();
     else if (!sendCode.isPending) sendCode.mutate(phone);

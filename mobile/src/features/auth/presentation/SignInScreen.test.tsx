@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { launchApp, type LaunchedApp } from '@test/launchApp';
 import { renderApp } from '@test/renderApp';
 import { pressControl, typeText } from '@test/userActions';
@@ -57,8 +57,8 @@ test('a restart after the code has expired shows the number again', async () => 
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('77 123 4567');
 });
 
-test('an earlier code signs in when a new one is refused by the rate limit', async () => {
-  const { services } = await requestCode(refuseWith(429, 'rate_limited'));
+test('an earlier code signs in when a new one is rejected by the rate limit', async () => {
+  const { services } = await requestCode(rejectWith(429, 'rate_limited'));
 
   await pressControl('button', 'I have a code');
   await typeText('6-digit code', '482913');
@@ -68,7 +68,7 @@ test('an earlier code signs in when a new one is refused by the rate limit', asy
 
 test('a failed resend does not hide the failure of a later attempt', async () => {
   const { server } = await requestCode(replyWith({ resendAfterSeconds: 0 }));
-  server.setHandler(SEND_ROUTE, () => refuseWith(503, 'sms_unavailable'));
+  server.setHandler(SEND_ROUTE, () => rejectWith(503, 'sms_unavailable'));
   await pressControl('button', 'Send a new code');
   server.isReachable = false;
 

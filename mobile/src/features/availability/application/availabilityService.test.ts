@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildDriver, buildFix, buildTrip, PICKUP } from '@test/records';
 
@@ -155,7 +155,7 @@ test('switching the GPS off leaves a driver on a trip online', async () => {
 test('a 403 refreshes the driver, which shows the block', async () => {
   const { services, server, availability } = await launchWithDriver(false);
   server.updateDriver({ status: 'blocked' });
-  server.setHandler(/online$/, () => refuseWith(403, 'driver_blocked'));
+  server.setHandler(/online$/, () => rejectWith(403, 'driver_blocked'));
 
   await availability.goOnline();
   await flushPromises();

@@ -1,19 +1,19 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import { notifyDriver } from '@/core/device/notifyDriver';
 import type { ApiClient } from '@/core/http/apiClient';
-import { isPermanentRefusal } from '@/core/http/apiError';
+import { isPermanentError } from '@/core/http/apiError';
 import type { Location } from '@/core/http/generated/types.gen';
-import { zDriver } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createSerialRunner } from '@/core/services/createSerialRunner';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore } from '@/core/storage/createPersistedStore';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { AccountService } from '@/features/account/application/accountService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 import type { TripService } from '@/features/trip/application/tripService';
 
+import { AVAILABILITY_RECORD } from '../data/availabilityRecord';
 import { findUnmetRequirement, type OnlineRequirement } from '../domain/onlineRequirements';
 import { requestPermissions } from './requestPermissions';
 
@@ -31,7 +31,6 @@ export interface AvailabilityState {
 
 export interface AvailabilityService {
   store: StoreApi<AvailabilityState>;
-  load: () => Promise<void>;
   reset: () => void;
   /** Prompts for permissions, waits for a fix and tells the server. A failure sets offlineCause. */
   goOnline: () => Promise<void>;
@@ -41,23 +40,23 @@ export interface AvailabilityService {
   syncOffline: () => Promise<void>;
 }
 
-export const [AvailabilityProvider, useAvailability] =
-  createServiceContext<AvailabilityService>('availability');
+export const useAvailability = createServiceHook('availability');
 
 interface Dependencies {
   device: DeviceAdapters;
   api: ApiClient;
+  records: RecordStorage;
   account: AccountService;
   tracking: TrackingService;
   trip: TripService;
 }
 
 export function createAvailabilityService(dependencies: Dependencies): AvailabilityService {
-  const { device, api, account, tracking, trip } = dependencies;
+  const { device, api, records, account, tracking, trip } = dependencies;
   const store = createStore<AvailabilityState>(() => ({ status: 'offline', offlineCause: null }));
-  const intent = createPersistedStore(device.storage, 'availability', { isOfflineUnsynced: false });
+  const intent = records.session.addRecord(AVAILABILITY_RECORD);
   // Keeps POST /online and POST /offline in the order in which the driver chose them.
-  const runSerially = createSerialRunner();
+  const runSerially = pLimit(1);
   let onlineAttempt: AbortController | null = null;
 
   function deriveStatus(): void {
@@ -68,9 +67,9 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   }
 
   async function postOnline({ lat, lng }: Location, signal: AbortSignal): Promise<void> {
-    const data = { location: { lat, lng }, integrity: await device.checkIntegrity() };
-    account.applyDriver(await api.request(zDriver, { method: 'POST', url: '/online', data }));
-    if (!signal.aborted) intent.reset();
+    const body = { location: { lat, lng }, integrity: await device.checkIntegrity() };
+    account.applyDriver((await api.goOnline({ body })).data);
+    if (!signal.aborted) intent.setState({ isOfflineUnsynced: false });
   }
 
   async function attemptOnline(signal: AbortSignal): Promise<OfflineCause | null> {
@@ -99,15 +98,15 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   }
 
   async function postOffline(): Promise<void> {
-    // Until the trip's last command has synced, the server would refuse the call.
+    // Until the trip's last command has synced, the server would reject the call.
     const hasUnsyncedTrip = trip.store.getState().unsyncedTripIds.length > 0;
     if (!intent.getState().isOfflineUnsynced || hasUnsyncedTrip) return;
     try {
-      account.applyDriver(await api.request(zDriver, { method: 'POST', url: '/offline' }));
-      intent.reset();
+      account.applyDriver((await api.goOffline()).data);
+      intent.setState({ isOfflineUnsynced: false });
     } catch (error) {
-      // A refusal means that a bid won first, so the driver stays online for that trip.
-      if (isPermanentRefusal(error)) intent.reset();
+      // A rejection means that a bid won first, so the driver stays online for that trip.
+      if (isPermanentError(error)) intent.setState({ isOfflineUnsynced: false });
     }
   }
 
@@ -129,8 +128,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   function reset(): void {
     abortOnlineAttempt();
-    store.setState({ offlineCause: null });
-    intent.reset();
+    store.setState(store.getInitialState());
   }
 
   function notifySetOffline(body: string): void {
@@ -168,5 +166,5 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   tracking.store.subscribe(enforceRequirements);
   trip.store.subscribe(enforceRequirements);
 
-  return { store, load: intent.load, reset, goOnline, goOffline, syncOffline };
+  return { store, reset, goOnline, goOffline, syncOffline };
 }

@@ -7,7 +7,7 @@ import {
   type OnlineRequirement,
 } from '../domain/onlineRequirements';
 
-/** Prompts for each missing permission until one is refused, and returns what is still unmet. */
+/** Prompts for each missing permission until one is denied, and returns what is still unmet. */
 export async function requestPermissions(
   deviceSettings: DeviceSettings,
   tracking: TrackingService,

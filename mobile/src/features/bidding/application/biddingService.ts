@@ -11,9 +11,8 @@ import type {
   RideRequest,
   Snapshot,
 } from '@/core/http/generated/types.gen';
-import { zBid } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createServiceContext } from '@/core/services/createServiceContext';
+import { createServiceHook } from '@/core/services/servicesContext';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
@@ -41,7 +40,7 @@ export interface BiddingService {
   withdrawBid: (bidId: string) => Promise<void>;
 }
 
-export const [BiddingProvider, useBidding] = createServiceContext<BiddingService>('bidding');
+export const useBidding = createServiceHook('bidding');
 
 interface Dependencies {
   device: DeviceAdapters;
@@ -59,7 +58,13 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
   let unconfirmedBid: CreateBidBody | null = null;
 
   function updateState(reduce: (state: BiddingState) => BiddingState): void {
-    store.setState((state) => reducers.advanceAlerts(reduce(state), clock.now()));
+    const previousState = store.getState();
+    const state = reducers.advanceAlerts(reduce(previousState), clock.now());
+    store.setState(state);
+    announceBidOutcomes(state, previousState);
+    if (state.alert === previousState.alert) return;
+    signalAlert(state.alert, preferences.getValues());
+    scheduleAlertExpiry();
   }
 
   function expireAlert(): void {
@@ -97,8 +102,7 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
 
   async function submitBid(requestId: string, fareLkr: number): Promise<Bid | null> {
     try {
-      const data = getBidBody(requestId, fareLkr);
-      const bid = await api.request(zBid, { method: 'POST', url: '/bids', data });
+      const { data: bid } = await api.createBid({ body: getBidBody(requestId, fareLkr) });
       applyBid(bid);
       return bid;
     } catch (error) {
@@ -111,24 +115,23 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
 
   async function withdrawBid(bidId: string): Promise<void> {
     try {
-      applyBid(await api.request(zBid, { method: 'DELETE', url: `/bids/${bidId}` }));
+      applyBid((await api.withdrawBid({ path: { id: bidId } })).data);
     } catch (error) {
       if (!hasErrorCode(error, 'bid_already_won')) throw error;
       showToast(i18n.t('events.bid.wonBeforeWithdrawal'));
     }
   }
 
-  store.subscribe(announceBidOutcomes);
-  store.subscribe(({ alert }, previousState) => {
-    if (alert === previousState.alert) return;
-    signalAlert(alert, preferences.store.getState());
-    scheduleAlertExpiry();
-  });
+  function reset(): void {
+    unconfirmedBid = null;
+    updateState(() => INITIAL_BIDDING_STATE);
+  }
+
   device.alertChannel.onDismiss(() => device.soundPlayer.stopRingtone());
 
   return {
     store,
-    reset: () => store.setState(INITIAL_BIDDING_STATE),
+    reset,
     applyRequest: (request) => updateState((state) => reducers.queueRequest(state, request)),
     applyClosedRequest,
     applyBid,

@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, getToastMessage, launchApp } from '@test/launchApp';
 import { buildBid, buildRequest, buildTrip } from '@test/records';
 
@@ -74,7 +74,7 @@ test('a bid that is created while the snapshot loads survives it', async () => {
 
 test('a bid on a closed request says that it is no longer available', async () => {
   const { services, server } = await launchApp();
-  server.setHandler(CREATE_BID, () => refuseWith(409, 'request_closed'));
+  server.setHandler(CREATE_BID, () => rejectWith(409, 'request_closed'));
 
   await services.bidding.submitBid(buildRequest().id, 350);
 
@@ -115,7 +115,7 @@ test('a bid that closed while disconnected is removed on reconnect', async () =>
 test('a withdrawal that loses the race opens the trip and says why', async () => {
   const { services, server, request, bid } = await launchWithOpenBid();
   Object.assign(server, { openBids: [], trip: buildTrip({ requestId: request.id }) });
-  server.setHandler(/^DELETE \/bids/, () => refuseWith(409, 'bid_already_won'));
+  server.setHandler(/^DELETE \/bids/, () => rejectWith(409, 'bid_already_won'));
 
   await services.bidding.withdrawBid(bid.id);
   await flushPromises();

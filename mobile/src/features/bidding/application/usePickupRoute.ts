@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { fetchRoute } from '@/core/geo/fetchRoute';
 import { useApi } from '@/core/http/apiClient';
 import type { RideRequest, Route } from '@/core/http/generated/types.gen';
-import { fetchRoute } from '@/features/navigation/data/fetchRoute';
 import { useTracking } from '@/features/tracking/application/trackingService';
 
 /** Returns the route from the driver to the pickup, or undefined while it loads or if it fails. */

@@ -19,12 +19,12 @@ describe('parseFare', () => {
     expect(parseFare(text)).toBe(expected);
   });
 
-  it.each(['50', '99', '10001', '-350'])('refuses "%s", which is outside the limits', (text) => {
+  it.each(['50', '99', '10001', '-350'])('rejects "%s", which is outside the limits', (text) => {
     expect(parseFare(text)).toBeNull();
   });
 
   it.each(['350.5', '3,50', '1.250', '1e3', '3rs50', 'Rs.', ''])(
-    'refuses "%s", which is not a whole amount',
+    'rejects "%s", which is not a whole amount',
     (text) => {
       expect(parseFare(text)).toBeNull();
     },

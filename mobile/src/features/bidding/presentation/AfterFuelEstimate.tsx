@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RideRequest, Route } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { estimateFuelCostLkr } from '@/features/earnings/domain/fuel';
+import { estimateFuelCostLkr } from '@/core/money/fuel';
 import { usePreference } from '@/features/settings/application/preferencesService';
 import { Text } from '@/shared/components/Text';
 

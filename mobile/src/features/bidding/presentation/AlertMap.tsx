@@ -9,8 +9,8 @@ import type { LocationFix } from '@/core/geo/locationFix';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
-import { MapCredit } from '@/features/navigation/presentation/MapCredit';
 import { useTracking } from '@/features/tracking/application/trackingService';
+import { MapCredit } from '@/shared/components/MapCredit';
 
 /** The bottom edge lies under the bid panel. */
 const PADDING = { top: 0, right: spacing.sm, bottom: radii.sheet, left: spacing.sm };

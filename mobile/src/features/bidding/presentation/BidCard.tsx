@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import type { Bid } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
+import { splitFare } from '@/core/money/commission';
 import { spacing } from '@/core/theme/theme';
-import { splitFare } from '@/features/trip/domain/commission';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { StopList } from '@/shared/components/StopList';

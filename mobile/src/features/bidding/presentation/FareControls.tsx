@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import type { RideRequest, Route } from '@/core/http/generated/types.gen';
+import { splitFare } from '@/core/money/commission';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
-import { splitFare } from '@/features/trip/domain/commission';
 import { Card } from '@/shared/components/Card';
 import { FieldError } from '@/shared/components/FieldError';
 import { Text } from '@/shared/components/Text';

@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { getToastMessage, launchApp, type LaunchedApp } from '@test/launchApp';
 import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '@test/records';
 import { renderApp } from '@test/renderApp';
@@ -91,7 +91,7 @@ describe('a submitted bid', () => {
 
   it('says so when an earlier attempt has already created a bid', async () => {
     const app = await openApp();
-    app.server.setHandler(/^POST \/bids/, () => refuseWith(409, 'bid_exists'));
+    app.server.setHandler(/^POST \/bids/, () => rejectWith(409, 'bid_exists'));
     await sendRequest(app);
 
     await pressButton(/Submit bid/);
@@ -127,7 +127,7 @@ describe('a submitted bid', () => {
 
   it('keeps its fare for a retry after a failure', async () => {
     const app = await openApp();
-    app.server.setHandler(/^POST \/bids/, () => refuseWith(503, 'service_unavailable'));
+    app.server.setHandler(/^POST \/bids/, () => rejectWith(503, 'service_unavailable'));
     await sendRequest(app);
     await pressButton(/Raise the fare/);
 
@@ -143,7 +143,7 @@ describe('a submitted bid', () => {
     await pressButton(/Submit bid/);
     await advanceTime(ALERT_DURATION_MS);
 
-    sendReply(refuseWith(503, 'service_unavailable'));
+    sendReply(rejectWith(503, 'service_unavailable'));
     await advanceTime(1);
 
     expect(getToastMessage()).toBe('We couldn’t confirm your bid to Fathima.');

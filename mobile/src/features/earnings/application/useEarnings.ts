@@ -9,6 +9,7 @@ import { useTrip } from '@/features/trip/application/tripService';
 import { useEarningsQuery, type EarningsPages } from '../data/earningsQueries';
 import { buildEarningsReport, type EarningsReport } from '../domain/earningsReport';
 import { getPeriod } from '../domain/period';
+import { useEarningsService } from './earningsService';
 import { useDayStart } from './useDayStart';
 
 export interface EarningsResult {
@@ -18,7 +19,7 @@ export interface EarningsResult {
 }
 
 export function useEarnings(range: EarningsRange): EarningsResult {
-  const query = useEarningsQuery(range);
+  const query = useEarningsQuery(range, useEarningsService().todayStore);
   const dayStart = useDayStart();
   const { store } = useTrip();
   // Each queued ping rebuilds these arrays with the same elements.

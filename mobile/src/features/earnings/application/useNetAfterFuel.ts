@@ -1,6 +1,5 @@
+import { estimateFuelCostLkr } from '@/core/money/fuel';
 import { usePreference } from '@/features/settings/application/preferencesService';
-
-import { estimateFuelCostLkr } from '../domain/fuel';
 
 /** Returns the estimate in rupees, or null until the driver has entered a fuel cost. */
 export function useNetAfterFuel(netLkr: number, drivenKm: number): number | null {

@@ -3,20 +3,20 @@ import {
   useQuery,
   type InfiniteData,
   type QueryClient,
-  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
 
 import { useApi } from '@/core/http/apiClient';
 import type {
   CommissionBalance,
   Earnings,
   EarningsRange,
-  GetEarningsData,
   Trip,
 } from '@/core/http/generated/types.gen';
-import { zCommissionBalance, zEarnings, zTrip } from '@/core/http/generated/zod.gen';
+
+import type { TodayEarnings } from './todayEarningsRecord';
 
 export type EarningsPages = InfiniteData<Earnings>;
 
@@ -27,18 +27,23 @@ const PAGES_KEY = [...EARNINGS_KEY, 'pages'];
 /** Long, because earnings change only when a trip ends, which invalidates them. */
 const PAGES_STALE_TIME_MS = 10 * 60_000;
 
-export function getPagesKey(range: EarningsRange): QueryKey {
-  return [...PAGES_KEY, range];
-}
-
-export function useEarningsQuery(range: EarningsRange): UseInfiniteQueryResult<EarningsPages> {
+export function useEarningsQuery(
+  range: EarningsRange,
+  todayStore: StoreApi<TodayEarnings>,
+): UseInfiniteQueryResult<EarningsPages> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: getPagesKey(range),
-    queryFn: ({ pageParam }) => {
-      const params: GetEarningsData['query'] = { range, cursor: pageParam };
-      return api.request(zEarnings, { url: '/earnings', params });
+    queryKey: [...PAGES_KEY, range],
+    queryFn: async ({ pageParam: cursor }) => {
+      const { data: page } = await api.getEarnings({ query: { range, cursor } });
+      if (range === 'today' && cursor === '') todayStore.setState({ page });
+      return page;
     },
+    initialData: (): InfiniteData<Earnings, string> | undefined => {
+      const { page } = todayStore.getState();
+      return range === 'today' && page ? { pages: [page], pageParams: [''] } : undefined;
+    },
+    initialDataUpdatedAt: 0,
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     staleTime: PAGES_STALE_TIME_MS,
@@ -51,7 +56,7 @@ export function useCommissionBalanceQuery(): UseQueryResult<CommissionBalance> {
   const api = useApi();
   return useQuery({
     queryKey: [...EARNINGS_KEY, 'commission-balance'],
-    queryFn: () => api.request(zCommissionBalance, { url: '/commission-balance' }),
+    queryFn: async () => (await api.getCommissionBalance()).data,
     // No event announces a payment, and a driver opens the balance to see that it was recorded.
     refetchOnMount: 'always',
   });
@@ -61,7 +66,7 @@ export function useTripQuery(tripId: string, isEnabled: boolean): UseQueryResult
   const api = useApi();
   return useQuery({
     queryKey: [...EARNINGS_KEY, 'trip', tripId],
-    queryFn: () => api.request(zTrip, { url: `/trips/${encodeURIComponent(tripId)}` }),
+    queryFn: async () => (await api.getTrip({ path: { id: tripId } })).data,
     enabled: isEnabled,
     staleTime: Infinity,
   });

@@ -4,7 +4,7 @@ import { launchApp, type LaunchedApp } from '@test/launchApp';
 import { buildTrip } from '@test/records';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { ServicesProvider } from '@/ServicesProvider';
+import { ServicesProvider } from '@/shell/presentation/ServicesProvider';
 
 import { getPeriod } from '../domain/period';
 import { TodayEarningsPill } from './TodayEarningsPill';
@@ -43,7 +43,7 @@ async function completeTrip({ services }: LaunchedApp) {
   await advanceTime();
 }
 
-async function reconnect({ server }: LaunchedApp) {
+async function restoreNetwork({ server }: LaunchedApp) {
   await act(async () => server.setReachable(true));
   await advanceTime();
 }
@@ -121,7 +121,7 @@ test('a total that failed to load appears on reconnect', async () => {
   await renderPill(app);
   expect(screen.getByText('Not loaded')).toBeOnTheScreen();
 
-  await reconnect(app);
+  await restoreNetwork(app);
 
   expect(screen.getByText('Rs. 450')).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ test('a synced completion causes one refetch', async () => {
 test('a reconnect does not refetch a fresh total', async () => {
   await renderPill(app);
 
-  await reconnect(app);
+  await restoreNetwork(app);
 
   expect(app.server.listCalls(EARNINGS_ROUTE)).toHaveLength(1);
 });
@@ -146,7 +146,7 @@ test('a stale total is refetched only once the app is in the foreground', async 
   await renderPill(app);
   app.phone.setForeground(false);
   await advanceTime(15 * MINUTE_MS);
-  await reconnect(app);
+  await restoreNetwork(app);
   expect(app.server.listCalls(EARNINGS_ROUTE)).toHaveLength(1);
 
   await act(async () => app.phone.setForeground(true));

@@ -6,8 +6,8 @@ import type { MapCamera, MapRoute } from '@/core/device/mapView';
 import { decodePolyline } from '@/core/geo/geometry';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
-import { MapCredit } from '@/features/navigation/presentation/MapCredit';
 import { Card } from '@/shared/components/Card';
+import { MapCredit } from '@/shared/components/MapCredit';
 import { StopList } from '@/shared/components/StopList';
 
 const MAP_HEIGHT = 172;

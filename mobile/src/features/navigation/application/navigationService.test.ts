@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises } from '@test/launchApp';
 import {
   DETOUR_ROUTE,
@@ -17,7 +17,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { TWO_TURN_WAYPOINTS } from '../domain/__fixtures__/drive';
 
-const refuseRouting = () => refuseWith(503, 'routing_unavailable');
+const rejectRouting = () => rejectWith(503, 'routing_unavailable');
 
 async function updateTrip({ server }, changes) {
   server.sendEvent('trip:update', server.updateTrip(changes));
@@ -95,7 +95,7 @@ describe('stored routes', () => {
 
 describe('a failed fetch', () => {
   test('is retried from fixes while timers are frozen', async () => {
-    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    const app = await launchOnRoute({ routeHandler: rejectRouting });
     app.server.setHandler(ROUTE_CALLS, replyWithRoute);
 
     await driveThrough(app, [0, 0], [0, 40]);
@@ -107,7 +107,7 @@ describe('a failed fetch', () => {
   });
 
   test('is not retried at every fix', async () => {
-    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    const app = await launchOnRoute({ routeHandler: rejectRouting });
 
     await parkAt(app, [0, 0]);
 
@@ -115,7 +115,7 @@ describe('a failed fetch', () => {
   });
 
   test('is retried at once on reconnect', async () => {
-    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    const app = await launchOnRoute({ routeHandler: rejectRouting });
     app.server.setHandler(ROUTE_CALLS, replyWithRoute);
     app.server.setReachable(false);
     await flushPromises();
@@ -127,7 +127,7 @@ describe('a failed fetch', () => {
   });
 
   test('is not retried after a restart until the session is restored', async () => {
-    const app = await launchOnRoute({ routeHandler: refuseRouting });
+    const app = await launchOnRoute({ routeHandler: rejectRouting });
 
     await app.restart(({ device }) =>
       device.secureStorage.getItem.mockReturnValue(new Promise(() => {})),
@@ -145,14 +145,14 @@ describe('rerouting', () => {
     await driveThrough(app, ...WRONG_TURN_WAYPOINTS, [-500, 200]);
 
     expect(app.server.listCalls(ROUTE_CALLS).slice(2)).toMatchObject([
-      { params: { heading: 270 } },
+      { params: { heading: '270' } },
     ]);
     expect(getLegState(app).guidance).toMatchObject({ route: DETOUR_ROUTE, isOffRoute: false });
   });
 
   test('a failed reroute keeps the old route', async () => {
     const app = await launchOnRoute();
-    app.server.setHandler(ROUTE_CALLS, refuseRouting);
+    app.server.setHandler(ROUTE_CALLS, rejectRouting);
 
     await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
 
@@ -161,7 +161,7 @@ describe('rerouting', () => {
 
   test('a failed reroute is retried', async () => {
     const app = await launchOnRoute();
-    app.server.setHandler(ROUTE_CALLS, refuseRouting);
+    app.server.setHandler(ROUTE_CALLS, rejectRouting);
     await driveThrough(app, ...WRONG_TURN_WAYPOINTS);
     app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR_ROUTE));
 

@@ -2,8 +2,8 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import type { RealtimeClient } from '@/core/realtime/realtimeClient';
-import { createServiceContext } from '@/core/services/createServiceContext';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { AccountService } from '@/features/account/application/accountService';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
@@ -28,15 +28,14 @@ export interface LegState {
 /** Guides along the active leg. Fixes drive it, not timers, so it also runs with the screen off. */
 export interface NavigationService {
   store: StoreApi<LegState>;
-  load: () => Promise<void>;
-  /** Null ends navigation and removes the stored routes. Call it only after `load`. */
+  reset: () => void;
+  /** Null ends navigation and removes the stored routes. */
   setItinerary: (itinerary: Itinerary | null) => void;
   /** Fetches missing and outdated routes without waiting for the backoff. */
   retryRoutes: () => void;
 }
 
-export const [NavigationProvider, useNavigationService] =
-  createServiceContext<NavigationService>('navigation');
+export const useNavigationService = createServiceHook('navigation');
 
 export function useLegState<Selection>(selector: (state: LegState) => Selection): Selection {
   return useStore(useNavigationService().store, selector);
@@ -45,20 +44,20 @@ export function useLegState<Selection>(selector: (state: LegState) => Selection)
 interface Dependencies {
   device: DeviceAdapters;
   api: ApiClient;
-  realtime: RealtimeClient;
+  records: RecordStorage;
   preferences: PreferencesService;
   account: AccountService;
   tracking: TrackingService;
 }
 
 export function createNavigationService(dependencies: Dependencies): NavigationService {
-  const { device, api, realtime, preferences, account, tracking } = dependencies;
+  const { device, api, records, preferences, account, tracking } = dependencies;
   const store = createStore<LegState>(() => ({
     guidance: null,
     isFetchingRoute: false,
     hasFetchFailed: false,
   }));
-  const loader = createRouteLoader(device.storage, api);
+  const loader = createRouteLoader(records, api);
   const voice = createVoiceGuidance(device.speech, preferences);
   let itinerary: Itinerary | null = null;
 
@@ -141,9 +140,6 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
   account.store.subscribe(({ roadClosures }, previous) => {
     if (roadClosures !== previous.roadClosures) fetchNeededRoutes();
   });
-  realtime.store.subscribe(({ status }) => {
-    if (status === 'connected') retryRoutes();
-  });
 
-  return { store, load: loader.routeStore.load, setItinerary, retryRoutes };
+  return { store, reset: () => setItinerary(null), setItinerary, retryRoutes };
 }

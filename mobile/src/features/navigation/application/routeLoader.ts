@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { KeyValueStorage } from '@/core/device/adapters';
+import { fetchRoute } from '@/core/geo/fetchRoute';
 import type { ApiClient } from '@/core/http/apiClient';
-import type { Location, Route } from '@/core/http/generated/types.gen';
-import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
+import type { Location } from '@/core/http/generated/types.gen';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import { hasElapsed } from '@/core/time/hasElapsed';
 
-import { fetchRoute } from '../data/fetchRoute';
+import { ROUTES_RECORD, type StoredRoutes } from '../data/routesRecord';
 import type { Leg } from './itinerary';
 
 const RETRY_DELAY_STEP_MS = 5_000;
@@ -20,10 +20,6 @@ export interface RouteQuery {
   closureKey: string;
 }
 
-interface StoredRoutes extends Partial<Record<Leg, { route: Route; closureKey: string }>> {
-  tripId: string | null;
-}
-
 interface FetchStatus {
   isFetching: boolean;
   /** Consecutive failures. */
@@ -33,7 +29,7 @@ interface FetchStatus {
 
 /** Fetches and stores the routes of one trip. A failed fetch leaves the stored route in place. */
 export interface RouteLoader {
-  routeStore: PersistedStore<StoredRoutes>;
+  routeStore: StoreApi<StoredRoutes>;
   statusStore: StoreApi<Partial<Record<Leg, FetchStatus>>>;
   /** Removes the routes of any other trip, and discards their pending responses. */
   selectTrip: (tripId: string | null) => void;
@@ -45,8 +41,8 @@ export interface RouteLoader {
   isRetryDue: (leg: Leg) => boolean;
 }
 
-export function createRouteLoader(storage: KeyValueStorage, api: ApiClient): RouteLoader {
-  const routeStore = createPersistedStore<StoredRoutes>(storage, 'routes', { tripId: null });
+export function createRouteLoader(records: RecordStorage, api: ApiClient): RouteLoader {
+  const routeStore = records.session.addRecord(ROUTES_RECORD);
   const statusStore: RouteLoader['statusStore'] = createStore(() => ({}));
 
   function selectTrip(tripId: string | null): void {
@@ -72,7 +68,7 @@ export function createRouteLoader(storage: KeyValueStorage, api: ApiClient): Rou
     const route = await fetchRoute(api, from, to, headingDeg).catch(() => null);
     if (tripId !== routeStore.getState().tripId) return;
 
-    if (route) routeStore.setState({ [leg]: { route, closureKey } });
+    if (route) routeStore.setState({ [leg]: { route, closureKey } satisfies StoredRoutes[Leg] });
     setStatus(leg, false, route ? 0 : failureCount + 1);
   }
 

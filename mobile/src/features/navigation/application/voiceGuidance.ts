@@ -25,7 +25,7 @@ export function createVoiceGuidance(
   let latestEffectKey: string | null = null;
 
   async function speakEffect(effect: NavigationEffect, leg: Leg): Promise<void> {
-    const { isVoiceMuted, language } = preferences.store.getState();
+    const { isVoiceMuted, language } = preferences.getValues();
     const effectKey = getEffectKey(effect);
     if (isVoiceMuted || effectKey === latestEffectKey) return;
     latestEffectKey = effectKey;
@@ -42,7 +42,7 @@ export function createVoiceGuidance(
     latestEffectKey = null;
   }
 
-  preferences.store.subscribe(({ isVoiceMuted }) => {
+  preferences.driverStore.subscribe(({ isVoiceMuted }) => {
     if (isVoiceMuted) stopSpeaking();
   });
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Stop } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
-import { SosButton } from '@/features/safety/presentation/SosButton';
 import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
 import { IconButton } from '@/shared/components/IconButton';
 import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
@@ -17,6 +16,7 @@ interface MapControlsProps {
   destination: Stop | null;
   cameraMode: CameraMode;
   onChangeCameraMode: (cameraMode: CameraMode) => void;
+  sosButton: ReactNode;
 }
 
 /** Two controls on each side, since a column of more does not fit a short screen. */
@@ -24,6 +24,7 @@ export function MapControls({
   destination,
   cameraMode,
   onChangeCameraMode,
+  sosButton,
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
@@ -58,7 +59,7 @@ export function MapControls({
             onPress={() => onChangeCameraMode('overview')}
           />
         )}
-        <SosButton />
+        {sosButton}
       </View>
     </View>
   );

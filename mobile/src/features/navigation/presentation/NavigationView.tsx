@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
 import { BottomPanel } from '@/shared/components/BottomPanel';
+import { MapCredit } from '@/shared/components/MapCredit';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import type { Itinerary } from '../application/itinerary';
 import { GuidanceBanner } from './GuidanceBanner';
 import { MapControls } from './MapControls';
-import { MapCredit } from './MapCredit';
 import type { MapLayout } from './mapScene';
 import { NavigationMap } from './NavigationMap';
 import { StatusChips } from './StatusChips';
@@ -26,12 +26,18 @@ interface NavigationViewProps {
   itinerary: Itinerary;
   /** Shown in place of the guidance banner. */
   banner?: ReactNode;
+  sosButton: ReactNode;
   /** The content of the bottom panel. */
   children: ReactNode;
 }
 
 /** A full-screen map under the guidance banner, the map controls and a bottom panel. */
-export function NavigationView({ itinerary, banner, children }: NavigationViewProps): ReactNode {
+export function NavigationView({
+  itinerary,
+  banner,
+  sosButton,
+  children,
+}: NavigationViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [cameraMode, changeCameraMode] = useCameraMode();
@@ -76,6 +82,7 @@ export function NavigationView({ itinerary, banner, children }: NavigationViewPr
           destination={leg && itinerary[leg]}
           cameraMode={cameraMode}
           onChangeCameraMode={changeCameraMode}
+          sosButton={sosButton}
         />
         <MapCredit />
       </View>

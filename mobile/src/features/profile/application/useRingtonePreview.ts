@@ -39,7 +39,7 @@ export function useRingtonePreview(): RingtonePreview {
   }, [playback, soundPlayer, bidding, stop]);
 
   function start(): void {
-    const { ringtone, volume } = preferences.store.getState();
+    const { ringtone, volume } = preferences.getValues();
     setPlayback({ ringtone, volume, timeoutMs: PREVIEW_DURATION_MS });
   }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsPhoneReady } from '@/features/availability/application/useIsPhoneReady';
+import { useIsPhoneReady } from '@/features/phoneCheck/application/useIsPhoneReady';
 import { usePreference } from '@/features/settings/application/preferencesService';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';

@@ -2,13 +2,14 @@ import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FuelCost } from '@/core/money/fuel';
 import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
-import { fuelCostSchema, type FuelCost } from '@/features/settings/domain/fuelCost';
+import { fuelCostSchema } from '@/features/settings/domain/fuelCost';
 import { Button } from '@/shared/components/Button';
 import { useAppForm } from '@/shared/form/useAppForm';
 
-import { FormScreen, type FormOutcome } from './FormScreen';
 import { formatCostPerKm } from './formatCostPerKm';
+import { FormScreen, type FormOutcome } from './FormScreen';
 import { PurposeCard } from './PurposeCard';
 
 export function FuelCostScreen(): ReactNode {

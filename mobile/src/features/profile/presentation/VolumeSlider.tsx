@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/core/i18n/formatters';
 import { sizes, spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
-import { usePhoneChecks } from '@/features/availability/application/usePhoneChecks';
+import { usePhoneChecks } from '@/features/phoneCheck/application/usePhoneChecks';
 import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getFormatters } from '@/core/i18n/formatters';
-import { estimateFuelCostLkr } from '@/features/earnings/domain/fuel';
-import type { FuelCost } from '@/features/settings/domain/fuelCost';
+import { estimateFuelCostLkr, type FuelCost } from '@/core/money/fuel';
 
 /** "Rs. 12 per km" */
 export function formatCostPerKm(t: TFunction, fuelCost: FuelCost): string {

@@ -1,61 +1,59 @@
-import { useStore } from 'zustand';
+import type { z } from 'zod';
+import { useStore, type StoreApi } from 'zustand';
 
-import type { KeyValueStorage, Ringtone } from '@/core/device/adapters';
-import type { Language } from '@/core/http/generated/types.gen';
 import { getDeviceLanguage, i18n } from '@/core/i18n/i18n';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore, type PersistedStore } from '@/core/storage/createPersistedStore';
-import type { Appearance } from '@/core/theme/ThemeProvider';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 
-import type { FuelCost } from '../domain/fuelCost';
+import { DRIVER_PREFERENCES_RECORD, PHONE_PREFERENCES_RECORD } from '../data/preferencesRecords';
 
-export interface EmergencyContact {
-  name: string;
-  phone: string;
-}
+type PhonePreferences = z.output<typeof PHONE_PREFERENCES_RECORD.schema>;
+type DriverPreferences = z.output<typeof DRIVER_PREFERENCES_RECORD.schema>;
 
-/** The settings that stay on the phone. */
-export interface Preferences {
-  ringtone: Ringtone;
-  /** From 0 to 1. */
-  volume: number;
-  /** Null follows the phone's language. */
-  language: Language | null;
-  appearance: Appearance;
-  isVoiceMuted: boolean;
-  fuelCost: FuelCost | null;
-  emergencyContact: EmergencyContact | null;
-}
+export type Preferences = PhonePreferences & DriverPreferences;
+export type EmergencyContact = NonNullable<Preferences['emergencyContact']>;
 
-const DEFAULT_PREFERENCES: Preferences = {
-  ringtone: 'horn',
-  volume: 1,
-  language: null,
-  appearance: 'system',
-  isVoiceMuted: false,
-  fuelCost: null,
-  emergencyContact: null,
-};
-
+/** The settings that the server never gets. */
 export interface PreferencesService {
-  store: PersistedStore<Preferences>;
+  phoneStore: StoreApi<PhonePreferences>;
+  driverStore: StoreApi<DriverPreferences>;
+  getValues: () => Preferences;
   update: (changes: Partial<Preferences>) => void;
 }
 
-export const [PreferencesProvider, usePreferences] =
-  createServiceContext<PreferencesService>('preferences');
+export const usePreferences = createServiceHook('preferences');
 
 export function usePreference<Key extends keyof Preferences>(key: Key): Preferences[Key] {
-  return useStore(usePreferences().store, (preferences) => preferences[key]);
+  const { phoneStore, driverStore, getValues } = usePreferences();
+  const selectValue = (): Preferences[Key] => getValues()[key];
+  // Either store may hold `key`.
+  useStore(phoneStore, selectValue);
+  return useStore(driverStore, selectValue);
 }
 
-export function createPreferencesService(storage: KeyValueStorage): PreferencesService {
-  const store = createPersistedStore(storage, 'preferences', DEFAULT_PREFERENCES);
+export function createPreferencesService({
+  records,
+}: {
+  records: RecordStorage;
+}): PreferencesService {
+  const phoneStore = records.phone.addRecord(PHONE_PREFERENCES_RECORD);
+  const driverStore = records.driver.addRecord(DRIVER_PREFERENCES_RECORD);
 
-  store.subscribe((preferences) => {
+  function getValues(): Preferences {
+    return { ...phoneStore.getState(), ...driverStore.getState() };
+  }
+
+  function update(changes: Partial<Preferences>): void {
+    const values = { ...getValues(), ...changes };
+    // Each schema keeps only its own fields.
+    phoneStore.setState(PHONE_PREFERENCES_RECORD.schema.parse(values));
+    driverStore.setState(DRIVER_PREFERENCES_RECORD.schema.parse(values));
+  }
+
+  phoneStore.subscribe((preferences) => {
     const language = preferences.language ?? getDeviceLanguage();
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
 
-  return { store, update: (changes) => void store.setState(changes) };
+  return { phoneStore, driverStore, getValues, update };
 }

@@ -13,7 +13,7 @@ test.each([
 });
 
 test.each(['', 'km', '0', '4.9', '101', '-25', '.5', '20-25', '2.5.5'])(
-  'the fuel economy "%s" is refused',
+  'the fuel economy "%s" is rejected',
   (text) => {
     expect(kmPerLitre.safeParse(text).success).toBe(false);
   },
@@ -29,6 +29,6 @@ test.each([
   expect(pricePerLitreLkr.parse(text)).toBe(expected);
 });
 
-test.each(['', '99', '2,001', '-311'])('the petrol price "%s" is refused', (text) => {
+test.each(['', '99', '2,001', '-311'])('the petrol price "%s" is rejected', (text) => {
   expect(pricePerLitreLkr.safeParse(text).success).toBe(false);
 });

@@ -17,5 +17,3 @@ export const fuelCostSchema = z.object({
   kmPerLitre: createTextSchema((text) => parseQuantity(text, 5, 100), 'fuel.invalidKmPerLitre'),
   pricePerLitreLkr: createTextSchema((text) => parseQuantity(text, 100, 2000), 'fuel.invalidPrice'),
 });
-
-export type FuelCost = z.output<typeof fuelCostSchema>;

@@ -44,7 +44,7 @@ async function createSimulation() {
       uploads = [];
       const sendItem = (item) =>
         new Promise((resolve, reject) => uploads.push({ item, resolve, reject }));
-      queue = createSyncQueue(createFakeStorage(rows), sendItem);
+      queue = createSyncQueue({ device: { storage: createFakeStorage(rows) }, sendItem });
       return queue.open('driver');
     },
   };

@@ -16,7 +16,7 @@ function buildCommand(tripId, action) {
 
 async function openQueue(driverId = 'driver', storage = createFakeStorage()) {
   const sendItem = jest.fn(async () => undefined);
-  const queue = createSyncQueue(storage, sendItem);
+  const queue = createSyncQueue({ device: { storage }, sendItem });
   await queue.open(driverId);
   return { queue, sendItem, storage, getEntries: () => queue.store.getState().entries };
 }
@@ -38,11 +38,11 @@ test('trip pings are stored in rows of at most 40', async () => {
   expect(getEntries().map((entry) => entry.pings.length)).toEqual([40, 40, 20]);
 });
 
-test("a permanent refusal drops that trip's later commands and sends the rest", async () => {
+test("a permanent error drops that trip's later commands and sends the rest", async () => {
   const { queue, sendItem } = await openQueue();
   sendItem.mockRejectedValueOnce(new ApiError(409, { code: 'invalid_transition', message: '' }));
-  await queue.enqueueCommand(buildCommand('refused', 'start'));
-  await queue.enqueueCommand(buildCommand('refused', 'complete'));
+  await queue.enqueueCommand(buildCommand('rejected', 'start'));
+  await queue.enqueueCommand(buildCommand('rejected', 'complete'));
   await queue.enqueueCommand(buildCommand('next', 'arrive'));
 
   await queue.flush();
@@ -110,4 +110,15 @@ test('the next write also stores an entry whose write failed', async () => {
 
   const { getEntries } = await openQueue('driver', storage);
   expect(getEntries()).toHaveLength(2);
+});
+
+test('entries load in the order of their sequence, whatever the order of the keys', async () => {
+  const { queue, storage } = await openQueue();
+  await queue.enqueueCommand(buildCommand('trip', 'start'));
+  await queue.enqueueCommand(buildCommand('trip', 'complete'));
+  storage.getAllKeys.mockResolvedValue((await storage.getAllKeys()).reverse());
+
+  const { getEntries } = await openQueue('driver', storage);
+
+  expect(getEntries().map(({ command }) => command.action)).toEqual(['start', 'complete']);
 });

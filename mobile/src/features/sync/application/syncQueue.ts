@@ -1,11 +1,12 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { KeyValueStorage } from '@/core/device/adapters';
+import type { DeviceAdapters } from '@/core/device/adapters';
+import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import { REQUEST_TIMEOUT_MS } from '@/core/http/apiClient';
-import { isPermanentRefusal, type ApiError } from '@/core/http/apiError';
+import { isPermanentError, type ApiError } from '@/core/http/apiError';
 import type { Ping, Trip, TripCommand } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createEmitter, type Subscribe } from '@/core/services/createEmitter';
 import { hasElapsed } from '@/core/time/hasElapsed';
 import { showToast } from '@/core/toast/toastStore';
 
@@ -13,27 +14,24 @@ import { createQueueStorage, type QueueStorage } from '../data/queueStorage';
 import type { SendQueueItem } from '../data/queueTransport';
 import { appendCommand, appendPing, isCommandOfTrip, type QueueEntry } from '../domain/queueEntry';
 
-export interface CommandRefusal {
-  command: TripCommand;
-  error: ApiError;
-}
-
 /** Pings and trip commands that the server has not acknowledged, in order and on disk. */
 export interface SyncQueue {
   store: StoreApi<{ entries: QueueEntry[] }>;
   /** Loads the driver's queue. Does nothing if it is already open. */
   open: (driverId: string) => Promise<void>;
   /** Stops sending. The stored entries stay for the driver's next session. */
-  close: () => void;
+  reset: () => void;
   clear: () => Promise<void>;
   enqueuePing: (ping: Ping) => Promise<void>;
   enqueueCommand: (command: TripCommand) => Promise<void>;
   /** Sends entries until the queue is empty or one cannot be delivered. */
   flush: () => Promise<void>;
-  /** Reports the server's trip just before the acknowledged command leaves the queue. */
-  onCommandAccepted: Subscribe<Trip>;
-  /** Reports a refusal after the trip's commands have left the queue. */
-  onCommandRefused: Subscribe<CommandRefusal>;
+  events: Emitter<{
+    /** Carries the server's trip, just before the acknowledged command leaves the queue. */
+    commandAccepted: (trip: Trip) => void;
+    /** Emitted after the trip's commands have left the queue. */
+    commandRejected: (command: TripCommand, error: ApiError) => void;
+  }>;
 }
 
 interface Upload {
@@ -42,10 +40,15 @@ interface Upload {
   startedAt: number;
 }
 
-export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueItem): SyncQueue {
+interface Dependencies {
+  device: DeviceAdapters;
+  diagnostics: Diagnostics;
+  sendItem: SendQueueItem;
+}
+
+export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies): SyncQueue {
   const store = createStore<{ entries: QueueEntry[] }>(() => ({ entries: [] }));
-  const acceptances = createEmitter<Trip>();
-  const refusals = createEmitter<CommandRefusal>();
+  const events: SyncQueue['events'] = createNanoEvents();
   let ownerId: string | null = null;
   let queueStorage: QueueStorage | null = null;
   let currentUpload: Upload | null = null;
@@ -53,14 +56,14 @@ export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueIte
   async function open(driverId: string): Promise<void> {
     if (queueStorage) return;
     ownerId = driverId;
-    const driverStorage = createQueueStorage(storage, driverId);
+    const driverStorage = createQueueStorage(device.storage, driverId, diagnostics);
     const entries = await driverStorage.readEntries();
     if (ownerId !== driverId || queueStorage) return;
     queueStorage = driverStorage;
     store.setState({ entries });
   }
 
-  function close(): void {
+  function reset(): void {
     ownerId = null;
     queueStorage = null;
     currentUpload = null;
@@ -81,15 +84,15 @@ export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueIte
   }
 
   function acceptEntry(acceptedEntry: QueueEntry, trip: Trip | undefined): Promise<void> {
-    if (trip) acceptances.emit(trip);
+    if (trip) events.emit('commandAccepted', trip);
     return removeEntries((entry) => entry === acceptedEntry);
   }
 
-  async function dropEntry(refusedEntry: QueueEntry, error: ApiError): Promise<void> {
-    if (refusedEntry.kind === 'pings') return removeEntries((entry) => entry === refusedEntry);
-    const { command } = refusedEntry;
+  async function dropEntry(rejectedEntry: QueueEntry, error: ApiError): Promise<void> {
+    if (rejectedEntry.kind === 'pings') return removeEntries((entry) => entry === rejectedEntry);
+    const { command } = rejectedEntry;
     await removeEntries((entry) => isCommandOfTrip(entry, command.tripId));
-    refusals.emit({ command, error });
+    events.emit('commandRejected', command, error);
   }
 
   /** Uploads the first entry, and reports whether that removed it from the queue. */
@@ -106,7 +109,7 @@ export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueIte
     currentUpload = null;
 
     if (result.status === 'fulfilled') await acceptEntry(entry, result.value);
-    else if (isPermanentRefusal(result.reason)) await dropEntry(entry, result.reason);
+    else if (isPermanentError(result.reason)) await dropEntry(entry, result.reason);
     else return false;
     return true;
   }
@@ -118,13 +121,12 @@ export function createSyncQueue(storage: KeyValueStorage, sendItem: SendQueueIte
   return {
     store,
     open,
-    close,
+    reset,
     clear: () => updateEntries(() => []),
     enqueuePing: (ping) =>
       updateEntries((entries) => appendPing(entries, ping, currentUpload?.entry)),
     enqueueCommand: (command) => updateEntries((entries) => appendCommand(entries, command)),
     flush,
-    onCommandAccepted: acceptances.subscribe,
-    onCommandRefused: refusals.subscribe,
+    events,
   };
 }

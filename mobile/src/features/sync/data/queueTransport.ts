@@ -1,10 +1,7 @@
-import { z } from 'zod';
-
-import type { AppLifecycle } from '@/core/device/adapters';
+import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import { createNetworkError } from '@/core/http/apiError';
-import type { Trip } from '@/core/http/generated/types.gen';
-import { zTrip } from '@/core/http/generated/zod.gen';
+import type { Trip, TripCommand } from '@/core/http/generated/types.gen';
 import type { RealtimeClient } from '@/core/realtime/realtimeClient';
 
 import type { QueueItem } from '../domain/queueEntry';
@@ -12,14 +9,13 @@ import type { QueueItem } from '../domain/queueEntry';
 /** Resolves on the server's acknowledgement, with the trip if the item is a command. */
 export type SendQueueItem = (item: QueueItem) => Promise<Trip | undefined>;
 
-// A carrier's top-up page also answers with a success status, but with a body.
-const emptyBodySchema = z.literal('');
+interface Dependencies {
+  device: DeviceAdapters;
+  api: ApiClient;
+  realtime: RealtimeClient;
+}
 
-export function createQueueTransport(
-  api: ApiClient,
-  realtime: RealtimeClient,
-  appLifecycle: AppLifecycle,
-): SendQueueItem {
+export function createQueueTransport({ device, api, realtime }: Dependencies): SendQueueItem {
   async function sendOverSocket(item: QueueItem): Promise<Trip | undefined> {
     const acknowledgement =
       item.kind === 'pings'
@@ -28,13 +24,28 @@ export function createQueueTransport(
     return acknowledgement.trip;
   }
 
-  async function sendOverHttp(item: QueueItem): Promise<Trip | undefined> {
-    if (item.kind === 'command') {
-      const { tripId, action, ...data } = item.command;
-      return api.request(zTrip, { method: 'POST', url: `/trips/${tripId}/${action}`, data });
+  function postCommand({
+    tripId,
+    action,
+    reason = 'other',
+    ...body
+  }: TripCommand): Promise<{ data: Trip }> {
+    const path = { id: tripId };
+    switch (action) {
+      case 'arrive':
+        return api.arriveAtPickup({ path, body });
+      case 'start':
+        return api.startTrip({ path, body });
+      case 'complete':
+        return api.completeTrip({ path, body });
+      case 'cancel':
+        return api.cancelTrip({ path, body: { ...body, reason } });
     }
-    const data = { pings: item.pings };
-    await api.request(emptyBodySchema, { method: 'POST', url: '/pings', data });
+  }
+
+  async function sendOverHttp(item: QueueItem): Promise<Trip | undefined> {
+    if (item.kind === 'command') return (await postCommand(item.command)).data;
+    await api.recordPings({ body: { pings: item.pings } });
     return undefined;
   }
 
@@ -42,6 +53,8 @@ export function createQueueTransport(
   return async (item) => {
     if (!api.hasToken()) throw createNetworkError('The session token is not loaded.');
     const isConnected = realtime.store.getState().status === 'connected';
-    return isConnected && appLifecycle.isForeground() ? sendOverSocket(item) : sendOverHttp(item);
+    return isConnected && device.appLifecycle.isForeground()
+      ? sendOverSocket(item)
+      : sendOverHttp(item);
   };
 }

@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
+
 import type { DeviceAdapters, Unsubscribe } from '@/core/device/adapters';
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { LocationFix } from '@/core/geo/locationFix';
 import { i18n } from '@/core/i18n/i18n';
-import { createSerialRunner } from '@/core/services/createSerialRunner';
 
 /** Switches the phone's two sources of fixes. Each call is idempotent. */
 export interface LocationUpdates {
@@ -15,7 +16,7 @@ export function createLocationUpdates(
   diagnostics: Diagnostics,
   handleForegroundFix: (fix: LocationFix) => void,
 ): LocationUpdates {
-  const runSerially = createSerialRunner();
+  const runSerially = pLimit(1);
   let stopWatching: Unsubscribe | null = null;
   /** Null at launch, when the service of the previous process may still be registered. */
   let isServiceRunning: boolean | null = null;
@@ -30,7 +31,7 @@ export function createLocationUpdates(
   }
 
   async function startService(): Promise<void> {
-    // Android refuses to start a foreground service from the background.
+    // Android forbids starting a foreground service from the background.
     if (isServiceRunning || !appLifecycle.isForeground()) return;
     await location.startBackgroundUpdates({
       title: i18n.t('events.tracking.title'),

@@ -24,7 +24,7 @@ test('a batch of background fixes is uploaded in time order', async () => {
   const { services, server } = await launchApp({ serverState: { trip: buildTrip() } });
   const fixes = [0, -10_000, -5_000].map((ageMs) => buildFix(PICKUP, { at: Date.now() + ageMs }));
 
-  await services.connection.handleBackgroundFixes(fixes);
+  await services.handleBackgroundFixes(fixes);
 
   expect(listPings(server).map((ping) => ping.at)).toEqual([-10_000, -5_000, 0].map(getTimeAfter));
 });

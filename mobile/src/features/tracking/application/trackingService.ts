@@ -1,11 +1,11 @@
+import pTimeout from 'p-timeout';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { DeviceAdapters, DeviceStatus } from '@/core/device/adapters';
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { LocationFix } from '@/core/geo/locationFix';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { rejectAfterTimeout } from '@/core/time/rejectAfterTimeout';
+import { createServiceHook } from '@/core/services/servicesContext';
 import type { ServerClock } from '@/core/time/serverClock';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
 
@@ -24,6 +24,7 @@ export interface TrackingState {
 
 export interface TrackingService {
   store: StoreApi<TrackingState>;
+  reset: () => void;
   setMode: (mode: TrackingMode) => void;
   /** Takes fixes timed by the phone's clock, and resolves once their pings are stored. */
   recordFixes: (fixes: LocationFix[]) => Promise<void>;
@@ -33,7 +34,7 @@ export interface TrackingService {
   refreshDeviceStatus: () => Promise<DeviceStatus>;
 }
 
-export const [TrackingProvider, useTracking] = createServiceContext<TrackingService>('tracking');
+export const useTracking = createServiceHook('tracking');
 
 /** Renders the caller on every fix. Call it in the smallest component that shows the position. */
 export function useLocationFix(): LocationFix | null {
@@ -109,7 +110,9 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
   async function getCurrentFix(): Promise<LocationFix> {
     const newestFix = store.getState().fix;
     if (newestFix && isCurrent(newestFix.at)) return newestFix;
-    const fix = await rejectAfterTimeout(device.location.getCurrentFix(), LOCATE_TIMEOUT_MS);
+    const fix = await pTimeout(device.location.getCurrentFix(), {
+      milliseconds: LOCATE_TIMEOUT_MS,
+    });
     await recordFix(fix);
     return fix;
   }
@@ -121,5 +124,10 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     return deviceStatus;
   }
 
-  return { store, setMode, recordFixes, getCurrentFix, refreshDeviceStatus };
+  function reset(): void {
+    lastPingAt = 0;
+    setMode({ kind: 'stopped' });
+  }
+
+  return { store, reset, setMode, recordFixes, getCurrentFix, refreshDeviceStatus };
 }

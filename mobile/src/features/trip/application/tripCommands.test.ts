@@ -1,4 +1,4 @@
-import { refuseWith } from '@test/FakeServer';
+import { rejectWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildFix, buildTrip, getTimeAfter, moveNorth, PICKUP } from '@test/records';
 
@@ -23,7 +23,7 @@ test('a repeated arrival sends one command', async () => {
   expect(server.listCalls(/arrive$/)).toHaveLength(1);
 });
 
-test('a start 400 m from the pickup is refused without signal, with the distance', async () => {
+test('a start 400 m from the pickup is rejected without signal, with the distance', async () => {
   const { server, phone, trip } = await launchOnTrip('arrived');
   server.setReachable(false);
   phone.sendFix(buildFix(moveNorth(PICKUP, 400)));
@@ -32,17 +32,17 @@ test('a start 400 m from the pickup is refused without signal, with the distance
 
   expect(trip.store.getState()).toMatchObject({
     currentTrip: { state: 'arrived' },
-    refusal: { code: 'too_far_from_pickup', details: { distanceM: 400 } },
+    commandError: { code: 'too_far_from_pickup', details: { distanceM: 400 } },
   });
 });
 
-test('a no-show before 5 minutes is refused', async () => {
+test('a no-show before 5 minutes is rejected', async () => {
   const { trip } = await launchOnTrip('to_pickup');
   trip.sendCommand('arrive');
 
   trip.sendCommand('cancel', 'passenger_no_show');
 
-  expect(trip.store.getState().refusal.code).toBe('no_show_too_early');
+  expect(trip.store.getState().commandError.code).toBe('no_show_too_early');
 });
 
 test('after an arrival from afar the wait starts with the first ping at the pickup', async () => {
@@ -127,10 +127,10 @@ test("a queued start prevails over the passenger's later cancellation", async ()
   expect(trip.store.getState().currentTrip).toMatchObject({ state: 'completed', netLkr: 450 });
 });
 
-test('a no-show that the server refuses puts the trip back with the reason', async () => {
+test('a no-show that the server rejects puts the trip back with the reason', async () => {
   const { server, trip } = await launchOnTrip('arrived');
   trip.applyTrip(server.updateTrip({ waitStartedAt: getTimeAfter(-NO_SHOW_WAIT_MS) }));
-  server.setHandler(/cancel$/, () => refuseWith(422, 'no_show_too_early'));
+  server.setHandler(/cancel$/, () => rejectWith(422, 'no_show_too_early'));
 
   trip.sendCommand('cancel', 'passenger_no_show');
   await flushPromises();
@@ -138,6 +138,6 @@ test('a no-show that the server refuses puts the trip back with the reason', asy
   expect(server.listCalls(/cancel$/)).toHaveLength(1);
   expect(trip.store.getState()).toMatchObject({
     currentTrip: { state: 'arrived' },
-    refusal: { code: 'no_show_too_early' },
+    commandError: { code: 'no_show_too_early' },
   });
 });

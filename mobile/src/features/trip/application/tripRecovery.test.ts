@@ -1,4 +1,4 @@
-import { refuseWith, replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, getToastMessage, launchApp } from '@test/launchApp';
 import { buildFix, buildTrip, getTimeAfter, PICKUP } from '@test/records';
 
@@ -15,7 +15,7 @@ async function launchAtPickupWithoutSignal() {
 /** Drives a trip without signal and dismisses its summary, then learns of its cancellation. */
 async function driveCancelledTrip() {
   const { server, trip } = await launchAtPickupWithoutSignal();
-  server.setHandler(COMMANDS, () => refuseWith(409, 'invalid_transition'));
+  server.setHandler(COMMANDS, () => rejectWith(409, 'invalid_transition'));
   trip.sendCommand('start');
   trip.sendCommand('complete');
   trip.dismissEndedTrip();
@@ -33,7 +33,7 @@ test('a driven trip that had been cancelled comes back on screen as cancelled', 
   expect(trip.store.getState().currentTrip).toMatchObject({ cancelledBy: 'passenger' });
 });
 
-test("an earlier trip's refusal is a toast during the next trip", async () => {
+test("an earlier trip's rejected command is a toast during the next trip", async () => {
   const { server, trip } = await driveCancelledTrip();
   server.trip = buildTrip();
   trip.applyTrip(server.trip);
@@ -44,20 +44,20 @@ test("an earlier trip's refusal is a toast during the next trip", async () => {
   expect(getToastMessage()).toMatch(/previous hire/);
 });
 
-test('a refusal does not carry over to the next trip', async () => {
+test('a command error does not carry over to the next trip', async () => {
   const { server, trip } = await launchAtPickupWithoutSignal();
   trip.sendCommand('cancel', 'passenger_no_show');
   trip.applyTrip(server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger' }));
 
   trip.applyTrip(buildTrip());
 
-  expect(trip.store.getState().refusal).toBeNull();
+  expect(trip.store.getState().commandError).toBeNull();
 });
 
 test('a trip that the server no longer has leaves the screen', async () => {
   const { server, trip } = await launchAtPickupWithoutSignal();
   server.trip = undefined;
-  server.setHandler(/\/trips\//, () => refuseWith(404, 'not_found'));
+  server.setHandler(/\/trips\//, () => rejectWith(404, 'not_found'));
 
   server.setReachable(true);
   await flushPromises();

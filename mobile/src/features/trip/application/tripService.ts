@@ -11,26 +11,20 @@ import type {
   TripAction,
   TripCommand,
 } from '@/core/http/generated/types.gen';
-import { zTrip } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { createServiceContext } from '@/core/services/createServiceContext';
-import { createPersistedStore } from '@/core/storage/createPersistedStore';
+import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
-import type { CommandRefusal, SyncQueue } from '@/features/sync/application/syncQueue';
+import type { SyncQueue } from '@/features/sync/application/syncQueue';
 import { isCommandOfTrip } from '@/features/sync/domain/queueEntry';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
+import { TRIPS_RECORD } from '../data/tripsRecord';
 import { applyQueue } from '../domain/applyQueue';
 import { mergeTrip } from '../domain/mergeTrip';
 import { checkCommand, clampCommandTime, isActionAllowed, isTripActive } from '../domain/tripRules';
 import { announceTripChange } from './announceTripChange';
-
-interface StoredTrips {
-  /** The latest trips as the server confirmed them, newest first. */
-  confirmedTrips: Trip[];
-  currentTripId: string | null;
-}
 
 /** What the driver sees: the confirmed trips with the queued commands applied. */
 export interface TripsState {
@@ -39,13 +33,12 @@ export interface TripsState {
   /** The active trip, or the ended one whose summary the driver has not dismissed. */
   currentTrip: Trip | null;
   unsyncedTripIds: string[];
-  /** Why the app or the server refused the current trip's latest command. */
-  refusal: ApiError | null;
+  /** Why the app or the server rejected the current trip's latest command. */
+  commandError: ApiError | null;
 }
 
 export interface TripService {
   store: StoreApi<TripsState>;
-  load: () => Promise<void>;
   reset: () => void;
   getActiveTrip: () => Trip | undefined;
   applyTrip: (trip: Trip) => void;
@@ -56,27 +49,25 @@ export interface TripService {
   dismissEndedTrip: () => void;
 }
 
-export const [TripProvider, useTrip] = createServiceContext<TripService>('trip');
+export const useTrip = createServiceHook('trip');
 
 interface Dependencies {
   device: DeviceAdapters;
   api: ApiClient;
+  records: RecordStorage;
   clock: ServerClock;
   syncQueue: SyncQueue;
   tracking: TrackingService;
 }
 
 export function createTripService(dependencies: Dependencies): TripService {
-  const { device, api, clock, syncQueue, tracking } = dependencies;
-  const storedTrips = createPersistedStore<StoredTrips>(device.storage, 'trips', {
-    confirmedTrips: [],
-    currentTripId: null,
-  });
+  const { device, api, records, clock, syncQueue, tracking } = dependencies;
+  const storedTrips = records.session.addRecord(TRIPS_RECORD);
   const store = createStore<TripsState>(() => ({
     trips: [],
     currentTrip: null,
     unsyncedTripIds: [],
-    refusal: null,
+    commandError: null,
   }));
 
   function deriveState(): void {
@@ -92,11 +83,11 @@ export function createTripService(dependencies: Dependencies): TripService {
     store.setState((state) =>
       replaceEqualDeep(state, { ...state, trips, currentTrip, unsyncedTripIds }),
     );
-    if (currentTrip && currentTrip.id !== currentTripId) setCurrentTrip(currentTrip.id);
   }
 
   function setCurrentTrip(currentTripId: string | null): void {
-    store.setState({ refusal: null });
+    if (currentTripId === storedTrips.getState().currentTripId) return;
+    store.setState({ commandError: null });
     storedTrips.setState({ currentTripId });
   }
 
@@ -113,13 +104,15 @@ export function createTripService(dependencies: Dependencies): TripService {
     storedTrips.setState(({ confirmedTrips }) => ({
       confirmedTrips: mergeTrip(confirmedTrips, confirmedTrip),
     }));
+    const activeTrip = getActiveTrip();
+    if (activeTrip) setCurrentTrip(activeTrip.id);
     const trip = findTrip(confirmedTrip.id);
     if (trip) announceTripChange(device, previousTrip, trip);
   }
 
   async function refetchTrip(tripId: string): Promise<void> {
     try {
-      applyTrip(await api.request(zTrip, { url: `/trips/${tripId}` }));
+      applyTrip((await api.getTrip({ path: { id: tripId } })).data);
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) throw error;
       // A server that was restored from a backup lacks the trip, so no command could ever end it.
@@ -149,28 +142,29 @@ export function createTripService(dependencies: Dependencies): TripService {
       location: fix ? { lat: fix.lat, lng: fix.lng } : undefined,
       reason,
     };
-    const refusal = checkCommand(trip, command);
-    store.setState({ refusal });
-    if (!refusal) void syncQueue.enqueueCommand(command).then(syncQueue.flush);
+    const commandError = checkCommand(trip, command);
+    store.setState({ commandError });
+    if (!commandError) void syncQueue.enqueueCommand(command).then(syncQueue.flush);
   }
 
-  /** Shows the reason on the active trip, or else the way in which the refused trip really ended. */
-  function showRefusal({ command, error }: CommandRefusal): void {
+  /** Shows the reason on the active trip, or else the way in which the rejected trip really ended. */
+  function showCommandError({ tripId }: TripCommand, error: ApiError): void {
     const activeTrip = getActiveTrip();
-    if (!activeTrip) setCurrentTrip(command.tripId);
-    else if (activeTrip.id === command.tripId) store.setState({ refusal: error });
-    else showToast(i18n.t('events.previousTripRefused'), 'error');
+    if (activeTrip && activeTrip.id !== tripId) {
+      return showToast(i18n.t('events.previousTripRejected'), 'error');
+    }
+    setCurrentTrip(tripId);
+    if (activeTrip) store.setState({ commandError: error });
   }
 
   storedTrips.subscribe(deriveState);
   syncQueue.store.subscribe(deriveState);
-  syncQueue.onCommandAccepted(applyTrip);
-  syncQueue.onCommandRefused(showRefusal);
+  syncQueue.events.on('commandAccepted', applyTrip);
+  syncQueue.events.on('commandRejected', showCommandError);
 
   return {
     store,
-    load: storedTrips.load,
-    reset: storedTrips.reset,
+    reset: () => store.setState({ commandError: null }),
     getActiveTrip,
     applyTrip,
     applySnapshot,

@@ -1,7 +1,7 @@
 import type { Location, Trip, TripCommand } from '@/core/http/generated/types.gen';
+import { splitFare } from '@/core/money/commission';
 import type { QueueEntry } from '@/features/sync/domain/queueEntry';
 
-import { splitFare } from './commission';
 import { isActionAllowed, isNearPickup } from './tripRules';
 
 function startWaitIfNear(trip: Trip, location: Location | undefined, at: string): Trip {
@@ -9,13 +9,15 @@ function startWaitIfNear(trip: Trip, location: Location | undefined, at: string)
   return location && isNearPickup(trip, location) ? { ...trip, waitStartedAt: at } : trip;
 }
 
-/** A start that precedes the passenger's or operator's cancellation prevails over it. */
-function undoLaterCancellation(trip: Trip, startedAt: string): Trip {
+/** A start or a completion that precedes the passenger's or operator's cancellation prevails. */
+function undoLaterCancellation(trip: Trip, { action, at }: TripCommand): Trip {
   const { cancelled, ...timestamps } = trip.timestamps;
-  const isCancelledLater = cancelled !== undefined && Date.parse(startedAt) < Date.parse(cancelled);
-  if (!isCancelledLater || timestamps.started || trip.cancelledBy === 'driver') return trip;
+  const isCancelledLater = cancelled !== undefined && Date.parse(at) < Date.parse(cancelled);
+  if (!isCancelledLater || trip.cancelledBy === 'driver') return trip;
+  if (action !== 'start' && action !== 'complete') return trip;
+  const state = timestamps.started ? 'in_progress' : 'arrived';
   const fareSplit = splitFare(trip.fareLkr, trip.commissionRate);
-  return { ...trip, ...fareSplit, state: 'arrived', cancelledBy: undefined, timestamps };
+  return { ...trip, ...fareSplit, state, cancelledBy: undefined, timestamps };
 }
 
 function applyTransition(trip: Trip, { action, at, location, reason }: TripCommand): Trip {
@@ -57,7 +59,7 @@ function applyEntry(trip: Trip, entry: QueueEntry): Trip {
   }
   const { command } = entry;
   if (command.tripId !== trip.id) return trip;
-  const baseTrip = command.action === 'start' ? undoLaterCancellation(trip, command.at) : trip;
+  const baseTrip = undoLaterCancellation(trip, command);
   return isActionAllowed(baseTrip, command.action) ? applyTransition(baseTrip, command) : trip;
 }
 

@@ -66,7 +66,7 @@ function checkNoShowWait(trip: Trip, { at }: TripCommand): ApiError | null {
   return new ApiError(422, { code: 'no_show_too_early', message });
 }
 
-/** Returns the refusal that the server would give, so that the rules also hold without signal. */
+/** Returns the error that the server would give, so that the rules also hold without signal. */
 export function checkCommand(trip: Trip, command: TripCommand): ApiError | null {
   if (command.action === 'start') return checkPickupDistance(trip, command.location);
   if (command.reason !== 'passenger_no_show') return null;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { NavigationView } from '@/features/navigation/presentation/NavigationView';
+import { SosButton } from '@/features/safety/presentation/SosButton';
 
 import { getItinerary } from '../application/getItinerary';
 import { useTrip } from '../application/tripService';
@@ -26,7 +27,7 @@ function ActiveTripView({ trip }: { trip: Trip }): ReactNode {
   const winBanner = useIsWinShown(trip) ? <WinBanner trip={trip} /> : undefined;
 
   return (
-    <NavigationView itinerary={itinerary} banner={winBanner}>
+    <NavigationView itinerary={itinerary} banner={winBanner} sosButton={<SosButton />}>
       <TripPanel trip={trip} leg={itinerary.activeLeg} />
     </NavigationView>
   );

@@ -14,8 +14,8 @@ import { useTrip } from '../application/tripService';
 import { ACTIVE_STATES } from '../domain/tripRules';
 import { CancelSheet } from './CancelSheet';
 import { CashRow } from './CashRow';
+import { CommandErrorBanner } from './CommandErrorBanner';
 import { PanelScrollView } from './PanelScrollView';
-import { RefusalBanner } from './RefusalBanner';
 import { SegmentBar } from './SegmentBar';
 import { TripAction } from './TripAction';
 import { TripPassengerRow } from './TripPassengerRow';
@@ -31,7 +31,7 @@ interface TripPanelProps {
 export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
   const { t } = useTranslation();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-  const refusal = useStore(useTrip().store, (state) => state.refusal);
+  const commandError = useStore(useTrip().store, (state) => state.commandError);
   const isGuarded = useTapGuard(`${trip.state} ${leg}`);
   const step = ACTIVE_STATES.indexOf(trip.state) + 1;
   const stepCount = ACTIVE_STATES.length;
@@ -58,9 +58,9 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
         segmentCount={stepCount}
         color="primary"
       />
-      {/* A new key resets the scroll offset, which brings the refusal into view. */}
-      <PanelScrollView key={refusal?.message}>
-        {refusal && <RefusalBanner trip={trip} refusal={refusal} />}
+      {/* A new key resets the scroll offset, which brings the error into view. */}
+      <PanelScrollView key={commandError?.message}>
+        {commandError && <CommandErrorBanner trip={trip} error={commandError} />}
         {leg && <LegSummary leg={leg} destination={trip[leg]} trailing={cancelButton} />}
         {leg === 'pickup' && <TripPassengerRow trip={trip} />}
         {leg === 'dropoff' && <CashRow fareLkr={trip.fareLkr} />}

@@ -1,6 +1,0 @@
-import type { FuelCost } from '@/features/settings/domain/fuelCost';
-
-/** Returns whole rupees. For a trip, `distanceKm` includes the drive to the pickup. */
-export function estimateFuelCostLkr(distanceKm: number, fuelCost: FuelCost): number {
-  return Math.round((distanceKm / fuelCost.kmPerLitre) * fuelCost.pricePerLitreLkr);
-}

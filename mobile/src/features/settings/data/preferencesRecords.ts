@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const PHONE_PREFERENCES_RECORD = {
+  name: 'preferences',
+  version: 2,
+  schema: z.object({
+    ringtone: z.enum(['horn', 'bell', 'siren']).default('horn'),
+    /** From 0 to 1. */
+    volume: z.number().default(1),
+    /** Null selects the phone's language. */
+    language: z.enum(['en', 'ta', 'si']).nullable().default(null),
+    appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  }),
+  // Version 1 also held the driver's preferences, which the shell's splitPreferences moves.
+  migrate: (state: unknown): unknown => state,
+};
+
+export const DRIVER_PREFERENCES_RECORD = {
+  name: 'preferences',
+  version: 1,
+  schema: z.object({
+    isVoiceMuted: z.boolean().default(false),
+    fuelCost: z
+      .object({ kmPerLitre: z.number(), pricePerLitreLkr: z.number() })
+      .nullable()
+      .default(null),
+    emergencyContact: z.object({ name: z.string(), phone: z.string() }).nullable().default(null),
+  }),
+};

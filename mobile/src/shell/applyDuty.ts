@@ -1,0 +1,21 @@
+import type { TrackingMode } from '@/features/tracking/domain/pingSchedule';
+import { getItinerary } from '@/features/trip/application/getItinerary';
+
+import type { Services } from './services';
+
+function getTrackingMode({ account, availability, trip }: Services): TrackingMode {
+  const activeTrip = trip.getActiveTrip();
+  if (activeTrip) return { kind: 'trip', tripId: activeTrip.id };
+  if (availability.store.getState().status === 'online') return { kind: 'idle' };
+  const status = account.store.getState().driver?.status;
+  return { kind: status === 'approved' || status === 'blocked' ? 'off_duty' : 'stopped' };
+}
+
+/** Sets tracking, navigation and alerts to match the driver: off duty, idle or on a trip. */
+export function applyDuty(services: Services): void {
+  const activeTrip = services.trip.getActiveTrip();
+  const trackingMode = getTrackingMode(services);
+  services.tracking.setMode(trackingMode);
+  services.navigation.setItinerary(activeTrip ? getItinerary(activeTrip) : null);
+  services.bidding.setAcceptingRequests(trackingMode.kind === 'idle');
+}

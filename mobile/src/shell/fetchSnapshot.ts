@@ -1,0 +1,24 @@
+import { listOpenBids } from '@/features/bidding/domain/biddingState';
+
+import type { ConnectedServices } from './services';
+import { openDriverStorage } from './session';
+
+/** Fetches GET /me and applies it, which makes up for every event that the socket missed. */
+export async function fetchSnapshot(services: ConnectedServices): Promise<void> {
+  const { api, auth, clock, account, syncQueue, trip, bidding } = services;
+  const session = auth.store.getState();
+  const bidsBeforeFetch = listOpenBids(bidding.store.getState());
+  const startedAt = performance.now();
+
+  const { data: snapshot } = await api.getMe();
+  clock.calibrate(snapshot.serverTime, performance.now() - startedAt);
+  if (auth.store.getState() !== session) return;
+  if (snapshot.driver) await openDriverStorage(services, snapshot.driver.id);
+  if (auth.store.getState() !== session) return;
+
+  account.applySnapshot(snapshot);
+  bidding.applySnapshot(snapshot, bidsBeforeFetch);
+  await trip.applySnapshot(snapshot);
+  // After a sign-in, the snapshot's driver ID is what opens the queue.
+  void syncQueue.flush();
+}

@@ -1,0 +1,61 @@
+import { applyDuty } from './applyDuty';
+import { applyServerEvent } from './applyServerEvent';
+import type { Services } from './services';
+import { endSession, openDriverStorage, startSession } from './session';
+
+const POLL_INTERVAL_MS = 5_000;
+
+export function subscribeToSession(services: Services): void {
+  const { diagnostics, auth, account } = services;
+  auth.events.on('signedIn', (token) => startSession(services, token));
+  auth.events.on('signedOut', () => endSession(services));
+  // A driver who registers gets an ID without a new snapshot.
+  account.store.subscribe(({ driver }) => {
+    if (driver) openDriverStorage(services, driver.id).catch(diagnostics.reportError);
+  });
+}
+
+export function subscribeToDuty(services: Services): void {
+  for (const { store } of [services.account, services.availability, services.trip]) {
+    store.subscribe(() => applyDuty(services));
+  }
+}
+
+export function subscribeToServer(services: Services): void {
+  const { api, realtime, auth, syncQueue, navigation, earnings, connection } = services;
+  realtime.events.on('serverEvent', (event) => applyServerEvent(services, event));
+  realtime.events.on('unauthorized', auth.expireSession);
+  realtime.store.subscribe(({ status }) => {
+    if (status !== 'connected') return;
+    connection.requestResync();
+    navigation.retryRoutes();
+    earnings.refetchStaleQueries();
+  });
+  api.events.on('errorResponse', ({ status }) => {
+    if (status === 401) auth.expireSession();
+    // Each of these shows that the app's state is behind the server's.
+    if (status === 403 || status === 409) void connection.resync();
+  });
+  syncQueue.events.on('commandRejected', connection.requestResync);
+}
+
+export function subscribeToDevice(services: Services): void {
+  const { device, diagnostics, realtime, tracking, earnings, bidding, connection } = services;
+
+  function refreshDeviceStatus(): void {
+    tracking.refreshDeviceStatus().catch(diagnostics.reportError);
+  }
+
+  device.alertChannel.onMessage(bidding.applyRequest);
+  device.network.onChange(realtime.restart);
+  device.appLifecycle.onChange(() => {
+    refreshDeviceStatus();
+    if (!device.appLifecycle.isForeground()) return;
+    connection.requestResync();
+    earnings.refetchStaleQueries();
+  });
+  // Android reports no event when GPS is switched off from the quick settings.
+  refreshDeviceStatus();
+  setInterval(refreshDeviceStatus, POLL_INTERVAL_MS);
+  setInterval(connection.retryPendingWork, POLL_INTERVAL_MS);
+}

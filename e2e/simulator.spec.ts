@@ -61,7 +61,7 @@ test('the next stop is the drop-off after a start without signal', async ({
   await app.open(driver);
   await expect(page.getByRole('button', { name: t('trip.start') })).toBeVisible();
   await phone.setConditions({ isNetworkCut: true });
-  await phone.teleport(trip.pickup);
+  await phone.setLocation(trip.pickup);
 
   await tripScreen.pressButton(t('trip.start'));
 

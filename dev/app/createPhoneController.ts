@@ -36,7 +36,7 @@ export function createPhoneController(phone: FakePhone, services: Services): Pho
     output,
     trips: services.trip.store,
     getToken,
-    teleport: (location) => vehicle.teleport(location),
+    setLocation: (location) => vehicle.setLocation(location),
     driveTo: async (destination) => vehicle.driveAlong(await findPath(destination)),
     takeWrongTurn,
     stopDriving: () => vehicle.stopDriving(),

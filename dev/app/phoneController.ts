@@ -10,7 +10,7 @@ import type { PhoneConditions, PhoneState } from './fakes/phoneState';
 export interface PhoneController extends PhoneState {
   /** The app's own trips, which are ahead of the server's while the network is cut. */
   trips: StoreApi<TripsState>;
-  teleport: (location: Location) => void;
+  setLocation: (location: Location) => void;
   /** Starts driving by road at the `speedKmh` condition. Routing needs a signed-in driver. */
   driveTo: (destination: Location) => Promise<void>;
   /** Starts driving, and leaves the road route to `destination` at the first opportunity. */

@@ -41,13 +41,13 @@ export class EarningsScreens {
 
   async startTrip({ pickup }: Trip): Promise<void> {
     const tripScreen = new TripScreen(this.page, this.t);
-    await new TestPhone(this.page).teleport(pickup);
+    await new TestPhone(this.page).setLocation(pickup);
     await tripScreen.pressButton(this.t('trip.arrive'));
     await tripScreen.pressButton(this.t('trip.start'));
   }
 
   async completeTrip({ dropoff }: Trip): Promise<void> {
-    await new TestPhone(this.page).teleport(dropoff);
+    await new TestPhone(this.page).setLocation(dropoff);
     await new TripScreen(this.page, this.t).slideToComplete();
     await expect(this.page.getByRole('button', { name: this.t('common.done') })).toBeEnabled();
   }

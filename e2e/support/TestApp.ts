@@ -30,11 +30,11 @@ export class TestApp {
 
   /** Opens the app with a stored session, for a launch that cannot connect. */
   openWithoutWaiting(driver: TestDriver, conditions?: Partial<PhoneConditions>): Promise<void> {
-    return this.launch({ location: driver.location, ...conditions }, driver.token);
+    return this.launchApp({ location: driver.location, ...conditions }, driver.token);
   }
 
   openSignedOut(conditions?: Partial<PhoneConditions>): Promise<void> {
-    return this.launch(conditions);
+    return this.launchApp(conditions);
   }
 
   /** Kills and relaunches the app. Its storage and the phone's conditions remain. */
@@ -48,7 +48,7 @@ export class TestApp {
     await this.page.evaluate((changes) => window.fakePhone.setPreferences(changes), preferences);
   }
 
-  private async launch(conditions?: Partial<PhoneConditions>, token?: string): Promise<void> {
+  private async launchApp(conditions?: Partial<PhoneConditions>, token?: string): Promise<void> {
     const options = {
       ...this.options,
       token,

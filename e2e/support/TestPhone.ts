@@ -15,8 +15,8 @@ export class TestPhone {
     );
   }
 
-  teleport(location: Location): Promise<void> {
-    return this.page.evaluate((to) => window.fakePhone.teleport(to), location);
+  setLocation(location: Location): Promise<void> {
+    return this.page.evaluate((to) => window.fakePhone.setLocation(to), location);
   }
 
   /** Resolves when the drive starts. */

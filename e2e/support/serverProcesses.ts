@@ -39,12 +39,12 @@ async function startServerProcess(
     );
   });
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     server.kill();
     await exited;
   }
 
-  return { url: `http://127.0.0.1:${port}`, stop };
+  return { url: `http://127.0.0.1:${port}`, stop: stopServer };
 }
 
 export function startValhalla(port: string): Promise<ServerProcess> {

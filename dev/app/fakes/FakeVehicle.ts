@@ -21,7 +21,7 @@ export class FakeVehicle {
 
   constructor(private readonly phone: PhoneState) {
     setInterval(() => {
-      this.advance();
+      this.advanceAlongPath();
       this.emitFix();
     }, FIX_INTERVAL_MS);
   }
@@ -52,7 +52,7 @@ export class FakeVehicle {
     });
   }
 
-  teleport(location: Location): void {
+  setLocation(location: Location): void {
     this.stopDriving();
     this.phone.conditions.setState({ location });
     this.emitFix();
@@ -68,7 +68,7 @@ export class FakeVehicle {
     this.phone.output.setState({ isDriving: false });
   }
 
-  private advance(): void {
+  private advanceAlongPath(): void {
     if (!this.drive) return;
     const speedMps = this.phone.conditions.getState().speedKmh / KMH_PER_MPS;
     const lengthM = ruler.lineDistance(this.drive.path);

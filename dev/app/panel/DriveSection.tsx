@@ -38,8 +38,11 @@ export function DriveSection(): ReactNode {
           action={nextStop && (() => phone.takeWrongTurn(nextStop))}
         />
         <ActionButton label="Stop" action={isDriving && phone.stopDriving} />
-        <ActionButton label="Jump to stop" action={nextStop && (() => phone.teleport(nextStop))} />
-        <ActionButton label="To town" action={() => phone.teleport(TOWN_CENTER)} />
+        <ActionButton
+          label="Jump to stop"
+          action={nextStop && (() => phone.setLocation(nextStop))}
+        />
+        <ActionButton label="To town" action={() => phone.setLocation(TOWN_CENTER)} />
       </ButtonGroup>
       <ConditionChoice
         label="Speed, km/h"

@@ -18,6 +18,10 @@ linters:
     generated: lax
     presets:
       - std-error-handling
+    rules:
+      # DiscardResponse closes the body, which the linter cannot see from another package.
+      - linters: [bodyclose]
+        source: 'DiscardResponse\('
 formatters:
   enable:
     - gofmt

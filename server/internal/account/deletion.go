@@ -40,7 +40,7 @@ func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error 
 
 // DeleteExpiredPhoneHashes deletes the hashes that DeleteAccount stored over 90 days ago.
 func (s *Service) DeleteExpiredPhoneHashes(ctx context.Context) error {
-	return s.queries.DeleteExpiredPhoneHashes(ctx, s.clock.Now())
+	return s.queries.DeleteExpiredPhoneHashes(ctx, s.Clock.Now())
 }
 
 func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driver db.Driver) error {
@@ -56,7 +56,7 @@ func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driv
 	if err := queries.DeleteDriverLocation(ctx, driver.ID); err != nil {
 		return fmt.Errorf("delete driver location: %w", err)
 	}
-	return queries.AnonymiseDriver(ctx, db.AnonymiseDriverParams{ID: driver.ID, Now: s.clock.Now()})
+	return queries.AnonymiseDriver(ctx, db.AnonymiseDriverParams{ID: driver.ID, Now: s.Clock.Now()})
 }
 
 // flagBlockOrDebt lets the operator recognise a driver who registers again to evade either.
@@ -65,14 +65,14 @@ func (s *Service) flagBlockOrDebt(ctx context.Context, queries *db.Queries, driv
 	if err != nil {
 		return err
 	}
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	hasDebt := totals.CommissionLkr > totals.PaidLkr
 	isBlocked := driver.Status == api.DriverStatusBlocked && (driver.BlockedUntil == nil || driver.BlockedUntil.After(now))
 	if !hasDebt && !isBlocked {
 		return nil
 	}
 	return queries.UpsertFlaggedPhoneHash(ctx, db.UpsertFlaggedPhoneHashParams{
-		PhoneHash: s.auth.HashPhone(driver.Phone),
+		PhoneHash: s.Auth.HashPhone(driver.Phone),
 		ExpiresAt: now.Add(phoneHashRetention),
 	})
 }

@@ -29,7 +29,7 @@ func (s *Service) ReadPhoto(ctx context.Context, driverID uuid.UUID) ([]byte, er
 	if driver.PhotoID == nil {
 		return nil, errPhotoNotFound
 	}
-	content, err := s.photos.ReadPhoto(*driver.PhotoID)
+	content, err := s.Photos.ReadPhoto(*driver.PhotoID)
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, errPhotoNotFound
 	}
@@ -44,7 +44,7 @@ func (s *Service) DeleteOrphanedPhotos(ctx context.Context) error {
 	}
 	var errs []error
 	for _, photoID := range photoIDs {
-		err := s.photos.DeletePhoto(photoID)
+		err := s.Photos.DeletePhoto(photoID)
 		if err == nil {
 			err = s.queries.DeleteOrphanedPhoto(ctx, photoID)
 		}
@@ -61,7 +61,7 @@ func (s *Service) tryDeleteOrphanedPhotos(ctx context.Context) {
 }
 
 func (s *Service) convertUpload(ctx context.Context, upload api.PhotoFile) (*convertedPhoto, error) {
-	content, err := s.photos.ConvertUpload(ctx, upload)
+	content, err := s.Photos.ConvertUpload(ctx, upload)
 	if err != nil {
 		return nil, err
 	}

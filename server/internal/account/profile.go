@@ -70,7 +70,7 @@ func (s *Service) changeDriver(
 	ctx context.Context, driverID uuid.UUID, photo *convertedPhoto, change func(*db.Queries) error,
 ) (api.Driver, error) {
 	var driver api.Driver
-	err := s.dispatch.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) (err error) {
+	err := s.Dispatch.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) (err error) {
 		if err := change(queries); err != nil {
 			return err
 		}
@@ -78,12 +78,12 @@ func (s *Service) changeDriver(
 		if err != nil || photo == nil {
 			return err
 		}
-		return s.photos.WritePhoto(photo.id, photo.content)
+		return s.Photos.WritePhoto(photo.id, photo.content)
 	})
 	if err != nil {
 		return api.Driver{}, err
 	}
-	s.publisher.Publish(driver.ID, events.DriverUpdate, driver)
+	s.Publisher.Publish(driver.ID, events.DriverUpdate, driver)
 	s.tryDeleteOrphanedPhotos(ctx)
 	return driver, nil
 }

@@ -35,8 +35,8 @@ func (s *Service) RegisterDriver(ctx context.Context, accountID uuid.UUID, form 
 		if err := queries.InsertDriverLocation(ctx, accountID); err != nil {
 			return err
 		}
-		params.ID, params.Phone, params.PhoneHash = accountID, account.Phone, s.auth.HashPhone(account.Phone)
-		params.PhotoID, params.Now = &photo.id, s.clock.Now()
+		params.ID, params.Phone, params.PhoneHash = accountID, account.Phone, s.Auth.HashPhone(account.Phone)
+		params.PhotoID, params.Now = &photo.id, s.Clock.Now()
 		return queries.UpsertRegistration(ctx, params)
 	})
 }

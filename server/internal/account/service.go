@@ -26,12 +26,8 @@ type Dependencies struct {
 
 // Service is safe for concurrent use.
 type Service struct {
-	queries   *db.Queries
-	clock     clock.Clock
-	publisher events.Publisher
-	auth      *auth.Service
-	dispatch  *dispatch.Service
-	photos    *photo.Store
+	Dependencies
+	queries *db.Queries
 	// vehicleTypes caches api.VehicleType by driver ID. An approved registration never changes.
 	vehicleTypes sync.Map
 }
@@ -39,11 +35,7 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		queries:   db.New(dependencies.Pool),
-		clock:     dependencies.Clock,
-		publisher: dependencies.Publisher,
-		auth:      dependencies.Auth,
-		dispatch:  dependencies.Dispatch,
-		photos:    dependencies.Photos,
+		Dependencies: dependencies,
+		queries:      db.New(dependencies.Pool),
 	}
 }

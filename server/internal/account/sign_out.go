@@ -21,9 +21,9 @@ func (s *Service) SignOut(ctx context.Context, accountID uuid.UUID) error {
 func (s *Service) endSession(
 	ctx context.Context, accountID uuid.UUID, deleteSession func(context.Context, *db.Queries) error,
 ) error {
-	err := s.dispatch.RunWithDriverOffline(ctx, accountID, deleteSession)
+	err := s.Dispatch.RunWithDriverOffline(ctx, accountID, deleteSession)
 	if apperror.GetCode(err) != api.ErrorCodeTripActive {
-		s.auth.EvictSession(accountID)
+		s.Auth.EvictSession(accountID)
 	}
 	return err
 }

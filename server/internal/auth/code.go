@@ -51,7 +51,7 @@ func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAdd
 	if body.Language != nil {
 		language = *body.Language
 	}
-	if err := s.sender.Send(ctx, number, sms.FormatCodeMessage(language, code)); err != nil {
+	if err := s.Sender.Send(ctx, number, sms.FormatCodeMessage(language, code)); err != nil {
 		apiErr := apperror.New(api.ErrorCodeSmsUnavailable, "the SMS gateway did not accept the message")
 		return api.SentCode{}, errors.Join(apiErr, err, s.queries.DeleteCodeSend(ctx, sendID))
 	}
@@ -60,12 +60,12 @@ func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAdd
 	err = s.queries.ReplaceCode(ctx, db.ReplaceCodeParams{
 		PhoneHash: s.HashPhone(number),
 		CodeHash:  s.hashCode(number, code),
-		ExpiresAt: s.clock.Now().Add(codeLifetime),
+		ExpiresAt: s.Clock.Now().Add(codeLifetime),
 	})
 	if err != nil {
 		return api.SentCode{}, fmt.Errorf("store code: %w", err)
 	}
-	return api.SentCode{ResendAfterSeconds: int(s.limits.ResendInterval.Seconds())}, nil
+	return api.SentCode{ResendAfterSeconds: int(s.Limits.ResendInterval.Seconds())}, nil
 }
 
 // VerifyCode exchanges a code for a session.
@@ -82,7 +82,7 @@ func (s *Service) VerifyCode(ctx context.Context, body api.VerifyCodeBody) (api.
 
 // DeleteExpiredCodes deletes expired codes, and the sends that no limit counts any more.
 func (s *Service) DeleteExpiredCodes(ctx context.Context) error {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	return errors.Join(s.queries.DeleteExpiredCodes(ctx, now), s.queries.DeleteOldCodeSends(ctx, now.Add(-day)))
 }
 
@@ -91,9 +91,9 @@ func (s *Service) consumeCode(ctx context.Context, number, code string) error {
 	phoneHash := s.HashPhone(number)
 	// A mismatch is returned after the transaction, because its failed attempt has to commit.
 	var mismatchErr error
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		queries := s.queries.WithTx(tx)
-		stored, err := queries.LockUnexpiredCode(ctx, db.LockUnexpiredCodeParams{PhoneHash: phoneHash, Now: s.clock.Now()})
+		stored, err := queries.LockUnexpiredCode(ctx, db.LockUnexpiredCodeParams{PhoneHash: phoneHash, Now: s.Clock.Now()})
 		switch {
 		case errors.Is(err, pgx.ErrNoRows):
 			return apperror.NewForField(api.ErrorCodeCodeExpired, "code", "phone has no unexpired code; request a new one")

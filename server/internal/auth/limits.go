@@ -50,13 +50,13 @@ func (s *Service) reserveSend(ctx context.Context, phoneHash, addressHash []byte
 	s.reservationMutex.Lock()
 	defer s.reservationMutex.Unlock()
 
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	delay, err := s.getRetryDelay(ctx, now, []sendLimit{
-		{maxCount: 1, window: s.limits.ResendInterval, phoneHash: phoneHash},
-		{maxCount: s.limits.PerNumberPerHour, window: time.Hour, phoneHash: phoneHash},
-		{maxCount: s.limits.PerNumberPerDay, window: day, phoneHash: phoneHash},
-		{maxCount: s.limits.PerAddressPerHour, window: time.Hour, addressHash: addressHash},
-		{maxCount: s.limits.TotalPerDay, window: day},
+		{maxCount: 1, window: s.Limits.ResendInterval, phoneHash: phoneHash},
+		{maxCount: s.Limits.PerNumberPerHour, window: time.Hour, phoneHash: phoneHash},
+		{maxCount: s.Limits.PerNumberPerDay, window: day, phoneHash: phoneHash},
+		{maxCount: s.Limits.PerAddressPerHour, window: time.Hour, addressHash: addressHash},
+		{maxCount: s.Limits.TotalPerDay, window: day},
 	})
 	if err != nil {
 		return 0, err

@@ -32,14 +32,9 @@ type Dependencies struct {
 
 // Service is safe for concurrent use. It caches sessions, so one process may use a database.
 type Service struct {
-	pool         *pgxpool.Pool
-	queries      *db.Queries
-	clock        clock.Clock
-	sender       sms.Sender
-	disconnector Disconnector
-	secret       []byte
-	limits       Limits
-	sessions     *sessionCache
+	Dependencies
+	queries  *db.Queries
+	sessions *sessionCache
 	// reservationMutex makes checking the limits and recording a send atomic. Unlike a database
 	// lock, it occupies no pooled connection while a flood of requests waits.
 	reservationMutex sync.Mutex
@@ -48,13 +43,8 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		pool:         dependencies.Pool,
+		Dependencies: dependencies,
 		queries:      db.New(dependencies.Pool),
-		clock:        dependencies.Clock,
-		sender:       dependencies.Sender,
-		disconnector: dependencies.Disconnector,
-		secret:       []byte(dependencies.Secret),
-		limits:       dependencies.Limits,
 		sessions:     newSessionCache(),
 	}
 }
@@ -66,7 +56,7 @@ func (s *Service) HashPhone(number string) []byte {
 
 // computeHash is keyed because codes, phone numbers and addresses are few enough to enumerate.
 func (s *Service) computeHash(purpose, value string) []byte {
-	mac := hmac.New(sha256.New, s.secret)
+	mac := hmac.New(sha256.New, []byte(s.Secret))
 	mac.Write([]byte(purpose + ":" + value))
 	return mac.Sum(nil)
 }

@@ -17,7 +17,7 @@ import (
 // CreateSession signs in the owner of a verified number and revokes the previous session. The
 // token has no expiry, which would sign a driver out in the middle of a trip.
 func (s *Service) CreateSession(ctx context.Context, number string) (api.Session, error) {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	accountID, err := s.queries.UpsertAccount(ctx, db.UpsertAccountParams{Phone: number, CreatedAt: now})
 	if err != nil {
 		return api.Session{}, fmt.Errorf("store account: %w", err)
@@ -27,7 +27,7 @@ func (s *Service) CreateSession(ctx context.Context, number string) (api.Session
 		return api.Session{}, fmt.Errorf("read registration: %w", err)
 	}
 	claims := jwt.RegisteredClaims{Subject: accountID.String(), IssuedAt: jwt.NewNumericDate(now), ID: rand.Text()}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(s.Secret))
 	if err != nil {
 		return api.Session{}, fmt.Errorf("sign token: %w", err)
 	}
@@ -65,12 +65,12 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (uuid.UUI
 // change to the account's sessions row, also a failed one, whose commit may have succeeded.
 func (s *Service) EvictSession(accountID uuid.UUID) {
 	s.sessions.evictAccount(accountID)
-	s.disconnector.DisconnectDriver(accountID)
+	s.Disconnector.DisconnectDriver(accountID)
 }
 
 func (s *Service) parseToken(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return s.secret, nil }
+	getKey := func(*jwt.Token) (any, error) { return []byte(s.Secret), nil }
 	_, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
 	if err != nil {
 		return uuid.Nil, err

@@ -43,7 +43,7 @@ func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, err
 			return apperror.New(api.ErrorCodeBidClosed, "bid status is %s, not open", row.Bid.Status)
 		}
 
-		if trip, err = tx.insertTrip(ctx, row, s.settings.GetSettings().CommissionRate); err != nil {
+		if trip, err = tx.insertTrip(ctx, row, s.Settings.GetSettings().CommissionRate); err != nil {
 			return err
 		}
 		// Events are published in the order queued, so the winner is told before the other recipients.

@@ -57,7 +57,7 @@ func (s *Service) UnblockDriver(ctx context.Context, driverID uuid.UUID) (api.Dr
 
 // ExpireBlocks removes every timed block that has ended.
 func (s *Service) ExpireBlocks(ctx context.Context) error {
-	driverIDs, err := s.queries.ListDriverIDsWithExpiredBlock(ctx, s.clock.Now())
+	driverIDs, err := s.queries.ListDriverIDsWithExpiredBlock(ctx, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("list expired blocks: %w", err)
 	}

@@ -26,12 +26,12 @@ func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (ro
 
 	routingCtx, cancel := context.WithTimeout(ctx, routingTimeout)
 	defer cancel()
-	route, err := s.routing.ComputeRoute(routingCtx, routing.Query{From: pickup, To: dropoff, VehicleType: body.VehicleType})
+	route, err := s.Routing.ComputeRoute(routingCtx, routing.Query{From: pickup, To: dropoff, VehicleType: body.VehicleType})
 	if err == nil {
 		return route, false
 	}
 
-	s.logger.WarnContext(ctx, "routing failed; using the straight line",
+	s.Logger.WarnContext(ctx, "routing failed; using the straight line",
 		"ride_request_id", body.ID, "code", apperror.GetCode(err))
 	distanceKm := estimateRoadKm(pickup, dropoff)
 	return api.Route{

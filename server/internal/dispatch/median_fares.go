@@ -18,7 +18,7 @@ const (
 // RefreshMedianFares recomputes the in-memory table from which new requests take medianFareLkr.
 func (s *Service) RefreshMedianFares(ctx context.Context) error {
 	rows, err := s.queries.ListMedianFares(ctx, db.ListMedianFaresParams{
-		Since:          s.clock.Now().Add(-medianFarePeriod),
+		Since:          s.Clock.Now().Add(-medianFarePeriod),
 		MinTripCount:   medianFareMinTripCount,
 		MinDriverCount: medianFareMinDriverCount,
 	})

@@ -16,7 +16,7 @@ const (
 // DeleteExpiredPings deletes the pings older than pingRetention, in batches that stay within the
 // statement timeout.
 func (s *Service) DeleteExpiredPings(ctx context.Context) error {
-	params := db.DeletePingsBeforeParams{Cutoff: s.clock.Now().Add(-pingRetention), RowLimit: pingDeleteBatchSize}
+	params := db.DeletePingsBeforeParams{Cutoff: s.Clock.Now().Add(-pingRetention), RowLimit: pingDeleteBatchSize}
 	for {
 		rowCount, err := s.queries.DeletePingsBefore(ctx, params)
 		if err != nil {

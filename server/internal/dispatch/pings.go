@@ -22,7 +22,7 @@ const maxClockSkew = 15 * time.Minute
 // RecordPings updates the driver's last location and adds each ping of one of the driver's trips to
 // that trip's track. Other pings are not stored. Invalid and repeated pings are skipped.
 func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	pings = slices.DeleteFunc(slices.Clone(pings), func(ping api.Ping) bool { return !isValidPing(ping, now) })
 	if len(pings) == 0 {
 		return nil

@@ -18,12 +18,12 @@ const presenceTimeout = 60 * time.Second
 
 // RecordPacket notes that the driver's phone is reachable. Transports call it for every packet.
 func (s *Service) RecordPacket(driverID uuid.UUID) {
-	s.presence.recordPacket(driverID, s.clock.Now())
+	s.presence.recordPacket(driverID, s.Clock.Now())
 }
 
 // ExpirePresence sets offline each idle driver whose last packet is older than presenceTimeout.
 func (s *Service) ExpirePresence(ctx context.Context) error {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	s.presence.deleteExpiredEntries(now)
 	driverIDs, err := s.queries.ListIdleDriverIDs(ctx)
 	if err != nil {

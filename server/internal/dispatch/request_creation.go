@@ -85,7 +85,7 @@ func (s *Service) prepareRequest(ctx context.Context, body api.CreateRequestBody
 		return db.InsertRequestParams{}, err
 	}
 	route, isApproximate := s.planRoute(ctx, body)
-	fare := pricing.SuggestFare(s.settings.GetSettings(), body.VehicleType, route.DistanceKm)
+	fare := pricing.SuggestFare(s.Settings.GetSettings(), body.VehicleType, route.DistanceKm)
 	return db.InsertRequestParams{
 		ID:                 body.ID,
 		VehicleType:        body.VehicleType,
@@ -136,7 +136,7 @@ func (s *Service) sendRequest(ctx context.Context, request api.RideRequest, sele
 	undelivered := db.MarkRecipientsUndeliveredParams{RequestID: request.ID}
 	for driverID, pickupDistanceKm := range selected {
 		request.PickupDistanceKm = &pickupDistanceKm
-		if !s.publisher.Publish(driverID, events.RequestNew, request) {
+		if !s.Publisher.Publish(driverID, events.RequestNew, request) {
 			undelivered.DriverIds = append(undelivered.DriverIds, driverID)
 		}
 	}

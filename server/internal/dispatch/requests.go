@@ -20,7 +20,7 @@ import (
 // active.
 func (s *Service) GetRequest(ctx context.Context, requestID uuid.UUID) (api.RequestDetail, error) {
 	var detail api.RequestDetail
-	err := db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) error {
+	err := db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) error {
 		request, err := queries.GetRequest(ctx, requestID)
 		if err != nil {
 			return wrapLookupError(err, "request", requestID)
@@ -88,7 +88,7 @@ func (s *Service) CancelRequest(ctx context.Context, requestID uuid.UUID) error 
 
 // ExpireRequests closes every open request that has reached its deadline, and expires its bids.
 func (s *Service) ExpireRequests(ctx context.Context) error {
-	requestIDs, err := s.queries.ListOverdueRequestIDs(ctx, s.clock.Now())
+	requestIDs, err := s.queries.ListOverdueRequestIDs(ctx, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("list overdue requests: %w", err)
 	}

@@ -28,13 +28,8 @@ type Dependencies struct {
 
 // Service is safe for concurrent use. Presence is held in memory, so one process runs one Service.
 type Service struct {
-	pool        *pgxpool.Pool
+	Dependencies
 	queries     *db.Queries
-	clock       clock.Clock
-	publisher   events.Publisher
-	settings    *settings.Service
-	routing     *routing.Service
-	logger      *slog.Logger
 	presence    *presence
 	medianFares atomic.Pointer[[]db.ListMedianFaresRow]
 	// connectionLimiter gives the writes for one driver one pooled connection. Otherwise retries that
@@ -45,13 +40,8 @@ type Service struct {
 // NewService returns a Service that gives every online driver a full presence timeout from now.
 func NewService(dependencies Dependencies) *Service {
 	service := &Service{
-		pool:              dependencies.Pool,
+		Dependencies:      dependencies,
 		queries:           db.New(dependencies.Pool),
-		clock:             dependencies.Clock,
-		publisher:         dependencies.Publisher,
-		settings:          dependencies.Settings,
-		routing:           dependencies.Routing,
-		logger:            dependencies.Logger,
 		presence:          newPresence(dependencies.Clock.Now()),
 		connectionLimiter: ratelimit.NewConcurrencyLimiter(1),
 	}

@@ -16,18 +16,18 @@ import (
 // GetSnapshot returns the state from which the app resyncs. Driver is nil before registration. A
 // bid that wins during the call appears either as the open bid or as the active trip.
 func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snapshot, error) {
-	roadClosures, err := s.routing.ListRoadClosures(ctx)
+	roadClosures, err := s.Routing.ListRoadClosures(ctx)
 	if err != nil {
 		return api.Snapshot{}, err
 	}
 	snapshot := api.Snapshot{
 		OpenBids:     []api.Bid{},
 		BidRequests:  []api.RideRequest{},
-		Settings:     s.settings.GetSettings(),
+		Settings:     s.Settings.GetSettings(),
 		RoadClosures: roadClosures,
 	}
-	err = db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) error {
-		snapshot.ServerTime = s.clock.Now()
+	err = db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) error {
+		snapshot.ServerTime = s.Clock.Now()
 		return addDriverState(ctx, queries, driverID, &snapshot)
 	})
 	return snapshot, err

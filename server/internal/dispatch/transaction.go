@@ -98,7 +98,7 @@ func (s *Service) RunAccountTransaction(ctx context.Context, accountID uuid.UUID
 
 // runTransaction runs operation, commits, then publishes the queued events.
 func (s *Service) runTransaction(ctx context.Context, operation func(*transaction) error) error {
-	databaseTx, err := s.pool.Begin(ctx)
+	databaseTx, err := s.Pool.Begin(ctx)
 	if err != nil {
 		return fmt.Errorf("begin transaction: %w", err)
 	}
@@ -115,7 +115,7 @@ func (s *Service) runTransaction(ctx context.Context, operation func(*transactio
 		return fmt.Errorf("commit transaction: %w", err)
 	}
 	for _, event := range tx.events {
-		s.publisher.Publish(event.driverID, event.name, event.payload)
+		s.Publisher.Publish(event.driverID, event.name, event.payload)
 	}
 	return nil
 }
@@ -124,6 +124,6 @@ func (s *Service) takeDispatchLock(ctx context.Context, tx *transaction, mode lo
 	if _, err := tx.databaseTx.Exec(ctx, string(mode), lockKey); err != nil {
 		return fmt.Errorf("take dispatch lock: %w", err)
 	}
-	tx.now = s.clock.Now()
+	tx.now = s.Clock.Now()
 	return nil
 }

@@ -22,7 +22,7 @@ func (s *Service) completeTrip(ctx context.Context, driverID uuid.UUID, command 
 	if startedTrip.StartedAt == nil {
 		return api.Trip{}, newTripTransitionError(command.Action, startedTrip.State)
 	}
-	completedAt := clampTripTime(command.At, &startedTrip, s.clock.Now())
+	completedAt := clampTripTime(command.At, &startedTrip, s.Clock.Now())
 	toPickup, toDropoff, err := s.measureLegs(ctx, startedTrip, completedAt)
 	if err != nil {
 		return api.Trip{}, err

@@ -21,7 +21,7 @@ var errDriverNotFound = apperror.New(api.ErrorCodeNotFound, "driver does not exi
 func (s *Service) GetCommissionBalance(ctx context.Context, driverID uuid.UUID) (api.CommissionBalance, error) {
 	var totals db.GetCommissionTotalsRow
 	var rows []db.Payment
-	err := db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) (err error) {
+	err := db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) (err error) {
 		if totals, err = queries.GetCommissionTotals(ctx, driverID); err != nil {
 			return err
 		}
@@ -48,11 +48,11 @@ func (s *Service) GetCommissionBalance(ctx context.Context, driverID uuid.UUID) 
 
 // RecordPayment stores a payment. Repeating the same call returns the stored payment.
 func (s *Service) RecordPayment(ctx context.Context, driverID uuid.UUID, body api.RecordPaymentBody) (api.Payment, error) {
-	row, err := db.New(s.pool).UpsertPayment(ctx, db.UpsertPaymentParams{
+	row, err := db.New(s.Pool).UpsertPayment(ctx, db.UpsertPaymentParams{
 		ID:        body.ID,
 		DriverID:  driverID,
 		AmountLkr: body.AmountLkr,
-		CreatedAt: s.clock.Now(),
+		CreatedAt: s.Clock.Now(),
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Payment{}, errDriverNotFound

@@ -23,18 +23,17 @@ type Dependencies struct {
 
 // Service is safe for concurrent use.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
+	Dependencies
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{pool: dependencies.Pool, clock: dependencies.Clock}
+	return &Service{Dependencies: dependencies}
 }
 
 // GetEarnings returns the totals of the current period and one page of its trips.
 func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params api.GetEarningsParams) (api.Earnings, error) {
-	period, err := getPeriod(params.Range, s.clock.Now())
+	period, err := getPeriod(params.Range, s.Clock.Now())
 	if err != nil {
 		return api.Earnings{}, err
 	}
@@ -43,7 +42,7 @@ func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params ap
 		return api.Earnings{}, err
 	}
 	var earnings api.Earnings
-	err = db.ReadSnapshot(ctx, s.pool, func(queries *db.Queries) (err error) {
+	err = db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) (err error) {
 		if earnings, err = getTotals(ctx, queries, driverID, period); err != nil {
 			return err
 		}

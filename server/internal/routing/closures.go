@@ -48,7 +48,7 @@ func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClos
 		Lng:       body.Location.Lng,
 		RadiusM:   body.RadiusM,
 		Label:     strings.TrimSpace(body.Label),
-		CreatedAt: s.clock.Now(),
+		CreatedAt: s.Clock.Now(),
 		ExpiresAt: body.ExpiresAt,
 	})
 	if err != nil {
@@ -89,7 +89,7 @@ func (s *Service) validateClosureBody(body api.CreateRoadClosureBody) error {
 	if label == "" || strings.ContainsFunc(label, unicode.IsControl) {
 		return apperror.NewForField(api.ErrorCodeInvalidValue, "label", "label must be one line of visible text")
 	}
-	if !body.ExpiresAt.After(s.clock.Now()) {
+	if !body.ExpiresAt.After(s.Clock.Now()) {
 		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be in the future")
 	}
 	return nil
@@ -97,7 +97,7 @@ func (s *Service) validateClosureBody(body api.CreateRoadClosureBody) error {
 
 // loadActiveClosures returns a new slice. The caller holds closuresMutex.
 func (s *Service) loadActiveClosures(ctx context.Context) ([]api.RoadClosure, error) {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	if s.closures == nil {
 		rows, err := s.queries.ListActiveRoadClosures(ctx, now)
 		if err != nil {
@@ -120,7 +120,7 @@ func (s *Service) invalidateClosures() {
 // replaceClosures broadcasts while the caller holds closuresMutex, so that lists arrive in order.
 func (s *Service) replaceClosures(closures []api.RoadClosure) {
 	s.closures = closures
-	s.publisher.Broadcast(events.RoadClosuresUpdate, api.RoadClosureList{RoadClosures: closures})
+	s.Publisher.Broadcast(events.RoadClosuresUpdate, api.RoadClosureList{RoadClosures: closures})
 }
 
 func convertClosure(row db.RoadClosure) api.RoadClosure {

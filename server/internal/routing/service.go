@@ -25,11 +25,8 @@ type Dependencies struct {
 
 // Service computes routes with the operator's road closures and duration factor applied.
 type Service struct {
-	queries   *db.Queries
-	router    Router
-	settings  *settings.Service
-	clock     clock.Clock
-	publisher events.Publisher
+	Dependencies
+	queries *db.Queries
 
 	closuresMutex sync.Mutex
 	// closures mirrors the table, of which this process is the only writer. It is nil until loaded.
@@ -39,11 +36,8 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		queries:   db.New(dependencies.Pool),
-		router:    dependencies.Router,
-		settings:  dependencies.Settings,
-		clock:     dependencies.Clock,
-		publisher: dependencies.Publisher,
+		Dependencies: dependencies,
+		queries:      db.New(dependencies.Pool),
 	}
 }
 
@@ -57,10 +51,10 @@ func (s *Service) ComputeRoute(ctx context.Context, query Query) (api.Route, err
 	closures = slices.DeleteFunc(closures, func(closure api.RoadClosure) bool {
 		return containsLocation(closure, query.From) || containsLocation(closure, query.To)
 	})
-	route, err := s.router.ComputeRoute(ctx, query, closures)
+	route, err := s.Router.ComputeRoute(ctx, query, closures)
 	if err != nil {
 		return api.Route{}, err
 	}
-	route.DurationMin *= s.settings.GetSettings().DurationFactor
+	route.DurationMin *= s.Settings.GetSettings().DurationFactor
 	return route, nil
 }

@@ -26,15 +26,15 @@ type Dependencies struct {
 
 // Service serves the settings from memory, since this process is their only writer.
 type Service struct {
+	Dependencies
 	queries     *db.Queries
-	publisher   events.Publisher
 	current     atomic.Pointer[api.Settings]
 	updateMutex sync.Mutex
 }
 
 // NewService loads the stored settings.
 func NewService(ctx context.Context, dependencies Dependencies) (*Service, error) {
-	service := &Service{queries: db.New(dependencies.Pool), publisher: dependencies.Publisher}
+	service := &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool)}
 	row, err := service.queries.GetSettings(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("load settings: %w", err)
@@ -65,7 +65,7 @@ func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (
 	}
 	settings := convertSettings(row)
 	s.current.Store(settings)
-	s.publisher.Broadcast(events.SettingsUpdate, *settings)
+	s.Publisher.Broadcast(events.SettingsUpdate, *settings)
 	return *settings, nil
 }
 

@@ -7,7 +7,8 @@ export interface StoredRecord<State> {
   version: number;
   /**
    * Every top-level field needs a default, which is its initial value. Describe the API's objects
-   * with `z.looseObject`: the compiler then demands each field that the API gains.
+   * with `z.looseObject`, which keeps an optional field that the API gains. The compiler demands
+   * each new required field and enum value; give such a field a default for the earlier rows.
    */
   schema: ZodType<State>;
   /** Converts the state of any earlier version to `version`. */

@@ -28,8 +28,9 @@ export interface RouteGeometry {
   lengthM: number;
 }
 
-export function measureRoute(route: Route): RouteGeometry {
-  const points = decodePolyline(route.polyline).map(toPoint);
+/** Returns the path's segments, and the distance along it to each vertex. */
+export function measurePath(path: Location[]): { segments: Segment[]; vertexProgressM: number[] } {
+  const points = path.map(toPoint);
   const segments: Segment[] = [];
   const vertexProgressM: number[] = [];
   let totalM = 0;
@@ -42,18 +43,24 @@ export function measureRoute(route: Route): RouteGeometry {
     totalM += lengthM;
     vertexProgressM.push(totalM);
   }
+  return { segments, vertexProgressM };
+}
 
+export function measureRoute(route: Route): RouteGeometry {
+  const path = decodePolyline(route.polyline);
+  const { segments, vertexProgressM } = measurePath(path);
+  const lengthM = vertexProgressM.at(-1) ?? 0;
   const steps = route.steps.map((step, index) => ({
     step,
     index,
-    progressM: vertexProgressM[step.polylineIndex] ?? totalM,
+    progressM: vertexProgressM[step.polylineIndex] ?? lengthM,
   }));
-  const [start] = points;
+  const [start] = path;
   const arrival = steps.at(-1);
   if (!start || !arrival) {
-    throw new Error(`route has ${points.length} vertices and ${steps.length} steps`);
+    throw new Error(`route has ${path.length} vertices and ${steps.length} steps`);
   }
-  return { start, segments, steps, arrival, lengthM: totalM };
+  return { start: toPoint(start), segments, steps, arrival, lengthM };
 }
 
 /** Returns the point `progressM` along the route, or the nearer end of `segment` if it is outside. */

@@ -2,7 +2,7 @@ import polyline from '@mapbox/polyline';
 
 import { ruler, toLocation, toPoint, TOWN_CENTER, type Point } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
-import type { Maneuver, Route } from '@/core/http/generated/types.gen';
+import type { Maneuver, RoadClosure, Route } from '@/core/http/generated/types.gen';
 
 import { advanceNavigation } from '../advanceNavigation';
 import type { NavigationEffect } from '../effects';
@@ -38,6 +38,16 @@ export function createRoute(...waypoints: Waypoint[]): Route {
     distanceKm: ruler.lineDistance(points) / 1000,
     durationMin: 10,
     steps,
+  };
+}
+
+export function createClosure(center: Waypoint, radiusM: number): RoadClosure {
+  return {
+    id: `closure at ${center.join()}`,
+    location: toLocation(locateWaypoint(center)),
+    radiusM,
+    label: 'Flood at the bridge',
+    expiresAt: '2100-01-01T00:00:00Z',
   };
 }
 

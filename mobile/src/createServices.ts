@@ -3,6 +3,7 @@ import { createDiagnostics } from '@/core/diagnostics/diagnostics';
 import { createApiClient } from '@/core/http/apiClient';
 import { createQueryClient } from '@/core/http/createQueryClient';
 import { createRealtimeClient } from '@/core/realtime/realtimeClient';
+import { createResyncTrigger } from '@/core/resync/resyncTrigger';
 import { createRecordStorage } from '@/core/storage/recordStorage';
 import { createServerClock } from '@/core/time/serverClock';
 import { createAccountService } from '@/features/account/application/accountService';
@@ -30,7 +31,8 @@ export function createServices(device: DeviceAdapters): RunningServices {
   const diagnostics = createDiagnostics({ device, api, records });
   const realtime = createRealtimeClient({ device, diagnostics });
   const clock = createServerClock({ records });
-  const core = { device, api, queryClient, records, diagnostics, realtime, clock };
+  const resyncTrigger = createResyncTrigger();
+  const core = { device, api, queryClient, records, diagnostics, realtime, resyncTrigger, clock };
 
   const preferences = createPreferencesService(core);
   const auth = createAuthService(core);

@@ -1,5 +1,3 @@
-import { listOpenBids } from '@/features/bidding/domain/biddingState';
-
 import type { ConnectedServices } from './services';
 import { openDriverStorage } from './session';
 
@@ -7,7 +5,7 @@ import { openDriverStorage } from './session';
 export async function fetchSnapshot(services: ConnectedServices): Promise<void> {
   const { api, auth, clock, account, syncQueue, trip, bidding } = services;
   const session = auth.store.getState();
-  const bidsBeforeFetch = listOpenBids(bidding.store.getState());
+  const appliers = [account, bidding, trip].map((consumer) => consumer.prepareForSnapshot());
   const startedAt = performance.now();
 
   const { data: snapshot } = await api.getMe();
@@ -16,9 +14,7 @@ export async function fetchSnapshot(services: ConnectedServices): Promise<void> 
   if (snapshot.driver) await openDriverStorage(services, snapshot.driver.id);
   if (auth.store.getState() !== session) return;
 
-  account.applySnapshot(snapshot);
-  bidding.applySnapshot(snapshot, bidsBeforeFetch);
-  await trip.applySnapshot(snapshot);
+  await Promise.all(appliers.map((applySnapshot) => applySnapshot(snapshot)));
   // After a sign-in, the snapshot's driver ID is what opens the queue.
   void syncQueue.flush();
 }

@@ -4,6 +4,7 @@ import type { DeviceAdapters } from '@/core/device/adapters';
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { ApiClient } from '@/core/http/apiClient';
 import type { RealtimeClient } from '@/core/realtime/realtimeClient';
+import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import type { AccountService } from '@/features/account/application/accountService';
@@ -26,6 +27,7 @@ export interface Services {
   queryClient: QueryClient;
   records: RecordStorage;
   realtime: RealtimeClient;
+  resyncTrigger: ResyncTrigger;
   clock: ServerClock;
   diagnostics: Diagnostics;
   preferences: PreferencesService;

@@ -47,6 +47,6 @@ function finishDeletion({ device, diagnostics, account, syncQueue }: Services): 
 /** A service that is not exempted by name here is reset, and does not compile without `reset`. */
 function resetServices(services: Services): void {
   const { device, api, queryClient, records, realtime, clock, diagnostics, ...features } = services;
-  const { preferences, auth, ...sessionServices } = features;
+  const { resyncTrigger, preferences, auth, ...sessionServices } = features;
   Object.values(sessionServices).forEach((service) => service.reset());
 }

@@ -37,6 +37,7 @@ export function subscribeToServer(services: Services): void {
     if (status === 403 || status === 409) void connection.resync();
   });
   syncQueue.events.on('commandRejected', connection.requestResync);
+  services.resyncTrigger.onRequest(connection.requestResync);
 }
 
 export function subscribeToDevice(services: Services): void {

@@ -1,8 +1,10 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import type { ApiClient } from '@/core/http/apiClient';
 import { hasErrorCode } from '@/core/http/apiError';
-import type { Driver, RoadClosure, Settings, Snapshot } from '@/core/http/generated/types.gen';
+import type { Driver, RoadClosure, Settings } from '@/core/http/generated/types.gen';
+import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { AuthService } from '@/features/auth/application/authService';
@@ -21,7 +23,7 @@ export interface AccountState {
   isApprovalUnseen: boolean;
 }
 
-export interface AccountService {
+export interface AccountService extends SnapshotConsumer {
   store: StoreApi<AccountState>;
   /** Stored, because Android may restart the app while its camera is open. */
   draftStore: StoreApi<{ draft: RegistrationDraft | null }>;
@@ -30,7 +32,6 @@ export interface AccountService {
   applyDriver: (driver: Driver) => void;
   applySettings: (settings: Settings) => void;
   applyRoadClosures: (roadClosures: RoadClosure[]) => void;
-  applySnapshot: (snapshot: Snapshot) => void;
   acknowledgeApproval: () => void;
   deleteAccount: () => Promise<void>;
   /** Reports whether DELETE /me succeeded, or is unanswered and no snapshot has disproved it. */
@@ -51,22 +52,42 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
   const draftStore = records.session.addRecord(REGISTRATION_RECORD);
   let isPresumedDeleted = false;
 
-  function applyDriver(driver: Driver): void {
+  /** An equal record keeps its identity, so that it neither counts as changed nor is stored again. */
+  function updateState(changes: Partial<AccountState>): void {
+    store.setState((state) => replaceEqualDeep(state, { ...state, ...changes }));
+  }
+
+  function replaceDriver(driver: Driver): void {
     const { driver: knownDriver, isApprovalUnseen } = store.getState();
-    if (knownDriver?.id === driver.id && knownDriver.version >= driver.version) return;
     // The record proves that a submission arrived, even if its response was lost.
     if (driver.submittedAt !== knownDriver?.submittedAt) draftStore.setState({ draft: null });
     const wasUnderReview = knownDriver?.status === 'pending' || knownDriver?.status === 'rejected';
-    store.setState({
+    updateState({
       driver,
       isApprovalUnseen: driver.status === 'approved' && (wasUnderReview || isApprovalUnseen),
     });
   }
 
-  function applySnapshot({ driver, settings, roadClosures }: Snapshot): void {
-    isPresumedDeleted = false;
-    if (driver) applyDriver(driver);
-    store.setState({ settings, roadClosures });
+  function applyDriver(driver: Driver): void {
+    const knownDriver = store.getState().driver;
+    if (knownDriver?.id !== driver.id || knownDriver.version < driver.version)
+      replaceDriver(driver);
+  }
+
+  function prepareForSnapshot(): ApplySnapshot {
+    const stateBeforeFetch = store.getState();
+
+    function isUnchanged(key: keyof AccountState): boolean {
+      return store.getState()[key] === stateBeforeFetch[key];
+    }
+
+    return function applySnapshot({ driver, settings, roadClosures }) {
+      isPresumedDeleted = false;
+      if (driver && isUnchanged('driver')) replaceDriver(driver);
+      else if (driver) applyDriver(driver);
+      if (isUnchanged('settings')) updateState({ settings });
+      if (isUnchanged('roadClosures')) updateState({ roadClosures });
+    };
   }
 
   function saveDraft(draft: RegistrationDraft): void {
@@ -75,7 +96,8 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
   }
 
   async function refreshDriver(): Promise<void> {
-    applySnapshot((await api.getMe()).data);
+    const applySnapshot = prepareForSnapshot();
+    await applySnapshot((await api.getMe()).data);
   }
 
   function deleteAccount(): Promise<void> {
@@ -103,7 +125,7 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     applyDriver,
     applySettings: (settings) => store.setState({ settings }),
     applyRoadClosures: (roadClosures) => store.setState({ roadClosures }),
-    applySnapshot,
+    prepareForSnapshot,
     acknowledgeApproval: () => store.setState({ isApprovalUnseen: false }),
     deleteAccount,
     isPresumedDeleted: () => isPresumedDeleted,

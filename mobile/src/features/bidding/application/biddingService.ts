@@ -9,25 +9,24 @@ import type {
   ClosedRequest,
   CreateBidBody,
   RideRequest,
-  Snapshot,
 } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
+import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 
 import * as reducers from '../domain/biddingReducers';
-import { INITIAL_BIDDING_STATE, type BiddingState } from '../domain/biddingState';
+import { INITIAL_BIDDING_STATE, listOpenBids, type BiddingState } from '../domain/biddingState';
 import { announceBidOutcomes, createAlertSignaler } from './biddingEffects';
 
-export interface BiddingService {
+export interface BiddingService extends SnapshotConsumer {
   store: StoreApi<BiddingState>;
   reset: () => void;
   applyRequest: (request: RideRequest) => void;
   applyClosedRequest: (closedRequest: ClosedRequest) => void;
   applyBid: (bid: Bid) => void;
-  applySnapshot: (snapshot: Snapshot, bidsBeforeFetch: Bid[]) => void;
   /** Ends an overdue alert whose timer was frozen. */
   expireAlert: () => void;
   /** False closes every alert and ignores new requests. */
@@ -80,6 +79,12 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
 
   function applyBid(bid: Bid): void {
     updateState((state) => reducers.mergeBid(state, bid));
+  }
+
+  function prepareForSnapshot(): ApplySnapshot {
+    const bidsBeforeFetch = listOpenBids(store.getState());
+    return (snapshot) =>
+      updateState((state) => reducers.mergeSnapshot(state, snapshot, bidsBeforeFetch));
   }
 
   function skipRequest(requestId: string): void {
@@ -135,8 +140,7 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
     applyRequest: (request) => updateState((state) => reducers.queueRequest(state, request)),
     applyClosedRequest,
     applyBid,
-    applySnapshot: (snapshot, bidsBeforeFetch) =>
-      updateState((state) => reducers.mergeSnapshot(state, snapshot, bidsBeforeFetch)),
+    prepareForSnapshot,
     expireAlert,
     setAcceptingRequests: (isAccepting) =>
       updateState((state) => reducers.setAcceptingRequests(state, isAccepting)),

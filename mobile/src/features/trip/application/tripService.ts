@@ -4,14 +4,9 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import { hasErrorCode, type ApiError } from '@/core/http/apiError';
-import type {
-  CancelReason,
-  Snapshot,
-  Trip,
-  TripAction,
-  TripCommand,
-} from '@/core/http/generated/types.gen';
+import type { CancelReason, Trip, TripAction, TripCommand } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
+import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
@@ -37,13 +32,11 @@ export interface TripsState {
   commandError: ApiError | null;
 }
 
-export interface TripService {
+export interface TripService extends SnapshotConsumer {
   store: StoreApi<TripsState>;
   reset: () => void;
   getActiveTrip: () => Trip | undefined;
   applyTrip: (trip: Trip) => void;
-  /** Applies the snapshot's trip, then fetches the outcome of a trip that ended unseen. */
-  applySnapshot: (snapshot: Snapshot) => Promise<void>;
   /** Queues a command for the active trip, with the current time and position. */
   sendCommand: (action: TripAction, reason?: CancelReason) => void;
   dismissEndedTrip: () => void;
@@ -99,10 +92,10 @@ export function createTripService(dependencies: Dependencies): TripService {
     return store.getState().trips.find(isTripActive);
   }
 
-  function applyTrip(confirmedTrip: Trip): void {
+  function applyTrip(confirmedTrip: Trip, tripsBeforeFetch: Trip[] = []): void {
     const previousTrip = findTrip(confirmedTrip.id);
     storedTrips.setState(({ confirmedTrips }) => ({
-      confirmedTrips: mergeTrip(confirmedTrips, confirmedTrip),
+      confirmedTrips: mergeTrip(confirmedTrips, confirmedTrip, tripsBeforeFetch),
     }));
     const activeTrip = getActiveTrip();
     if (activeTrip) setCurrentTrip(activeTrip.id);
@@ -111,8 +104,9 @@ export function createTripService(dependencies: Dependencies): TripService {
   }
 
   async function refetchTrip(tripId: string): Promise<void> {
+    const tripsBeforeFetch = storedTrips.getState().confirmedTrips;
     try {
-      applyTrip((await api.getTrip({ path: { id: tripId } })).data);
+      applyTrip((await api.getTrip({ path: { id: tripId } })).data, tripsBeforeFetch);
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) throw error;
       // A server that was restored from a backup lacks the trip, so no command could ever end it.
@@ -123,12 +117,16 @@ export function createTripService(dependencies: Dependencies): TripService {
     }
   }
 
-  async function applySnapshot({ activeTrip }: Snapshot): Promise<void> {
-    if (activeTrip) applyTrip(activeTrip);
-    const endedTrip = storedTrips
-      .getState()
-      .confirmedTrips.find((trip) => isTripActive(trip) && trip.id !== activeTrip?.id);
-    if (endedTrip) await refetchTrip(endedTrip.id);
+  /** Applies the snapshot's trip, then fetches the outcome of a trip that ended unseen. */
+  function prepareForSnapshot(): ApplySnapshot {
+    const tripsBeforeFetch = storedTrips.getState().confirmedTrips;
+    return async function applySnapshot({ activeTrip }) {
+      if (activeTrip) applyTrip(activeTrip, tripsBeforeFetch);
+      const endedTrip = storedTrips
+        .getState()
+        .confirmedTrips.find((trip) => isTripActive(trip) && trip.id !== activeTrip?.id);
+      if (endedTrip) await refetchTrip(endedTrip.id);
+    };
   }
 
   function sendCommand(action: TripAction, reason?: CancelReason): void {
@@ -167,7 +165,7 @@ export function createTripService(dependencies: Dependencies): TripService {
     reset: () => store.setState({ commandError: null }),
     getActiveTrip,
     applyTrip,
-    applySnapshot,
+    prepareForSnapshot,
     sendCommand,
     dismissEndedTrip: () => setCurrentTrip(null),
   };

@@ -4,11 +4,12 @@ import { useEffect, useMemo, useRef, useState, type CSSProperties, type ReactNod
 
 import { getVehicleMarker, MARKERS } from '@/core/device/expo/map/markers';
 import { TOWN_VIEWPORT } from '@/core/device/expo/map/viewport';
-import type { MapViewProps } from '@/core/device/mapView';
+import { MAX_REQUEST_PICKUPS, type MapViewProps } from '@/core/device/mapView';
 import type { Stop } from '@/core/http/generated/types.gen';
 import { useTheme } from '@/core/theme/useTheme';
 
 import { getRouteKind } from './BlankMapView';
+import { addClosureLabels } from './closureLabels';
 import { addLandmarkLabels } from './landmarkLabels';
 import { MAP_CSS } from './mapCss';
 import { MapMarker } from './MapMarker';
@@ -22,8 +23,8 @@ interface FakeMapViewProps extends MapViewProps {
 
 /** Draws Valhalla's road graph with MapLibre, in place of the phone's own map. */
 export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapViewProps): ReactNode {
-  const { route, roadClosures, onGesture } = props;
-  const colors = useTheme().map;
+  const { route, pickupLeg, dropoffLeg, roadClosures, onGesture } = props;
+  const theme = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
   const { data: landmarks } = useQuery({
@@ -32,8 +33,8 @@ export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapVie
     staleTime: Infinity,
   });
   const mapStyle = useMemo(
-    () => createMapStyle(colors, valhallaUrl, route, roadClosures),
-    [colors, valhallaUrl, route, roadClosures],
+    () => createMapStyle(theme, valhallaUrl, { route, pickupLeg, dropoffLeg, roadClosures }),
+    [theme, valhallaUrl, route, pickupLeg, dropoffLeg, roadClosures],
   );
 
   useEffect(() => {
@@ -45,11 +46,14 @@ export function FakeMapView({ valhallaUrl, loadLandmarks, ...props }: FakeMapVie
   // MapLibre applies only the difference from the previous style.
   useEffect(() => void map?.setStyle(mapStyle, { validate: false }), [map, mapStyle]);
   useEffect(() => map && landmarks && addLandmarkLabels(map, landmarks), [map, landmarks]);
+  useEffect(() => map && roadClosures && addClosureLabels(map, roadClosures), [map, roadClosures]);
 
   const style = {
-    '--label-color': colors.label,
-    '--land-color': colors.land,
-    background: colors.land,
+    '--label-color': theme.map.label,
+    '--land-color': theme.map.land,
+    '--closure-color': theme.colors.danger,
+    '--closure-text-color': theme.colors.onDanger,
+    background: theme.map.land,
     pointerEvents: onGesture ? 'auto' : 'none',
   } as CSSProperties;
 
@@ -89,6 +93,7 @@ function MapContent({
   vehicle,
   pickup,
   dropoff,
+  requestPickups,
   roadClosures,
   onGesture,
 }: MapViewProps & { map: MapLibreMap }): ReactNode {
@@ -104,6 +109,9 @@ function MapContent({
     <>
       {roadClosures?.map(({ id, location }) => (
         <MapMarker key={id} map={map} image={MARKERS.closure} location={location} />
+      ))}
+      {requestPickups?.slice(0, MAX_REQUEST_PICKUPS).map((location, index) => (
+        <MapMarker key={index} map={map} image={MARKERS.pickup} location={location} />
       ))}
       {pickup && <MapMarker map={map} image={MARKERS.pickup} location={pickup} />}
       {dropoff && <MapMarker map={map} image={MARKERS.dropoff} location={dropoff} />}

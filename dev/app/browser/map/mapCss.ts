@@ -15,4 +15,16 @@ export const MAP_CSS = `
     paint-order: stroke;
     -webkit-text-stroke: 3px var(--land-color);
     white-space: nowrap;
+  }
+  .closure-label::after {
+    content: attr(data-label);
+    max-width: 164px;
+    padding: 2px 8px;
+    border-radius: 8px;
+    overflow: hidden;
+    color: var(--closure-text-color);
+    background: var(--closure-color);
+    font: 700 12px/17px Roboto, Helvetica, NotoSansTamil_700Bold, NotoSansSinhala_700Bold;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }`;

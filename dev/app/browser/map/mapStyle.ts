@@ -6,10 +6,11 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 
-import type { MapRoute } from '@/core/device/mapView';
+import type { MapRoute, MapViewProps } from '@/core/device/mapView';
 import { ruler, toPoint, type Point } from '@/core/geo/geometry';
 import type { RoadClosure } from '@/core/http/generated/types.gen';
 import type { MapColors } from '@/core/theme/colors';
+import type { Theme } from '@/core/theme/theme';
 
 export const ROUTE_SOURCE = 'route';
 const CIRCLE_VERTEX_COUNT = 48;
@@ -105,7 +106,15 @@ function createOverlayLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-function createRouteSource({ path, isApproximate }: MapRoute): GeoJSONSourceSpecification {
+function createLegLayer(source: string, color: string): LayerSpecification {
+  const paint = { 'line-color': color, 'line-width': 5, 'line-dasharray': [0, 2] };
+  return { id: source, type: 'line', source, layout: ROUNDED_LINE, paint };
+}
+
+function createLineSource({
+  path = [],
+  isApproximate = false,
+}: Partial<MapRoute> = {}): GeoJSONSourceSpecification {
   const geometry = { type: 'LineString' as const, coordinates: path.map(toPoint) };
   return { type: 'geojson', data: { type: 'Feature', properties: { isApproximate }, geometry } };
 }
@@ -117,11 +126,11 @@ function createRing({ location, radiusM }: RoadClosure): Point[] {
 }
 
 export function createMapStyle(
-  colors: MapColors,
+  theme: Theme,
   valhallaUrl: string,
-  route: MapRoute = { path: [], isApproximate: false },
-  roadClosures: RoadClosure[] = [],
+  { route, pickupLeg, dropoffLeg, roadClosures = [] }: Partial<MapViewProps>,
 ): StyleSpecification {
+  const colors = theme.map;
   const polygons = roadClosures.map((closure) => [createRing(closure)]);
   return {
     version: 8,
@@ -133,7 +142,9 @@ export function createMapStyle(
         minzoom: 7,
         maxzoom: 14,
       },
-      [ROUTE_SOURCE]: createRouteSource(route),
+      [ROUTE_SOURCE]: createLineSource(route),
+      pickupLeg: createLineSource({ path: pickupLeg }),
+      dropoffLeg: createLineSource({ path: dropoffLeg }),
       [CLOSURE_SOURCE]: {
         type: 'geojson',
         tolerance: 0,
@@ -144,6 +155,8 @@ export function createMapStyle(
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
       ...(valhallaUrl ? createRoadLayers(colors) : []),
       ...createOverlayLayers(colors),
+      createLegLayer('pickupLeg', theme.colors.success),
+      createLegLayer('dropoffLeg', theme.colors.danger),
     ],
   };
 }

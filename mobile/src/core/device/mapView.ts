@@ -1,4 +1,6 @@
-import type { Location, RoadClosure } from '@/core/http/generated/types.gen';
+import type { Location, RoadClosure, VehicleType } from '@/core/http/generated/types.gen';
+
+export const MAX_REQUEST_PICKUPS = 10;
 
 export type MapCamera =
   /** Keeps `center` in the middle of the padded area, with `headingDeg` pointing up. */
@@ -16,6 +18,7 @@ export interface MapPadding {
 }
 
 export interface MapVehicle {
+  type: VehicleType;
   location: Location;
   headingDeg: number;
   isOnDuty: boolean;
@@ -36,6 +39,13 @@ export interface MapViewProps {
   route?: MapRoute;
   pickup?: Location;
   dropoff?: Location;
+  /** A dotted line in the pickup's colour: the way to it, or the part that has no road. */
+  pickupLeg?: Location[];
+  /** A dotted line in the drop-off's colour, for the part that has no road. */
+  dropoffLeg?: Location[];
+  /** The pickups of open requests. Only the first `MAX_REQUEST_PICKUPS` are drawn. */
+  requestPickups?: Location[];
+  /** Each is drawn to scale, with its label. */
   roadClosures?: RoadClosure[];
   /** Called when the driver drags or pinches. Without it the map ignores touches. */
   onGesture?: () => void;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDevice } from '@/core/device/deviceContext';
-import type { MapCamera, MapRoute, MapViewProps } from '@/core/device/mapView';
+import type { MapCamera, MapRoute, MapVehicle, MapViewProps } from '@/core/device/mapView';
 import { decodePolyline } from '@/core/geo/geometry';
-import type { LocationFix } from '@/core/geo/locationFix';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
+import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { MapCredit } from '@/shared/components/MapCredit';
 
@@ -29,13 +29,18 @@ export function AlertMap({ request }: { request: RideRequest }): ReactNode {
   const hasFix = useStore(tracking.store, (state) => state.fix !== null);
   // Following later fixes would keep the camera moving while the driver reads the map.
   const fix = useMemo(() => (hasFix ? tracking.store.getState().fix : null), [hasFix, tracking]);
+  const type = useVehicleType();
+  const vehicle = fix
+    ? { type, location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty: true }
+    : undefined;
   const [height, setHeight] = useState(0);
   const { polyline, isApproximate } = request;
   const route = useMemo(
     () => ({ path: decodePolyline(polyline), isApproximate }),
     [polyline, isApproximate],
   );
-  const mapProps = height < MIN_HEIGHTS.pickup ? null : getMapProps(request, route, fix, height);
+  const mapProps =
+    height < MIN_HEIGHTS.pickup ? null : getMapProps(request, route, vehicle, height);
 
   return (
     <View
@@ -55,17 +60,14 @@ export function AlertMap({ request }: { request: RideRequest }): ReactNode {
 function getMapProps(
   { pickup, dropoff }: RideRequest,
   route: MapRoute,
-  fix: LocationFix | null,
+  currentVehicle: MapVehicle | undefined,
   height: number,
 ): MapViewProps {
   if (height < MIN_HEIGHTS.dropoff) {
     const camera: MapCamera = { mode: 'follow', center: pickup, headingDeg: 0, zoom: PICKUP_ZOOM };
     return { camera, padding: PADDING, route, pickup };
   }
-  const vehicle =
-    fix && height >= MIN_HEIGHTS.vehicle
-      ? { location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty: true }
-      : undefined;
+  const vehicle = height >= MIN_HEIGHTS.vehicle ? currentVehicle : undefined;
   const locations = [vehicle?.location ?? pickup, pickup, dropoff, ...route.path];
   return {
     camera: { mode: 'fit', locations },

@@ -9,6 +9,7 @@ import type { MapCamera } from '@/core/device/mapView';
 import { TOWN_CENTER } from '@/core/geo/geometry';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { radii, spacing } from '@/core/theme/theme';
+import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useAvailability } from '@/features/availability/application/availabilityService';
 import { useRoadClosures } from '@/features/navigation/application/useRoadClosures';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
@@ -23,6 +24,7 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const fix = useLocationFix();
+  const type = useVehicleType();
   const roadClosures = useRoadClosures();
   const isOnDuty = useStore(useAvailability().store, ({ status }) => status === 'online');
   const isReconnecting = useIsReconnecting();
@@ -40,7 +42,9 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
       <MapView
         camera={camera}
         padding={padding}
-        vehicle={fix ? { location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty } : undefined}
+        vehicle={
+          fix ? { type, location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty } : undefined
+        }
         roadClosures={roadClosures}
         onGesture={() => setIsFollowing(false)}
       />

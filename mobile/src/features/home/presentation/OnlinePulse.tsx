@@ -14,7 +14,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useTheme } from '@/core/theme/useTheme';
 
 const DIAMETER = 340;
-const MARKER_DIAMETER = 46;
+const MARKER_DIAMETER = 56;
 /** The rings are drawn above the vehicle's marker, so this fraction of each is transparent. */
 const TRANSPARENT_FRACTION = 0.66;
 const MIN_SCALE = MARKER_DIAMETER / (DIAMETER * TRANSPARENT_FRACTION);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDevice } from '@/core/device/deviceContext';
+import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
 
 import type { Itinerary } from '../application/itinerary';
@@ -34,10 +35,11 @@ export function NavigationMap({
   const { guidance, hasFetchFailed } = useLegState((state) => state);
   const roadRoute = useRoadRoute(guidance);
   const roadClosures = useRoadClosures();
+  const vehicleType = useVehicleType();
 
   const isToDropoff = itinerary.activeLeg === 'dropoff';
   const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
-  const vehicle = getMapVehicle(fix, guidance);
+  const vehicle = getMapVehicle(fix, guidance, vehicleType);
   const route = hasFetchFailed && !roadRoute ? getStraightRoute(vehicle, destination) : roadRoute;
   // Without a new route, the driver needs to see the old one to find the way back to it.
   const hasRerouteFailed = guidance?.isOffRoute && hasFetchFailed;

@@ -1,6 +1,6 @@
 import type { MapCamera, MapPadding, MapRoute, MapVehicle } from '@/core/device/mapView';
 import type { LocationFix } from '@/core/geo/locationFix';
-import type { Location } from '@/core/http/generated/types.gen';
+import type { Location, VehicleType } from '@/core/http/generated/types.gen';
 
 import { getBearingAheadDeg, type NavigationState } from '../domain/navigationState';
 
@@ -28,12 +28,13 @@ const CREDIT_INSET_DP = 16;
 export function getMapVehicle(
   fix: LocationFix | null,
   guidance: NavigationState | null,
+  type: VehicleType,
 ): MapVehicle | undefined {
   if (!fix) return undefined;
   // Guidance ignores an inaccurate fix, but a rough position is better than a frozen one.
   const { lat, lng } = guidance && !guidance.isGpsWeak ? guidance.location : fix;
   const headingDeg = guidance?.headingDeg ?? fix.headingDeg ?? 0;
-  return { location: { lat, lng }, headingDeg, isOnDuty: true };
+  return { type, location: { lat, lng }, headingDeg, isOnDuty: true };
 }
 
 export function getStraightRoute(

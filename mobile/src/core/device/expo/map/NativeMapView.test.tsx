@@ -30,7 +30,7 @@ jest.mock('react-native-maps', () => {
   };
 });
 
-const VEHICLE = { location: PICKUP, headingDeg: 120, isOnDuty: true };
+const VEHICLE = { type: 'tuk', location: PICKUP, headingDeg: 120, isOnDuty: true };
 const MOVED_VEHICLE = { ...VEHICLE, location: moveNorth(PICKUP, 10) };
 const ROAD_CLOSURE = { id: 'closure', location: DROPOFF, radiusM: 80 };
 
@@ -149,7 +149,7 @@ it('empties the lines of a removed route without unmounting them', () => {
 
   updateMap({ route: undefined });
 
-  expect(listPolylineProps().map(({ coordinates }) => coordinates)).toEqual([[], [], []]);
+  expect(listPolylineProps().map(({ coordinates }) => coordinates)).toEqual([[], [], [], [], []]);
 });
 
 it('creates a new map when a road closure ends', () => {
@@ -165,4 +165,17 @@ it('draws a road closure with its radius', () => {
   renderReadyMap({ roadClosures: [ROAD_CLOSURE] });
 
   expect(getProps(Circle)).toMatchObject({ center: toLatLng(DROPOFF), radius: 80 });
+});
+
+it('hides the pin of a closed request without unmounting a marker', () => {
+  const updateMap = renderReadyMap({ requestPickups: [PICKUP, DROPOFF] });
+  const markerCount = screen.UNSAFE_getAllByType(Marker).length;
+
+  updateMap({ requestPickups: [DROPOFF] });
+
+  const markers = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props);
+  expect(markers).toHaveLength(markerCount);
+  expect(markers.filter(({ opacity }) => opacity > 0)).toMatchObject([
+    { coordinate: toLatLng(DROPOFF) },
+  ]);
 });

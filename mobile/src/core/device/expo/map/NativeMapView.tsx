@@ -9,8 +9,13 @@ import type { MapViewProps } from '../../mapView';
 import { createGoogleMapStyle } from './googleMapStyle';
 import { MARKERS } from './markers';
 import { FIX_ANIMATION_MS, toLatLng, toNativeCamera } from './nativeCamera';
-import { NativeMarker, NativeVehicleMarker } from './NativeMarkers';
-import { NativeRoute } from './NativeRoute';
+import {
+  NativeClosureLabel,
+  NativeMarker,
+  NativeRequestPickups,
+  NativeVehicleMarker,
+} from './NativeMarkers';
+import { NativeLeg, NativeRoute } from './NativeRoute';
 import { useViewport } from './useViewport';
 import type { Viewport } from './viewport';
 
@@ -83,29 +88,27 @@ function MeasuredMap(props: MeasuredMapProps): ReactNode {
   );
 }
 
-function Overlays({
-  roadClosures,
-  route,
-  pickup,
-  dropoff,
-  vehicle,
-  viewport,
-}: MeasuredMapProps): ReactNode {
-  const colors = useTheme().map;
+function Overlays(props: MeasuredMapProps): ReactNode {
+  const { roadClosures, route, requestPickups, pickup, dropoff, vehicle, viewport } = props;
+  const { colors, map } = useTheme();
   return (
     <>
-      {roadClosures?.map(({ id, location, radiusM }) => (
-        <Fragment key={id}>
+      {roadClosures?.map((closure) => (
+        <Fragment key={closure.id}>
           <Circle
-            center={toLatLng(location)}
-            radius={radiusM}
-            fillColor={colors.closureFill}
-            strokeColor={colors.closure}
+            center={toLatLng(closure.location)}
+            radius={closure.radiusM}
+            fillColor={map.closureFill}
+            strokeColor={map.closure}
           />
-          <NativeMarker location={location} image={MARKERS.closure} />
+          <NativeMarker location={closure.location} image={MARKERS.closure} />
+          <NativeClosureLabel closure={closure} />
         </Fragment>
       ))}
       <NativeRoute {...route} />
+      <NativeLeg path={props.pickupLeg} color={colors.success} />
+      <NativeLeg path={props.dropoffLeg} color={colors.danger} />
+      {requestPickups && <NativeRequestPickups locations={requestPickups} />}
       {pickup && <NativeMarker location={pickup} image={MARKERS.pickup} />}
       {dropoff && <NativeMarker location={dropoff} image={MARKERS.dropoff} />}
       {vehicle && <NativeVehicleMarker vehicle={vehicle} mapHeadingDeg={viewport.headingDeg} />}

@@ -2,13 +2,16 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image, Platform } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 
-import type { Location } from '@/core/http/generated/types.gen';
+import type { Location, RoadClosure } from '@/core/http/generated/types.gen';
 
-import type { MapVehicle } from '../../mapView';
-import { getVehicleMarker, type MarkerImage } from './markers';
+import { MAX_REQUEST_PICKUPS, type MapVehicle } from '../../mapView';
+import { CLOSURE_LABEL_SIZE, ClosureLabel } from './ClosureLabel';
+import { getVehicleMarker, MARKERS, type MarkerImage } from './markers';
 import { FIX_ANIMATION_MS, toLatLng } from './nativeCamera';
 
 const COMMON_PROPS = { anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false };
+
+const UNUSED_MARKER_LOCATION = { lat: 0, lng: 0 };
 
 interface NativeMarkerProps {
   location: Location;
@@ -17,6 +20,36 @@ interface NativeMarkerProps {
 
 export function NativeMarker({ location, image }: NativeMarkerProps): ReactNode {
   return <Marker {...COMMON_PROPS} coordinate={toLatLng(location)} image={image.source} />;
+}
+
+export function NativeClosureLabel({ closure }: { closure: RoadClosure }): ReactNode {
+  return (
+    <Marker
+      {...COMMON_PROPS}
+      coordinate={toLatLng(closure.location)}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+      anchor={{ x: 0.5, y: 0 }}
+      centerOffset={{ x: 0, y: CLOSURE_LABEL_SIZE.height / 2 }}
+    >
+      <ClosureLabel label={closure.label} />
+    </Marker>
+  );
+}
+
+/**
+ * Every marker stays mounted and is hidden when unused, since Android loses track of the child
+ * before which another is inserted.
+ */
+export function NativeRequestPickups({ locations }: { locations: Location[] }): ReactNode {
+  return Array.from({ length: MAX_REQUEST_PICKUPS }, (_, index) => (
+    <Marker
+      key={index}
+      {...COMMON_PROPS}
+      coordinate={toLatLng(locations[index] ?? UNUSED_MARKER_LOCATION)}
+      image={MARKERS.pickup.source}
+      opacity={index < locations.length ? 1 : 0}
+    />
+  ));
 }
 
 interface NativeVehicleMarkerProps {

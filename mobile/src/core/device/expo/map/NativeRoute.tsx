@@ -1,12 +1,18 @@
 import { memo, type ReactNode } from 'react';
-import { Polyline } from 'react-native-maps';
+import { Polyline, type LatLng } from 'react-native-maps';
 
 import type { Location } from '@/core/http/generated/types.gen';
 import { useTheme } from '@/core/theme/useTheme';
 
 import type { MapRoute } from '../../mapView';
 import { toLatLng } from './nativeCamera';
-import { APPROXIMATE_ROUTE_DASHES, ROUTE_CASING_WIDTH_DP, ROUTE_WIDTH_DP } from './routeStyle';
+import {
+  APPROXIMATE_ROUTE_DASHES,
+  LEG_DASHES,
+  LEG_WIDTH_DP,
+  ROUTE_CASING_WIDTH_DP,
+  ROUTE_WIDTH_DP,
+} from './routeStyle';
 
 const LINE_PROPS = {
   lineCap: 'round',
@@ -22,6 +28,10 @@ function insertMidpoint(path: Location[]): Location[] {
   return [start, { lat: (start.lat + end.lat) / 2, lng: (start.lng + end.lng) / 2 }, end];
 }
 
+function toCoordinates(path: Location[]): LatLng[] {
+  return path.length < 2 ? [] : insertMidpoint(path).map(toLatLng);
+}
+
 /**
  * Each line stays mounted and is emptied when unused, since Android can neither clear a dash pattern
  * nor reliably remove a line. Memoised, so that a fix does not send the path to the map again.
@@ -31,7 +41,7 @@ export const NativeRoute = memo(function NativeRoute({
   isApproximate,
 }: Partial<MapRoute>): ReactNode {
   const colors = useTheme().map;
-  const coordinates = path.length < 2 ? [] : insertMidpoint(path).map(toLatLng);
+  const coordinates = toCoordinates(path);
   const roadCoordinates = isApproximate ? [] : coordinates;
 
   return (
@@ -53,3 +63,16 @@ export const NativeRoute = memo(function NativeRoute({
     </>
   );
 });
+
+/** Stays mounted without a path, as the route's lines do. */
+export function NativeLeg({ path = [], color }: { path?: Location[]; color: string }): ReactNode {
+  return (
+    <Polyline
+      {...LINE_PROPS}
+      coordinates={toCoordinates(path)}
+      strokeColor={color}
+      strokeWidth={LEG_WIDTH_DP}
+      lineDashPattern={LEG_DASHES}
+    />
+  );
+}

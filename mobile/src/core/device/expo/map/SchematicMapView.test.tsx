@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { Text } from 'react-native-svg';
 
-import { lightMapColors } from '@/core/theme/colors';
+import { lightColors, lightMapColors } from '@/core/theme/colors';
 import { moveNorth, PICKUP } from '@test/records';
 import { renderMap } from '@test/renderMap';
 
@@ -17,7 +17,9 @@ function getMarkerCenter() {
 }
 
 it('centres the followed vehicle in the padded area', () => {
-  renderMap(SchematicMapView, { vehicle: { location: PICKUP, headingDeg: 90, isOnDuty: true } });
+  renderMap(SchematicMapView, {
+    vehicle: { type: 'bike', location: PICKUP, headingDeg: 90, isOnDuty: true },
+  });
 
   expect(getMarkerCenter()).toEqual({ x: 180, y: 260 });
 });
@@ -46,6 +48,21 @@ it('draws a road closure to scale', () => {
 
   const actual = screen.UNSAFE_getByProps({ fill: lightMapColors.closureFill }).props.r;
   expect(actual).toBeCloseTo(100, 0);
+});
+
+it('labels a road closure', () => {
+  const closure = { id: 'closure', location: PICKUP, radiusM: 60, label: 'Flood at the bridge' };
+
+  renderMap(SchematicMapView, { roadClosures: [closure] });
+
+  expect(screen.getByText(closure.label, { includeHiddenElements: true })).toBeTruthy();
+});
+
+it('draws the leg to the pickup as a dotted line', () => {
+  renderMap(SchematicMapView, { pickupLeg: [PICKUP, moveNorth(PICKUP, METERS_PER_100_DP)] });
+
+  const actual = screen.UNSAFE_getByProps({ stroke: lightColors.success }).props;
+  expect(actual).toMatchObject({ d: 'M180.0 260.0L80.0 260.0', strokeDasharray: [1, 9] });
 });
 
 it('labels the scale bar with a round distance', () => {

@@ -2,13 +2,26 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import type { Location } from '@/core/http/generated/types.gen';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { useTheme } from '@/core/theme/useTheme';
 
-import type { MapPadding, MapRoute, MapViewProps } from '../../mapView';
+import {
+  MAX_REQUEST_PICKUPS,
+  type MapPadding,
+  type MapRoute,
+  type MapViewProps,
+} from '../../mapView';
+import { CLOSURE_LABEL_SIZE, ClosureLabel } from './ClosureLabel';
 import { getVehicleMarker, MARKERS, type MarkerImage } from './markers';
 import { createProjection, toPathData, type Projection, type ScreenPoint } from './projection';
-import { APPROXIMATE_ROUTE_DASHES, ROUTE_CASING_WIDTH_DP, ROUTE_WIDTH_DP } from './routeStyle';
+import {
+  APPROXIMATE_ROUTE_DASHES,
+  LEG_DASHES,
+  LEG_WIDTH_DP,
+  ROUTE_CASING_WIDTH_DP,
+  ROUTE_WIDTH_DP,
+} from './routeStyle';
 import { SchematicGrid } from './SchematicGrid';
 import { useViewport } from './useViewport';
 import type { MapSize, Viewport } from './viewport';
@@ -40,7 +53,8 @@ interface MeasuredSchematicProps extends MapViewProps {
 
 function MeasuredSchematic(props: MeasuredSchematicProps): ReactNode {
   const { size, viewport, padding, roadClosures, route, pickup, dropoff, vehicle } = props;
-  const colors = useTheme().map;
+  const { pickupLeg, dropoffLeg, requestPickups } = props;
+  const { colors, map } = useTheme();
   const projection = createProjection(viewport, size, getCameraPadding(props));
   const { toScreenPoint, metersPerDp } = projection;
   return (
@@ -53,14 +67,19 @@ function MeasuredSchematic(props: MeasuredSchematicProps): ReactNode {
             cx={toScreenPoint(location).x}
             cy={toScreenPoint(location).y}
             r={radiusM / metersPerDp}
-            fill={colors.closureFill}
-            stroke={colors.closure}
+            fill={map.closureFill}
+            stroke={map.closure}
           />
         ))}
         {route && <RouteLine route={route} projection={projection} />}
+        {pickupLeg && <LegLine path={pickupLeg} color={colors.success} projection={projection} />}
+        {dropoffLeg && <LegLine path={dropoffLeg} color={colors.danger} projection={projection} />}
       </Svg>
-      {roadClosures?.map(({ id, location }) => (
-        <Marker key={id} point={toScreenPoint(location)} image={MARKERS.closure} />
+      {roadClosures?.map(({ id, location, label }) => (
+        <ClosureMarker key={id} point={toScreenPoint(location)} label={label} />
+      ))}
+      {requestPickups?.slice(0, MAX_REQUEST_PICKUPS).map((location, index) => (
+        <Marker key={index} point={toScreenPoint(location)} image={MARKERS.pickup} />
       ))}
       {pickup && <Marker point={toScreenPoint(pickup)} image={MARKERS.pickup} />}
       {dropoff && <Marker point={toScreenPoint(dropoff)} image={MARKERS.dropoff} />}
@@ -90,6 +109,37 @@ function RouteLine({ route, projection }: { route: MapRoute; projection: Project
         strokeDasharray={route.isApproximate ? APPROXIMATE_ROUTE_DASHES : undefined}
       />
     </G>
+  );
+}
+
+interface LegLineProps {
+  path: Location[];
+  color: string;
+  projection: Projection;
+}
+
+function LegLine({ path, color, projection }: LegLineProps): ReactNode {
+  return (
+    <Path
+      d={toPathData(path, projection)}
+      fill="none"
+      stroke={color}
+      strokeWidth={LEG_WIDTH_DP}
+      strokeDasharray={LEG_DASHES}
+      strokeLinecap="round"
+    />
+  );
+}
+
+function ClosureMarker({ point, label }: { point: ScreenPoint; label: string }): ReactNode {
+  const left = point.x - CLOSURE_LABEL_SIZE.width / 2;
+  return (
+    <>
+      <Marker point={point} image={MARKERS.closure} />
+      <View style={{ position: 'absolute', left, top: point.y }}>
+        <ClosureLabel label={label} />
+      </View>
+    </>
   );
 }
 

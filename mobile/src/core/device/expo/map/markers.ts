@@ -1,3 +1,5 @@
+import type { VehicleType } from '@/core/http/generated/types.gen';
+
 import type { MapVehicle } from '../../mapView';
 
 export interface MarkerImage {
@@ -5,15 +7,26 @@ export interface MarkerImage {
   sizeDp: number;
 }
 
-/** Every image is square and centred on its location. The vehicle points up. */
+/** Every image is square and centred on its location. */
 export const MARKERS = {
-  vehicleOnDuty: { source: require('@assets/markers/vehicle-on-duty.png'), sizeDp: 52 },
-  vehicleOffDuty: { source: require('@assets/markers/vehicle-off-duty.png'), sizeDp: 52 },
   pickup: { source: require('@assets/markers/pickup.png'), sizeDp: 36 },
   dropoff: { source: require('@assets/markers/dropoff.png'), sizeDp: 36 },
   closure: { source: require('@assets/markers/closure.png'), sizeDp: 28 },
 } satisfies Record<string, MarkerImage>;
 
-export function getVehicleMarker({ isOnDuty }: MapVehicle): MarkerImage {
-  return isOnDuty ? MARKERS.vehicleOnDuty : MARKERS.vehicleOffDuty;
+const VEHICLE_SOURCES: Record<VehicleType, { onDuty: number; offDuty: number }> = {
+  tuk: {
+    onDuty: require('@assets/markers/tuk-on-duty.png'),
+    offDuty: require('@assets/markers/tuk-off-duty.png'),
+  },
+  bike: {
+    onDuty: require('@assets/markers/bike-on-duty.png'),
+    offDuty: require('@assets/markers/bike-off-duty.png'),
+  },
+};
+
+/** Returns the vehicle seen from above, pointing up. */
+export function getVehicleMarker({ type, isOnDuty }: MapVehicle): MarkerImage {
+  const { onDuty, offDuty } = VEHICLE_SOURCES[type];
+  return { source: isOnDuty ? onDuty : offDuty, sizeDp: 60 };
 }

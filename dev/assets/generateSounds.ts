@@ -67,4 +67,6 @@ writeSound('bell', bell, RINGTONE_SECONDS);
 writeSound('siren', siren, RINGTONE_SECONDS);
 writeSound('win', createMelody([1047, 1319, 1568, 2093], 0.11, CHIME), EVENT_SOUND_SECONDS);
 writeSound('cancellation', createMelody([622, 440], 0.28, REED), EVENT_SOUND_SECONDS);
+writeSound('online', createMelody([1175, 1760], 0.2, CHIME), EVENT_SOUND_SECONDS);
+writeSound('requests', createMelody([1568, 1245, 1568, 1245], 0.16, SQUARE), EVENT_SOUND_SECONDS);
 writeSound('offline', createMelody([1760, 1397, 1175], 0.2, CHIME), EVENT_SOUND_SECONDS);

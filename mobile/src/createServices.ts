@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '@/core/device/adapters';
+import { guardOutputs } from '@/core/device/guardOutputs';
 import { createDiagnostics } from '@/core/diagnostics/diagnostics';
 import { createApiClient } from '@/core/http/apiClient';
 import { createQueryClient } from '@/core/http/createQueryClient';
@@ -22,7 +23,8 @@ import type { ConnectedServices } from '@/shell/services';
 import { startServices, type RunningServices } from '@/shell/startServices';
 
 /** Builds and starts the services. */
-export function createServices(device: DeviceAdapters): RunningServices {
+export function createServices(adapters: DeviceAdapters): RunningServices {
+  const device = guardOutputs(adapters, (error): void => diagnostics.reportError(error));
   const api = createApiClient({ device });
   const queryClient = createQueryClient();
   const records = createRecordStorage(device.storage, (error): void =>

@@ -40,6 +40,8 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
       showTest: jest.fn(async () => {}),
       dismiss: jest.fn(async () => {}),
       showNotice: jest.fn(async () => {}),
+      dismissNotice: jest.fn(async () => {}),
+      setLockScreenDisplay: jest.fn(async () => {}),
     },
     appLifecycle: {
       isForeground: () => isForeground,
@@ -64,10 +66,17 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     },
     secureStorage: createFakeStorage(storedRows),
     soundPlayer: { startRingtone: jest.fn(), stopRingtone: jest.fn(), playEventSound: jest.fn() },
-    speech: { hasVoice: jest.fn(async () => true), speak: jest.fn(), stop: jest.fn() },
+    speech: {
+      hasVoice: jest.fn(async () => true),
+      speak: jest.fn(async () => {}),
+      stop: jest.fn(),
+    },
     storage: createFakeStorage(storedRows),
     checkIntegrity: jest.fn(async () => ({ isEmulator: false, isRooted: false })),
     openUrl: jest.fn(async () => {}),
+    startNativeTimer: jest.fn(
+      (durationMs) => new Promise<void>((resolve) => setTimeout(resolve, durationMs)),
+    ),
   } satisfies DeviceAdapters;
 
   const phone = {

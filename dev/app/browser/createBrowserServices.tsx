@@ -71,12 +71,13 @@ export function createBrowserServices(
     soundPlayer: createFakeSoundPlayer(phone),
     speech: {
       hasVoice: async () => phone.conditions.getState().hasVoice,
-      speak: (text) => appendLog(phone, 'speech', text),
+      speak: async (text) => appendLog(phone, 'speech', text),
       stop: () => {},
     },
     storage: AsyncStorage,
     checkIntegrity: phone.checkIntegrity,
     openUrl: async (url) => appendLog(phone, 'url', url),
+    startNativeTimer: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
   });
   return services;
 }

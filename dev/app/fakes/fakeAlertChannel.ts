@@ -33,5 +33,7 @@ export function createFakeAlertChannel(
     showTest: (timeoutMs) => showAlert('Test alert', timeoutMs),
     dismiss,
     showNotice,
+    dismissNotice: () => Promise.resolve(),
+    setLockScreenDisplay: () => Promise.resolve(),
   };
 }

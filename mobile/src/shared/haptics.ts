@@ -4,5 +4,8 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 export type Haptic = 'selection' | 'impact';
 
 export function playHaptic(haptic: Haptic): void {
-  void (haptic === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium));
+  const played =
+    haptic === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium);
+  // The action works without its feedback.
+  played.catch(() => {});
 }

@@ -24,6 +24,8 @@ export interface DeviceAdapters {
   checkIntegrity: () => Promise<DeviceIntegrity>;
   /** Opens the dialler, the SMS app or the maps app. */
   openUrl: (url: string) => Promise<void>;
+  /** Resolves after `durationMs`, even while JavaScript timers are frozen. For short delays only. */
+  startNativeTimer: (durationMs: number) => Promise<void>;
 }
 
 export type Unsubscribe = () => void;
@@ -36,6 +38,10 @@ export interface AppConfiguration {
 export interface NotificationText {
   title: string;
   body: string;
+}
+
+export interface Notice extends NotificationText {
+  sound: EventSound;
 }
 
 /** Brings requests to the driver's attention while the app is not on screen. */
@@ -51,8 +57,15 @@ export interface AlertChannel {
   /** Shows the same kind of notification without a request. */
   showTest: (timeoutMs: number) => Promise<void>;
   dismiss: () => Promise<void>;
-  /** Shows an ordinary notification. */
-  showNotice: (text: NotificationText) => Promise<void>;
+  /**
+   * Shows a notification until the app is opened. `win` and `cancellation` replace each other, as
+   * do `offline` and `online`. A win also opens the app over the lock screen.
+   */
+  showNotice: (notice: Notice) => Promise<void>;
+  /** Removes the notification that a notice with `sound` would replace. */
+  dismissNotice: (sound: EventSound) => Promise<void>;
+  /** Keeps the app over the lock screen after the alert or notice that opened it has ended. */
+  setLockScreenDisplay: (isEnabled: boolean) => Promise<void>;
 }
 
 export interface AppLifecycle {
@@ -127,7 +140,8 @@ export const RINGTONES = ['horn', 'bell', 'siren'] as const;
 
 export type Ringtone = (typeof RINGTONES)[number];
 
-export type EventSound = 'win' | 'cancellation' | 'offline';
+/** `offline` is for every event that stops requests, and `requests` for ones that are still open. */
+export type EventSound = 'win' | 'cancellation' | 'offline' | 'online' | 'requests';
 
 export interface RingtoneOptions {
   ringtone: Ringtone;
@@ -141,12 +155,13 @@ export interface SoundPlayer {
   /** Loops the ringtone with vibration, in place of the one that is playing. */
   startRingtone: (options: RingtoneOptions) => void;
   stopRingtone: () => void;
+  /** Plays with vibration on the ringtone's stream. `stopRingtone` does not stop it. */
   playEventSound: (sound: EventSound) => void;
 }
 
 export interface Speech {
   hasVoice: (language: Language) => Promise<boolean>;
-  /** Speaks `text`, interrupting the previous utterance. */
-  speak: (text: string, language: Language) => void;
+  /** Speaks `text`, interrupting the previous utterance. Resolves when it ends or is stopped. */
+  speak: (text: string, language: Language) => Promise<void>;
   stop: () => void;
 }

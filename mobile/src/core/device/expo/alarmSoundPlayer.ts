@@ -1,15 +1,15 @@
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
 import type { SoundPlayer } from '../adapters';
-import { createAudioSoundPlayer } from './audioSoundPlayer';
+import { getEventSoundTimeoutMs } from './eventSounds';
 
-/** Rings on Android's alarm stream, which neither silent mode nor the media volume mutes. */
+/** Plays on Android's alarm stream, which neither silent mode nor the media volume mutes. */
 export function createAlarmSoundPlayer(): SoundPlayer {
   const alarmModule = getAlarmModule();
+  // app.config.ts copies each sound to res/raw under its own name.
   return {
-    // app.config.ts copies each ringtone to res/raw under its own name.
     startRingtone: ({ ringtone, volume, timeoutMs }) =>
-      void alarmModule.startRingtone(ringtone, volume, timeoutMs),
-    stopRingtone: () => void alarmModule.stopRingtone(),
-    playEventSound: createAudioSoundPlayer().playEventSound,
+      alarmModule.startRingtone(ringtone, volume, timeoutMs),
+    stopRingtone: () => alarmModule.stopRingtone(),
+    playEventSound: (sound) => alarmModule.playEventSound(sound, getEventSoundTimeoutMs(sound)),
   };
 }

@@ -16,16 +16,28 @@ import { zRideRequest } from '@/core/http/generated/zod.gen';
 import { i18n } from '@/core/i18n/i18n';
 import { lightColors } from '@/core/theme/colors';
 
-import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
-import type { AlertChannel, NotificationText } from '../adapters';
+import type { AlertChannel, EventSound, Notice, NotificationText } from '../adapters';
 import { appLifecycle } from './appLifecycle';
+import { setLockScreenDuration } from './lockScreen';
 
 /** Android fixes a channel's sound and importance at creation, so a change needs a new version. */
 export const REQUEST_CHANNEL_ID = 'requests-v1';
 const NOTICE_CHANNEL_ID = 'notices-v1';
 
 const ALERT_NOTIFICATION_ID = 'alert';
-const NOTICE_NOTIFICATION_ID = 'notice';
+/** A notice replaces the one that it contradicts. */
+const NOTICE_NOTIFICATION_IDS: Record<EventSound, string> = {
+  win: 'trip',
+  cancellation: 'trip',
+  offline: 'availability',
+  online: 'availability',
+  requests: 'requests',
+};
+
+/** Long enough for a slow phone to open the trip screen, which then takes over. */
+const WIN_LOCK_SCREEN_MS = 30_000;
+/** Longer than any trip. */
+const MAX_LOCK_SCREEN_MS = 24 * 60 * 60_000;
 
 /** Notifee launches the main activity for the ID `default`. */
 const OPEN_APP_ACTION = { id: 'default' };
@@ -35,6 +47,11 @@ const ANDROID_DEFAULTS: NotificationAndroid = {
   smallIcon: 'notification_icon',
   color: lightColors.brand,
   pressAction: OPEN_APP_ACTION,
+  // Do Not Disturb lets this category through by default.
+  category: AndroidCategory.ALARM,
+  // Android 7 has no channels and reads the importance here.
+  importance: AndroidImportance.HIGH,
+  visibility: AndroidVisibility.PUBLIC,
 };
 
 const events = createNanoEvents<{ message: (request: RideRequest) => void; dismiss: () => void }>();
@@ -73,8 +90,8 @@ export function registerNotificationHandlers(): void {
   notifee.onForegroundEvent(handleEvent);
   // The screen shows the current state, which a remaining notice would soon contradict.
   appLifecycle.onChange(() => {
-    if (appLifecycle.isForeground())
-      void notifee.cancelDisplayedNotification(NOTICE_NOTIFICATION_ID);
+    if (!appLifecycle.isForeground()) return;
+    void notifee.cancelDisplayedNotifications(Object.values(NOTICE_NOTIFICATION_IDS));
   });
 }
 
@@ -86,7 +103,7 @@ async function displayAlert(
   // Android launches the full-screen intent for a new notification, not for an update.
   await notifee.cancelDisplayedNotification(ALERT_NOTIFICATION_ID);
   if (timeoutMs <= 0) return;
-  if (Platform.OS === 'android') await getAlarmModule().enableLockScreenDisplay(timeoutMs);
+  await setLockScreenDuration('alert', timeoutMs);
   await notifee.displayNotification({
     id: ALERT_NOTIFICATION_ID,
     title: escapeMarkup(title),
@@ -95,10 +112,6 @@ async function displayAlert(
     android: {
       ...ANDROID_DEFAULTS,
       channelId: REQUEST_CHANNEL_ID,
-      category: AndroidCategory.ALARM,
-      // Android 7 has no channels and reads the importance here.
-      importance: AndroidImportance.HIGH,
-      visibility: AndroidVisibility.PUBLIC,
       fullScreenAction: OPEN_APP_ACTION,
       timeoutAfter: timeoutMs,
     },
@@ -111,8 +124,29 @@ async function displayAlert(
 }
 
 async function cancelAlert(): Promise<void> {
-  if (Platform.OS === 'android') await getAlarmModule().disableLockScreenDisplay();
+  await setLockScreenDuration('alert', 0);
   await notifee.cancelDisplayedNotification(ALERT_NOTIFICATION_ID);
+}
+
+function cancelNotice(sound: EventSound): Promise<void> {
+  return notifee.cancelDisplayedNotification(NOTICE_NOTIFICATION_IDS[sound]);
+}
+
+async function displayNotice({ title, body, sound }: Notice): Promise<void> {
+  const isFullScreen = sound === 'win';
+  await cancelNotice(sound);
+  if (isFullScreen) await setLockScreenDuration('win', WIN_LOCK_SCREEN_MS);
+  await notifee.displayNotification({
+    id: NOTICE_NOTIFICATION_IDS[sound],
+    title: escapeMarkup(title),
+    body: escapeMarkup(body),
+    android: {
+      ...ANDROID_DEFAULTS,
+      channelId: NOTICE_CHANNEL_ID,
+      ...(isFullScreen && { fullScreenAction: OPEN_APP_ACTION }),
+    },
+    ios: { interruptionLevel: 'timeSensitive', sound: `${sound}.wav` },
+  });
 }
 
 export const alertChannel: AlertChannel = {
@@ -163,12 +197,12 @@ export const alertChannel: AlertChannel = {
 
   dismiss: () => runSerially(cancelAlert),
 
-  async showNotice({ title, body }) {
-    await notifee.displayNotification({
-      id: NOTICE_NOTIFICATION_ID,
-      title: escapeMarkup(title),
-      body: escapeMarkup(body),
-      android: { ...ANDROID_DEFAULTS, channelId: NOTICE_CHANNEL_ID },
-    });
+  showNotice: (notice) => runSerially(() => displayNotice(notice)),
+
+  dismissNotice: (sound) => runSerially(() => cancelNotice(sound)),
+
+  async setLockScreenDisplay(isEnabled) {
+    await setLockScreenDuration('screen', isEnabled ? MAX_LOCK_SCREEN_MS : 0);
+    await setLockScreenDuration('win', 0);
   },
 };

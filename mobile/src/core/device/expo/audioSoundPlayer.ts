@@ -1,7 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 
-import type { EventSound, Ringtone, RingtoneOptions, SoundPlayer } from '../adapters';
+import type { EventSound, Ringtone, SoundPlayer } from '../adapters';
+import { getEventSoundTimeoutMs } from './eventSounds';
 
 const SOUND_ASSETS: Record<Ringtone | EventSound, number> = {
   horn: require('@assets/sounds/horn.wav'),
@@ -10,28 +11,50 @@ const SOUND_ASSETS: Record<Ringtone | EventSound, number> = {
   win: require('@assets/sounds/win.wav'),
   cancellation: require('@assets/sounds/cancellation.wav'),
   offline: require('@assets/sounds/offline.wav'),
+  online: require('@assets/sounds/online.wav'),
+  requests: require('@assets/sounds/requests.wav'),
 };
 
-/** The period of the vibration, and the longest that a ringtone can overrun its timeout. */
+/** The period of the vibration, and the longest that a sound can overrun its timeout. */
 const STATUS_INTERVAL_MS = 700;
 
-function releasePlayer(player: AudioPlayer): void {
-  player.removeAllListeners('playbackStatusUpdate');
-  player.pause();
-  player.release();
+interface LoopingPlayer {
+  /** Loops `sound` with vibration. Throws if iOS denies the audio session, as during a call. */
+  start: (sound: Ringtone | EventSound, volume: number, timeoutMs: number) => void;
+  stop: () => void;
 }
 
-function playEventSound(sound: EventSound): void {
-  const player = createAudioPlayer(SOUND_ASSETS[sound]);
-  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-    if (didJustFinish) releasePlayer(player);
-  });
-  player.play();
+function createLoopingPlayer(): LoopingPlayer {
+  let player: AudioPlayer | null = null;
+
+  function stop(): void {
+    player?.removeAllListeners('playbackStatusUpdate');
+    player?.pause();
+    player?.release();
+    player = null;
+  }
+
+  function start(sound: Ringtone | EventSound, volume: number, timeoutMs: number): void {
+    stop();
+    const deadline = performance.now() + timeoutMs;
+    player = createAudioPlayer(SOUND_ASSETS[sound], { updateInterval: STATUS_INTERVAL_MS });
+    player.loop = true;
+    player.volume = volume;
+    // The native player emits these events for as long as it plays, so no timer is needed.
+    player.addListener('playbackStatusUpdate', () => {
+      if (performance.now() >= deadline) stop();
+      else Vibration.vibrate();
+    });
+    player.play();
+  }
+
+  return { start, stop };
 }
 
 /** Plays on the media stream, which on iOS ignores the mute switch. */
 export function createAudioSoundPlayer(): SoundPlayer {
-  let ringtonePlayer: AudioPlayer | null = null;
+  const ringtonePlayer = createLoopingPlayer();
+  const eventPlayer = createLoopingPlayer();
 
   void setAudioModeAsync({
     playsInSilentMode: true,
@@ -40,26 +63,10 @@ export function createAudioSoundPlayer(): SoundPlayer {
     interruptionMode: 'duckOthers',
   });
 
-  function stopRingtone(): void {
-    if (ringtonePlayer) releasePlayer(ringtonePlayer);
-    ringtonePlayer = null;
-  }
-
-  function startRingtone({ ringtone, volume, timeoutMs }: RingtoneOptions): void {
-    stopRingtone();
-    const deadline = performance.now() + timeoutMs;
-    ringtonePlayer = createAudioPlayer(SOUND_ASSETS[ringtone], {
-      updateInterval: STATUS_INTERVAL_MS,
-    });
-    ringtonePlayer.loop = true;
-    ringtonePlayer.volume = volume;
-    // The native player emits these events for as long as it plays, so no timer is needed.
-    ringtonePlayer.addListener('playbackStatusUpdate', () => {
-      if (performance.now() >= deadline) stopRingtone();
-      else Vibration.vibrate();
-    });
-    ringtonePlayer.play();
-  }
-
-  return { startRingtone, stopRingtone, playEventSound };
+  return {
+    startRingtone: ({ ringtone, volume, timeoutMs }) =>
+      ringtonePlayer.start(ringtone, volume, timeoutMs),
+    stopRingtone: ringtonePlayer.stop,
+    playEventSound: (sound) => eventPlayer.start(sound, 1, getEventSoundTimeoutMs(sound)),
+  };
 }

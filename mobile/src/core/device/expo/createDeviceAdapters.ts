@@ -14,6 +14,7 @@ import { checkIntegrity } from './integrity';
 import { locationProvider } from './locationProvider';
 import { NativeMapView } from './map/NativeMapView';
 import { SchematicMapView } from './map/SchematicMapView';
+import { startNativeTimer } from './nativeTimer';
 import { createNetwork } from './network';
 import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
@@ -40,5 +41,6 @@ export function createDeviceAdapters(
     storage: AsyncStorage,
     checkIntegrity,
     openUrl: (url) => Linking.openURL(url),
+    startNativeTimer,
   };
 }

@@ -9,12 +9,15 @@ export const speech: Speech = {
     return voices.some((voice) => voice.language.split('-')[0] === language);
   },
 
-  speak(text, language) {
+  async speak(text, language) {
     // Both calls run in order on the module's native queue.
-    void ExpoSpeech.stop();
-    // Android misparses a tag with a region, such as ta-LK, and then uses the default language.
-    ExpoSpeech.speak(text, { language });
+    const stopped = ExpoSpeech.stop();
+    const spoken = new Promise<void>((resolve, reject) => {
+      // Android misparses a tag with a region, such as ta-LK, and then uses the default language.
+      ExpoSpeech.speak(text, { language, onDone: resolve, onStopped: resolve, onError: reject });
+    });
+    await Promise.all([stopped, spoken]);
   },
 
-  stop: () => void ExpoSpeech.stop(),
+  stop: ExpoSpeech.stop,
 };

@@ -42,7 +42,7 @@ test('a win in the background shows a notification', async () => {
   server.sendEvent('bid:update', buildBid({ status: 'won', trip: buildTrip() }));
 
   const expected = { title: 'You got the hire', body: 'Pick up Fathima at Grand Mosque.' };
-  expect(device.alertChannel.showNotice).toHaveBeenCalledWith(expected);
+  expect(device.alertChannel.showNotice).toHaveBeenCalledWith({ ...expected, sound: 'win' });
 });
 
 test('a restart does not announce the win again', async () => {

@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"log/slog"
@@ -24,12 +25,24 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, env.ToMap(os.Environ()), os.Stdout)
+	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()
 	if err != nil {
 		// pgx reports each address that it tried on a line of its own.
 		fmt.Fprintln(os.Stderr, "akuhire:", strings.Join(strings.Fields(err.Error()), " "))
 		os.Exit(1)
+	}
+}
+
+func runCommand(ctx context.Context, arguments []string, environment map[string]string, output io.Writer) error {
+	if len(arguments) == 0 {
+		return runServer(ctx, environment, output)
+	}
+	switch arguments[0] {
+	case "send-test-sms":
+		return sendTestSMS(ctx, environment, strings.Join(arguments[1:], " "), output)
+	default:
+		return errors.New("usage: server [send-test-sms PHONE]")
 	}
 }
 
@@ -39,9 +52,9 @@ func runServer(ctx context.Context, environment map[string]string, logOutput io.
 		return err
 	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: config.LogLevel})))
-	sender, err := sms.NewGateway(config.SMSGatewayURL, config.SMSGatewayMethod)
+	sender, err := sms.NewGateway(config.SMSGateway)
 	if err != nil {
-		return fmt.Errorf("correct SMS_GATEWAY_URL or SMS_GATEWAY_METHOD: %w", err)
+		return err
 	}
 	pool, err := app.OpenDatabase(ctx, config.DatabaseURL)
 	if err != nil {

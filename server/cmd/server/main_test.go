@@ -19,8 +19,9 @@ import (
 // and the messages that reach the fake SMS gateway.
 func newEnvironment(t *testing.T) (map[string]string, chan string) {
 	messages := make(chan string, 1)
-	gateway := httptest.NewServer(http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
+	gateway := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		messages <- r.URL.Query().Get("text")
+		_, _ = w.Write([]byte("accepted"))
 	}))
 	t.Cleanup(gateway.Close)
 	return map[string]string{
@@ -32,6 +33,8 @@ func newEnvironment(t *testing.T) (map[string]string, chan string) {
 		"PHOTO_DIRECTORY":   t.TempDir(),
 		"VALHALLA_URL":      gateway.URL,
 		"SMS_GATEWAY_URL":   gateway.URL + "/send?to={phone}&text={message}",
+
+		"SMS_GATEWAY_SUCCESS_PATTERN": "^accepted$",
 	}, messages
 }
 
@@ -66,7 +69,8 @@ func postJSON(t *testing.T, url, body string) int {
 
 func TestStartNamesAMissingVariable(t *testing.T) {
 	for _, name := range []string{
-		"DATABASE_URL", "JWT_SECRET", "OPERATOR_API_KEY", "PASSENGER_API_KEY", "PHOTO_DIRECTORY", "VALHALLA_URL", "SMS_GATEWAY_URL",
+		"DATABASE_URL", "JWT_SECRET", "OPERATOR_API_KEY", "PASSENGER_API_KEY", "PHOTO_DIRECTORY", "VALHALLA_URL",
+		"SMS_GATEWAY_URL", "SMS_GATEWAY_SUCCESS_PATTERN",
 	} {
 		environment, _ := newEnvironment(t)
 		delete(environment, name)

@@ -20,10 +20,11 @@ func startFakeSMSGateway() *FakeSMSGateway {
 	return gateway
 }
 
-func (g *FakeSMSGateway) recordMessage(_ http.ResponseWriter, r *http.Request) {
+func (g *FakeSMSGateway) recordMessage(w http.ResponseWriter, r *http.Request) {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	g.codes[r.FormValue("phone")], _, _ = strings.Cut(r.FormValue("message"), " ")
+	_, _ = w.Write([]byte("accepted"))
 }
 
 // GetCode returns the last code sent to a number in E.164 form.

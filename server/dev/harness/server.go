@@ -79,6 +79,7 @@ func (e *Environment) listVariables(upstreams Upstreams) []string {
 		"DATABASE_URL=" + upstreams.DatabaseURL,
 		"VALHALLA_URL=http://" + upstreams.ValhallaAddress,
 		"SMS_GATEWAY_URL=http://" + upstreams.SMSGatewayAddress + "/?phone={phone}&message={message}",
+		"SMS_GATEWAY_SUCCESS_PATTERN=^accepted$",
 		"JWT_SECRET=" + e.jwtSecret,
 		"OPERATOR_API_KEY=" + e.OperatorAPIKey,
 		"PASSENGER_API_KEY=" + e.PassengerAPIKey,

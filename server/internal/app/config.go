@@ -8,6 +8,8 @@ import (
 	"net/url"
 
 	"github.com/caarlos0/env/v11"
+
+	"akuhire/server/internal/sms"
 )
 
 const (
@@ -17,18 +19,17 @@ const (
 
 // Config holds the server's settings. docs/operation.md describes each variable.
 type Config struct {
-	DatabaseURL      string         `env:"DATABASE_URL,notEmpty"`
-	ListenAddress    string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
-	JWTSecret        string         `env:"JWT_SECRET,notEmpty"`
-	OperatorAPIKey   string         `env:"OPERATOR_API_KEY,notEmpty"`
-	PassengerAPIKey  string         `env:"PASSENGER_API_KEY,notEmpty"`
-	PhotoDirectory   string         `env:"PHOTO_DIRECTORY,notEmpty"`
-	ValhallaURL      string         `env:"VALHALLA_URL,notEmpty"`
-	SMSGatewayURL    string         `env:"SMS_GATEWAY_URL,notEmpty"`
-	SMSGatewayMethod string         `env:"SMS_GATEWAY_METHOD" envDefault:"GET"`
-	MetricsAddress   string         `env:"METRICS_ADDRESS"`
-	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
-	LogLevel         slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	DatabaseURL     string         `env:"DATABASE_URL,notEmpty"`
+	ListenAddress   string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	JWTSecret       string         `env:"JWT_SECRET,notEmpty"`
+	OperatorAPIKey  string         `env:"OPERATOR_API_KEY,notEmpty"`
+	PassengerAPIKey string         `env:"PASSENGER_API_KEY,notEmpty"`
+	PhotoDirectory  string         `env:"PHOTO_DIRECTORY,notEmpty"`
+	ValhallaURL     string         `env:"VALHALLA_URL,notEmpty"`
+	MetricsAddress  string         `env:"METRICS_ADDRESS"`
+	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
+	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	SMSGateway      sms.GatewayConfig
 }
 
 // LoadConfig parses and validates the production settings. Its errors name variables and quote no

@@ -16,57 +16,14 @@ import (
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/phone"
-	"akuhire/server/internal/sms"
 )
 
 const (
 	codeLifetime    = 5 * time.Minute
 	maxAttemptCount = 5
-	sendTimeout     = 20 * time.Second
 )
 
 var nonDigitPattern = regexp.MustCompile(`\D`)
-
-// SendCode sends a new code, which voids the previous one. It never reads the accounts, so the
-// result cannot reveal whether the number is registered.
-func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAddress string) (api.SentCode, error) {
-	number, err := phone.ParseMobile("phone", body.Phone)
-	if err != nil {
-		return api.SentCode{}, err
-	}
-	code, err := generateCode()
-	if err != nil {
-		return api.SentCode{}, err
-	}
-	sendID, err := s.reserveSend(ctx, s.HashPhone(number), s.computeHash("address", clientAddress))
-	if err != nil {
-		return api.SentCode{}, err
-	}
-
-	// A failed send does not count against the limits, so the client must not be able to cause
-	// one by disconnecting after the gateway has taken the message.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), sendTimeout)
-	defer cancel()
-	language := api.LanguageEn
-	if body.Language != nil {
-		language = *body.Language
-	}
-	if err := s.Sender.Send(ctx, number, sms.FormatCodeMessage(language, code)); err != nil {
-		apiErr := apperror.New(api.ErrorCodeSmsUnavailable, "the SMS gateway did not accept the message")
-		return api.SentCode{}, errors.Join(apiErr, err, s.queries.DeleteCodeSend(ctx, sendID))
-	}
-
-	// Stored only now, so that a failed send neither voids the previous code nor grants attempts.
-	err = s.queries.ReplaceCode(ctx, db.ReplaceCodeParams{
-		PhoneHash: s.HashPhone(number),
-		CodeHash:  s.hashCode(number, code),
-		ExpiresAt: s.Clock.Now().Add(codeLifetime),
-	})
-	if err != nil {
-		return api.SentCode{}, fmt.Errorf("store code: %w", err)
-	}
-	return api.SentCode{ResendAfterSeconds: int(s.Limits.ResendInterval.Seconds())}, nil
-}
 
 // VerifyCode exchanges a code for a session.
 func (s *Service) VerifyCode(ctx context.Context, body api.VerifyCodeBody) (api.Session, error) {

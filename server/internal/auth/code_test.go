@@ -53,18 +53,21 @@ func TestSendCodeHoldsNoConnectionDuringGatewayCall(t *testing.T) {
 	assert.Zero(t, connectionCount)
 }
 
-func TestClientDisconnectDoesNotCancelGatewayCall(t *testing.T) {
+func TestGatewayCallOutlivesTheRequest(t *testing.T) {
 	f := newFixture(t)
-	clientCtx, disconnectClient := context.WithCancel(t.Context())
+	requestCtx, endRequest := context.WithCancel(t.Context())
+	gatewayCtxErrors := make(chan error)
 	f.dependencies.Sender = fakeSenderFunc(func(ctx context.Context) error {
-		disconnectClient()
-		return ctx.Err()
+		endRequest()
+		gatewayCtxErrors <- ctx.Err()
+		return nil
 	})
 	f.restartService()
 
-	_, err := f.SendCode(clientCtx, api.SendCodeBody{Phone: number}, clientAddress)
+	_, err := f.SendCode(requestCtx, api.SendCodeBody{Phone: number}, clientAddress)
 
-	assert.NoError(t, err)
+	require.NoError(t, err)
+	assert.NoError(t, <-gatewayCtxErrors)
 }
 
 func TestGatewayFailuresDoNotCountAgainstLimits(t *testing.T) {

@@ -16,13 +16,15 @@ import (
 
 const day = 24 * time.Hour
 
-// Limits bound the number of codes sent in rolling windows. Every count must be at least 1.
+// Limits bound the number of codes sent in rolling windows. Every limit must be at least 1.
 type Limits struct {
 	ResendInterval    time.Duration
 	PerNumberPerHour  int
 	PerNumberPerDay   int
 	PerAddressPerHour int
 	TotalPerDay       int
+	// ReservedPerDay is the last part of TotalPerDay, which only registered numbers can use.
+	ReservedPerDay int
 }
 
 // NewDefaultLimits returns the production limits. Many drivers share one carrier address, so its
@@ -34,40 +36,58 @@ func NewDefaultLimits() Limits {
 		PerNumberPerDay:   15,
 		PerAddressPerHour: 100,
 		TotalPerDay:       3000,
+		ReservedPerDay:    1000,
 	}
 }
 
-// sendLimit allows maxCount sends per window. A nil hash matches every send.
+// sendLimit allows maxCount requests per window to the number or address with this hash.
 type sendLimit struct {
-	maxCount    int
-	window      time.Duration
-	phoneHash   []byte
-	addressHash []byte
+	maxCount int
+	window   time.Duration
+	hash     []byte
 }
 
-// reserveSend records a send and returns its ID, or returns rate_limited.
-func (s *Service) reserveSend(ctx context.Context, phoneHash, addressHash []byte) (int64, error) {
+// sendReservation is a row of code_sends.
+type sendReservation struct {
+	id                int64
+	isOnlyReserveLeft bool
+	// isWithheld means that only the reserve is left and the number is not registered.
+	isWithheld bool
+}
+
+// reserveSend records a request for a code, or returns rate_limited.
+func (s *Service) reserveSend(ctx context.Context, number, clientAddress string) (sendReservation, error) {
+	phoneHash, addressHash := s.HashPhone(number), s.computeHash("address", clientAddress)
 	s.reservationMutex.Lock()
 	defer s.reservationMutex.Unlock()
 
 	now := s.Clock.Now()
 	delay, err := s.getRetryDelay(ctx, now, []sendLimit{
-		{maxCount: 1, window: s.Limits.ResendInterval, phoneHash: phoneHash},
-		{maxCount: s.Limits.PerNumberPerHour, window: time.Hour, phoneHash: phoneHash},
-		{maxCount: s.Limits.PerNumberPerDay, window: day, phoneHash: phoneHash},
-		{maxCount: s.Limits.PerAddressPerHour, window: time.Hour, addressHash: addressHash},
-		{maxCount: s.Limits.TotalPerDay, window: day},
+		{maxCount: 1, window: s.Limits.ResendInterval, hash: phoneHash},
+		{maxCount: s.Limits.PerNumberPerHour, window: time.Hour, hash: phoneHash},
+		{maxCount: s.Limits.PerNumberPerDay, window: day, hash: phoneHash},
+		{maxCount: s.Limits.PerAddressPerHour, window: time.Hour, hash: addressHash},
 	})
 	if err != nil {
-		return 0, err
+		return sendReservation{}, err
+	}
+	usage, err := s.queries.GetCodeQuotaUsage(ctx, db.GetCodeQuotaUsageParams{WindowStart: now.Add(-day), Phone: number})
+	if err != nil {
+		return sendReservation{}, fmt.Errorf("read code quota usage: %w", err)
+	}
+	if usage.SentCount >= s.Limits.TotalPerDay {
+		delay = max(delay, usage.OldestSentAt.Add(day).Sub(now))
 	}
 	if delay > 0 {
-		seconds := int(math.Ceil(delay.Seconds()))
-		apiErr := apperror.New(api.ErrorCodeRateLimited, "too many codes were requested; retry in %d s", seconds)
-		apiErr.RetryAfterSeconds = &seconds
-		return 0, apiErr
+		return sendReservation{}, newRateLimitError(delay)
 	}
-	return s.queries.InsertCodeSend(ctx, db.InsertCodeSendParams{PhoneHash: phoneHash, AddressHash: addressHash, SentAt: now})
+
+	isOnlyReserveLeft := usage.SentCount >= s.Limits.TotalPerDay-s.Limits.ReservedPerDay
+	isWithheld := isOnlyReserveLeft && !usage.IsRegistered
+	id, err := s.queries.InsertCodeSend(ctx, db.InsertCodeSendParams{
+		PhoneHash: phoneHash, AddressHash: addressHash, SentAt: now, IsWithheld: isWithheld,
+	})
+	return sendReservation{id: id, isOnlyReserveLeft: isOnlyReserveLeft, isWithheld: isWithheld}, err
 }
 
 // getRetryDelay returns the time until every limit allows a send, which is 0 if all do now.
@@ -77,8 +97,7 @@ func (s *Service) getRetryDelay(ctx context.Context, now time.Time, limits []sen
 		windowStart := now.Add(-limit.window)
 		sentAt, err := s.queries.GetLimitingCodeSendTime(ctx, db.GetLimitingCodeSendTimeParams{
 			WindowStart: windowStart,
-			PhoneHash:   limit.phoneHash,
-			AddressHash: limit.addressHash,
+			Hash:        limit.hash,
 			MaxCount:    limit.maxCount,
 		})
 		if errors.Is(err, pgx.ErrNoRows) {
@@ -90,4 +109,11 @@ func (s *Service) getRetryDelay(ctx context.Context, now time.Time, limits []sen
 		delay = max(delay, sentAt.Sub(windowStart))
 	}
 	return delay, nil
+}
+
+func newRateLimitError(delay time.Duration) error {
+	seconds := int(math.Ceil(delay.Seconds()))
+	err := apperror.New(api.ErrorCodeRateLimited, "too many codes were requested; retry in %d s", seconds)
+	err.RetryAfterSeconds = &seconds
+	return err
 }

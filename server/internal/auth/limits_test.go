@@ -57,7 +57,7 @@ func TestAddressLimitAffectsOnlyThatAddress(t *testing.T) {
 
 func TestDailyTotalCoversAllNumbersAndAddresses(t *testing.T) {
 	f := newFixture(t)
-	f.dependencies.Limits.TotalPerDay = 1
+	f.dependencies.Limits.TotalPerDay, f.dependencies.Limits.ReservedPerDay = 1, 0
 	f.restartService()
 	f.receiveCode(number)
 

@@ -4,63 +4,94 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"net"
 	"net/http"
-	"net/url"
-	"strings"
+	"net/http/httptrace"
+	"regexp"
+	"sync/atomic"
 	"time"
 )
 
-const gatewayTimeout = 10 * time.Second
+const (
+	gatewayTimeout   = 15 * time.Second
+	maxResponseBytes = 64 << 10
+)
 
-// Gateway sends messages through an HTTP gateway such as Kannel.
-type Gateway struct {
-	urlTemplate string
-	method      string
-	client      *http.Client
+// GatewayConfig describes a gateway's HTTP interface. docs/operation.md describes each variable.
+type GatewayConfig struct {
+	URL            string `env:"SMS_GATEWAY_URL,notEmpty"`
+	SuccessPattern string `env:"SMS_GATEWAY_SUCCESS_PATTERN,notEmpty"`
+	Method         string `env:"SMS_GATEWAY_METHOD"`
+	Header         string `env:"SMS_GATEWAY_HEADER"`
+	JSONBody       string `env:"SMS_GATEWAY_JSON_BODY"`
+	FormBody       string `env:"SMS_GATEWAY_FORM_BODY"`
 }
 
-// NewGateway returns a Gateway that calls urlTemplate with {phone} and {message} filled in.
-func NewGateway(urlTemplate, method string) (*Gateway, error) {
-	if !strings.Contains(urlTemplate, "{phone}") || !strings.Contains(urlTemplate, "{message}") {
-		return nil, errors.New("SMS gateway URL must contain {phone} and {message}")
+// Gateway sends messages through an HTTP gateway.
+type Gateway struct {
+	template       requestTemplate
+	successPattern *regexp.Regexp
+	client         *http.Client
+}
+
+// NewGateway validates config. Its errors name variables and quote no secret.
+func NewGateway(config GatewayConfig) (*Gateway, error) {
+	template, err := parseRequestTemplate(config)
+	if err != nil {
+		return nil, err
 	}
-	parsed, err := url.Parse(urlTemplate)
-	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
-		return nil, errors.New("SMS gateway URL must be an absolute http or https URL")
-	}
-	if method != http.MethodGet && method != http.MethodPost {
-		return nil, fmt.Errorf("SMS gateway method is %q; it must be GET or POST", method)
+	successPattern, err := regexp.Compile(config.SuccessPattern)
+	if err != nil {
+		return nil, fmt.Errorf("correct SMS_GATEWAY_SUCCESS_PATTERN: %w", err)
 	}
 	client := &http.Client{
 		Timeout: gatewayTimeout,
-		// Following a redirect would send the URL as Referer, and a login page would count as success.
+		// Following a redirect would send the URL as Referer.
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}
-	return &Gateway{urlTemplate: urlTemplate, method: method, client: client}, nil
+	return &Gateway{template: template, successPattern: successPattern, client: client}, nil
 }
 
-// Send succeeds if the gateway answers with a 2xx status.
+// Send succeeds if the response has a 2xx status and its body matches the success pattern.
 func (g *Gateway) Send(ctx context.Context, phone, message string) error {
-	replacer := strings.NewReplacer("{phone}", escapeValue(phone), "{message}", escapeValue(message))
-	request, err := http.NewRequestWithContext(ctx, g.method, replacer.Replace(g.urlTemplate), nil)
+	_, err := g.SendAndReadResponse(ctx, phone, message)
+	return err
+}
+
+// SendAndReadResponse is Send that also returns the response's body, even with an error. The body
+// can echo the request, so it must not be logged.
+func (g *Gateway) SendAndReadResponse(ctx context.Context, phone, message string) ([]byte, error) {
+	var hasConnected atomic.Bool
+	trace := &httptrace.ClientTrace{GotConn: func(httptrace.GotConnInfo) { hasConnected.Store(true) }}
+	status, body, err := g.callGateway(httptrace.WithClientTrace(ctx, trace), phone, message)
+	switch {
+	case status == http.StatusGatewayTimeout:
+		return body, fmt.Errorf("%w: SMS gateway answered with status %d", ErrUnconfirmed, status)
+	case status >= http.StatusMultipleChoices:
+		return body, fmt.Errorf("SMS gateway answered with status %d", status)
+	case err != nil && hasConnected.Load():
+		return body, fmt.Errorf("%w: %w", ErrUnconfirmed, redactError(err))
+	case err != nil:
+		return body, redactError(err)
+	case !g.successPattern.Match(body):
+		return body, fmt.Errorf("SMS gateway's response with status %d does not match SMS_GATEWAY_SUCCESS_PATTERN", status)
+	}
+	return body, nil
+}
+
+func (g *Gateway) callGateway(ctx context.Context, phone, message string) (status int, body []byte, err error) {
+	request, err := g.template.newRequest(ctx, phone, message)
 	if err != nil {
-		return redactError(err)
+		return 0, nil, err
 	}
 	response, err := g.client.Do(request)
 	if err != nil {
-		return redactError(err)
+		return 0, nil, err
 	}
 	defer response.Body.Close()
-	if response.StatusCode < http.StatusOK || response.StatusCode >= http.StatusMultipleChoices {
-		return fmt.Errorf("SMS gateway answered with status %d", response.StatusCode)
-	}
-	return nil
-}
-
-// escapeValue encodes a space as %20, which is valid in both a path and a query.
-func escapeValue(value string) string {
-	return strings.ReplaceAll(url.QueryEscape(value), "+", "%20")
+	body, err = io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
+	return response.StatusCode, body, err
 }
 
 // redactError removes the URL, which holds the gateway's password, the number and the code. Other

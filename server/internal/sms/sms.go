@@ -3,9 +3,13 @@ package sms
 
 import (
 	"context"
+	"errors"
 
 	"akuhire/server/api"
 )
+
+// ErrUnconfirmed is wrapped by an error of Send after which the message may have been delivered.
+var ErrUnconfirmed = errors.New("the message may have been sent")
 
 // Sender delivers a message to a phone number in E.164 form. Its errors are logged, so they must
 // contain neither the number nor the message.

@@ -1,14 +1,20 @@
 -- name: GetLimitingCodeSendTime :one
--- Returns the time of the max_count-th latest send. A NULL hash matches every send.
+-- Returns the time of the max_count-th latest request of the number or address with this hash.
 SELECT sent_at FROM code_sends
-WHERE sent_at > @window_start
-    AND phone_hash = coalesce(sqlc.narg(phone_hash), phone_hash)
-    AND address_hash = coalesce(sqlc.narg(address_hash), address_hash)
+WHERE sent_at > @window_start AND (phone_hash = @hash OR address_hash = @hash)
 ORDER BY sent_at DESC
 LIMIT 1 OFFSET sqlc.arg(max_count)::integer - 1;
 
+-- name: GetCodeQuotaUsage :one
+SELECT
+    count(*)::integer AS sent_count,
+    coalesce(min(sent_at), @window_start)::timestamptz AS oldest_sent_at,
+    EXISTS (SELECT FROM accounts JOIN drivers ON drivers.id = accounts.id WHERE accounts.phone = @phone) AS is_registered
+FROM code_sends
+WHERE sent_at > @window_start AND NOT is_withheld;
+
 -- name: InsertCodeSend :one
-INSERT INTO code_sends (phone_hash, address_hash, sent_at) VALUES ($1, $2, $3) RETURNING id;
+INSERT INTO code_sends (phone_hash, address_hash, sent_at, is_withheld) VALUES ($1, $2, $3, $4) RETURNING id;
 
 -- name: DeleteCodeSend :exec
 DELETE FROM code_sends WHERE id = $1;
@@ -20,6 +26,13 @@ DELETE FROM code_sends WHERE sent_at <= @window_start;
 INSERT INTO sign_in_codes (phone_hash, code_hash, expires_at) VALUES ($1, $2, $3)
 ON CONFLICT (phone_hash) DO UPDATE
 SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, failed_attempt_count = 0;
+
+-- name: GetCode :one
+SELECT * FROM sign_in_codes WHERE phone_hash = $1;
+
+-- name: RestoreCode :execrows
+UPDATE sign_in_codes SET code_hash = $2, failed_attempt_count = $3, expires_at = $4
+WHERE phone_hash = $1 AND failed_attempt_count = 0;
 
 -- name: LockUnexpiredCode :one
 SELECT * FROM sign_in_codes WHERE phone_hash = @phone_hash AND expires_at > @now FOR UPDATE;

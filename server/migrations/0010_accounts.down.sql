@@ -1,0 +1,2 @@
+DROP INDEX code_sends_phone, code_sends_address;
+ALTER TABLE code_sends DROP COLUMN is_withheld;

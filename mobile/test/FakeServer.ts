@@ -43,6 +43,8 @@ export class FakeServer {
   trip: Trip | undefined;
   openBids: Bid[] = [];
   bidRequests: RideRequest[] = [];
+  openRequests: RideRequest[] = [];
+  recentBids: Bid[] = [];
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
   isReachable = true;
@@ -128,6 +130,8 @@ export class FakeServer {
       driver: this.driver,
       openBids: this.openBids,
       bidRequests: this.bidRequests,
+      openRequests: this.openRequests,
+      recentBids: this.recentBids,
       activeTrip: this.trip && isTripActive(this.trip) ? this.trip : undefined,
       settings: SETTINGS,
       roadClosures: [],

@@ -12,6 +12,7 @@ info:
     | --- | --- | --- |
     | `request:new` | to the app | `RideRequest` |
     | `request:closed` | to the app | `ClosedRequest` |
+    | `open-requests:update` | to the app | `OpenRequestList` |
     | `bid:update` | to the app | `Bid` |
     | `trip:update` | to the app | `Trip` |
     | `driver:update` | to the app | `Driver` |
@@ -181,7 +182,7 @@ paths:
   /bids:
     post:
       operationId: createBid
-      summary: Creates a bid. Repeating an ID returns the existing bid.
+      summary: Creates or replaces a bid. Repeating an ID returns the existing bid.
       security: [{ driverToken: [] }]
       requestBody:
         required: true
@@ -933,7 +934,8 @@ components:
         version: { type: integer, description: The record with the highest version is current. }
     Snapshot:
       type: object
-      required: [openBids, bidRequests, settings, roadClosures, serverTime]
+      required:
+        [openBids, bidRequests, openRequests, recentBids, settings, roadClosures, serverTime]
       properties:
         driver: { $ref: '#/components/schemas/Driver' }
         openBids: { type: array, items: { $ref: '#/components/schemas/Bid' } }
@@ -941,6 +943,14 @@ components:
           type: array
           description: The requests of openBids.
           items: { $ref: '#/components/schemas/RideRequest' }
+        openRequests:
+          type: array
+          description: The requests that the driver may bid on. Empty while offline or on a trip.
+          items: { $ref: '#/components/schemas/RideRequest' }
+        recentBids:
+          type: array
+          description: The driver's latest closed bids, newest first. Those beyond 10 may be absent.
+          items: { $ref: '#/components/schemas/Bid' }
         activeTrip: { $ref: '#/components/schemas/Trip' }
         settings: { $ref: '#/components/schemas/Settings' }
         roadClosures: { type: array, items: { $ref: '#/components/schemas/RoadClosure' } }
@@ -1019,7 +1029,14 @@ components:
         pickupDistanceKm:
           type: number
           format: double
-          description: The straight line from the driver to the pickup. Set in request:new only.
+          description: The straight line from the driver to the pickup. Not in the passenger API.
+        note: { type: string, description: The passenger's note. }
+    OpenRequestList:
+      type: object
+      description: What a driver who has just gone online or ended a trip may bid on.
+      required: [openRequests]
+      properties:
+        openRequests: { type: array, items: { $ref: '#/components/schemas/RideRequest' } }
     ClosedRequest:
       type: object
       required: [id, status]
@@ -1042,10 +1059,13 @@ components:
         pickup: { $ref: '#/components/schemas/Stop' }
         dropoff: { $ref: '#/components/schemas/Stop' }
         vehicleType: { $ref: '#/components/schemas/VehicleType' }
+        note:
+          { type: string, maxLength: 140, description: Plain text that drivers see as one line. }
     RequestDetail:
       type: object
-      required: [request, bids]
+      required: [request, bids, recipientCount]
       properties:
+        recipientCount: { type: integer, description: The drivers who were offered the request. }
         request: { $ref: '#/components/schemas/RideRequest' }
         bids: { type: array, items: { $ref: '#/components/schemas/Bid' } }
         trip: { $ref: '#/components/schemas/Trip' }
@@ -1061,7 +1081,9 @@ components:
         plate: { type: string }
     Bid:
       type: object
-      description: The bid:update event of a win sets trip. The passenger API sets bidder.
+      description: >-
+        The bid:update event of a win sets trip, and the passenger API sets bidder. recentBids and
+        the event of a lost or expired bid set requestStatus and winningFareLkr.
       required: [id, requestId, driverId, fareLkr, createdAt, status]
       properties:
         id: { type: string, format: uuid }
@@ -1072,6 +1094,12 @@ components:
         status: { $ref: '#/components/schemas/BidStatus' }
         trip: { $ref: '#/components/schemas/Trip' }
         bidder: { $ref: '#/components/schemas/Bidder' }
+        pickupEtaMin:
+          type: integer
+          description: The drive to the pickup, estimated from the straight line when bidding.
+        requestStatus: { $ref: '#/components/schemas/RequestStatus' }
+        winningFareLkr: { type: integer, description: Absent unless the passenger accepted a bid. }
+        dropoffLabel: { type: string, description: Set in recentBids only. }
     CreateBidBody:
       type: object
       required: [id, requestId, fareLkr]
@@ -1079,6 +1107,10 @@ components:
         id: { type: string, format: uuid }
         requestId: { type: string, format: uuid }
         fareLkr: { $ref: '#/components/schemas/FareLkr' }
+        replacesBidId:
+          type: string
+          format: uuid
+          description: The driver's open bid on this request. It is withdrawn only if the call succeeds.
 
     TripState: { type: string, enum: [to_pickup, arrived, in_progress, completed, cancelled] }
     TripStateFilter:
@@ -1128,6 +1160,8 @@ components:
         passengerFirstName: { type: string }
         passengerVerified: { type: boolean }
         contactPhone: { type: string, description: Set only while the trip is active. }
+        note:
+          { type: string, description: The passenger's note. Set only while the trip is active. }
         pickup: { $ref: '#/components/schemas/Stop' }
         dropoff: { $ref: '#/components/schemas/Stop' }
         fareLkr: { $ref: '#/components/schemas/FareLkr' }

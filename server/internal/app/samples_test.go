@@ -63,6 +63,7 @@ func (s *testServer) sampleSettings(t *testing.T) {
 func (s *testServer) sampleBids(t *testing.T, driver testDriver) {
 	rival := s.createOnlineDriver(t, rivalPhone)
 	request := s.createRequest(t)
+	s.callAPI(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
 	bid := s.createBid(t, driver, request)
 	s.getSnapshot(t, driver)
 	s.callAPI(t, passengerKey, "GET", "/passenger/requests/"+request.ID.String(), nil)

@@ -25,6 +25,7 @@ const (
 var eventSchemaNames = map[string]string{
 	"request:new":          "RideRequest",
 	"request:closed":       "ClosedRequest",
+	"open-requests:update": "OpenRequestList",
 	"bid:update":           "Bid",
 	"trip:update":          "Trip",
 	"driver:update":        "Driver",

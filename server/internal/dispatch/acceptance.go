@@ -50,7 +50,7 @@ func (s *Service) AcceptBid(ctx context.Context, bidID uuid.UUID) (api.Trip, err
 		if err := tx.resolveWinnerBids(ctx, bidID, trip); err != nil {
 			return err
 		}
-		return tx.closeRequest(ctx, row.Request.ID, api.RequestStatusAssigned)
+		return tx.closeRequest(ctx, row.Request.ID, api.RequestStatusAssigned, &trip.FareLkr)
 	})
 	if errors.Is(err, errDriverNotFound) {
 		return api.Trip{}, apperror.New(api.ErrorCodeBidClosed, "the driver of bid %s was deleted", bidID)

@@ -74,6 +74,7 @@ func TestAcceptBidMakesRivalBidsLose(t *testing.T) {
 	f.acceptBid(f.createBid(winnerID, expected.RequestID))
 
 	expected.Status = api.BidStatusLost
+	expected.RequestStatus, expected.WinningFareLkr = new(api.RequestStatusAssigned), new(fareLkr)
 	assert.Equal(t, expected, f.getLastEvent(rivalID, events.BidUpdate))
 }
 

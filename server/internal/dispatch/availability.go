@@ -48,7 +48,10 @@ func (tx *transaction) setDriverOnline(ctx context.Context, driver *db.Driver, l
 		return fmt.Errorf("set driver location: %w", err)
 	}
 	setOnline(driver)
-	return tx.saveDriver(ctx, driver)
+	if err := tx.saveDriver(ctx, driver); err != nil {
+		return err
+	}
+	return tx.offerOpenRequests(ctx, driver.ID, nil)
 }
 
 // GoOffline sets the driver offline and withdraws the open bids. It is rejected during a trip.

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -20,8 +21,8 @@ import (
 // maxOpenBidCount equals the number of slots in the bids table.
 const maxOpenBidCount = 3
 
-// CreateBid creates an open bid on a request that the driver was sent. Repeating an ID returns that
-// bid with its current status.
+// CreateBid creates an open bid on a request of which the driver is a recipient, and withdraws
+// body.ReplacesBidID in the same transaction. Repeating an ID returns that bid with its current status.
 func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (api.Bid, error) {
 	if body.FareLkr < pricing.MinFareLkr || body.FareLkr > pricing.MaxFareLkr {
 		return api.Bid{}, apperror.NewForField(api.ErrorCodeInvalidFare, "fareLkr",
@@ -55,10 +56,15 @@ func (s *Service) runBidTransaction(ctx context.Context, driverID uuid.UUID, bod
 		if !errors.Is(err, pgx.ErrNoRows) {
 			return fmt.Errorf("get bid: %w", err)
 		}
-		if err := tx.checkNewBid(ctx, driver, body.RequestID); err != nil {
+		if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
 			return err
 		}
-		bid, err = tx.insertBid(ctx, driverID, body)
+		if body.ReplacesBidID != nil {
+			if err := tx.withdrawReplacedBid(ctx, driverID, *body.ReplacesBidID, body.RequestID); err != nil {
+				return err
+			}
+		}
+		bid, err = tx.insertBid(ctx, driver, body)
 		return err
 	})
 	return bid, err
@@ -71,19 +77,29 @@ func checkRepeatedBid(stored db.Bid, driverID uuid.UUID, body api.CreateBidBody)
 	return nil
 }
 
-func (tx *transaction) checkNewBid(ctx context.Context, driver *db.Driver, requestID uuid.UUID) error {
-	if err := checkApproved(driver.Status, driver.BlockKind); err != nil {
+func (tx *transaction) withdrawReplacedBid(ctx context.Context, driverID, bidID, requestID uuid.UUID) error {
+	bid, err := tx.getWithdrawableBid(ctx, driverID, bidID)
+	switch {
+	case err != nil:
 		return err
+	case bid.RequestID != requestID:
+		return apperror.NewForField(api.ErrorCodeInvalidValue, "replacesBidId",
+			"replacesBidId %s is not a bid on request %s", bidID, requestID)
+	case bid.Status == api.BidStatusWithdrawn:
+		return apperror.New(api.ErrorCodeBidClosed, "bid %s is already withdrawn", bidID)
+	case bid.Status != api.BidStatusOpen:
+		return apperror.New(api.ErrorCodeRequestClosed, "request %s is closed", requestID)
+	default:
+		return tx.withdrawBid(ctx, &bid)
 	}
-	conditions, err := tx.queries.GetBidConditions(ctx, db.GetBidConditionsParams{RequestID: requestID, DriverID: driver.ID})
-	if err != nil {
-		return wrapLookupError(err, "request", requestID)
-	}
-	if err := checkRequestOpen(conditions.RequestStatus, conditions.RequestExpiresAt, tx.now); err != nil {
+}
+
+func checkNewBid(conditions db.GetBidConditionsRow, driver *db.Driver, requestID uuid.UUID, now time.Time) error {
+	if err := checkRequestOpen(conditions.RequestStatus, conditions.RequestExpiresAt, now); err != nil {
 		return err
 	}
 	switch {
-	case !conditions.IsRecipient:
+	case !conditions.IsRecipient || conditions.VehicleType != driver.VehicleType:
 		return newNotFoundError("request", requestID)
 	case conditions.HasActiveTrip:
 		return newActiveTripError()
@@ -98,13 +114,23 @@ func (tx *transaction) checkNewBid(ctx context.Context, driver *db.Driver, reque
 	}
 }
 
-func (tx *transaction) insertBid(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
+func (tx *transaction) insertBid(ctx context.Context, driver *db.Driver, body api.CreateBidBody) (db.Bid, error) {
+	conditions, err := tx.queries.GetBidConditions(ctx, db.GetBidConditionsParams{RequestID: body.RequestID, DriverID: driver.ID})
+	if err != nil {
+		return db.Bid{}, wrapLookupError(err, "request", body.RequestID)
+	}
+	if err := checkNewBid(conditions, driver, body.RequestID, tx.now); err != nil {
+		return db.Bid{}, err
+	}
+	// An online driver has a location.
+	driverLocation := api.Location{Lat: *conditions.DriverLat, Lng: *conditions.DriverLng}
 	bid, err := tx.queries.InsertBid(ctx, db.InsertBidParams{
-		ID:        body.ID,
-		RequestID: body.RequestID,
-		DriverID:  driverID,
-		FareLkr:   body.FareLkr,
-		CreatedAt: tx.now,
+		ID:           body.ID,
+		RequestID:    body.RequestID,
+		DriverID:     driver.ID,
+		FareLkr:      body.FareLkr,
+		PickupEtaMin: estimatePickupEtaMin(driverLocation, api.Location{Lat: conditions.PickupLat, Lng: conditions.PickupLng}),
+		CreatedAt:    tx.now,
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
 		// Another driver's concurrent bid has the same ID.
@@ -125,27 +151,38 @@ func newBidIDConflictError(bidID uuid.UUID) error {
 func (s *Service) WithdrawBid(ctx context.Context, driverID, bidID uuid.UUID) (api.Bid, error) {
 	var bid db.Bid
 	err := s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, _ *db.Driver) (err error) {
-		bid, err = tx.queries.GetBid(ctx, bidID)
-		switch {
-		case err != nil:
-			return wrapLookupError(err, "bid", bidID)
-		case bid.DriverID != driverID:
-			return newNotFoundError("bid", bidID)
-		case bid.Status == api.BidStatusWon:
-			return apperror.New(api.ErrorCodeBidAlreadyWon, "bid %s was accepted before the withdrawal", bidID)
-		case bid.Status != api.BidStatusOpen:
-			return nil
+		if bid, err = tx.getWithdrawableBid(ctx, driverID, bidID); err != nil || bid.Status != api.BidStatusOpen {
+			return err
 		}
-		if bid, err = tx.queries.WithdrawBid(ctx, bidID); err != nil {
-			return fmt.Errorf("withdraw bid: %w", err)
-		}
-		tx.queueBidUpdates(bid)
-		return nil
+		return tx.withdrawBid(ctx, &bid)
 	})
 	if err != nil {
 		return api.Bid{}, err
 	}
 	return record.ConvertBid(bid), nil
+}
+
+// getWithdrawableBid rejects another driver's bid and one that has won.
+func (tx *transaction) getWithdrawableBid(ctx context.Context, driverID, bidID uuid.UUID) (db.Bid, error) {
+	bid, err := tx.queries.GetBid(ctx, bidID)
+	switch {
+	case err != nil:
+		return db.Bid{}, wrapLookupError(err, "bid", bidID)
+	case bid.DriverID != driverID:
+		return db.Bid{}, newNotFoundError("bid", bidID)
+	case bid.Status == api.BidStatusWon:
+		return db.Bid{}, apperror.New(api.ErrorCodeBidAlreadyWon, "bid %s was accepted before the withdrawal", bidID)
+	default:
+		return bid, nil
+	}
+}
+
+func (tx *transaction) withdrawBid(ctx context.Context, bid *db.Bid) (err error) {
+	if *bid, err = tx.queries.WithdrawBid(ctx, bid.ID); err != nil {
+		return fmt.Errorf("withdraw bid: %w", err)
+	}
+	tx.queueBidUpdates(*bid)
+	return nil
 }
 
 func (tx *transaction) withdrawDriverBids(ctx context.Context, driverID uuid.UUID) error {

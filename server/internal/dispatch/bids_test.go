@@ -22,7 +22,7 @@ func TestCreateBidAcceptsFaresFrom100To10000(t *testing.T) {
 		require.NoError(t, err)
 		expected := api.Bid{
 			ID: body.ID, RequestID: body.RequestID, DriverID: driverID,
-			FareLkr: fareLkr, Status: api.BidStatusOpen, CreatedAt: f.clock.Now(),
+			FareLkr: fareLkr, Status: api.BidStatusOpen, PickupEtaMin: new(5), CreatedAt: f.clock.Now(),
 		}
 		assert.Equal(t, expected, actual)
 	}
@@ -57,9 +57,9 @@ func TestCreateBidRejectsAnIneligibleDriver(t *testing.T) {
 
 func TestCreateBidRejectsARequestThatTheDriverWasNotSent(t *testing.T) {
 	f := newFixture(t)
-	request := f.createRequest()
+	driver := f.goOnline(f.insertDriver(api.DriverStatusApproved), locateFromPickup(3100))
 
-	assertCode(t, api.ErrorCodeNotFound, f.tryBid(f.addOnlineDriver(), newBidBody(request.ID)))
+	assertCode(t, api.ErrorCodeNotFound, f.tryBid(driver.ID, newBidBody(f.createRequest().ID)))
 }
 
 func TestCreateBidRejectsAnUnknownRequest(t *testing.T) {

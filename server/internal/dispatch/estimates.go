@@ -37,8 +37,17 @@ func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (ro
 	return api.Route{
 		Polyline:    geo.EncodePolyline([]api.Location{pickup, dropoff}),
 		DistanceKm:  distanceKm,
-		DurationMin: distanceKm / estimatedSpeedKmh * 60,
+		DurationMin: estimateDurationMin(distanceKm),
 	}, true
+}
+
+// estimatePickupEtaMin uses no route, so that a bid never waits for the routing engine.
+func estimatePickupEtaMin(driverLocation, pickup api.Location) int {
+	return max(1, int(math.Ceil(estimateDurationMin(estimateRoadKm(driverLocation, pickup)))))
+}
+
+func estimateDurationMin(distanceKm float64) float64 {
+	return distanceKm / estimatedSpeedKmh * 60
 }
 
 func estimateRoadKm(from, to api.Location) float64 {

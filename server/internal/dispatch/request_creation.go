@@ -7,26 +7,18 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
-	"akuhire/server/internal/geo"
 	"akuhire/server/internal/phone"
 	"akuhire/server/internal/pricing"
 	"akuhire/server/internal/record"
 )
 
-const (
-	requestLifetime = 90 * time.Second
-	dispatchRadiusM = 3000
-)
-
-// recipients maps each driver who is sent a request to the straight-line distance to its pickup, in km.
-type recipients map[uuid.UUID]float64
+const requestLifetime = 90 * time.Second
 
 // CreateRequest stores a request and sends it to the eligible drivers. Repeating the call returns the
 // stored request and sends nothing.
@@ -92,6 +84,7 @@ func (s *Service) prepareRequest(ctx context.Context, body api.CreateRequestBody
 		PassengerFirstName: passenger.firstName,
 		PassengerPhone:     passenger.phone,
 		ContactPhone:       passenger.contactPhone,
+		Note:               normalizeNote(body.Note),
 		PickupLat:          body.Pickup.Lat,
 		PickupLng:          body.Pickup.Lng,
 		PickupLabel:        strings.TrimSpace(body.Pickup.Label),
@@ -107,27 +100,6 @@ func (s *Service) prepareRequest(ctx context.Context, body api.CreateRequestBody
 		DefaultFareLkr:     fare.DefaultLkr,
 		MedianFareLkr:      s.findMedianFare(body.VehicleType, route.DistanceKm),
 	}, nil
-}
-
-func (tx *transaction) selectRecipients(ctx context.Context, request db.Request) (recipients, error) {
-	drivers, err := tx.queries.ListIdleDriverLocations(ctx, request.VehicleType)
-	if err != nil {
-		return nil, fmt.Errorf("list idle drivers: %w", err)
-	}
-	pickup := api.Location{Lat: request.PickupLat, Lng: request.PickupLng}
-	selected := recipients{}
-	params := db.InsertRecipientsParams{RequestID: request.ID}
-	for _, driver := range drivers {
-		distanceM := geo.MeasureDistanceM(api.Location{Lat: driver.Lat, Lng: driver.Lng}, pickup)
-		if distanceM <= dispatchRadiusM {
-			selected[driver.ID] = convertToKm(distanceM)
-			params.DriverIds = append(params.DriverIds, driver.ID)
-		}
-	}
-	if err := tx.queries.InsertRecipients(ctx, params); err != nil {
-		return nil, fmt.Errorf("insert recipients: %w", err)
-	}
-	return selected, nil
 }
 
 // sendRequest publishes a committed request, and records which recipients had no connection so that

@@ -26,12 +26,22 @@ func (s *Service) GetRequest(ctx context.Context, requestID uuid.UUID) (api.Requ
 			return wrapLookupError(err, "request", requestID)
 		}
 		detail.Request = record.ConvertRideRequest(request)
+		if detail.RecipientCount, err = countRecipients(ctx, queries, request); err != nil {
+			return fmt.Errorf("count recipients: %w", err)
+		}
 		if detail.Bids, err = listBidsWithBidders(ctx, queries, requestID); err != nil {
 			return err
 		}
 		return addRequestTrip(ctx, queries, &detail)
 	})
 	return detail, err
+}
+
+func countRecipients(ctx context.Context, queries *db.Queries, request db.Request) (int, error) {
+	if request.FinalRecipientCount != nil {
+		return *request.FinalRecipientCount, nil
+	}
+	return queries.CountRecipients(ctx, request.ID)
 }
 
 func listBidsWithBidders(ctx context.Context, queries *db.Queries, requestID uuid.UUID) ([]api.Bid, error) {
@@ -77,7 +87,7 @@ func (s *Service) CancelRequest(ctx context.Context, requestID uuid.UUID) error 
 		}
 		switch getRequestStatus(request.Status, request.ExpiresAt, tx.now) {
 		case api.RequestStatusOpen:
-			return tx.closeRequest(ctx, requestID, api.RequestStatusCancelled)
+			return tx.closeRequest(ctx, requestID, api.RequestStatusCancelled, nil)
 		case api.RequestStatusAssigned, api.RequestStatusCancelled:
 			return tx.cancelTripForPassenger(ctx, requestID)
 		default:
@@ -109,13 +119,13 @@ func (s *Service) expireRequest(ctx context.Context, requestID uuid.UUID) error 
 		if request.Status != api.RequestStatusOpen {
 			return nil
 		}
-		return tx.closeRequest(ctx, requestID, api.RequestStatusExpired)
+		return tx.closeRequest(ctx, requestID, api.RequestStatusExpired, nil)
 	})
 }
 
 // closeRequest ends an open request and its open bids under the exclusive lock. request:closed
-// precedes bid:update, because the app explains a lost bid by the status of its request.
-func (tx *transaction) closeRequest(ctx context.Context, requestID uuid.UUID, status api.RequestStatus) error {
+// precedes bid:update, because release 1.0.0 of the app explains a lost bid by that event.
+func (tx *transaction) closeRequest(ctx context.Context, requestID uuid.UUID, status api.RequestStatus, winningFareLkr *int) error {
 	if err := tx.setRequestStatus(ctx, requestID, status); err != nil {
 		return err
 	}
@@ -136,7 +146,9 @@ func (tx *transaction) closeRequest(ctx context.Context, requestID uuid.UUID, st
 	if err != nil {
 		return fmt.Errorf("close request bids: %w", err)
 	}
-	tx.queueBidUpdates(bids...)
+	for _, bid := range bids {
+		tx.queueEvent(bid.DriverID, events.BidUpdate, record.ConvertBidResult(bid, status, winningFareLkr))
+	}
 	return nil
 }
 

@@ -63,7 +63,7 @@ func TestCancelRequestMakesItsOpenBidsLose(t *testing.T) {
 
 	f.cancelRequest(expected.RequestID)
 
-	expected.Status = api.BidStatusLost
+	expected.Status, expected.RequestStatus = api.BidStatusLost, new(api.RequestStatusCancelled)
 	assert.Equal(t, expected, f.getLastEvent(expected.DriverID, events.BidUpdate))
 }
 
@@ -105,7 +105,7 @@ func TestOpenBidExpiresWithItsRequest(t *testing.T) {
 
 	f.expireRequestsAfter(90 * time.Second)
 
-	expected.Status = api.BidStatusExpired
+	expected.Status, expected.RequestStatus = api.BidStatusExpired, new(api.RequestStatusExpired)
 	assert.Equal(t, expected, f.getLastEvent(expected.DriverID, events.BidUpdate))
 }
 

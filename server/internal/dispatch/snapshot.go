@@ -23,6 +23,8 @@ func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snap
 	snapshot := api.Snapshot{
 		OpenBids:     []api.Bid{},
 		BidRequests:  []api.RideRequest{},
+		OpenRequests: []api.RideRequest{},
+		RecentBids:   []api.Bid{},
 		Settings:     s.Settings.GetSettings(),
 		RoadClosures: roadClosures,
 	}
@@ -43,13 +45,11 @@ func addDriverState(ctx context.Context, queries *db.Queries, driverID uuid.UUID
 	}
 	snapshot.Driver = &driver
 
-	rows, err := queries.ListOpenBids(ctx, db.ListOpenBidsParams{DriverID: driverID, Now: snapshot.ServerTime})
-	if err != nil {
-		return fmt.Errorf("list open bids: %w", err)
+	if snapshot.OpenRequests, err = listOpenRequests(ctx, queries, driverID, snapshot.ServerTime); err != nil {
+		return err
 	}
-	for _, row := range rows {
-		snapshot.OpenBids = append(snapshot.OpenBids, record.ConvertBid(row.Bid))
-		snapshot.BidRequests = append(snapshot.BidRequests, record.ConvertRideRequest(row.Request))
+	if err := addBids(ctx, queries, driverID, snapshot); err != nil {
+		return err
 	}
 
 	trip, err := queries.GetActiveTrip(ctx, driverID)
@@ -60,5 +60,37 @@ func addDriverState(ctx context.Context, queries *db.Queries, driverID uuid.UUID
 		return fmt.Errorf("get active trip: %w", err)
 	}
 	snapshot.ActiveTrip = new(record.ConvertTrip(trip))
+	return nil
+}
+
+// addBids reports a bid past its deadline as expired even before ExpireRequests closes it, so that
+// no bid leaves OpenBids without appearing in RecentBids.
+func addBids(ctx context.Context, queries *db.Queries, driverID uuid.UUID, snapshot *api.Snapshot) error {
+	openRows, err := queries.ListOpenBids(ctx, driverID)
+	if err != nil {
+		return fmt.Errorf("list open bids: %w", err)
+	}
+	var overdueRows []db.ListRecentBidsRow
+	for _, row := range openRows {
+		if snapshot.ServerTime.Before(row.Request.ExpiresAt) {
+			snapshot.OpenBids = append(snapshot.OpenBids, record.ConvertBid(row.Bid))
+			snapshot.BidRequests = append(snapshot.BidRequests, record.ConvertRideRequest(row.Request))
+			continue
+		}
+		row.Bid.Status = api.BidStatusExpired
+		overdueRows = append(overdueRows, db.ListRecentBidsRow{
+			Bid: row.Bid, RequestStatus: api.RequestStatusExpired, DropoffLabel: row.Request.DropoffLabel,
+		})
+	}
+
+	closedRows, err := queries.ListRecentBids(ctx, driverID)
+	if err != nil {
+		return fmt.Errorf("list recent bids: %w", err)
+	}
+	for _, row := range append(overdueRows, closedRows...) {
+		bid := record.ConvertBidResult(row.Bid, row.RequestStatus, row.WinningFareLkr)
+		bid.DropoffLabel = &row.DropoffLabel
+		snapshot.RecentBids = append(snapshot.RecentBids, bid)
+	}
 	return nil
 }

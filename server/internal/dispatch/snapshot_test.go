@@ -18,6 +18,8 @@ func TestSnapshotBeforeRegistrationHasNoDriver(t *testing.T) {
 	expected := api.Snapshot{
 		OpenBids:     []api.Bid{},
 		BidRequests:  []api.RideRequest{},
+		OpenRequests: []api.RideRequest{},
+		RecentBids:   []api.Bid{},
 		RoadClosures: []api.RoadClosure{},
 		Settings:     f.settings.GetSettings(),
 		ServerTime:   f.clock.Now(),

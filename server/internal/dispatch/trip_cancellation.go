@@ -108,5 +108,8 @@ func (tx *transaction) cancelTrip(ctx context.Context, trip *db.Trip, actor api.
 	}
 	trip.State, trip.CancelledBy, trip.EndedAt = api.TripStateCancelled, &actor, &at
 	trip.CommissionLkr, trip.NetLkr = 0, 0
-	return tx.saveTrip(ctx, trip)
+	if err := tx.saveTrip(ctx, trip); err != nil {
+		return err
+	}
+	return tx.offerOpenRequests(ctx, trip.DriverID, nil)
 }

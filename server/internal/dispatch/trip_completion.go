@@ -40,7 +40,10 @@ func (s *Service) completeTrip(ctx context.Context, driverID uuid.UUID, command 
 			}
 		}
 		setCompletion(trip, completedAt, toPickup, toDropoff)
-		return tx.saveTrip(ctx, trip)
+		if err := tx.saveTrip(ctx, trip); err != nil {
+			return err
+		}
+		return tx.offerOpenRequests(ctx, driverID, command.Location)
 	})
 }
 

@@ -10,6 +10,7 @@ type Name string
 const (
 	RequestNew         Name = "request:new"
 	RequestClosed      Name = "request:closed"
+	OpenRequestsUpdate Name = "open-requests:update"
 	BidUpdate          Name = "bid:update"
 	TripUpdate         Name = "trip:update"
 	DriverUpdate       Name = "driver:update"

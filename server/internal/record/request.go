@@ -23,6 +23,7 @@ func ConvertRideRequest(row db.Request) api.RideRequest {
 		IsApproximate:        row.IsApproximate,
 		SuggestedFare:        api.SuggestedFare{MinLkr: row.MinFareLkr, MaxLkr: row.MaxFareLkr, DefaultLkr: row.DefaultFareLkr},
 		MedianFareLkr:        row.MedianFareLkr,
+		Note:                 row.Note,
 		CreatedAt:            row.CreatedAt,
 		ExpiresAt:            row.ExpiresAt,
 	}

@@ -6,7 +6,7 @@ import (
 	"akuhire/server/internal/pricing"
 )
 
-// ConvertTrip converts a trip's row. ContactPhone is set only while the trip is active.
+// ConvertTrip converts a trip's row. ContactPhone and Note are set only while the trip is active.
 func ConvertTrip(row db.Trip) api.Trip {
 	trip := api.Trip{
 		ID:                 row.ID,
@@ -37,7 +37,7 @@ func ConvertTrip(row db.Trip) api.Trip {
 	case api.TripStateCancelled:
 		trip.Timestamps.Cancelled = row.EndedAt
 	default:
-		trip.ContactPhone = &row.ContactPhone
+		trip.ContactPhone, trip.Note = &row.ContactPhone, row.Note
 	}
 	return trip
 }

@@ -4,6 +4,7 @@ import {
   zBid,
   zClosedRequest,
   zDriver,
+  zOpenRequestList,
   zRideRequest,
   zRoadClosureList,
   zSettings,
@@ -13,6 +14,7 @@ import {
 export const SERVER_EVENT_SCHEMAS = {
   'request:new': zRideRequest,
   'request:closed': zClosedRequest,
+  'open-requests:update': zOpenRequestList,
   'bid:update': zBid,
   'trip:update': zTrip,
   'driver:update': zDriver,

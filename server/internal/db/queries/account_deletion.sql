@@ -12,7 +12,7 @@ WHERE id = @id;
 -- Also anonymises the trips' requests and deletes the trips' pings. The driver has no active trip.
 WITH anonymised_trips AS (
     UPDATE trips SET
-        passenger_first_name = '', contact_phone = '',
+        passenger_first_name = '', contact_phone = '', note = NULL,
         pickup_lat = 0, pickup_lng = 0, pickup_label = '',
         dropoff_lat = 0, dropoff_lng = 0, dropoff_label = '',
         route_polyline = '', version = version + 1
@@ -22,7 +22,7 @@ WITH anonymised_trips AS (
     DELETE FROM pings WHERE pings.driver_id = @driver_id
 )
 UPDATE requests SET
-    passenger_first_name = '', passenger_phone = '', contact_phone = '',
+    passenger_first_name = '', passenger_phone = '', contact_phone = '', note = NULL,
     pickup_lat = 0, pickup_lng = 0, pickup_label = '',
     dropoff_lat = 0, dropoff_lng = 0, dropoff_label = '',
     polyline = ''

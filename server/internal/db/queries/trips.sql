@@ -12,14 +12,14 @@ SELECT EXISTS (SELECT 1 FROM trips WHERE driver_id = @driver_id AND ended_at IS 
 
 -- name: InsertTrip :one
 INSERT INTO trips (
-    request_id, vehicle_type, passenger_first_name, contact_phone, is_passenger_verified,
+    request_id, vehicle_type, passenger_first_name, contact_phone, is_passenger_verified, note,
     pickup_lat, pickup_lng, pickup_label, dropoff_lat, dropoff_lng, dropoff_label,
     distance_km, duration_min, route_polyline,
     driver_id, fare_lkr, commission_basis_points, commission_lkr, net_lkr,
     pickup_distance_km, accepted_at
 )
 SELECT
-    r.id, r.vehicle_type, r.passenger_first_name, r.contact_phone, r.is_passenger_verified,
+    r.id, r.vehicle_type, r.passenger_first_name, r.contact_phone, r.is_passenger_verified, r.note,
     r.pickup_lat, r.pickup_lng, r.pickup_label, r.dropoff_lat, r.dropoff_lng, r.dropoff_label,
     r.distance_km, r.duration_min, r.polyline,
     @driver_id, @fare_lkr, @commission_basis_points, @commission_lkr, @net_lkr,

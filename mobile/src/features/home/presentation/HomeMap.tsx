@@ -12,7 +12,7 @@ import { radii, spacing } from '@/core/theme/theme';
 import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useAvailability } from '@/features/availability/application/availabilityService';
 import { useRoadClosures } from '@/features/navigation/application/useRoadClosures';
-import { useLocationFix } from '@/features/tracking/application/trackingService';
+import { useTracking } from '@/features/tracking/application/trackingService';
 import { IconButton } from '@/shared/components/IconButton';
 
 import { OnlinePulse } from './OnlinePulse';
@@ -23,7 +23,7 @@ const ZOOM = 15.5;
 export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
-  const fix = useLocationFix();
+  const fix = useStore(useTracking().store, (state) => state.accurateFix ?? state.fix);
   const type = useVehicleType();
   const roadClosures = useRoadClosures();
   const isOnDuty = useStore(useAvailability().store, ({ status }) => status === 'online');

@@ -18,6 +18,7 @@ import { Button } from '@/shared/components/Button';
 import { AvailabilityHeading } from './AvailabilityHeading';
 import { BlockBanner } from './BlockBanner';
 import { OfflineCauseBanner } from './OfflineCauseBanner';
+import { OldPositionBanner } from './OldPositionBanner';
 import { OnlineControl } from './OnlineControl';
 import { PanelLink } from './PanelLink';
 
@@ -58,6 +59,7 @@ function AvailabilitySummary({ driver }: { driver: Driver }): ReactNode {
   return (
     <>
       <AvailabilityHeading driver={driver} />
+      <OldPositionBanner />
       {openBidCount > 0 && (
         <PanelLink
           color="primary"

@@ -1,23 +1,34 @@
 import pTimeout from 'p-timeout';
+import { useCallback, useSyncExternalStore } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { DeviceAdapters, DeviceStatus } from '@/core/device/adapters';
+import type { DeviceAdapters, DeviceStatus, Unsubscribe } from '@/core/device/adapters';
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { LocationFix } from '@/core/geo/locationFix';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { ServerClock } from '@/core/time/serverClock';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
 
+import { correctFixTime } from '../domain/correctFixTime';
 import { createPing, isPingDue, isSendingPings, type TrackingMode } from '../domain/pingSchedule';
+import {
+  hasPosition,
+  isAccurate,
+  limitFixAge,
+  MAX_RECENT_FIX_AGE_MS,
+  MAX_TRUSTED_FIX_AGE_MS,
+} from '../domain/positionRule';
 import { createLocationUpdates } from './locationUpdates';
 
-const MAX_CURRENT_FIX_AGE_MS = 15_000;
+const FIX_AGE_CHECK_INTERVAL_MS = 1_000;
 const LOCATE_TIMEOUT_MS = 30_000;
 
 export interface TrackingState {
-  /** The newest fix, timed by the server's clock. */
+  /** The newest fix of any accuracy, for guidance. Fixes are timed by the server's clock. */
   fix: LocationFix | null;
+  /** The newest accurate fix of any age, which is also the server's position for dispatch. */
+  accurateFix: LocationFix | null;
   /** Empty until the first check. */
   deviceStatus: DeviceStatus;
 }
@@ -28,7 +39,11 @@ export interface TrackingService {
   setMode: (mode: TrackingMode) => void;
   /** Takes fixes timed by the phone's clock, and resolves once their pings are stored. */
   recordFixes: (fixes: LocationFix[]) => Promise<void>;
-  /** Returns a recent fix, waiting for the GPS if there is none. */
+  /** Returns `accurateFix` for 30 s. Trip commands use it. */
+  getTrustedFix: () => LocationFix | null;
+  /** Returns `accurateFix` for 2 minutes. Distances on screen are measured from it. */
+  getRecentFix: () => LocationFix | null;
+  /** Returns the trusted fix, waiting for the GPS if there is none. Rejects after 30 s. */
   getCurrentFix: () => Promise<LocationFix>;
   /** Reads the permissions and settings again, and starts or stops location updates to match. */
   refreshDeviceStatus: () => Promise<DeviceStatus>;
@@ -41,6 +56,36 @@ export function useLocationFix(): LocationFix | null {
   return useStore(useTracking().store, (state) => state.fix);
 }
 
+/**
+ * Renders the caller when the result of `select` changes, through a new fix or because the last one
+ * grew old. `select` must not create an object.
+ */
+export function usePosition<Selection>(
+  select: (tracking: TrackingService) => Selection,
+): Selection {
+  const tracking = useTracking();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribe = tracking.store.subscribe(listener);
+      const intervalId = setInterval(listener, FIX_AGE_CHECK_INTERVAL_MS);
+      return () => {
+        unsubscribe();
+        clearInterval(intervalId);
+      };
+    },
+    [tracking],
+  );
+  return useSyncExternalStore(subscribe, () => select(tracking));
+}
+
+export function useTrustedFix(): LocationFix | null {
+  return usePosition((tracking) => tracking.getTrustedFix());
+}
+
+export function useRecentFix(): LocationFix | null {
+  return usePosition((tracking) => tracking.getRecentFix());
+}
+
 interface Dependencies {
   device: DeviceAdapters;
   diagnostics: Diagnostics;
@@ -50,7 +95,11 @@ interface Dependencies {
 
 export function createTrackingService(dependencies: Dependencies): TrackingService {
   const { device, diagnostics, clock, syncQueue } = dependencies;
-  const store = createStore<TrackingState>(() => ({ fix: null, deviceStatus: {} }));
+  const store = createStore<TrackingState>(() => ({
+    fix: null,
+    accurateFix: null,
+    deviceStatus: {},
+  }));
   const updates = createLocationUpdates(device, diagnostics, handleForegroundFix);
   let mode: TrackingMode = { kind: 'stopped' };
   let lastPingAt = 0;
@@ -70,17 +119,6 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     applyMode();
   }
 
-  function isCurrent(fixTime: number): boolean {
-    return Math.abs(clock.now() - fixTime) <= MAX_CURRENT_FIX_AGE_MS;
-  }
-
-  /** Android times a fix by the phone's clock or by the satellites', which needs no correction. */
-  function correctFixTime(reportedTime: number): number {
-    const serverTime = clock.toServerTime(reportedTime);
-    const isSatelliteTime = isCurrent(reportedTime) && !isCurrent(serverTime);
-    return Math.min(isSatelliteTime ? reportedTime : serverTime, clock.now());
-  }
-
   function isOutdated(fix: LocationFix): boolean {
     const newestFix = store.getState().fix;
     // A newest fix in the future was timed before a correction of the clock offset.
@@ -89,9 +127,9 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
 
   /** Reports whether the fix became a ping. */
   async function recordFix(deviceFix: LocationFix): Promise<boolean> {
-    const fix = { ...deviceFix, at: correctFixTime(deviceFix.at) };
-    if (isOutdated(fix)) return false;
-    store.setState({ fix });
+    const fix = { ...deviceFix, at: correctFixTime(deviceFix.at, clock) };
+    if (!hasPosition(fix) || isOutdated(fix)) return false;
+    store.setState(isAccurate(fix) ? { fix, accurateFix: fix } : { fix });
     if (!isPingDue(mode, fix, lastPingAt)) return false;
     lastPingAt = fix.at;
     await syncQueue.enqueuePing(createPing(mode, fix));
@@ -107,14 +145,29 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     await Promise.all(sortedFixes.map(recordFix));
   }
 
-  async function getCurrentFix(): Promise<LocationFix> {
-    const newestFix = store.getState().fix;
-    if (newestFix && isCurrent(newestFix.at)) return newestFix;
-    const fix = await pTimeout(device.location.getCurrentFix(), {
-      milliseconds: LOCATE_TIMEOUT_MS,
+  function getTrustedFix(): LocationFix | null {
+    return limitFixAge(store.getState().accurateFix, MAX_TRUSTED_FIX_AGE_MS, clock.now());
+  }
+
+  function getRecentFix(): LocationFix | null {
+    return limitFixAge(store.getState().accurateFix, MAX_RECENT_FIX_AGE_MS, clock.now());
+  }
+
+  /** The requested fix may be inaccurate, so a fix from any source ends the wait. */
+  function waitForTrustedFix(): Promise<LocationFix> {
+    let unsubscribe: Unsubscribe;
+    const nextFix = new Promise<LocationFix>((resolve, reject) => {
+      unsubscribe = store.subscribe(() => {
+        const fix = getTrustedFix();
+        if (fix) resolve(fix);
+      });
+      device.location.getCurrentFix().then(recordFix).catch(reject);
     });
-    await recordFix(fix);
-    return fix;
+    return pTimeout(nextFix, { milliseconds: LOCATE_TIMEOUT_MS }).finally(() => unsubscribe());
+  }
+
+  async function getCurrentFix(): Promise<LocationFix> {
+    return getTrustedFix() ?? waitForTrustedFix();
   }
 
   async function refreshDeviceStatus(): Promise<DeviceStatus> {
@@ -129,5 +182,14 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     setMode({ kind: 'stopped' });
   }
 
-  return { store, reset, setMode, recordFixes, getCurrentFix, refreshDeviceStatus };
+  return {
+    store,
+    reset,
+    setMode,
+    recordFixes,
+    getTrustedFix,
+    getRecentFix,
+    getCurrentFix,
+    refreshDeviceStatus,
+  };
 }

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-
-import { RINGTONES } from '@/core/device/adapters';
+import { readdirSync, readFileSync } from 'node:fs';
 
 const PRODUCTION_ENV = {
   APP_ENV: 'production',
@@ -8,9 +7,10 @@ const PRODUCTION_ENV = {
   ANDROID_GOOGLE_MAPS_API_KEY: 'map-key',
 };
 
-function runExpoTool(args: string[]) {
+function runExpoTool(args: string[], overrides = {}) {
   const env = { ...process.env, ...PRODUCTION_ENV, EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1' };
-  return JSON.parse(execFileSync('npx', [...args, '--json'], { cwd: __dirname, env }).toString());
+  const options = { cwd: __dirname, env: { ...env, ...overrides }, stdio: 'pipe' };
+  return JSON.parse(execFileSync('npx', [...args, '--json'], options).toString());
 }
 
 function evaluateConfig(env = {}) {
@@ -30,6 +30,17 @@ describe('the build environment', () => {
     [{ APP_ENV: 'prod' }, 'must be one of: development, preview, production'],
   ])('is refused with %j', (env, expected) => {
     expect(() => evaluateConfig(env)).toThrow(expected);
+  });
+
+  it('needs a map key to generate the production manifest', () => {
+    const introspectConfig = () =>
+      runExpoTool(['expo', 'config', '--type', 'introspect'], { ANDROID_GOOGLE_MAPS_API_KEY: ' ' });
+
+    expect(introspectConfig).toThrow('ANDROID_GOOGLE_MAPS_API_KEY must be set');
+  });
+
+  it('needs no map key outside an Android build', () => {
+    expect(() => evaluateConfig({ ANDROID_GOOGLE_MAPS_API_KEY: '' })).not.toThrow();
   });
 
   it('may have an address with a trailing slash', () => {
@@ -107,6 +118,18 @@ describe('the introspected production configuration', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'audio']));
   });
 
+  it('adopts the scene lifecycle on iOS', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+  });
+
+  it('has the motion usage text that App Store Connect requires', () => {
+    expect(infoPlist.NSMotionUsageDescription).toContain('AkuHire');
+  });
+
+  it("leaves Android's Back to React Native", () => {
+    expect(manifest.application[0].$['android:enableOnBackInvokedCallback']).toBe('false');
+  });
+
   it.each(['ta', 'si'])('translates each iOS permission text to %s', (language) => {
     const englishTexts = jest.requireActual(config.locales.en).ios;
     const translatedTexts = jest.requireActual(config.locales[language]).ios;
@@ -114,15 +137,59 @@ describe('the introspected production configuration', () => {
     expect(Object.keys(translatedTexts)).toEqual(Object.keys(englishTexts));
   });
 
-  it('ships every ringtone as a native resource', () => {
+  it('ships every sound as a native resource', () => {
     const [, { sounds }] = config.plugins.find(([name]) => name === 'expo-notifications');
 
-    expect(sounds).toEqual(RINGTONES.map((ringtone) => `./assets/sounds/${ringtone}.wav`));
+    const fileNames = readdirSync(`${__dirname}/assets/sounds`);
+    expect(sounds.sort()).toEqual(fileNames.map((fileName) => `./assets/sounds/${fileName}`));
   });
 });
 
-it('autolinks the alarm module on Android', () => {
-  const { modules } = runExpoTool(['expo-modules-autolinking', 'resolve', '--platform', 'android']);
+describe('autolinking on Android', () => {
+  let resolution;
 
-  expect(JSON.stringify(modules)).toContain('lk.akuhire.alarm.AlarmModule');
+  beforeAll(() => {
+    resolution = runExpoTool(['expo-modules-autolinking', 'resolve', '--platform', 'android']);
+  });
+
+  it('links the alarm module', () => {
+    expect(JSON.stringify(resolution.modules)).toContain('lk.akuhire.alarm.AlarmModule');
+  });
+
+  it('builds each patched Expo module from source', () => {
+    const patchedNames = readdirSync(`${__dirname}/../patches`).map((name) => name.split('+')[0]);
+
+    const expected = patchedNames.filter((name) => name.startsWith('expo-'));
+    expect(resolution.configuration.buildFromSource).toEqual(expect.arrayContaining(expected));
+  });
+});
+
+describe('the native source that a build compiles', () => {
+  function readSource(packageName: string, filePath: string) {
+    return readFileSync(`${__dirname}/../node_modules/${packageName}/${filePath}`, 'utf8');
+  }
+
+  it('keeps the speech engine when the activity is destroyed', () => {
+    const filePath = 'android/src/main/java/expo/modules/speech/SpeechModule.kt';
+
+    expect(readSource('expo-speech', filePath)).not.toContain('OnActivityDestroys');
+  });
+
+  it('keeps timers running for as long as a location event is pending', () => {
+    const filePath = 'android/src/main/java/expo/modules/taskManager/TaskService.java';
+
+    expect(readSource('expo-task-manager', filePath)).toContain('HEADLESS_TASK_TIMEOUT_MS = 0;');
+  });
+
+  it('lets a marker animation replace a running one on iOS', () => {
+    const source = readSource('react-native-maps', 'ios/AirMaps/AIRMapMarker.m');
+
+    expect(source).not.toContain('if (_isAnimating)');
+  });
+
+  it('stops the ringtone when JavaScript is destroyed', () => {
+    const filePath = 'modules/alarm/android/src/main/java/lk/akuhire/alarm/AlarmModule.kt';
+
+    expect(readSource('@akuhire/mobile', filePath)).toMatch(/OnDestroy {[^}]*ringtonePlayer.stop/);
+  });
 });

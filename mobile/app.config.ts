@@ -5,6 +5,7 @@ import packageJson from './package.json';
 
 const BRAND_COLOR = '#1A2C85';
 const NOTIFICATION_ICON = './assets/icons/notification.png';
+const SOUNDS = ['horn', 'bell', 'siren', 'win', 'cancellation', 'offline', 'online', 'requests'];
 
 const VARIANTS = {
   development: { name: 'AkuHire Dev', id: 'lk.akuhire.driver.dev', allowsHttp: true },
@@ -40,6 +41,7 @@ function readApiUrl(appEnv: AppEnv): string | undefined {
 
 const appEnv = readAppEnv();
 const variant = VARIANTS[appEnv];
+const mapKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY?.trim();
 
 const config: ExpoConfig = {
   name: variant.name,
@@ -110,6 +112,8 @@ const config: ExpoConfig = {
           // Notifee's core library is in no public repository. The path starts at android/app.
           extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'],
         },
+        // An app built with Xcode 27 crashes at launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
       },
     ],
     ['expo-dev-client', { addGeneratedScheme: appEnv === 'development' }],
@@ -122,7 +126,8 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // App Store Connect requires the text because the library links Core Motion.
+        motionUsagePermission: englishTexts.ios.NSMotionUsageDescription,
       },
     ],
     [
@@ -131,7 +136,7 @@ const config: ExpoConfig = {
         icon: NOTIFICATION_ICON,
         color: BRAND_COLOR,
         // Copied to res/raw for the alarm module, and to the iOS bundle for notifications.
-        sounds: ['horn', 'bell', 'siren'].map((ringtone) => `./assets/sounds/${ringtone}.wav`),
+        sounds: SOUNDS.map((sound) => `./assets/sounds/${sound}.wav`),
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -139,7 +144,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+    ['./plugins/withRequiredMapKey', { appEnv, mapKey }],
   ],
 };
 

@@ -16,13 +16,13 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"akuhire/server/dev/database"
-	"akuhire/server/internal/app"
 	"akuhire/server/internal/clock"
+	"akuhire/server/internal/postgres"
 )
 
 type config struct {
 	DatabaseURL         string `env:"DATABASE_URL" envDefault:"postgres://postgres@127.0.0.1:5432/akuhire_dev"`
-	ListenAddress       string `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	ListenAddress       string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	ValhallaURL         string `env:"VALHALLA_URL"`
 	PhotoDirectory      string `env:"PHOTO_DIRECTORY" envDefault:"../build/dev/photos"`
 	IsSimulatorEnabled  bool   `env:"PASSENGER_SIMULATOR" envDefault:"true"`
@@ -59,7 +59,10 @@ func runServer() (err error) {
 			err = errors.Join(err, target.Drop(context.WithoutCancel(ctx)), os.RemoveAll(config.PhotoDirectory))
 		}()
 	}
-	pool, err := app.OpenDatabase(ctx, target.GetURL())
+	if err := postgres.MigrateDatabase(ctx, target.GetURL()); err != nil {
+		return err
+	}
+	pool, err := postgres.OpenPool(ctx, target.GetURL())
 	if err != nil {
 		return err
 	}

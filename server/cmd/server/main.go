@@ -7,9 +7,9 @@ import (
 	"fmt"
 	"io"
 	"log/slog"
-	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 
@@ -22,6 +22,10 @@ import (
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/sms"
 )
+
+// defaultMemoryLimitBytes keeps the process within 512 MB. Without a limit, the garbage collector
+// lets the heap grow to twice the size of a decoded photo.
+const defaultMemoryLimitBytes = 384 << 20
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -56,15 +60,11 @@ func runServer(ctx context.Context, environment map[string]string, logOutput io.
 	if err != nil {
 		return err
 	}
-	pool, err := app.OpenDatabase(ctx, config.DatabaseURL)
-	if err != nil {
-		return err
+	if environment["GOMEMLIMIT"] == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
 	}
-	defer pool.Close()
-
-	server, err := app.New(ctx, app.Dependencies{
+	return app.RunProcess(ctx, app.Dependencies{
 		Config:     config,
-		Pool:       pool,
 		Clock:      clock.System{},
 		Logger:     slog.Default(),
 		Sender:     sender,
@@ -72,12 +72,4 @@ func runServer(ctx context.Context, environment map[string]string, logOutput io.
 		CodeLimits: auth.NewDefaultLimits(),
 		RateLimits: ratelimit.NewDefaultLimits(),
 	})
-	if err != nil {
-		return err
-	}
-	listener, err := net.Listen("tcp", config.ListenAddress)
-	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
-	}
-	return server.Serve(ctx, listener, server.Handler)
 }

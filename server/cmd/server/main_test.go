@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"regexp"
+	"runtime/debug"
 	"strings"
 	"testing"
 
@@ -38,7 +39,7 @@ func newEnvironment(t *testing.T) (map[string]string, chan string) {
 	}, messages
 }
 
-// startServer returns the server's URL, which it reads from the first log entry.
+// startServer returns the server's URL, which it reads from the log.
 func startServer(t *testing.T, environment map[string]string) string {
 	environment["DATABASE_URL"] = postgrestest.NewDatabase(t)
 	logReader, logWriter := io.Pipe()
@@ -55,8 +56,10 @@ func startServer(t *testing.T, environment map[string]string) string {
 	})
 
 	defer logReader.Close()
-	var entry struct{ Address string }
-	require.NoError(t, json.NewDecoder(logReader).Decode(&entry))
+	var entry struct{ Msg, Address string }
+	for decoder := json.NewDecoder(logReader); entry.Msg != "serving API"; {
+		require.NoError(t, decoder.Decode(&entry))
+	}
 	return "http://" + entry.Address
 }
 
@@ -113,6 +116,14 @@ func TestUnreachableDatabaseRevealsNoPassword(t *testing.T) {
 
 	require.Error(t, err)
 	require.NotContains(t, err.Error(), "database-password")
+}
+
+func TestMemoryIsLimitedByDefault(t *testing.T) {
+	environment, _ := newEnvironment(t)
+
+	startServer(t, environment)
+
+	require.Less(t, debug.SetMemoryLimit(-1), int64(512_000_000))
 }
 
 func TestOnlyTheCodeSentToTheGatewaySignsIn(t *testing.T) {

@@ -11,6 +11,7 @@ import (
 	"os/exec"
 	"path/filepath"
 	"runtime"
+	"slices"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -39,6 +40,8 @@ type Environment struct {
 	SMSGateway      *FakeSMSGateway
 	OperatorAPIKey  string
 	PassengerAPIKey string
+	// BinaryPath is the build of cmd/server.
+	BinaryPath string
 
 	jwtSecret string
 	directory string
@@ -51,7 +54,8 @@ func RunInEnvironment(ctx context.Context, run func(*Environment) error) (err er
 		return err
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(e.directory)) }()
-	if err := e.buildServer(ctx); err != nil {
+	e.BinaryPath = filepath.Join(e.directory, "server")
+	if err := buildServer(ctx, "-o", e.BinaryPath); err != nil {
 		return err
 	}
 
@@ -69,12 +73,21 @@ func RunInEnvironment(ctx context.Context, run func(*Environment) error) (err er
 	return run(e)
 }
 
-func (e *Environment) getBinaryPath() string {
-	return filepath.Join(e.directory, "server")
+// BuildNextRelease builds cmd/server with one more migration, and returns the binary's path.
+func (e *Environment) BuildNextRelease(ctx context.Context, migrationSQL string) (string, error) {
+	binaryPath := filepath.Join(e.directory, "next-server")
+	migrationPath, overlayPath := binaryPath+".sql", binaryPath+".json"
+	overlay := fmt.Sprintf(`{"Replace": {%q: %q}}`, filepath.Join(GetServerDirectory(), "migrations", "9999_next_release.up.sql"), migrationPath)
+	if err := errors.Join(os.WriteFile(migrationPath, []byte(migrationSQL), 0o600), os.WriteFile(overlayPath, []byte(overlay), 0o600)); err != nil {
+		return "", err
+	}
+	return binaryPath, buildServer(ctx, "-o", binaryPath, "-overlay", overlayPath)
 }
 
-func (e *Environment) buildServer(ctx context.Context) error {
-	command := exec.CommandContext(ctx, "go", "-C", GetServerDirectory(), "build", "-o", e.getBinaryPath(), "./cmd/server")
+// buildServer omits the symbol table, as the Dockerfile does, which shortens the linking.
+func buildServer(ctx context.Context, flags ...string) error {
+	arguments := slices.Concat([]string{"-C", GetServerDirectory(), "build", "-ldflags=-s"}, flags, []string{"./cmd/server"})
+	command := exec.CommandContext(ctx, "go", arguments...)
 	if output, err := command.CombinedOutput(); err != nil {
 		return fmt.Errorf("build cmd/server: %w\n%s", err, output)
 	}

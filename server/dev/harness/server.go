@@ -19,8 +19,6 @@ import (
 
 const startTimeout = time.Minute
 
-var addressesPattern = regexp.MustCompile(`(?s)"serving metrics","address":"(.+?)".*"serving API","address":"(.+?)"`)
-
 // Upstreams holds the locations of the services that the server calls.
 type Upstreams struct {
 	DatabaseURL       string
@@ -30,46 +28,72 @@ type Upstreams struct {
 
 // Server is a running process of the production binary.
 type Server struct {
-	Address   string
-	ProcessID int
-	// Kill sends SIGKILL and waits for the exit. It can be called repeatedly.
-	Kill func()
+	Address string
+	Process *os.Process
 
-	metricsAddress string
+	metricsAddress, logPath string
+	// processCtx is done once the process has exited.
+	processCtx context.Context
 }
 
-// StartServer starts a process on free ports and waits until it listens.
+// StartServer starts a process on free ports and waits until it serves.
 func (e *Environment) StartServer(ctx context.Context, upstreams Upstreams) (*Server, error) {
+	server, err := e.StartStandby(ctx, e.BinaryPath, upstreams)
+	if err != nil {
+		return nil, err
+	}
+	if _, err := server.waitForLoggedAddress(ctx, "serving API"); err != nil {
+		server.Kill()
+		return nil, err
+	}
+	return server, nil
+}
+
+// StartStandby starts binaryPath on free ports and waits only until it listens.
+func (e *Environment) StartStandby(ctx context.Context, binaryPath string, upstreams Upstreams) (*Server, error) {
 	logFile, err := os.CreateTemp(e.directory, "*.log")
 	if err != nil {
 		return nil, err
 	}
 	defer logFile.Close()
-	command := exec.Command(e.getBinaryPath())
+	command := exec.Command(binaryPath)
 	command.Env, command.Stdout, command.Stderr = e.listVariables(upstreams), logFile, os.Stderr
 	if err := command.Start(); err != nil {
 		return nil, err
 	}
 	processCtx, reportExit := context.WithCancelCause(context.Background())
 	go func() { reportExit(command.Wait()) }()
-	server := &Server{ProcessID: command.Process.Pid, Kill: func() {
-		// Kill fails only if the process has already exited.
-		_ = command.Process.Kill()
-		<-processCtx.Done()
-	}}
+	server := &Server{Process: command.Process, logPath: logFile.Name(), processCtx: processCtx}
 
-	err = WaitUntil(ctx, startTimeout, func() (bool, error) {
-		log, err := os.ReadFile(logFile.Name())
-		if match := addressesPattern.FindStringSubmatch(string(log)); match != nil {
-			server.metricsAddress, server.Address = match[1], match[2]
-		}
-		return server.Address != "", errors.Join(err, context.Cause(processCtx))
-	})
+	if server.Address, err = server.waitForLoggedAddress(ctx, "waiting for the server lock"); err == nil {
+		server.metricsAddress, err = server.waitForLoggedAddress(ctx, "serving metrics")
+	}
 	if err != nil {
 		server.Kill()
-		return nil, fmt.Errorf("start server: %w", err)
+		return nil, err
 	}
 	return server, nil
+}
+
+// Kill sends SIGKILL and waits for the exit. It can be called repeatedly.
+func (s *Server) Kill() {
+	// Kill fails only if the process has already exited.
+	_ = s.Process.Kill()
+	<-s.processCtx.Done()
+}
+
+func (s *Server) waitForLoggedAddress(ctx context.Context, message string) (string, error) {
+	pattern := regexp.MustCompile(`"` + message + `","address":"(.+?)"`)
+	var match []string
+	err := WaitUntil(ctx, startTimeout, func() (bool, error) {
+		log, err := os.ReadFile(s.logPath)
+		match = pattern.FindStringSubmatch(string(log))
+		return match != nil, errors.Join(err, context.Cause(s.processCtx))
+	})
+	if err != nil {
+		return "", fmt.Errorf("wait for log entry %q: %w", message, err)
+	}
+	return match[1], nil
 }
 
 func (e *Environment) listVariables(upstreams Upstreams) []string {

@@ -18,7 +18,6 @@ import (
 	"akuhire/server/internal/events"
 	"akuhire/server/internal/httpapi"
 	"akuhire/server/internal/photo"
-	"akuhire/server/internal/postgres"
 	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/realtime"
 	"akuhire/server/internal/routing"
@@ -49,26 +48,12 @@ type App struct {
 	Pool      *pgxpool.Pool
 	Publisher events.Publisher
 
-	hub            *realtime.Hub
-	logger         *slog.Logger
-	metrics        *metrics
-	metricsAddress string
+	hub     *realtime.Hub
+	logger  *slog.Logger
+	metrics *metrics
 }
 
-// OpenDatabase connects to the database and applies the pending migrations.
-func OpenDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := postgres.OpenPool(ctx, databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("start PostgreSQL or correct DATABASE_URL: %w", err)
-	}
-	if err := postgres.MigrateDatabase(databaseURL); err != nil {
-		pool.Close()
-		return nil, err
-	}
-	return pool, nil
-}
-
-// New assembles the server on a migrated database. Serve starts it.
+// New assembles the server on a migrated database.
 func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	config := dependencies.Config
 	hub := realtime.NewHub(dependencies.AllowedOrigin)
@@ -93,19 +78,19 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Logger:          dependencies.Logger,
 		Observer:        observer,
 		RateLimits:      dependencies.RateLimits,
+		PhotoDirectory:  config.PhotoDirectory,
 		TrustedProxies:  config.TrustedProxies,
 		OperatorAPIKey:  config.OperatorAPIKey,
 		PassengerAPIKey: config.PassengerAPIKey,
 	})
 	return &App{
-		Services:       services,
-		Handler:        handler,
-		Pool:           dependencies.Pool,
-		Publisher:      hub,
-		hub:            hub,
-		logger:         dependencies.Logger,
-		metrics:        metrics,
-		metricsAddress: config.MetricsAddress,
+		Services:  services,
+		Handler:   handler,
+		Pool:      dependencies.Pool,
+		Publisher: hub,
+		hub:       hub,
+		logger:    dependencies.Logger,
+		metrics:   metrics,
 	}, nil
 }
 

@@ -3,12 +3,11 @@ package app_test
 import (
 	"io"
 	"net/http"
-	"regexp"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"akuhire/server/internal/app"
+	"akuhire/server/internal/postgres/postgrestest"
 )
 
 func TestLogHoldsNoCodeTokenPhoneNumberOrPosition(t *testing.T) {
@@ -64,13 +63,9 @@ func TestAppErrorReportIsLogged(t *testing.T) {
 	require.Contains(t, server.log.String(), `"stack":"at renderFare"`)
 }
 
-func enableMetrics(dependencies *app.Dependencies) {
-	dependencies.Config.MetricsAddress = "127.0.0.1:0"
-}
-
 func (s *testServer) fetchMetrics(t *testing.T) string {
 	t.Helper()
-	address := regexp.MustCompile(`"serving metrics","address":"(.+?)"`).FindStringSubmatch(s.log.String())[1]
+	address := s.waitForLoggedAddress(t, "serving metrics")
 	received, err := s.client.Get("http://" + address + "/metrics")
 	require.NoError(t, err)
 	defer received.Body.Close()
@@ -81,7 +76,7 @@ func (s *testServer) fetchMetrics(t *testing.T) string {
 
 func TestMetricsCountCalls(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, enableMetrics)
+	server := startActiveProcess(t, postgrestest.NewDatabase(t))
 
 	server.signIn(t, driverPhone)
 
@@ -90,7 +85,7 @@ func TestMetricsCountCalls(t *testing.T) {
 
 func TestMetricsCountSockets(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, enableMetrics)
+	server := startActiveProcess(t, postgrestest.NewDatabase(t))
 
 	// The acknowledgement proves that the server has registered the socket.
 	server.connectSocket(t, server.signIn(t, driverPhone)).emitEvent(t, "ping", object{"pings": []any{}})
@@ -100,7 +95,7 @@ func TestMetricsCountSockets(t *testing.T) {
 
 func TestMetricsAreNotServedOnThePublicAddress(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, enableMetrics)
+	server := startActiveProcess(t, postgrestest.NewDatabase(t))
 
 	require.Equal(t, http.StatusNotFound, server.sendRequest(t, "", "GET", "/metrics", nil).status)
 }

@@ -2,13 +2,11 @@ package app
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
 	"time"
 
-	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
 	"akuhire/server/internal/transport"
@@ -17,32 +15,23 @@ import (
 const (
 	readHeaderTimeout = 15 * time.Second
 	idleTimeout       = 3 * time.Minute
-	shutdownTimeout   = 10 * time.Second
-	maxHeaderBytes    = 16 << 10
+	// shutdownTimeout is short because nobody serves new requests until the running ones have ended.
+	shutdownTimeout = 3 * time.Second
+	maxHeaderBytes  = 16 << 10
 )
 
-// Serve runs the scheduled jobs, the metrics endpoint and handler, which is Handler or a wrapper of
-// it. When ctx is done, it lets running requests and jobs finish, closes the sockets and returns.
+// Serve runs the scheduled jobs and handler, which is Handler or a wrapper of it, without the
+// election of RunProcess. When ctx is done, it lets running requests and jobs finish, closes the
+// sockets and returns.
 func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	defer a.hub.Close()
 	group, ctx := errgroup.WithContext(ctx)
-	if a.metricsAddress != "" {
-		metricsListener, err := net.Listen("tcp", a.metricsAddress)
-		if err != nil {
-			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
-		}
-		a.logger.Info("serving metrics", "address", metricsListener.Addr().String())
-		group.Go(func() error {
-			return a.serveHTTP(ctx, metricsListener, promhttp.HandlerFor(a.metrics.registry, promhttp.HandlerOpts{}))
-		})
-	}
-	a.logger.Info("serving API", "address", listener.Addr().String())
-	group.Go(func() error { return a.serveHTTP(ctx, listener, handler) })
+	group.Go(func() error { return serveHTTP(ctx, listener, handler, a.logger) })
 	a.runJobs(ctx)
 	return group.Wait()
 }
 
-func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
@@ -50,7 +39,7 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 		WriteTimeout:      transport.UploadTimeout + transport.CallTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
 	}
 	failed := make(chan error, 1)
 	go func() { failed <- server.Serve(listener) }()
@@ -63,7 +52,7 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 	shutdownCtx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {
-		a.logger.Warn("closing requests that outlasted the shutdown timeout", "error", err)
+		logger.Warn("closing requests that outlasted the shutdown timeout", "error", err)
 		return server.Close()
 	}
 	return nil

@@ -39,8 +39,8 @@ type testServer struct {
 	responses map[string][]any
 }
 
-func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
-	t.Helper()
+// newTestServer returns a server that has not started, and its dependencies without a database.
+func newTestServer(t testing.TB) (*testServer, app.Dependencies) {
 	server := &testServer{
 		client:    &http.Client{Transport: &http.Transport{}},
 		clock:     clocktest.NewFakeClock(),
@@ -48,14 +48,13 @@ func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
 		log:       &logBuffer{},
 		responses: map[string][]any{},
 	}
-	dependencies := app.Dependencies{
+	return server, app.Dependencies{
 		Config: app.Config{
 			JWTSecret:       "jwt-secret-for-tests",
 			OperatorAPIKey:  operatorKey,
 			PassengerAPIKey: passengerKey,
 			PhotoDirectory:  t.TempDir(),
 		},
-		Pool:       postgrestest.NewPool(t),
 		Clock:      server.clock,
 		Logger:     slog.New(slog.NewJSONHandler(server.log, &slog.HandlerOptions{Level: slog.LevelDebug})),
 		Sender:     server.sender,
@@ -63,6 +62,12 @@ func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
 		CodeLimits: auth.NewDefaultLimits(),
 		RateLimits: ratelimit.NewDefaultLimits(),
 	}
+}
+
+func startServer(t testing.TB, options ...func(*app.Dependencies)) *testServer {
+	t.Helper()
+	server, dependencies := newTestServer(t)
+	dependencies.Pool = postgrestest.NewPool(t)
 	for _, applyOption := range options {
 		applyOption(&dependencies)
 	}
@@ -78,10 +83,13 @@ func (s *testServer) startListener(t testing.TB) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	s.url = "http://" + listener.Addr().String()
+	s.runUntilStopped(t, func(ctx context.Context) error { return s.Serve(ctx, listener, s.Handler) })
+}
 
+func (s *testServer) runUntilStopped(t testing.TB, serve func(context.Context) error) {
 	ctx, cancel := context.WithCancel(context.Background())
 	served := make(chan error)
-	go func() { served <- s.Serve(ctx, listener, s.Handler) }()
+	go func() { served <- serve(ctx) }()
 	s.stop = sync.OnceValue(func() error {
 		cancel()
 		return <-served

@@ -40,7 +40,7 @@ func restoreRelease(t *testing.T, dependencies *app.Dependencies) {
 	_, err = dependencies.Pool.Exec(t.Context(), "DROP SCHEMA public CASCADE; CREATE SCHEMA public;"+string(dump))
 	require.NoError(t, err)
 	require.NoError(t, os.CopyFS(dependencies.Config.PhotoDirectory, os.DirFS(filepath.Join(releaseDirectory, "photos"))))
-	require.NoError(t, postgres.MigrateDatabase(dependencies.Pool.Config().ConnString()))
+	require.NoError(t, postgres.MigrateDatabase(t.Context(), dependencies.Pool.Config().ConnString()))
 }
 
 type upgradedServer struct {

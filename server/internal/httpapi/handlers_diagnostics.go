@@ -6,10 +6,6 @@ import (
 	"akuhire/server/api"
 )
 
-func (s *server) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
-	return api.GetHealth200JSONResponse{Status: "ok"}, s.Pool.Ping(ctx)
-}
-
 func (s *server) GetReachability(_ context.Context, _ api.GetReachabilityRequestObject) (api.GetReachabilityResponseObject, error) {
 	return api.GetReachability204Response{}, nil
 }

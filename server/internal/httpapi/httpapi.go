@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/klauspost/compress/gzhttp"
+	"golang.org/x/sync/semaphore"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/account"
@@ -44,6 +45,7 @@ type Dependencies struct {
 	Logger          *slog.Logger
 	Observer        *transport.Observer
 	RateLimits      ratelimit.Limits
+	PhotoDirectory  string
 	TrustedProxies  []netip.Prefix
 	OperatorAPIKey  string
 	PassengerAPIKey string
@@ -58,7 +60,8 @@ type server struct {
 	uploadLimiter      *ratelimit.Limiter[uuid.UUID]
 	diagnosticsLimiter *ratelimit.Limiter[uuid.UUID]
 
-	uploadConcurrencyLimiter *ratelimit.ConcurrencyLimiter
+	formParsers *semaphore.Weighted
+	health      healthCache
 }
 
 // NewHandler returns the handler of the public address.
@@ -71,7 +74,7 @@ func NewHandler(dependencies Dependencies) http.Handler {
 		uploadLimiter:      ratelimit.NewLimiter[uuid.UUID](limits.Upload, dependencies.Clock),
 		diagnosticsLimiter: ratelimit.NewLimiter[uuid.UUID](limits.Diagnostics, dependencies.Clock),
 
-		uploadConcurrencyLimiter: ratelimit.NewConcurrencyLimiter(maxConcurrentUploadCount),
+		formParsers: semaphore.NewWeighted(maxFormParserCount),
 	}
 
 	mux := http.NewServeMux()

@@ -21,7 +21,9 @@ type requestState struct {
 	clientAddress string
 	// driverID is uuid.Nil unless the request carries a driver's token.
 	driverID uuid.UUID
-	err      error
+	// uploadBytes is the size of a multipart body.
+	uploadBytes int64
+	err         error
 }
 
 type requestStateKey struct{}
@@ -70,7 +72,8 @@ func (s *server) observeRequest(next fallibleHandler) http.HandlerFunc {
 // guardOperation enforces the security and the schemas of operation, which the generated code does not.
 func (s *server) guardOperation(operation *openapi3.Operation, next http.HandlerFunc) fallibleHandler {
 	timeout := transport.CallTimeout
-	if getBodySchema(operation, multipartMediaType) != nil {
+	isUpload := getBodySchema(operation, multipartMediaType) != nil
+	if isUpload {
 		timeout = transport.UploadTimeout
 	}
 	return func(w http.ResponseWriter, r *http.Request) error {
@@ -85,6 +88,9 @@ func (s *server) guardOperation(operation *openapi3.Operation, next http.Handler
 		if err := validateParameters(operation, r); err != nil {
 			return err
 		}
+		if isUpload {
+			return s.serveSpooledUpload(w, r, next)
+		}
 		if err := validateBody(operation, w, r); err != nil {
 			return err
 		}
@@ -95,6 +101,10 @@ func (s *server) guardOperation(operation *openapi3.Operation, next http.Handler
 
 func writeError(w http.ResponseWriter, r *http.Request, err error) {
 	getRequestState(r.Context()).err = err
+	writeErrorResponse(w, err)
+}
+
+func writeErrorResponse(w http.ResponseWriter, err error) {
 	status, body := transport.DescribeError(err)
 	if body.RetryAfterSeconds != nil {
 		w.Header().Set("Retry-After", strconv.Itoa(*body.RetryAfterSeconds))

@@ -21,6 +21,9 @@ const (
 	multipartMediaType = "multipart/form-data"
 )
 
+// errIncompleteBody is no 400, after which the app would discard a queued command instead of retrying.
+var errIncompleteBody = apperror.New(api.ErrorCodeServiceUnavailable, "the body did not arrive completely")
+
 func validateParameters(operation *openapi3.Operation, r *http.Request) error {
 	for _, reference := range operation.Parameters {
 		parameter := reference.Value
@@ -47,12 +50,10 @@ func getBodySchema(operation *openapi3.Operation, mediaType string) *openapi3.Sc
 	return operation.RequestBody.Value.Content[mediaType].Schema.Value
 }
 
-// validateBody replaces a JSON body with its validated form. A multipart body is only limited in
-// size here; the account service validates its fields.
+// validateBody replaces a JSON body with its validated form.
 func validateBody(operation *openapi3.Operation, w http.ResponseWriter, r *http.Request) error {
 	schema := getBodySchema(operation, jsonMediaType)
 	if schema == nil {
-		r.Body = http.MaxBytesReader(w, r.Body, maxFormBytes)
 		return nil
 	}
 	value, err := readJSON(http.MaxBytesReader(w, r.Body, transport.MaxMessageBytes))
@@ -70,8 +71,7 @@ func readJSON(reader io.Reader) (any, error) {
 		return nil, apperror.New(api.ErrorCodePayloadTooLarge, "the body exceeds %d bytes", sizeErr.Limit)
 	}
 	if err != nil {
-		// The app discards a queued command after a 400, but an interrupted upload must be retried.
-		return nil, apperror.New(api.ErrorCodeServiceUnavailable, "the body did not arrive completely")
+		return nil, errIncompleteBody
 	}
 	var value any
 	err = json.Unmarshal(body, &value)

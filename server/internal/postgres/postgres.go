@@ -1,4 +1,4 @@
-// Package postgres opens and migrates the database.
+// Package postgres opens and migrates the database, and elects the one process that may use it.
 package postgres
 
 import (
@@ -30,15 +30,42 @@ var sessionTimeouts = map[string]string{
 	"idle_in_transaction_session_timeout": "30s",
 }
 
-// OpenPool returns a pool that has reached the database at databaseURL.
-func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+// Option changes the settings of connections before they open.
+type Option func(*pgxpool.Config)
+
+func parseConfig(databaseURL string, options []Option) (*pgxpool.Config, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	for _, applyOption := range options {
+		applyOption(config)
+	}
+	return config, nil
+}
+
+// openConnection returns a connection without the pool's sessionTimeouts.
+func openConnection(ctx context.Context, databaseURL string, options ...Option) (*pgx.Conn, error) {
+	config, err := parseConfig(databaseURL, options)
+	if err != nil {
+		return nil, err
+	}
+	connection, err := pgx.ConnectConfig(ctx, config.ConnConfig)
+	if err != nil {
+		return nil, fmt.Errorf("start PostgreSQL or correct DATABASE_URL: database is unreachable: %w", err)
+	}
+	return connection, nil
+}
+
+// OpenPool returns a pool that has reached the database at databaseURL.
+func OpenPool(ctx context.Context, databaseURL string, options ...Option) (*pgxpool.Pool, error) {
+	config, err := parseConfig(databaseURL, options)
+	if err != nil {
+		return nil, err
+	}
 	config.MaxConns = maxConnectionCount
 	config.MaxConnIdleTime = idleTimeout
-	config.ConnConfig.ConnectTimeout = connectTimeout
 	maps.Copy(config.ConnConfig.RuntimeParams, sessionTimeouts)
 	config.AfterConnect = registerUTCTimestamps
 
@@ -77,5 +104,5 @@ func IsUnavailable(err error) bool {
 	}
 	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkErr := errors.AsType[net.Error](err)
-	return isNetworkErr || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+	return isNetworkErr || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, errLeaseEnded)
 }

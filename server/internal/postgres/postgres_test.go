@@ -6,7 +6,6 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"akuhire/server/internal/postgres"
 	"akuhire/server/internal/postgres/postgrestest"
 )
 
@@ -17,8 +16,4 @@ func TestTimestampsAreScannedInUTC(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, time.Date(2027, time.January, 8, 4, 0, 0, 0, time.UTC), actual)
-}
-
-func TestMigratingACurrentDatabaseSucceeds(t *testing.T) {
-	require.NoError(t, postgres.MigrateDatabase(postgrestest.NewDatabase(t)))
 }

@@ -66,6 +66,6 @@ func (migrator) Hash() (string, error) {
 	return common.HashDirs(migrations.Files, "*.sql", ".")
 }
 
-func (migrator) Migrate(_ context.Context, _ *sql.DB, config pgtestdb.Config) error {
-	return postgres.MigrateDatabase(config.URL())
+func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
+	return postgres.MigrateDatabase(ctx, config.URL())
 }

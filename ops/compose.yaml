@@ -13,6 +13,7 @@ services:
     image: caddy:2
     environment:
       DOMAIN: ${DOMAIN:?}
+      SERVER_ADDRESSES: server:8080 server-2:8080
     ports:
       - '80:80'
       - '443:443'
@@ -20,7 +21,8 @@ services:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - certificates:/data
 
-  server:
+  # Either of the two servers can be the active one. upgrade.sh replaces them in turn.
+  server: &server
     <<: *service
     build: ../server
     environment:
@@ -46,10 +48,15 @@ services:
     read_only: true
     cap_drop: [ALL]
     security_opt: ['no-new-privileges:true']
-    stop_grace_period: 30s
     depends_on:
       postgres:
         condition: service_healthy
+
+  server-2:
+    <<: *server
+    ports:
+      - '127.0.0.1:9091:9090'
+    depends_on: [server]
 
   postgres:
     <<: *service

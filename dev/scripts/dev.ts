@@ -1,11 +1,12 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 import getPort from 'get-port';
 
 import { isValhallaSupported } from '../valhalla/support';
-import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { type DevOptions, listDevCommands } from './devCommands';
 import { exitWithMessage, requireDatabase, requireGo } from './prerequisites';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/akuhire_dev';
@@ -23,18 +24,20 @@ async function requireFreePort(variableName: string, defaultPort: number): Promi
   return port;
 }
 
-function printAddresses(metroPort: number, apiPort: number, valhallaUrl: string): void {
+function printAddresses({ metroPort, apiPort, valhallaUrl, isForPhone }: DevOptions): void {
   const lanAddress = Object.values(networkInterfaces())
     .flat()
     .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
   const fakeRouterNote = `has no binaries for ${process.platform}/${process.arch}; the fake router answers`;
   console.log(`App and simulator   http://localhost:${metroPort}`);
-  if (lanAddress) console.log(`Development build   http://${lanAddress}:${metroPort}`);
+  if (isForPhone && lanAddress)
+    console.log(`Development build   http://${lanAddress}:${metroPort}`);
   console.log(`Server              http://localhost:${apiPort}`);
   console.log(`Valhalla            ${valhallaUrl || fakeRouterNote}\n`);
 }
 
 async function main(): Promise<void> {
+  const { values } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });
   const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
   requireGo();
   await requireDatabase('DATABASE_URL', databaseUrl);
@@ -43,26 +46,10 @@ async function main(): Promise<void> {
   const valhallaUrl = isValhallaSupported()
     ? `http://127.0.0.1:${await requireFreePort('VALHALLA_PORT', 8002)}`
     : '';
-  printAddresses(metroPort, apiPort, valhallaUrl);
+  const options = { databaseUrl, metroPort, apiPort, valhallaUrl, isForPhone: values.phone };
+  printAddresses(options);
 
-  const commands = [
-    {
-      name: 'server',
-      command: 'go -C server run ./dev',
-      env: { DATABASE_URL: databaseUrl, LISTEN_ADDRESS: `:${apiPort}`, VALHALLA_URL: valhallaUrl },
-    },
-    {
-      name: 'metro',
-      command: `expo start dev/app --web --dev-client --port ${metroPort}`,
-      env: {
-        ...EXPO_ENVIRONMENT,
-        EXPO_PUBLIC_API_PORT: apiPort,
-        EXPO_PUBLIC_VALHALLA_URL: valhallaUrl,
-      },
-    },
-    ...(valhallaUrl ? [{ name: 'valhalla', command: 'tsx dev/valhalla/main.ts' }] : []),
-  ];
-  const { result } = concurrently(commands, {
+  const { result } = concurrently(listDevCommands(options), {
     cwd: path.resolve(__dirname, '../..'),
     killOthersOn: ['failure', 'success'],
     padPrefix: true,

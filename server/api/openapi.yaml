@@ -246,7 +246,10 @@ paths:
   /trips/{id}/start:
     post:
       operationId: startTrip
-      summary: Starts the trip within 150 m of the pickup.
+      summary: Starts the trip within 150 m of the pickup or of pickupRoadLocation.
+      description: >-
+        A start timed after the passenger's or operator's cancellation is recorded, and returns the
+        trip still cancelled. Only its completion reverses that cancellation.
       security: [{ driverToken: [] }]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -987,6 +990,9 @@ components:
         defaultLkr: { $ref: '#/components/schemas/FareLkr' }
     RideRequest:
       type: object
+      description: >-
+        pickupRoadLocation is the point nearest to the pickup by road, where the driver's route ends.
+        It is the pickup itself if no road was found.
       required:
         [
           id,
@@ -1011,6 +1017,7 @@ components:
         passengerVerified: { type: boolean }
         passengerPhoneMasked: { type: string }
         pickup: { $ref: '#/components/schemas/Stop' }
+        pickupRoadLocation: { $ref: '#/components/schemas/Location' }
         dropoff: { $ref: '#/components/schemas/Stop' }
         vehicleType: { $ref: '#/components/schemas/VehicleType' }
         createdAt: { type: string, format: date-time }
@@ -1131,7 +1138,8 @@ components:
       type: object
       description: >-
         Until completion, distanceKm, durationMin and routePolyline describe the planned route. A
-        cancelled trip keeps fareLkr, and its commissionLkr and netLkr are 0.
+        cancelled trip keeps fareLkr, and its commissionLkr and netLkr are 0. pickupRoadLocation is
+        the request's, and is set only while the trip is active.
       required:
         [
           id,
@@ -1163,6 +1171,7 @@ components:
         note:
           { type: string, description: The passenger's note. Set only while the trip is active. }
         pickup: { $ref: '#/components/schemas/Stop' }
+        pickupRoadLocation: { $ref: '#/components/schemas/Location' }
         dropoff: { $ref: '#/components/schemas/Stop' }
         fareLkr: { $ref: '#/components/schemas/FareLkr' }
         commissionRate: { $ref: '#/components/schemas/CommissionRate' }
@@ -1183,10 +1192,16 @@ components:
           type: string
           format: date-time
           description: The start of the 5 minutes after which a no-show can be reported.
+        leftPickupAt:
+          type: string
+          format: date-time
+          description: The first ping away from the pickup. 10 s of such pings remove waitStartedAt.
         version: { type: integer, description: The record with the highest version is current. }
     TripCommandBody:
       type: object
-      description: When and where the driver gave the command. Start and no-show need location.
+      description: >-
+        When and where the driver gave the command. location is a fix that is at most 30 s old and
+        accurate to 100 m. Start and no-show need it.
       required: [at]
       properties:
         at: { type: string, format: date-time }

@@ -25,8 +25,8 @@ func TestAcceptBidCreatesTheTripFromTheRequestAndBid(t *testing.T) {
 		Pickup: request.Pickup, Dropoff: request.Dropoff,
 		FareLkr: 500, CommissionRate: 0.1, CommissionLkr: 50, NetLkr: 450,
 		DistanceKm: request.DistanceKm, DurationMin: request.DurationMin, RoutePolyline: request.Polyline,
-		PickupDistanceKm: 1.7,
-		Timestamps:       api.TripTimestamps{Accepted: f.clock.Now()},
+		PickupRoadLocation: &pickup, PickupDistanceKm: 1.7,
+		Timestamps: api.TripTimestamps{Accepted: f.clock.Now()},
 	}
 	assert.Equal(t, expected, actual)
 }

@@ -1,6 +1,7 @@
 package dispatch
 
 import (
+	"cmp"
 	"context"
 	"math"
 	"time"
@@ -19,7 +20,8 @@ const (
 	estimatedSpeedKmh  = 22
 )
 
-// planRoute returns the road route of a request, or an estimate from the straight line.
+// planRoute returns the road route of a request, or an estimate from the straight line. Either starts
+// at the pickup's nearest point by road.
 func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (route api.Route, isApproximate bool) {
 	pickup := api.Location{Lat: body.Pickup.Lat, Lng: body.Pickup.Lng}
 	dropoff := api.Location{Lat: body.Dropoff.Lat, Lng: body.Dropoff.Lng}
@@ -35,10 +37,20 @@ func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (ro
 		"ride_request_id", body.ID, "code", apperror.GetCode(err))
 	distanceKm := estimateRoadKm(pickup, dropoff)
 	return api.Route{
-		Polyline:    geo.EncodePolyline([]api.Location{pickup, dropoff}),
+		Polyline:    geo.EncodePolyline([]api.Location{s.findRoadLocation(routingCtx, pickup, body.VehicleType), dropoff}),
 		DistanceKm:  distanceKm,
 		DurationMin: estimateDurationMin(distanceKm),
 	}, true
+}
+
+// findRoadLocation returns the point nearest to location by road, or location if there is none. A
+// pickup has such a point also when no route leads from it to the drop-off.
+func (s *Service) findRoadLocation(ctx context.Context, location api.Location, vehicleType api.VehicleType) api.Location {
+	route, err := s.Routing.ComputeRoute(ctx, routing.Query{From: location, To: location, VehicleType: vehicleType})
+	if err != nil {
+		return location
+	}
+	return *cmp.Or(geo.DecodeFirstLocation(route.Polyline), &location)
 }
 
 // estimatePickupEtaMin uses no route, so that a bid never waits for the routing engine.

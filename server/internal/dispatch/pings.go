@@ -16,14 +16,18 @@ import (
 	"akuhire/server/internal/geo"
 )
 
-// maxClockSkew is how far ahead of the server's clock a valid ping can be.
-const maxClockSkew = 15 * time.Minute
+const (
+	// maxClockSkew is how far ahead of the server's clock a valid ping can be.
+	maxClockSkew = 15 * time.Minute
+	// weekRollover is how early a receiver dates its fixes if it missed the GPS week number's overflow.
+	weekRollover = 1024 * 7 * 24 * time.Hour
+)
 
-// RecordPings updates the driver's last location and adds each ping of one of the driver's trips to
-// that trip's track. Other pings are not stored. Invalid and repeated pings are skipped.
+// RecordPings moves the driver to the latest accurate ping, and adds each ping of one of the driver's
+// trips to that trip's track. Other pings are not stored. Invalid and repeated pings are skipped.
 func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
 	now := s.Clock.Now()
-	pings = slices.DeleteFunc(slices.Clone(pings), func(ping api.Ping) bool { return !isValidPing(ping, now) })
+	pings = selectValidPings(pings, now)
 	if len(pings) == 0 {
 		return nil
 	}
@@ -34,8 +38,8 @@ func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []a
 		return err
 	}
 	// If either step fails, the app sends the batch again and storePings returns the same state.
-	if state.IsWaitPending {
-		if err := s.startWaitAtPickup(ctx, driverID, pings); err != nil {
+	if state.HasArrivedTrip {
+		if err := s.updateWait(ctx, driverID, pings); err != nil {
 			return err
 		}
 	}
@@ -43,6 +47,20 @@ func (s *Service) RecordPings(ctx context.Context, driverID uuid.UUID, pings []a
 		return s.blockForMockedFixes(ctx, driverID)
 	}
 	return nil
+}
+
+// selectValidPings also corrects the time of each ping that is one weekRollover early.
+func selectValidPings(pings []api.Ping, now time.Time) []api.Ping {
+	validPings := make([]api.Ping, 0, len(pings))
+	for _, ping := range pings {
+		if now.Sub(ping.At) > weekRollover/2 {
+			ping.At = ping.At.Add(weekRollover)
+		}
+		if isValidPing(ping, now) {
+			validPings = append(validPings, ping)
+		}
+	}
+	return validPings
 }
 
 func isValidPing(ping api.Ping, now time.Time) bool {
@@ -65,6 +83,7 @@ func (s *Service) storePings(
 			Lng:            ping.Lng,
 			Speed:          dropNegative(ping.Speed),
 			AccuracyM:      dropNegative(ping.AccuracyM),
+			IsAccurate:     geo.IsAccurate(ping),
 			IsMocked:       ping.IsMocked != nil && *ping.IsMocked,
 			RecordedAt:     ping.At,
 			LocatedAt:      clampToNow(ping.At, now),
@@ -95,30 +114,6 @@ func dropNegative(value *float64) *float64 {
 		return nil
 	}
 	return value
-}
-
-// startWaitAtPickup starts the no-show wait of a driver who arrived from too far away, at the first
-// of pings that is at the pickup.
-func (s *Service) startWaitAtPickup(ctx context.Context, driverID uuid.UUID, pings []api.Ping) error {
-	return s.runDriverTransaction(ctx, driverID, sharedLock, func(tx *transaction, _ *db.Driver) error {
-		trip, err := tx.queries.GetActiveTrip(ctx, driverID)
-		switch {
-		case errors.Is(err, pgx.ErrNoRows):
-			return nil
-		case err != nil:
-			return fmt.Errorf("get active trip: %w", err)
-		case trip.State != api.TripStateArrived || trip.WaitStartedAt != nil:
-			return nil
-		}
-		for _, ping := range pings {
-			location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
-			if !ping.At.Before(*trip.ArrivedAt) && checkAtPickup(&location, &trip) == nil {
-				trip.WaitStartedAt = new(clampToNow(ping.At, tx.now))
-				return tx.saveTrip(ctx, &trip)
-			}
-		}
-		return nil
-	})
 }
 
 func (s *Service) blockForMockedFixes(ctx context.Context, driverID uuid.UUID) error {

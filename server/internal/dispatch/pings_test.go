@@ -99,6 +99,31 @@ func TestLastLocationNeverMovesBackInTime(t *testing.T) {
 	assert.Equal(t, convertToTimedLocation(newer), f.getDriver(driverID).LastLocation)
 }
 
+func TestInaccuratePingLeavesTheDriverInDispatch(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	expected := f.getDriver(driverID).LastLocation
+	coarsePing := f.newPing(nil, locateFromPickup(9000))
+	coarsePing.AccuracyM = new(3000.0)
+
+	f.recordPings(driverID, coarsePing, f.newPing(nil, api.Location{}))
+
+	assert.Equal(t, expected, f.getDriver(driverID).LastLocation)
+	assert.NoError(t, f.tryBid(driverID, newBidBody(f.createRequest().ID)))
+}
+
+func TestPingDated1024WeeksEarlyGetsItsTrueTime(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTrip()
+	expected := f.newPing(&trip.ID, pickup)
+	earlyPing := expected
+	earlyPing.At = expected.At.AddDate(0, 0, -1024*7)
+
+	f.recordPings(trip.DriverID, earlyPing)
+
+	assert.Equal(t, []api.Ping{expected}, f.listPings(trip))
+}
+
 func TestPingWithAFutureTimeDoesNotHideLaterPings(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()

@@ -2,22 +2,32 @@ package dispatch
 
 import (
 	"context"
+	"time"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/pricing"
 )
 
-// precedesCancellation reports whether the driver gave command before the passenger or the operator
-// cancelled trip. Such a command was queued without signal and prevails over the cancellation.
-func precedesCancellation(command api.TripCommand, trip *db.Trip) bool {
-	return trip.State == api.TripStateCancelled &&
-		*trip.CancelledBy != api.CancelledByDriver &&
-		command.At.Before(*trip.EndedAt)
+// A phone without signal does not learn that the passenger or the operator cancelled, and queues the
+// driver's commands. These rules record the ride if it took place.
+
+func isCancelledByDriver(trip *db.Trip) bool {
+	return trip.State == api.TripStateCancelled && *trip.CancelledBy == api.CancelledByDriver
 }
 
-func isVoidedByCancellation(command api.TripCommand, trip *db.Trip) bool {
-	return trip.State == api.TripStateCancelled && !precedesCancellation(command, trip)
+func isStartedAfterCancellation(trip *db.Trip) bool {
+	return trip.State == api.TripStateCancelled && !trip.StartedAt.Before(*trip.EndedAt)
+}
+
+// isCompletionVoided reports whether the cancellation of a started trip prevails over its
+// completion: the driver's own always does, and the operator's if it came during the ride.
+func isCompletionVoided(completedAt time.Time, trip *db.Trip) bool {
+	if trip.State != api.TripStateCancelled {
+		return false
+	}
+	isCancelledDuringRide := !isStartedAfterCancellation(trip) && !completedAt.Before(*trip.EndedAt)
+	return isCancelledByDriver(trip) || isCancelledDuringRide
 }
 
 // resumeCancelledTrip makes trip active again for a start that was given before its cancellation.
@@ -25,17 +35,23 @@ func (tx *transaction) resumeCancelledTrip(ctx context.Context, driver *db.Drive
 	if err := checkIdle(ctx, tx.queries, driver.ID); err != nil {
 		return err
 	}
-	// The presence timeout applied only because the cancellation made the driver appear idle.
-	if driver.OfflineReason != nil && *driver.OfflineReason == api.OfflineReasonConnectionLost {
-		setOnline(driver)
-		if err := tx.saveDriver(ctx, driver); err != nil {
-			return err
-		}
+	if err := tx.reversePresenceExpiry(ctx, driver); err != nil {
+		return err
 	}
 	if err := tx.withdrawDriverBids(ctx, driver.ID); err != nil {
 		return err
 	}
 	return tx.removeCancellation(ctx, trip)
+}
+
+// reversePresenceExpiry sets a driver online who timed out only because a cancellation made that
+// driver appear idle.
+func (tx *transaction) reversePresenceExpiry(ctx context.Context, driver *db.Driver) error {
+	if driver.OfflineReason == nil || *driver.OfflineReason != api.OfflineReasonConnectionLost {
+		return nil
+	}
+	setOnline(driver)
+	return tx.saveDriver(ctx, driver)
 }
 
 // removeCancellation reverses cancelTrip. The caller sets the new state and saves trip.

@@ -43,13 +43,46 @@ func TestQueuedArrivalAloneLeavesTheTripCancelled(t *testing.T) {
 	assert.Equal(t, api.TripStateCancelled, f.applyCommand(trip, arrival).State)
 }
 
-func TestStartTimedAfterTheCancellationIsRejected(t *testing.T) {
+func TestStartTimedAfterTheCancellationLeavesTheTripCancelled(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addArrivedTrip()
 	f.cancelRequest(trip.RequestID)
 	f.clock.Advance(time.Second)
 
-	assertCode(t, api.ErrorCodeInvalidTransition, f.tryCommand(trip, f.newCommand(trip, api.TripActionStart)))
+	assert.Equal(t, api.TripStateCancelled, f.applyAction(trip, api.TripActionStart).State)
+	assert.Equal(t, api.RequestStatusCancelled, f.getRequestStatus(trip.RequestID))
+}
+
+// syncRideAfterCancellation returns a trip that was driven for 1 km without signal, from 2 s after
+// the passenger's cancellation.
+func (f *fixture) syncRideAfterCancellation() api.Trip {
+	trip := f.addArrivedTrip()
+	f.cancelRequest(trip.RequestID)
+	f.clock.Advance(2 * time.Second)
+	start := f.newCommand(trip, api.TripActionStart)
+	pings := f.newDrivePings(trip, 0, 1000)
+	completion := f.newCommand(trip, api.TripActionComplete)
+	f.expirePresenceAfter(time.Minute)
+
+	f.applyCommand(trip, start)
+	f.recordPings(trip.DriverID, pings...)
+	return f.applyCommand(trip, completion)
+}
+
+func TestRideAfterTheCancellationIsRecordedWithItsTrack(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.syncRideAfterCancellation()
+
+	assert.Equal(t, api.TripStateCompleted, actual.State)
+	assert.InDelta(t, 1, actual.DistanceKm, 0.01)
+	assert.Equal(t, api.RequestStatusAssigned, f.getRequestStatus(actual.RequestID))
+}
+
+func TestRideAfterTheCancellationReversesThePresenceExpiry(t *testing.T) {
+	f := newFixture(t)
+
+	assert.True(t, f.getDriver(f.syncRideAfterCancellation().DriverID).Online)
 }
 
 func TestQueuedStartDoesNotPrevailOverTheDriversOwnCancellation(t *testing.T) {

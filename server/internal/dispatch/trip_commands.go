@@ -3,7 +3,6 @@ package dispatch
 import (
 	"cmp"
 	"context"
-	"math"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,14 +10,6 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
-	"akuhire/server/internal/geo"
-)
-
-const (
-	pickupRadiusM = 150
-	// pickupToleranceM covers the 0.7% by which geo's spherical distance can exceed the app's, so that
-	// the server never rejects a start that the app accepted without signal.
-	pickupToleranceM = 1.5
 )
 
 // ApplyTripCommand applies a driver's command, judged by the time and location at which it was
@@ -46,7 +37,7 @@ func (s *Service) arriveAtPickup(ctx context.Context, driverID uuid.UUID, comman
 			return nil
 		case trip.State == api.TripStateToPickup:
 			trip.State = api.TripStateArrived
-		case precedesCancellation(command, trip):
+		case trip.State == api.TripStateCancelled && !isCancelledByDriver(trip):
 			// The arrival is recorded and the trip stays cancelled. An error would make the app drop a
 			// start that is queued behind this command.
 		default:
@@ -65,18 +56,23 @@ func (s *Service) startTrip(ctx context.Context, driverID uuid.UUID, command api
 		if trip.StartedAt != nil {
 			return nil
 		}
-		if trip.ArrivedAt == nil || isVoidedByCancellation(command, trip) {
+		if trip.ArrivedAt == nil || isCancelledByDriver(trip) {
 			return newTripTransitionError(command.Action, trip.State)
 		}
 		if err := checkAtPickup(command.Location, trip); err != nil {
 			return err
+		}
+		trip.StartedAt = new(clampTripTime(command.At, trip, tx.now))
+		if isStartedAfterCancellation(trip) {
+			// The trip stays cancelled unless its completion follows.
+			return tx.saveTrip(ctx, trip)
 		}
 		if trip.State == api.TripStateCancelled {
 			if err := tx.resumeCancelledTrip(ctx, driver, trip); err != nil {
 				return err
 			}
 		}
-		trip.State, trip.StartedAt = api.TripStateInProgress, new(clampTripTime(command.At, trip, tx.now))
+		trip.State = api.TripStateInProgress
 		return tx.saveTrip(ctx, trip)
 	})
 }
@@ -95,18 +91,4 @@ func clampToNow(at, now time.Time) time.Time {
 		return now
 	}
 	return at
-}
-
-func checkAtPickup(location *api.Location, trip *db.Trip) error {
-	if location == nil {
-		return apperror.NewForField(api.ErrorCodeLocationRequired, "location", "location is required for this command")
-	}
-	distanceM := geo.MeasureDistanceM(*location, api.Location{Lat: trip.PickupLat, Lng: trip.PickupLng})
-	if distanceM <= pickupRadiusM+pickupToleranceM {
-		return nil
-	}
-	err := apperror.NewForField(api.ErrorCodeTooFarFromPickup, "location",
-		"location is %.0f m from the pickup; the limit is %d m", distanceM, pickupRadiusM)
-	err.DistanceM = new(int(math.Round(distanceM)))
-	return err
 }

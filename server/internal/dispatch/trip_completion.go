@@ -28,13 +28,16 @@ func (s *Service) completeTrip(ctx context.Context, driverID uuid.UUID, command 
 		return api.Trip{}, err
 	}
 
-	return s.updateTrip(ctx, driverID, command.TripID, func(tx *transaction, _ *db.Driver, trip *db.Trip) error {
+	return s.updateTrip(ctx, driverID, command.TripID, func(tx *transaction, driver *db.Driver, trip *db.Trip) error {
 		switch {
 		case trip.State == api.TripStateCompleted:
 			return nil
-		case isVoidedByCancellation(command, trip):
+		case isCompletionVoided(completedAt, trip):
 			return newTripTransitionError(command.Action, trip.State)
 		case trip.State == api.TripStateCancelled:
+			if err := tx.reversePresenceExpiry(ctx, driver); err != nil {
+				return err
+			}
 			if err := tx.removeCancellation(ctx, trip); err != nil {
 				return err
 			}

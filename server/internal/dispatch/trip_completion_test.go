@@ -1,6 +1,7 @@
 package dispatch_test
 
 import (
+	"encoding/json"
 	"testing"
 	"time"
 
@@ -93,4 +94,22 @@ func TestStaleFixSpikeAndParkingDoNotChangeTheDistance(t *testing.T) {
 	actual := f.applyAction(trip, api.TripActionComplete)
 
 	assert.InEpsilon(t, 3, actual.DistanceKm, 0.05)
+}
+
+func TestCompletionOfA10HourTripIsASmallResponse(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addStartedTrip()
+	// 40 laps of a circle of 1 km radius, with a ping every 2 degrees.
+	pings := make([]api.Ping, 7200)
+	for index := range pings {
+		pings[index] = f.newPing(&trip.ID, geo.OffsetLocation(locateFromPickup(-1000), float64(2*index), 1000))
+	}
+	f.recordPings(trip.DriverID, pings...)
+
+	actual := f.applyAction(trip, api.TripActionComplete)
+
+	response, err := json.Marshal(actual)
+	require.NoError(t, err)
+	assert.Less(t, len(response), 4000)
+	assert.InEpsilon(t, 251.3, actual.DistanceKm, 0.02)
 }

@@ -50,6 +50,7 @@ func (tx *transaction) saveTrip(ctx context.Context, trip *db.Trip) error {
 		CancelledBy:      trip.CancelledBy,
 		ArrivedAt:        trip.ArrivedAt,
 		WaitStartedAt:    trip.WaitStartedAt,
+		LeftPickupAt:     trip.LeftPickupAt,
 		StartedAt:        trip.StartedAt,
 		EndedAt:          trip.EndedAt,
 	})

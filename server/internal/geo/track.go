@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	maxAccuracyM = 50
+	// maxTrackAccuracyM is stricter than maxAccuracyM, because a track adds up the error of every fix.
+	maxTrackAccuracyM = 50
 	// maxSpeedMps is 90 km/h, above what a tuk or motorbike sustains on hill roads.
 	maxSpeedMps = 25
 	// maxJitterM is how far apart two fixes of a parked vehicle can be.
@@ -65,7 +66,7 @@ func selectAccurateFixes(pings []api.Ping) []fix {
 	var fixes []fix
 	for _, ping := range pings {
 		location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
-		if IsValidLocation(location) && (ping.AccuracyM == nil || *ping.AccuracyM <= maxAccuracyM) {
+		if IsValidLocation(location) && IsAccurate(ping) && (ping.AccuracyM == nil || *ping.AccuracyM <= maxTrackAccuracyM) {
 			isDriving := ping.Speed != nil && *ping.Speed >= minDrivingSpeedMps
 			fixes = append(fixes, fix{location: location, at: ping.At, isDriving: isDriving})
 		}

@@ -3,6 +3,7 @@ package record
 import (
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
+	"akuhire/server/internal/geo"
 	"akuhire/server/internal/phone"
 )
 
@@ -16,6 +17,7 @@ func ConvertRideRequest(row db.Request) api.RideRequest {
 		PassengerVerified:    row.IsPassengerVerified,
 		PassengerPhoneMasked: phone.MaskNumber(row.PassengerPhone),
 		Pickup:               api.Stop{Lat: row.PickupLat, Lng: row.PickupLng, Label: row.PickupLabel},
+		PickupRoadLocation:   geo.DecodeFirstLocation(row.Polyline),
 		Dropoff:              api.Stop{Lat: row.DropoffLat, Lng: row.DropoffLng, Label: row.DropoffLabel},
 		DistanceKm:           row.DistanceKm,
 		DurationMin:          row.DurationMin,

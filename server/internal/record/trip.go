@@ -3,10 +3,12 @@ package record
 import (
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
+	"akuhire/server/internal/geo"
 	"akuhire/server/internal/pricing"
 )
 
-// ConvertTrip converts a trip's row. ContactPhone and Note are set only while the trip is active.
+// ConvertTrip converts a trip's row. ContactPhone, Note and PickupRoadLocation are set only while the
+// trip is active.
 func ConvertTrip(row db.Trip) api.Trip {
 	trip := api.Trip{
 		ID:                 row.ID,
@@ -24,11 +26,12 @@ func ConvertTrip(row db.Trip) api.Trip {
 		DistanceKm:         row.DistanceKm,
 		PickupDistanceKm:   row.PickupDistanceKm,
 		DurationMin:        row.DurationMin,
-		RoutePolyline:      row.RoutePolyline,
+		RoutePolyline:      geo.SimplifyPolyline(row.RoutePolyline),
 		CancelReason:       row.CancelReason,
 		CancelledBy:        row.CancelledBy,
 		Timestamps:         api.TripTimestamps{Accepted: row.AcceptedAt, Arrived: row.ArrivedAt, Started: row.StartedAt},
 		WaitStartedAt:      row.WaitStartedAt,
+		LeftPickupAt:       row.LeftPickupAt,
 		Version:            row.Version,
 	}
 	switch row.State {
@@ -38,6 +41,7 @@ func ConvertTrip(row db.Trip) api.Trip {
 		trip.Timestamps.Cancelled = row.EndedAt
 	default:
 		trip.ContactPhone, trip.Note = &row.ContactPhone, row.Note
+		trip.PickupRoadLocation = geo.DecodeFirstLocation(row.RoutePolyline)
 	}
 	return trip
 }

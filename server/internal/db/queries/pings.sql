@@ -1,12 +1,19 @@
 -- name: RecordPing :batchone
--- Updates the driver's location and mocked_fix_count, and stores the ping if trip_id names a trip
--- of this driver. A count that has reached mocked_fix_limit stays until an unblock, so that the
+-- Updates mocked_fix_count and, if is_accurate, the driver's location. Stores the ping if trip_id
+-- names a trip of this driver.
+-- A count that has reached mocked_fix_limit stays until an unblock, so that the
 -- driver is blocked even if the server stops directly after this statement.
 WITH location AS (
     UPDATE driver_locations SET
-        lat = CASE WHEN located_at > @located_at::timestamptz THEN lat ELSE @lat::double precision END,
-        lng = CASE WHEN located_at > @located_at THEN lng ELSE @lng::double precision END,
-        located_at = greatest(located_at, @located_at),
+        lat = CASE
+            WHEN NOT @is_accurate::boolean OR located_at > @located_at::timestamptz THEN lat
+            ELSE @lat::double precision
+        END,
+        lng = CASE
+            WHEN NOT @is_accurate OR located_at > @located_at THEN lng
+            ELSE @lng::double precision
+        END,
+        located_at = CASE WHEN @is_accurate THEN greatest(located_at, @located_at) ELSE located_at END,
         mocked_fix_count = CASE
             WHEN fixes_counted_until >= @recorded_at::timestamptz
                 OR mocked_fix_count >= @mocked_fix_limit::integer THEN mocked_fix_count
@@ -32,8 +39,7 @@ SELECT
         WHERE trips.driver_id = @driver_id
             AND trips.ended_at IS NULL
             AND trips.state = 'arrived'
-            AND trips.wait_started_at IS NULL
-    ) AS is_wait_pending
+    ) AS has_arrived_trip
 FROM location;
 
 -- name: ListTripPings :many

@@ -41,6 +41,7 @@ UPDATE trips SET
     cancelled_by = @cancelled_by,
     arrived_at = @arrived_at,
     wait_started_at = @wait_started_at,
+    left_pickup_at = @left_pickup_at,
     started_at = @started_at,
     ended_at = @ended_at,
     version = version + 1

@@ -44,6 +44,44 @@ test("an earlier trip's rejected command is a toast during the next trip", async
   expect(getToastMessage()).toMatch(/previous hire/);
 });
 
+describe('a start 2 s after a cancellation that the phone missed', () => {
+  async function startCancelledTrip() {
+    const app = await launchAtPickupWithoutSignal();
+    const timestamps = { ...app.server.trip.timestamps, cancelled: getTimeAfter(0) };
+    app.server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger', netLkr: 0, timestamps });
+    await jest.advanceTimersByTimeAsync(2_000);
+    const started = getTimeAfter(0);
+    app.server.setHandler(/start$/, () =>
+      replyWith(app.server.updateTrip({ timestamps: { ...timestamps, started } })),
+    );
+    app.trip.sendCommand('start');
+    return app;
+  }
+
+  test('stays a completed hire while its completion syncs', async () => {
+    const { server, device, trip } = await startCancelledTrip();
+    trip.sendCommand('complete');
+    server.holdReply(/complete$/);
+
+    server.setReachable(true);
+    await flushPromises();
+
+    expect(server.listCalls(/complete$/)).toHaveLength(1);
+    expect(trip.store.getState().currentTrip).toMatchObject({ state: 'completed', netLkr: 450 });
+    expect(device.soundPlayer.playEventSound).not.toHaveBeenCalledWith('cancellation');
+  });
+
+  test('ends with the cancellation if the signal returns during the ride', async () => {
+    const { server, device, trip } = await startCancelledTrip();
+
+    server.setReachable(true);
+    await flushPromises();
+
+    expect(trip.store.getState().currentTrip).toMatchObject({ cancelledBy: 'passenger' });
+    expect(device.soundPlayer.playEventSound).toHaveBeenLastCalledWith('cancellation');
+  });
+});
+
 test('a command error does not carry over to the next trip', async () => {
   const { server, trip } = await launchAtPickupWithoutSignal();
   trip.sendCommand('cancel', 'passenger_no_show');

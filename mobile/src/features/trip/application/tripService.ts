@@ -18,8 +18,16 @@ import type { TrackingService } from '@/features/tracking/application/trackingSe
 import { TRIPS_RECORD } from '../data/tripsRecord';
 import { applyQueue } from '../domain/applyQueue';
 import { mergeTrip } from '../domain/mergeTrip';
-import { checkCommand, clampCommandTime, isActionAllowed, isTripActive } from '../domain/tripRules';
+import {
+  checkCommand,
+  clampCommandTime,
+  isActionAllowed,
+  isTripActive,
+  needsPosition,
+} from '../domain/tripRules';
 import { announceTripChange } from './announceTripChange';
+
+type DriverCommand = Pick<TripCommand, 'action' | 'reason'>;
 
 /** What the driver sees: the confirmed trips with the queued commands applied. */
 export interface TripsState {
@@ -30,6 +38,8 @@ export interface TripsState {
   unsyncedTripIds: string[];
   /** Why the app or the server rejected the current trip's latest command. */
   commandError: ApiError | null;
+  /** The command that is waiting for a trusted fix. */
+  pendingCommand: DriverCommand | null;
 }
 
 export interface TripService extends SnapshotConsumer {
@@ -37,7 +47,10 @@ export interface TripService extends SnapshotConsumer {
   reset: () => void;
   getActiveTrip: () => Trip | undefined;
   applyTrip: (trip: Trip) => void;
-  /** Queues a command for the active trip, with the current time and position. */
+  /**
+   * Queues a command for the active trip, with the current time and the trusted fix. A command that
+   * needs a fix waits for one, until the next command replaces it.
+   */
   sendCommand: (action: TripAction, reason?: CancelReason) => void;
   dismissEndedTrip: () => void;
 }
@@ -61,6 +74,7 @@ export function createTripService(dependencies: Dependencies): TripService {
     currentTrip: null,
     unsyncedTripIds: [],
     commandError: null,
+    pendingCommand: null,
   }));
 
   function deriveState(): void {
@@ -78,9 +92,13 @@ export function createTripService(dependencies: Dependencies): TripService {
     );
   }
 
+  function clearCommandState(): void {
+    store.setState({ commandError: null, pendingCommand: null });
+  }
+
   function setCurrentTrip(currentTripId: string | null): void {
     if (currentTripId === storedTrips.getState().currentTripId) return;
-    store.setState({ commandError: null });
+    clearCommandState();
     storedTrips.setState({ currentTripId });
   }
 
@@ -129,10 +147,11 @@ export function createTripService(dependencies: Dependencies): TripService {
     };
   }
 
-  function sendCommand(action: TripAction, reason?: CancelReason): void {
+  function queueCommand({ action, reason }: DriverCommand): void {
+    store.setState({ pendingCommand: null });
     const trip = getActiveTrip();
     if (!trip || !isActionAllowed(trip, action)) return;
-    const { fix } = tracking.store.getState();
+    const fix = tracking.getTrustedFix();
     const command: TripCommand = {
       tripId: trip.id,
       action,
@@ -143,6 +162,19 @@ export function createTripService(dependencies: Dependencies): TripService {
     const commandError = checkCommand(trip, command);
     store.setState({ commandError });
     if (!commandError) void syncQueue.enqueueCommand(command).then(syncQueue.flush);
+  }
+
+  async function queueAfterLocating(command: DriverCommand): Promise<void> {
+    store.setState({ commandError: null, pendingCommand: command });
+    // queueCommand reports a fix that is still missing.
+    await tracking.getCurrentFix().catch(() => null);
+    if (store.getState().pendingCommand === command) queueCommand(command);
+  }
+
+  function sendCommand(action: TripAction, reason?: CancelReason): void {
+    const command = { action, reason };
+    if (needsPosition(command) && !tracking.getTrustedFix()) void queueAfterLocating(command);
+    else queueCommand(command);
   }
 
   /** Shows the reason on the active trip, or else the way in which the rejected trip really ended. */
@@ -162,7 +194,7 @@ export function createTripService(dependencies: Dependencies): TripService {
 
   return {
     store,
-    reset: () => store.setState({ commandError: null }),
+    reset: clearCommandState,
     getActiveTrip,
     applyTrip,
     prepareForSnapshot,

@@ -31,11 +31,14 @@ const tripSchema = storedTripSummarySchema.extend({
   passengerVerified: z.boolean(),
   contactPhone: z.string().optional(),
   pickup: stopSchema,
+  pickupRoadLocation: storedLocationSchema.optional(),
   dropoff: stopSchema,
+  note: z.string().optional(),
   cancelledBy: z.enum(['driver', 'passenger', 'operator']).optional(),
   pickupDistanceKm: z.number(),
   routePolyline: z.string(),
   waitStartedAt: z.string().optional(),
+  leftPickupAt: z.string().optional(),
   version: z.number(),
 });
 

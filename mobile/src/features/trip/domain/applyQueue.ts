@@ -1,34 +1,20 @@
-import type { Location, Trip, TripCommand } from '@/core/http/generated/types.gen';
+import type { Trip, TripCommand } from '@/core/http/generated/types.gen';
 import { splitFare } from '@/core/money/commission';
 import type { QueueEntry } from '@/features/sync/domain/queueEntry';
 
+import { applyPingToWait } from './pickupWait';
 import { isActionAllowed, isNearPickup } from './tripRules';
-
-function startWaitIfNear(trip: Trip, location: Location | undefined, at: string): Trip {
-  if (trip.state !== 'arrived' || trip.waitStartedAt) return trip;
-  return location && isNearPickup(trip, location) ? { ...trip, waitStartedAt: at } : trip;
-}
-
-/** A start or a completion that precedes the passenger's or operator's cancellation prevails. */
-function undoLaterCancellation(trip: Trip, { action, at }: TripCommand): Trip {
-  const { cancelled, ...timestamps } = trip.timestamps;
-  const isCancelledLater = cancelled !== undefined && Date.parse(at) < Date.parse(cancelled);
-  if (!isCancelledLater || trip.cancelledBy === 'driver') return trip;
-  if (action !== 'start' && action !== 'complete') return trip;
-  const state = timestamps.started ? 'in_progress' : 'arrived';
-  const fareSplit = splitFare(trip.fareLkr, trip.commissionRate);
-  return { ...trip, ...fareSplit, state, cancelledBy: undefined, timestamps };
-}
 
 function applyTransition(trip: Trip, { action, at, location, reason }: TripCommand): Trip {
   const { timestamps } = trip;
   switch (action) {
     case 'arrive':
-      return startWaitIfNear(
-        { ...trip, state: 'arrived', timestamps: { ...timestamps, arrived: at } },
-        location,
-        at,
-      );
+      return {
+        ...trip,
+        state: 'arrived',
+        waitStartedAt: location && isNearPickup(trip, location) ? at : undefined,
+        timestamps: { ...timestamps, arrived: at },
+      };
     case 'start':
       return { ...trip, state: 'in_progress', timestamps: { ...timestamps, started: at } };
     case 'complete':
@@ -51,16 +37,48 @@ function applyTransition(trip: Trip, { action, at, location, reason }: TripComma
   }
 }
 
+function removeCancellation(trip: Trip): Trip {
+  return {
+    ...trip,
+    ...splitFare(trip.fareLkr, trip.commissionRate),
+    cancelledBy: undefined,
+    timestamps: { ...trip.timestamps, cancelled: undefined },
+  };
+}
+
+/**
+ * Applies a command that was given unaware of the passenger's or operator's cancellation. A start
+ * before the cancellation reverses it. So does a completion, unless the cancellation came
+ * during the ride.
+ */
+function applyToCancelledTrip(trip: Trip, cancelledAt: string, command: TripCommand): Trip {
+  const { action, at } = command;
+  const { timestamps } = trip;
+  const precedesCancellation = (time: string): boolean =>
+    Date.parse(time) < Date.parse(cancelledAt);
+
+  if (action === 'arrive') return { ...trip, timestamps: { arrived: at, ...timestamps } };
+  if (action === 'start' && !timestamps.started) {
+    return precedesCancellation(at)
+      ? applyTransition(removeCancellation(trip), command)
+      : { ...trip, timestamps: { ...timestamps, started: at } };
+  }
+  if (action !== 'complete' || !timestamps.started) return trip;
+  const isCancelledDuringRide =
+    precedesCancellation(timestamps.started) && !precedesCancellation(at);
+  return isCancelledDuringRide ? trip : applyTransition(removeCancellation(trip), command);
+}
+
 function applyEntry(trip: Trip, entry: QueueEntry): Trip {
   if (entry.kind === 'pings') {
-    return entry.pings
-      .filter((ping) => ping.tripId === trip.id)
-      .reduce((result, ping) => startWaitIfNear(result, ping, ping.at), trip);
+    return entry.pings.filter((ping) => ping.tripId === trip.id).reduce(applyPingToWait, trip);
   }
   const { command } = entry;
   if (command.tripId !== trip.id) return trip;
-  const baseTrip = undoLaterCancellation(trip, command);
-  return isActionAllowed(baseTrip, command.action) ? applyTransition(baseTrip, command) : trip;
+  if (trip.timestamps.cancelled && trip.cancelledBy !== 'driver') {
+    return applyToCancelledTrip(trip, trip.timestamps.cancelled, command);
+  }
+  return isActionAllowed(trip, command.action) ? applyTransition(trip, command) : trip;
 }
 
 /** Returns the trip as the server will have it once the queue has synced. */

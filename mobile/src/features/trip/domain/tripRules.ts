@@ -1,4 +1,4 @@
-import { getDistanceM } from '@/core/geo/geometry';
+import { decodePolyline, getDistanceM } from '@/core/geo/geometry';
 import { ApiError } from '@/core/http/apiError';
 import type {
   Location,
@@ -8,7 +8,7 @@ import type {
   TripState,
 } from '@/core/http/generated/types.gen';
 
-const PICKUP_RADIUS_M = 150;
+export const PICKUP_RADIUS_M = 150;
 const DROPOFF_RADIUS_M = 300;
 export const NO_SHOW_WAIT_MS = 5 * 60_000;
 
@@ -29,12 +29,25 @@ export function isActionAllowed(trip: Trip, action: TripAction): boolean {
   return SOURCE_STATES[action].includes(trip.state);
 }
 
+/** A stop is its pin and its nearest point by road, since some lanes are not on the map. */
+function getStopDistanceM(location: Location, pin: Location, roadLocation = pin): number {
+  return Math.min(getDistanceM(location, pin), getDistanceM(location, roadLocation));
+}
+
+export function getPickupDistanceM(trip: Trip, location: Location): number {
+  return getStopDistanceM(location, trip.pickup, trip.pickupRoadLocation);
+}
+
+export function getDropoffDistanceM(trip: Trip, location: Location): number {
+  return getStopDistanceM(location, trip.dropoff, decodePolyline(trip.routePolyline).at(-1));
+}
+
 export function isNearPickup(trip: Trip, location: Location): boolean {
-  return getDistanceM(location, trip.pickup) <= PICKUP_RADIUS_M;
+  return getPickupDistanceM(trip, location) <= PICKUP_RADIUS_M;
 }
 
 export function isNearDropoff(trip: Trip, location: Location): boolean {
-  return getDistanceM(location, trip.dropoff) <= DROPOFF_RADIUS_M;
+  return getDropoffDistanceM(trip, location) <= DROPOFF_RADIUS_M;
 }
 
 /** Returns `time`, or that of the trip's latest transition if the phone's clock was set back. */
@@ -54,7 +67,7 @@ export function checkPickupDistance(trip: Trip, location: Location | undefined):
     return new ApiError(422, { code: 'location_required', message: 'location is missing.' });
   }
   if (isNearPickup(trip, location)) return null;
-  const distanceM = Math.round(getDistanceM(location, trip.pickup));
+  const distanceM = Math.round(getPickupDistanceM(trip, location));
   const message = `location is ${distanceM} m from the pickup.`;
   return new ApiError(422, { code: 'too_far_from_pickup', message, distanceM });
 }
@@ -64,6 +77,10 @@ function checkNoShowWait(trip: Trip, { at }: TripCommand): ApiError | null {
   if (noShowTime !== null && Date.parse(at) >= noShowTime) return null;
   const message = `at=${at} is less than 5 minutes after waitStartedAt.`;
   return new ApiError(422, { code: 'no_show_too_early', message });
+}
+
+export function needsPosition({ action, reason }: Pick<TripCommand, 'action' | 'reason'>): boolean {
+  return action === 'start' || reason === 'passenger_no_show';
 }
 
 /** Returns the error that the server would give, so that the rules also hold without signal. */

@@ -1,0 +1,117 @@
+package dispatch_test
+
+import (
+	"context"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"akuhire/server/api"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/routing"
+	"akuhire/server/internal/routing/routingtest"
+	"akuhire/server/internal/vectortest"
+)
+
+var roadEnd = locateFromPickup(190)
+
+// fakeRoadEndRouter starts every route at roadEnd.
+type fakeRoadEndRouter struct {
+	isDropoffUnreachable bool
+}
+
+func (r fakeRoadEndRouter) ComputeRoute(ctx context.Context, query routing.Query, _ []api.RoadClosure) (api.Route, error) {
+	if r.isDropoffUnreachable && query.To == dropoff {
+		return api.Route{}, assert.AnError
+	}
+	query.From = roadEnd
+	return new(routingtest.FakeRouter).ComputeRoute(ctx, query, nil)
+}
+
+func (f *fixture) newCommandAt(location api.Location, trip api.Trip, action api.TripAction) api.TripCommand {
+	command := f.newCommand(trip, action)
+	command.Location = &location
+	return command
+}
+
+func (f *fixture) arriveAtRoadEnd() api.Trip {
+	f.startService(fakeRoadEndRouter{}, f.publisher)
+	trip := f.addTrip()
+	return f.applyCommand(trip, f.newCommandAt(roadEnd, trip, api.TripActionArrive))
+}
+
+func TestRequestAndTripHaveThePickupRoadLocation(t *testing.T) {
+	f := newFixture(t)
+	for _, router := range []fakeRoadEndRouter{{}, {isDropoffUnreachable: true}} {
+		f.startService(router, f.publisher)
+
+		actual := f.getRequestDetail(f.addTrip().RequestID)
+
+		assert.Less(t, geo.MeasureDistanceM(roadEnd, *actual.Request.PickupRoadLocation), 1.0)
+		assert.Equal(t, actual.Request.PickupRoadLocation, actual.Trip.PickupRoadLocation)
+	}
+}
+
+func TestStartIsAcceptedNearThePinAndNearTheRoadLocation(t *testing.T) {
+	f := newFixture(t)
+	for _, distanceM := range []float64{-140, 190 + 140} {
+		trip := f.arriveAtRoadEnd()
+
+		assert.NoError(t, f.tryCommand(trip, f.newCommandAt(locateFromPickup(distanceM), trip, api.TripActionStart)))
+	}
+}
+
+func TestNoShowIsAcceptedAtTheRoadLocation(t *testing.T) {
+	f := newFixture(t)
+	trip := f.arriveAtRoadEnd()
+	command := f.newNoShowAfter(5*time.Minute, trip)
+	command.Location = &roadEnd
+
+	assert.NoError(t, f.tryCommand(trip, command))
+}
+
+func TestPingsOfAWaitingDriverLeaveTheTripUnchanged(t *testing.T) {
+	f := newFixture(t)
+	expected := f.addArrivedTrip()
+
+	f.recordPings(expected.DriverID, f.newDrivePings(expected, 0, 100)...)
+
+	assert.Equal(t, expected, f.reloadTrip(expected))
+}
+
+// waitVector describes an arrival at second 0 and the pings after it, in metres north of the pickup.
+type waitVector struct {
+	Name          string
+	ArrivalNorthM float64
+	Pings         []struct {
+		Second            int
+		NorthM, AccuracyM float64
+	}
+	ExpectedWaitSecond *int
+}
+
+// replayWaitVector returns the second at which the wait started, or nil without a wait.
+func (f *fixture) replayWaitVector(vector waitVector) *int {
+	trip := f.addTrip()
+	arrivedAt := f.clock.Now()
+	f.applyCommand(trip, f.newCommandAt(locateFromPickup(vector.ArrivalNorthM), trip, api.TripActionArrive))
+	f.clock.Advance(time.Minute)
+	for _, vectorPing := range vector.Pings {
+		ping := f.newPing(&trip.ID, locateFromPickup(vectorPing.NorthM))
+		ping.At, ping.AccuracyM = arrivedAt.Add(time.Duration(vectorPing.Second)*time.Second), &vectorPing.AccuracyM
+		f.recordPings(trip.DriverID, ping)
+	}
+	waitStartedAt := f.reloadTrip(trip).WaitStartedAt
+	if waitStartedAt == nil {
+		return nil
+	}
+	return new(int(waitStartedAt.Sub(arrivedAt).Seconds()))
+}
+
+func TestWaitMatchesTheSharedVectors(t *testing.T) {
+	f := newFixture(t)
+	for _, vector := range vectortest.LoadVectors[waitVector](t, "pickup-waits.json") {
+		assert.Equal(t, vector.ExpectedWaitSecond, f.replayWaitVector(vector), vector.Name)
+	}
+}

@@ -48,15 +48,19 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
       onChange: (listener) => events.on('lifecycleChange', listener),
     },
     deviceSettings: {
+      getBrand: jest.fn((): string | null => 'Redmi'),
       getStatus: jest.fn(async () => ({ ...deviceStatus })),
       requestPermission: jest.fn(async () => {}),
+      requestBatteryExemption: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
     },
     location: {
       getCurrentFix: jest.fn(async () => buildFix(PICKUP)),
       watchFixes: (listener) => events.on('fix', listener),
       startBackgroundUpdates: jest.fn(async () => {}),
+      setFastUpdatesEnabled: jest.fn(async () => {}),
       stopBackgroundUpdates: jest.fn(async () => {}),
+      isServiceRunning: jest.fn(async () => true),
     },
     network,
     photoPicker: {

@@ -10,10 +10,16 @@ export const REQUIREMENTS: { name: DeviceRequirement; label: string; hasPrompt: 
   { name: 'locationServices', label: 'GPS on', hasPrompt: false },
   { name: 'fullScreenAlerts', label: 'Full-screen alerts', hasPrompt: false },
   { name: 'alarmVolume', label: 'Alarm volume up', hasPrompt: false },
-  { name: 'batteryExemption', label: 'Battery exemption', hasPrompt: false },
+  { name: 'batteryExemption', label: 'Battery exemption', hasPrompt: true },
 ];
 
 export function createFakeDeviceSettings(phone: PhoneState): DeviceSettings {
+  async function showPrompt(requirement: DeviceRequirement): Promise<void> {
+    if (phone.conditions.getState()[requirement] === 'undetermined') {
+      phone.conditions.setState({ [requirement]: 'granted' });
+    }
+  }
+
   return {
     async getStatus() {
       const conditions = phone.conditions.getState();
@@ -22,12 +28,9 @@ export function createFakeDeviceSettings(phone: PhoneState): DeviceSettings {
       );
     },
 
-    async requestPermission(permission) {
-      if (phone.conditions.getState()[permission] === 'undetermined') {
-        phone.conditions.setState({ [permission]: 'granted' });
-      }
-    },
-
+    getBrand: () => phone.conditions.getState().brand,
+    requestPermission: showPrompt,
+    requestBatteryExemption: () => showPrompt('batteryExemption'),
     openSettings: async (requirement) => appendLog(phone, 'settings', requirement),
   };
 }

@@ -1,11 +1,14 @@
-import type { LocationProvider, Unsubscribe } from '@/core/device/adapters';
+import {
+  BACKGROUND_FIX_INTERVALS_MS,
+  type LocationProvider,
+  type Unsubscribe,
+} from '@/core/device/adapters';
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import type { FakeVehicle } from './FakeVehicle';
 import type { PhoneState } from './phoneState';
 
-/** The location service delivers a fix every 5 s, and the vehicle emits one every second. */
-const FIXES_PER_BACKGROUND_UPDATE = 5;
+const VEHICLE_FIX_INTERVAL_MS = 1000;
 
 /** `handleBackgroundFixes` takes the place of the phone's location task. */
 export function createFakeLocationProvider(
@@ -13,10 +16,12 @@ export function createFakeLocationProvider(
   vehicle: FakeVehicle,
   handleBackgroundFixes: (fixes: LocationFix[]) => void,
 ): LocationProvider {
-  let fixCount = 0;
+  let intervalMs = BACKGROUND_FIX_INTERVALS_MS.idle;
+  let elapsedMs = 0;
   vehicle.watchFixes((fix) => {
     if (!output.getState().isLocationServiceRunning) return;
-    if (fixCount++ % FIXES_PER_BACKGROUND_UPDATE === 0) handleBackgroundFixes([fix]);
+    if (elapsedMs % intervalMs === 0) handleBackgroundFixes([fix]);
+    elapsedMs += VEHICLE_FIX_INTERVAL_MS;
   });
 
   const hasPermission = (): boolean => conditions.getState().foregroundLocation === 'granted';
@@ -41,6 +46,12 @@ export function createFakeLocationProvider(
       }
       output.setState({ isLocationServiceRunning: true });
     },
+
+    async setFastUpdatesEnabled(isEnabled) {
+      intervalMs = BACKGROUND_FIX_INTERVALS_MS[isEnabled ? 'fast' : 'idle'];
+    },
+
+    isServiceRunning: async () => output.getState().isLocationServiceRunning,
 
     stopBackgroundUpdates: async () => output.setState({ isLocationServiceRunning: false }),
   };

@@ -22,6 +22,8 @@ export interface PhoneConditions extends Record<DeviceRequirement, RequirementSt
   isNetworkCut: boolean;
   isForeground: boolean;
   isEmulator: boolean;
+  /** Null for an iPhone. */
+  brand: string | null;
   hasVoice: boolean;
   /** Whether the map throws while rendering, which the app's error boundary must catch. */
   isMapFailing: boolean;
@@ -48,6 +50,7 @@ export const DEFAULT_CONDITIONS: PhoneConditions = {
   isNetworkCut: false,
   isForeground: true,
   isEmulator: false,
+  brand: 'Redmi',
   hasVoice: true,
   isMapFailing: false,
   photoResult: 'picked',

@@ -1,14 +1,27 @@
+import { countOpenBids } from '@/features/bidding/domain/biddingState';
 import type { TrackingMode } from '@/features/tracking/domain/pingSchedule';
 import { getItinerary } from '@/features/trip/application/getItinerary';
 
 import type { Services } from './services';
 
-function getTrackingMode({ account, availability, trip }: Services): TrackingMode {
+function isAwaitingServer({ realtime, bidding }: Services): boolean {
+  const hasOpenBid = countOpenBids(bidding.store.getState()) > 0;
+  return hasOpenBid || realtime.store.getState().status === 'reconnecting';
+}
+
+function getTrackingMode(services: Services): TrackingMode {
+  const { account, availability, trip } = services;
   const activeTrip = trip.getActiveTrip();
   if (activeTrip) return { kind: 'trip', tripId: activeTrip.id };
-  if (availability.store.getState().status === 'online') return { kind: 'idle' };
+  if (availability.store.getState().status === 'online') {
+    return { kind: 'idle', isAwaitingServer: isAwaitingServer(services) };
+  }
   const status = account.store.getState().driver?.status;
   return { kind: status === 'approved' || status === 'blocked' ? 'off_duty' : 'stopped' };
+}
+
+export function applyTrackingMode(services: Services): void {
+  services.tracking.setMode(getTrackingMode(services));
 }
 
 /** Sets tracking, navigation and alerts to match the driver: off duty, idle or on a trip. */

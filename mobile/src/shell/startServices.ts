@@ -1,6 +1,7 @@
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import { applyDuty } from './applyDuty';
+import { watchLocationService } from './locationServiceCheck';
 import type { Services } from './services';
 import { openDriverStorage } from './session';
 import { splitPreferences } from './splitPreferences';
@@ -41,12 +42,13 @@ async function initializeServices(services: Services): Promise<void> {
 export function startServices(services: Services): RunningServices {
   const initialization = initializeServices(services);
   const sessionRestoration = initialization.then(services.auth.restoreSession);
+  const checkLocationService = watchLocationService(services);
 
   async function handleBackgroundFixes(fixes: LocationFix[]): Promise<void> {
     await initialization;
     await services.tracking.recordFixes(fixes);
     await sessionRestoration;
-    await services.connection.retryPendingWork();
+    await Promise.all([checkLocationService(), services.connection.retryPendingWork()]);
   }
 
   return { ...services, handleBackgroundFixes };

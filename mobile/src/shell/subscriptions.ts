@@ -1,4 +1,4 @@
-import { applyDuty } from './applyDuty';
+import { applyDuty, applyTrackingMode } from './applyDuty';
 import { applyServerEvent } from './applyServerEvent';
 import type { Services } from './services';
 import { endSession, openDriverStorage, startSession } from './session';
@@ -18,6 +18,9 @@ export function subscribeToSession(services: Services): void {
 export function subscribeToDuty(services: Services): void {
   for (const { store } of [services.account, services.availability, services.trip]) {
     store.subscribe(() => applyDuty(services));
+  }
+  for (const { store } of [services.bidding, services.realtime]) {
+    store.subscribe(() => applyTrackingMode(services));
   }
 }
 

@@ -83,26 +83,40 @@ export type DeviceRequirement =
   | 'alarmVolume'
   | 'batteryExemption';
 
+/** `appDetails` is the app's own page, and `powerManager` the manufacturer's list of apps. */
+export type SettingsTarget = DeviceRequirement | 'camera' | 'appDetails' | 'powerManager';
+
 /** Whether each requirement is met. A requirement that the platform lacks is absent. */
 export type DeviceStatus = Partial<Record<DeviceRequirement, boolean>>;
 
 export interface DeviceSettings {
+  /** The phone's brand, such as `Redmi`. Null on iOS, which has no settings that differ by brand. */
+  getBrand: () => string | null;
   getStatus: () => Promise<DeviceStatus>;
   /** Shows the system prompt, if the system still allows one. */
   requestPermission: (permission: Permission) => Promise<void>;
-  /** Opens the system screen on which the driver can meet the requirement. */
-  openSettings: (requirement: DeviceRequirement | 'camera') => Promise<void>;
+  /** Shows Android's prompt, and resolves when it closes. */
+  requestBatteryExemption: () => Promise<void>;
+  /** Opens the system screen on which the driver can change `target`. */
+  openSettings: (target: SettingsTarget) => Promise<void>;
 }
+
+/** Every second idle fix becomes a ping, and so does every fast fix of a trip. */
+export const BACKGROUND_FIX_INTERVALS_MS = { idle: 15_000, fast: 5_000 };
 
 /** Fixes are timed by the phone's clock. */
 export interface LocationProvider {
   getCurrentFix: () => Promise<LocationFix>;
   /** Delivers one fix a second while the app is in the foreground. */
   watchFixes: (listener: (fix: LocationFix) => void) => Unsubscribe;
-  /** Starts the foreground service that feeds the location task. Rejects in the background. */
+  /** Starts the foreground service and its idle updates. Rejects in the background. */
   startBackgroundUpdates: (text: NotificationText) => Promise<void>;
+  /** Switches the running service between fast and idle updates, in the background too. */
+  setFastUpdatesEnabled: (isEnabled: boolean) => Promise<void>;
   /** Does nothing if the service is not running. */
   stopBackgroundUpdates: () => Promise<void>;
+  /** Whether the service keeps the app running in the background. */
+  isServiceRunning: () => Promise<boolean>;
 }
 
 export interface Network {

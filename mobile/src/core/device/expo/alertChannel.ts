@@ -22,7 +22,7 @@ import { setLockScreenDuration } from './lockScreen';
 
 /** Android fixes a channel's sound and importance at creation, so a change needs a new version. */
 export const REQUEST_CHANNEL_ID = 'requests-v1';
-const NOTICE_CHANNEL_ID = 'notices-v1';
+export const NOTICE_CHANNEL_ID = 'notices-v1';
 
 const ALERT_NOTIFICATION_ID = 'alert';
 /** A notice replaces the one that it contradicts. */

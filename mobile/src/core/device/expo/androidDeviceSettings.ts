@@ -1,9 +1,10 @@
 import notifee from '@notifee/react-native';
+import * as Device from 'expo-device';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
-import type { DeviceRequirement, DeviceSettings } from '../adapters';
-import { REQUEST_CHANNEL_ID } from './alertChannel';
+import type { DeviceSettings, SettingsTarget } from '../adapters';
+import { NOTICE_CHANNEL_ID, REQUEST_CHANNEL_ID } from './alertChannel';
 import { deviceSettings } from './deviceSettings';
 
 /** The lowest share of the alarm stream's range that passes the check. */
@@ -17,17 +18,18 @@ function openAppDetails(): Promise<void> {
   return openAppScreen(ActivityAction.APPLICATION_DETAILS_SETTINGS);
 }
 
-/** Android's exemption does not bind a manufacturer's power manager, so the driver sees both. */
-async function openBatterySettings(): Promise<void> {
-  const isOptimized = await notifee.isBatteryOptimizationEnabled();
-  if (isOptimized) await openAppScreen(ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS);
-
-  const powerManager = await notifee.getPowerManagerInfo();
-  if (powerManager.activity) await notifee.openPowerManagerSettings();
-  else if (!isOptimized) await openAppDetails();
+function requestBatteryExemption(): Promise<void> {
+  return openAppScreen(ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS);
 }
 
-const SETTINGS_OPENERS: Record<DeviceRequirement | 'camera', () => Promise<unknown>> = {
+async function openPowerManager(): Promise<void> {
+  const { activity } = await notifee.getPowerManagerInfo();
+  await (activity ? notifee.openPowerManagerSettings() : openAppDetails());
+}
+
+const SETTINGS_OPENERS: Record<SettingsTarget, () => Promise<unknown>> = {
+  appDetails: openAppDetails,
+  powerManager: openPowerManager,
   camera: openAppDetails,
   foregroundLocation: openAppDetails,
   backgroundLocation: openAppDetails,
@@ -36,21 +38,25 @@ const SETTINGS_OPENERS: Record<DeviceRequirement | 'camera', () => Promise<unkno
   notifications: () => notifee.openNotificationSettings(),
   fullScreenAlerts: () => openAppScreen(ActivityAction.MANAGE_APP_USE_FULL_SCREEN_INTENT),
   alarmVolume: () => startActivityAsync(ActivityAction.SOUND_SETTINGS),
-  batteryExemption: openBatterySettings,
+  batteryExemption: requestBatteryExemption,
 };
 
 export const androidDeviceSettings: DeviceSettings = {
   ...deviceSettings,
+  getBrand: () => Device.brand ?? '',
+  requestBatteryExemption,
 
   async getStatus() {
-    const [status, isChannelBlocked, isOptimized] = await Promise.all([
-      deviceSettings.getStatus(),
-      notifee.isChannelBlocked(REQUEST_CHANNEL_ID),
-      notifee.isBatteryOptimizationEnabled(),
-    ]);
+    const [status, isRequestChannelBlocked, isNoticeChannelBlocked, isOptimized] =
+      await Promise.all([
+        deviceSettings.getStatus(),
+        notifee.isChannelBlocked(REQUEST_CHANNEL_ID),
+        notifee.isChannelBlocked(NOTICE_CHANNEL_ID),
+        notifee.isBatteryOptimizationEnabled(),
+      ]);
     return {
       ...status,
-      notifications: status.notifications && !isChannelBlocked,
+      notifications: status.notifications && !isRequestChannelBlocked && !isNoticeChannelBlocked,
       fullScreenAlerts: getAlarmModule().canUseFullScreenIntent(),
       alarmVolume: getAlarmModule().getAlarmVolume() >= MIN_ALARM_VOLUME,
       batteryExemption: !isOptimized,

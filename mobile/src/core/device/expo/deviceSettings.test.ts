@@ -98,6 +98,7 @@ it.each([
   ['preciseLocation', ['android.settings.APPLICATION_DETAILS_SETTINGS', PACKAGE_DATA]],
   ['fullScreenAlerts', ['android.settings.MANAGE_APP_USE_FULL_SCREEN_INTENT', PACKAGE_DATA]],
   ['locationServices', ['android.settings.LOCATION_SOURCE_SETTINGS']],
+  ['powerManager', ['android.settings.APPLICATION_DETAILS_SETTINGS', PACKAGE_DATA]],
   ['alarmVolume', ['android.settings.SOUND_SETTINGS']],
 ])('opens the Android screen for %s', async (requirement, expected) => {
   await androidDeviceSettings.openSettings(requirement);
@@ -111,10 +112,8 @@ it("opens the app's notification settings", async () => {
   expect(notifee.openNotificationSettings).toHaveBeenCalled();
 });
 
-it('requests the battery exemption while the app is optimised', async () => {
-  notifee.isBatteryOptimizationEnabled.mockResolvedValue(true);
-
-  await androidDeviceSettings.openSettings('batteryExemption');
+it('requests the battery exemption', async () => {
+  await androidDeviceSettings.requestBatteryExemption();
 
   const expected = [['android.settings.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS', PACKAGE_DATA]];
   expect(jest.mocked(startActivityAsync).mock.calls).toEqual(expected);
@@ -123,7 +122,7 @@ it('requests the battery exemption while the app is optimised', async () => {
 it("opens the manufacturer's power manager on a phone that has one", async () => {
   notifee.getPowerManagerInfo.mockResolvedValue({ activity: 'AutoStartManagementActivity' });
 
-  await androidDeviceSettings.openSettings('batteryExemption');
+  await androidDeviceSettings.openSettings('powerManager');
 
   expect(notifee.openPowerManagerSettings).toHaveBeenCalled();
 });

@@ -12,6 +12,8 @@ const PERMISSION_REQUESTS: Record<Permission, () => Promise<unknown>> = {
 
 /** The requirements of both platforms, which are all that iOS has. */
 export const deviceSettings: DeviceSettings = {
+  getBrand: () => null,
+
   async getStatus() {
     const [foreground, background, notifications, locationServices] = await Promise.all([
       Location.getForegroundPermissionsAsync(),
@@ -35,6 +37,9 @@ export const deviceSettings: DeviceSettings = {
   async requestPermission(permission) {
     await PERMISSION_REQUESTS[permission]();
   },
+
+  // iOS has no such exemption.
+  requestBatteryExemption: () => Promise.resolve(),
 
   // iOS lets an app open only its own page of Settings.
   openSettings: () => Linking.openSettings(),

@@ -1,16 +1,21 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { LocationFix } from '@/core/geo/locationFix';
 import { lightColors } from '@/core/theme/colors';
 
-import type { LocationProvider } from '../adapters';
+import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
+import { BACKGROUND_FIX_INTERVALS_MS, type LocationProvider } from '../adapters';
+import { createKeepAlive } from './keepAlive';
 
-/** The system stores this name across app updates, so it must never change. */
-const LOCATION_TASK_NAME = 'driver-location';
+/** The system stores these names across app updates, so they must never change. */
+const SERVICE_TASK_NAME = 'driver-location';
+/** A separate task, because the options of the service's task cannot change in the background. */
+const FAST_TASK_NAME = 'driver-location-fast';
 
+const ANDROID_8_API_LEVEL = 26;
 const FOREGROUND_INTERVAL_MS = 1000;
-const BACKGROUND_INTERVAL_MS = 5000;
 /** Large enough for every accuracy filter to reject the fix. */
 const UNKNOWN_ACCURACY_M = 1000;
 /** Android reports a missing course as 0, so a course counts only while the phone moves. */
@@ -23,6 +28,8 @@ const FIX_OPTIONS: Location.LocationOptions = {
   // The app explains a disabled GPS itself.
   mayShowUserSettingsDialog: false,
 };
+
+const keepAlive = createKeepAlive();
 
 /** iOS reports an unknown measurement as a negative number. */
 function normalizeMeasurement(value: number | null): number | null {
@@ -44,10 +51,33 @@ function toLocationFix({ coords, timestamp, mocked }: Location.LocationObject): 
 
 /** Call this while the entry module loads: the system also runs the task without any screen. */
 export function defineLocationTask(handler: (fixes: LocationFix[]) => Promise<void>): void {
-  defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, ({ data, error }) =>
-    // A failed update still calls the handler, which also uploads and reconnects.
-    handler(error ? [] : data.locations.map(toLocationFix)),
-  );
+  for (const taskName of [SERVICE_TASK_NAME, FAST_TASK_NAME]) {
+    defineTask<{ locations: Location.LocationObject[] }>(taskName, async ({ data, error }) => {
+      try {
+        // A failed update still calls the handler, which also uploads and reconnects.
+        await handler(error ? [] : data.locations.map(toLocationFix));
+      } finally {
+        if (Platform.OS === 'android') await keepAlive.holdTask();
+      }
+    });
+  }
+}
+
+function getTaskOptions(intervalMs: number): Location.LocationTaskOptions {
+  return {
+    ...FIX_OPTIONS,
+    // iOS has no interval. It delivers the fixes of this period in one batch instead.
+    [Platform.OS === 'android' ? 'timeInterval' : 'deferredUpdatesInterval']: intervalMs,
+    activityType: Location.ActivityType.AutomotiveNavigation,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+  };
+}
+
+async function stopTask(taskName: string): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(taskName)) {
+    await Location.stopLocationUpdatesAsync(taskName);
+  }
 }
 
 export const locationProvider: LocationProvider = {
@@ -69,23 +99,39 @@ export const locationProvider: LocationProvider = {
     };
   },
 
-  startBackgroundUpdates: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
-      ...FIX_OPTIONS,
-      timeInterval: BACKGROUND_INTERVAL_MS,
-      activityType: Location.ActivityType.AutomotiveNavigation,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
+  async startBackgroundUpdates({ title, body }) {
+    keepAlive.setEnabled(true);
+    await Location.startLocationUpdatesAsync(SERVICE_TASK_NAME, {
+      ...getTaskOptions(BACKGROUND_FIX_INTERVALS_MS.idle),
+      // The lowest level that still uses GPS. Cell towers would fail the 100 m limit of dispatch.
+      accuracy: Location.Accuracy.High,
       foregroundService: {
         notificationTitle: title,
         notificationBody: body,
         notificationColor: lightColors.brand,
       },
-    }),
+    });
+  },
+
+  setFastUpdatesEnabled(isEnabled) {
+    if (!isEnabled) return stopTask(FAST_TASK_NAME);
+    const options = getTaskOptions(BACKGROUND_FIX_INTERVALS_MS.fast);
+    return Location.startLocationUpdatesAsync(FAST_TASK_NAME, options);
+  },
 
   async stopBackgroundUpdates() {
-    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
-      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
-    }
+    await stopTask(FAST_TASK_NAME);
+    await stopTask(SERVICE_TASK_NAME);
+    // expo-location cannot stop a service that Android restarted after killing the app.
+    if (Platform.OS === 'android') getAlarmModule().stopForegroundServices();
+    keepAlive.setEnabled(false);
+  },
+
+  async isServiceRunning() {
+    const hasStarted = await Location.hasStartedLocationUpdatesAsync(SERVICE_TASK_NAME);
+    // expo-location uses a foreground service from Android 8, which added the background limits.
+    const needsForegroundService =
+      Platform.OS === 'android' && Platform.Version >= ANDROID_8_API_LEVEL;
+    return hasStarted && (!needsForegroundService || getAlarmModule().hasForegroundService());
   },
 };

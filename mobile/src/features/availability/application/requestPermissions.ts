@@ -18,5 +18,6 @@ export async function requestPermissions(
     await deviceSettings.requestPermission(permission);
     unmetRequirement = findUnmetRequirement(await tracking.refreshDeviceStatus());
   }
+  if (!unmetRequirement) await tracking.requestBatteryExemption();
   return unmetRequirement;
 }

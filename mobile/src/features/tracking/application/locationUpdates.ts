@@ -5,10 +5,12 @@ import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { LocationFix } from '@/core/geo/locationFix';
 import { i18n } from '@/core/i18n/i18n';
 
+import type { BackgroundProfile } from '../domain/pingSchedule';
+
 /** Switches the phone's two sources of fixes. Each call is idempotent. */
 export interface LocationUpdates {
   setForegroundEnabled: (isEnabled: boolean) => void;
-  setBackgroundEnabled: (isEnabled: boolean) => void;
+  setBackgroundProfile: (profile: BackgroundProfile) => void;
 }
 
 export function createLocationUpdates(
@@ -18,8 +20,9 @@ export function createLocationUpdates(
 ): LocationUpdates {
   const runSerially = pLimit(1);
   let stopWatching: Unsubscribe | null = null;
-  /** Null at launch, when the service of the previous process may still be registered. */
+  /** Both are null at launch, when the updates of the previous process may still be registered. */
   let isServiceRunning: boolean | null = null;
+  let isFast: boolean | null = null;
 
   function setForegroundEnabled(isEnabled: boolean): void {
     if (isEnabled) {
@@ -44,11 +47,20 @@ export function createLocationUpdates(
     if (isServiceRunning === false) return;
     await location.stopBackgroundUpdates();
     isServiceRunning = false;
+    isFast = null;
   }
 
-  function setBackgroundEnabled(isEnabled: boolean): void {
-    runSerially(isEnabled ? startService : stopService).catch(diagnostics.reportError);
+  async function applyProfile(profile: BackgroundProfile): Promise<void> {
+    if (profile === 'off') return stopService();
+    await startService();
+    const shouldBeFast = profile === 'fast';
+    if (isFast !== shouldBeFast) await location.setFastUpdatesEnabled(shouldBeFast);
+    isFast = shouldBeFast;
   }
 
-  return { setForegroundEnabled, setBackgroundEnabled };
+  function setBackgroundProfile(profile: BackgroundProfile): void {
+    runSerially(applyProfile, profile).catch(diagnostics.reportError);
+  }
+
+  return { setForegroundEnabled, setBackgroundProfile };
 }

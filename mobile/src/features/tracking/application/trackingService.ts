@@ -7,11 +7,18 @@ import type { DeviceAdapters, DeviceStatus, Unsubscribe } from '@/core/device/ad
 import type { Diagnostics } from '@/core/diagnostics/diagnostics';
 import type { LocationFix } from '@/core/geo/locationFix';
 import { createServiceHook } from '@/core/services/servicesContext';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
 
+import { PROMPTS_RECORD } from '../data/promptsRecord';
 import { correctFixTime } from '../domain/correctFixTime';
-import { createPing, isPingDue, isSendingPings, type TrackingMode } from '../domain/pingSchedule';
+import {
+  createPing,
+  getBackgroundProfile,
+  isPingDue,
+  type TrackingMode,
+} from '../domain/pingSchedule';
 import {
   hasPosition,
   isAccurate,
@@ -47,6 +54,8 @@ export interface TrackingService {
   getCurrentFix: () => Promise<LocationFix>;
   /** Reads the permissions and settings again, and starts or stops location updates to match. */
   refreshDeviceStatus: () => Promise<DeviceStatus>;
+  /** Shows the system's prompt, once for each installation, if the app lacks the exemption. */
+  requestBatteryExemption: () => Promise<void>;
 }
 
 export const useTracking = createServiceHook('tracking');
@@ -89,17 +98,19 @@ export function useRecentFix(): LocationFix | null {
 interface Dependencies {
   device: DeviceAdapters;
   diagnostics: Diagnostics;
+  records: RecordStorage;
   clock: ServerClock;
   syncQueue: SyncQueue;
 }
 
 export function createTrackingService(dependencies: Dependencies): TrackingService {
-  const { device, diagnostics, clock, syncQueue } = dependencies;
+  const { device, diagnostics, records, clock, syncQueue } = dependencies;
   const store = createStore<TrackingState>(() => ({
     fix: null,
     accurateFix: null,
     deviceStatus: {},
   }));
+  const prompts = records.phone.addRecord(PROMPTS_RECORD);
   const updates = createLocationUpdates(device, diagnostics, handleForegroundFix);
   let mode: TrackingMode = { kind: 'stopped' };
   let lastPingAt = 0;
@@ -109,9 +120,9 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     const canLocate = foregroundLocation === true && locationServices === true;
     const isMapVisible = mode.kind !== 'stopped' && device.appLifecycle.isForeground();
     updates.setForegroundEnabled(canLocate && isMapVisible);
-    if (!isSendingPings(mode) || foregroundLocation === false) updates.setBackgroundEnabled(false);
+    const profile = foregroundLocation === false ? 'off' : getBackgroundProfile(mode);
     // A service that starts while GPS is off never delivers a fix, but a running one resumes.
-    else if (canLocate) updates.setBackgroundEnabled(true);
+    if (canLocate || profile === 'off') updates.setBackgroundProfile(profile);
   }
 
   function setMode(nextMode: TrackingMode): void {
@@ -177,6 +188,13 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     return deviceStatus;
   }
 
+  async function requestBatteryExemption(): Promise<void> {
+    const isMissing = store.getState().deviceStatus.batteryExemption === false;
+    if (!isMissing || prompts.getState().hasRequestedBatteryExemption) return;
+    prompts.setState({ hasRequestedBatteryExemption: true });
+    await device.deviceSettings.requestBatteryExemption().catch(diagnostics.reportError);
+  }
+
   function reset(): void {
     lastPingAt = 0;
     setMode({ kind: 'stopped' });
@@ -191,5 +209,6 @@ export function createTrackingService(dependencies: Dependencies): TrackingServi
     getRecentFix,
     getCurrentFix,
     refreshDeviceStatus,
+    requestBatteryExemption,
   };
 }

@@ -6,15 +6,24 @@ export type TrackingMode =
   | { kind: 'stopped' }
   /** The position is shown on the map and never leaves the phone. */
   | { kind: 'off_duty' }
-  | { kind: 'idle' }
+  /** `isAwaitingServer` means that a bid is open or the connection is lost. */
+  | { kind: 'idle'; isAwaitingServer: boolean }
   | { kind: 'trip'; tripId: string };
+
+export type BackgroundProfile = 'off' | 'idle' | 'fast';
 
 const TRIP_PING_INTERVAL_MS = 5_000;
 const IDLE_PING_INTERVAL_MS = 30_000;
 /** A fix that is requested every 5 s can come slightly early, and must not be skipped. */
 const INTERVAL_TOLERANCE_MS = 500;
 
-export function isSendingPings(mode: TrackingMode): boolean {
+/** In the background the app may run only for a fix, so waiting for the server needs fast ones. */
+export function getBackgroundProfile(mode: TrackingMode): BackgroundProfile {
+  if (mode.kind === 'idle') return mode.isAwaitingServer ? 'fast' : 'idle';
+  return mode.kind === 'trip' ? 'fast' : 'off';
+}
+
+function isSendingPings(mode: TrackingMode): boolean {
   return mode.kind === 'idle' || mode.kind === 'trip';
 }
 

@@ -17,7 +17,7 @@ interface ValhallaError {
 }
 
 const UNKNOWN_PATH_ERROR: ValhallaError = {
-  message: "Try any of: '/route' '/status' '/tiles/{z}/{x}/{y}.mvt'",
+  message: "Try any of: '/route' '/locate' '/status' '/tiles/{z}/{x}/{y}.mvt'",
   code: 106,
   httpCode: 404,
   httpMessage: 'Not Found',
@@ -44,6 +44,8 @@ async function handleRequest(
   const tileMatch = TILE_PATH_PATTERN.exec(pathname);
   if (pathname === '/route') {
     sendJson(response, 200, await actor.route(searchParams.get('json') ?? (await text(request))));
+  } else if (pathname === '/locate') {
+    sendJson(response, 200, await actor.locate(await text(request)));
   } else if (pathname === '/status') {
     sendJson(response, 200, await actor.status({}));
   } else if (tileMatch) {

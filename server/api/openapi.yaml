@@ -1282,11 +1282,15 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         maneuver: { $ref: '#/components/schemas/Maneuver' }
         roadName: { type: string, description: The road after the maneuver. Empty if unnamed. }
+        isSameRoad: { type: boolean, description: True if the driver is already on roadName. }
         roundaboutExit: { type: integer }
         polylineIndex: { type: integer, description: The polyline vertex of the maneuver. }
+        exitPolylineIndex: { type: integer, description: The vertex at which a roundabout is left. }
     Route:
       type: object
-      description: The first step is depart and the last is arrive, also with equal endpoints.
+      description: >-
+        The first step is depart and the last is arrive, also with equal endpoints. If the route
+        starts against the query's heading, depart has length 0 and a u_turn follows at vertex 0.
       required: [polyline, distanceKm, durationMin, steps]
       properties:
         polyline: { type: string, description: Encoded with precision 5. }

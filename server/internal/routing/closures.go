@@ -16,6 +16,9 @@ import (
 	"akuhire/server/internal/events"
 )
 
+// maxClosureCount leaves a route two exclusions for each closure.
+const maxClosureCount = maxExclusionCount / 2
+
 var sriLankaBound = orb.Bound{Min: orb.Point{79.4, 5.8}, Max: orb.Point{82, 10}}
 
 // ListRoadClosures returns the unexpired closures, oldest first.
@@ -37,9 +40,9 @@ func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClos
 	if err != nil {
 		return api.RoadClosure{}, err
 	}
-	proposed := api.RoadClosure{Location: body.Location, RadiusM: body.RadiusM}
-	if err := checkClosureLimits(append(slices.Clone(closures), proposed)); err != nil {
-		return api.RoadClosure{}, err
+	if len(closures) >= maxClosureCount {
+		return api.RoadClosure{}, apperror.New(api.ErrorCodeInvalidValue,
+			"at most %d road closures can be active; delete one first", maxClosureCount)
 	}
 	s.invalidateClosures()
 	row, err := s.queries.CreateRoadClosure(ctx, db.CreateRoadClosureParams{

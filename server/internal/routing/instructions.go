@@ -58,6 +58,8 @@ func formatInstruction(current step) string {
 		return instruction
 	case current.maneuver == api.ManeuverDepart:
 		return instruction + " on " + current.roadName
+	case current.isSameRoad:
+		return instruction + " to stay on " + current.roadName
 	default:
 		return instruction + " onto " + current.roadName
 	}

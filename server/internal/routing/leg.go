@@ -1,11 +1,21 @@
 package routing
 
 import (
+	"errors"
 	"fmt"
+	"slices"
 
 	"akuhire/server/api"
 	"akuhire/server/internal/geo"
 )
+
+// leg is a validated valhallaLeg: it has at least two maneuvers, each at a vertex of path.
+type leg struct {
+	path        []api.Location
+	maneuvers   []valhallaManeuver
+	lengthKm    float64
+	timeSeconds float64
+}
 
 type valhallaLeg struct {
 	Shape     string             `json:"shape"`
@@ -31,6 +41,7 @@ type valhallaManeuver struct {
 
 // Valhalla's maneuver types that simplifySteps treats specially.
 const (
+	typeNone           = 0
 	typeBecomes        = 7
 	typeContinue       = 8
 	typeRoundaboutExit = 27
@@ -72,33 +83,68 @@ var maneuversByType = map[int]api.Maneuver{
 	38: api.ManeuverMerge,       // kMergeLeft
 }
 
-func convertLeg(leg valhallaLeg) (api.Route, error) {
-	path, err := geo.DecodePolyline6(leg.Shape)
+func decodeShape(shape string) ([]api.Location, error) {
+	if shape == "" {
+		return nil, errors.New("shape is empty")
+	}
+	return geo.DecodePolyline6(shape)
+}
+
+func decodeLeg(source valhallaLeg) (*leg, error) {
+	path, err := decodeShape(source.Shape)
 	if err != nil {
-		return api.Route{}, err
+		return nil, err
 	}
-	if len(leg.Maneuvers) < 2 {
-		return api.Route{}, fmt.Errorf("route has %d maneuvers, expected at least 2", len(leg.Maneuvers))
+	if len(source.Maneuvers) < 2 {
+		return nil, fmt.Errorf("route has %d maneuvers, expected at least 2", len(source.Maneuvers))
 	}
-	route := api.Route{
-		Polyline:    geo.EncodePolyline(path),
-		DistanceKm:  leg.Summary.LengthKm,
-		DurationMin: leg.Summary.TimeSeconds / 60,
-	}
-	for _, step := range simplifySteps(leg.Maneuvers) {
-		if step.polylineIndex < 0 || step.polylineIndex >= len(path) {
-			return api.Route{}, fmt.Errorf("begin_shape_index %d is outside %d vertices", step.polylineIndex, len(path))
+	for _, maneuver := range source.Maneuvers {
+		if maneuver.BeginShapeIndex < 0 || maneuver.BeginShapeIndex >= len(path) {
+			return nil, fmt.Errorf("begin_shape_index %d is outside %d vertices", maneuver.BeginShapeIndex, len(path))
 		}
-		route.Steps = append(route.Steps, api.RouteStep{
-			Maneuver:       step.maneuver,
-			RoadName:       step.roadName,
-			RoundaboutExit: step.roundaboutExit,
-			Text:           formatInstruction(step),
-			DistanceM:      step.distanceM,
-			PolylineIndex:  step.polylineIndex,
-			Lat:            path[step.polylineIndex].Lat,
-			Lng:            path[step.polylineIndex].Lng,
-		})
 	}
-	return route, nil
+	return &leg{path: path, maneuvers: source.Maneuvers, lengthKm: source.Summary.LengthKm, timeSeconds: source.Summary.TimeSeconds}, nil
+}
+
+// joinLegs replaces the arrival of first and the departure of second with the turn between them.
+func joinLegs(first, second *leg) *leg {
+	arrivalIndex, junctionIndex := len(first.maneuvers)-1, len(first.path)-1
+	laterManeuvers := slices.Clone(second.maneuvers)
+	for index := range laterManeuvers {
+		laterManeuvers[index].BeginShapeIndex += junctionIndex
+	}
+	laterManeuvers[0].Type = typeNone
+	laterManeuvers[0].BearingBefore = first.maneuvers[arrivalIndex].BearingBefore
+	return &leg{
+		path:        slices.Concat(first.path[:junctionIndex], second.path),
+		maneuvers:   slices.Concat(first.maneuvers[:arrivalIndex], laterManeuvers),
+		lengthKm:    first.lengthKm + second.lengthKm,
+		timeSeconds: first.timeSeconds + second.timeSeconds,
+	}
+}
+
+func buildRoute(source *leg, steps []step) api.Route {
+	route := api.Route{
+		Polyline:    geo.EncodePolyline(source.path),
+		DistanceKm:  source.lengthKm,
+		DurationMin: source.timeSeconds / 60,
+	}
+	for _, current := range steps {
+		routeStep := api.RouteStep{
+			Maneuver:          current.maneuver,
+			RoadName:          current.roadName,
+			RoundaboutExit:    current.roundaboutExit,
+			Text:              formatInstruction(current),
+			DistanceM:         current.distanceM,
+			PolylineIndex:     current.polylineIndex,
+			ExitPolylineIndex: current.exitPolylineIndex,
+			Lat:               source.path[current.polylineIndex].Lat,
+			Lng:               source.path[current.polylineIndex].Lng,
+		}
+		if current.isSameRoad && current.roadName != "" {
+			routeStep.IsSameRoad = new(true)
+		}
+		route.Steps = append(route.Steps, routeStep)
+	}
+	return route
 }

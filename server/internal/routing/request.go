@@ -11,6 +11,8 @@ const (
 	searchCutoffM = 500
 	// costingModel never takes an expressway, where tuks and motorbikes are banned.
 	costingModel = "motor_scooter"
+	// headingToleranceDeg lets a heading and its opposite cover every edge at the origin.
+	headingToleranceDeg = 90
 )
 
 // topSpeedsKmh holds the speed limits in built-up areas.
@@ -21,16 +23,27 @@ type valhallaRequest struct {
 	Costing          string                     `json:"costing"`
 	CostingOptions   map[string]valhallaCosting `json:"costing_options"`
 	DirectionsType   string                     `json:"directions_type"`
-	ExcludePolygons  [][][2]float64             `json:"exclude_polygons,omitempty"`
-	ExcludeLocations []valhallaLocation         `json:"exclude_locations,omitempty"`
+	ExcludeLocations []valhallaExclusion        `json:"exclude_locations,omitempty"`
+	// Verbose makes /locate return the shape of each edge.
+	Verbose bool `json:"verbose,omitempty"`
 }
 
 type valhallaLocation struct {
-	Lat          float64 `json:"lat"`
-	Lon          float64 `json:"lon"`
-	SearchCutoff int     `json:"search_cutoff"`
-	Radius       int     `json:"radius,omitempty"`
-	Heading      *int    `json:"heading,omitempty"`
+	Lat              float64 `json:"lat"`
+	Lon              float64 `json:"lon"`
+	SearchCutoff     int     `json:"search_cutoff"`
+	Heading          *int    `json:"heading,omitempty"`
+	HeadingTolerance int     `json:"heading_tolerance,omitempty"`
+}
+
+// valhallaExclusion closes each edge within Radius, at its nearest point. The last two fields stay
+// 0, because their defaults would extend it to the edges of a nearby junction or a larger road.
+type valhallaExclusion struct {
+	Lat                 float64 `json:"lat"`
+	Lon                 float64 `json:"lon"`
+	Radius              int     `json:"radius"`
+	NodeSnapTolerance   int     `json:"node_snap_tolerance"`
+	MinimumReachability int     `json:"minimum_reachability"`
 }
 
 type valhallaCosting struct {
@@ -43,6 +56,7 @@ func buildRequest(query Query) valhallaRequest {
 	origin := valhallaLocation{Lat: query.From.Lat, Lon: query.From.Lng, SearchCutoff: searchCutoffM}
 	if query.Heading != nil {
 		origin.Heading = new(int(math.Round(*query.Heading)) % 360)
+		origin.HeadingTolerance = headingToleranceDeg
 	}
 	return valhallaRequest{
 		Locations: []valhallaLocation{origin, {Lat: query.To.Lat, Lon: query.To.Lng, SearchCutoff: searchCutoffM}},
@@ -53,27 +67,4 @@ func buildRequest(query Query) valhallaRequest {
 		},
 		DirectionsType: "maneuvers",
 	}
-}
-
-func excludePolygons(request valhallaRequest, closures []api.RoadClosure) valhallaRequest {
-	for _, closure := range closures {
-		var ring [][2]float64
-		for _, vertex := range buildClosureRing(closure) {
-			ring = append(ring, [2]float64{vertex.Lng, vertex.Lat})
-		}
-		request.ExcludePolygons = append(request.ExcludePolygons, ring)
-	}
-	return request
-}
-
-func excludeLocations(request valhallaRequest, closures []api.RoadClosure) valhallaRequest {
-	for _, closure := range closures {
-		request.ExcludeLocations = append(request.ExcludeLocations, valhallaLocation{
-			Lat:          closure.Location.Lat,
-			Lon:          closure.Location.Lng,
-			Radius:       closure.RadiusM,
-			SearchCutoff: closure.RadiusM,
-		})
-	}
-	return request
 }

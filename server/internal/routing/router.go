@@ -17,7 +17,8 @@ type Query struct {
 
 // Router is a routing engine.
 type Router interface {
-	// ComputeRoute returns a route that avoids the closures, with the engine's own duration. It
+	// ComputeRoute returns a route with the engine's own duration. The route enters a closure only
+	// to reach query.To, and leaves one around query.From without passing through it. The call
 	// fails with the code no_road_nearby, no_route or routing_unavailable.
 	ComputeRoute(ctx context.Context, query Query, closures []api.RoadClosure) (api.Route, error)
 }

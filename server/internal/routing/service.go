@@ -2,7 +2,6 @@ package routing
 
 import (
 	"context"
-	"slices"
 	"sync"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -41,16 +40,12 @@ func NewService(dependencies Dependencies) *Service {
 	}
 }
 
-// ComputeRoute returns a route around the active closures. A closure that contains an endpoint is
-// ignored, because the driver has to enter or leave it.
+// ComputeRoute returns a route around the active closures.
 func (s *Service) ComputeRoute(ctx context.Context, query Query) (api.Route, error) {
 	closures, err := s.ListRoadClosures(ctx)
 	if err != nil {
 		return api.Route{}, err
 	}
-	closures = slices.DeleteFunc(closures, func(closure api.RoadClosure) bool {
-		return containsLocation(closure, query.From) || containsLocation(closure, query.To)
-	})
 	route, err := s.Router.ComputeRoute(ctx, query, closures)
 	if err != nil {
 		return api.Route{}, err

@@ -8,29 +8,39 @@ import (
 	"akuhire/server/api"
 )
 
-// junctionWidthM is the distance within which a driver sees two maneuvers as one.
-const junctionWidthM = 8
+const (
+	// junctionWidthM is the distance within which a driver sees two maneuvers as one.
+	junctionWidthM = 8
+	// maxForkAngleDeg is the sharpest bend that is still a fork, ramp or merge rather than a turn.
+	maxForkAngleDeg = 60
+)
 
 type step struct {
-	maneuver       api.Maneuver
-	roadName       string
-	isARoad        bool
-	roundaboutExit *int
-	distanceM      float64
-	polylineIndex  int
-	bearingBefore  int
-	bearingAfter   int
+	maneuver api.Maneuver
+	roadName string
+	// lastRoadName differs from roadName if the name changes before the next maneuver.
+	lastRoadName string
+	isARoad      bool
+	// isSameRoad is true if the driver is on roadName before the maneuver too.
+	isSameRoad        bool
+	roundaboutExit    *int
+	distanceM         float64
+	polylineIndex     int
+	exitPolylineIndex *int
+	bearingBefore     int
+	bearingAfter      int
 }
 
 func newStep(source valhallaManeuver) step {
 	converted := step{
-		maneuver:      cmp.Or(maneuversByType[source.Type], api.ManeuverStraight),
+		maneuver:      classifyManeuver(source),
 		distanceM:     math.Round(source.LengthKm * 1000),
 		polylineIndex: source.BeginShapeIndex,
 		bearingBefore: source.BearingBefore,
 		bearingAfter:  source.BearingAfter,
 	}
 	converted.roadName, converted.isARoad = chooseRoadName(slices.Concat(source.BeginStreetNames, source.StreetNames))
+	converted.lastRoadName = converted.roadName
 	if source.RoundaboutExitCount > 0 {
 		converted.roundaboutExit = &source.RoundaboutExitCount
 	}
@@ -46,8 +56,10 @@ func simplifySteps(maneuvers []valhallaManeuver) []step {
 		switch {
 		case source.Type == typeRoundaboutExit && previous.maneuver == api.ManeuverRoundabout:
 			previous.continueOnto(next)
+			previous.exitPolylineIndex = &next.polylineIndex
 		case isNameChange(source.Type, *previous, next):
 			previous.distanceM += next.distanceM
+			previous.lastRoadName = cmp.Or(next.roadName, previous.lastRoadName)
 		case isSameJunction && isTurn(next.maneuver):
 			previous.continueOnto(next)
 			previous.maneuver = classifyTurn(previous.bearingBefore, previous.bearingAfter)
@@ -59,12 +71,27 @@ func simplifySteps(maneuvers []valhallaManeuver) []step {
 			steps = append(steps, next)
 		}
 	}
+	for index := 1; index < len(steps); index++ {
+		steps[index].isSameRoad = steps[index].roadName == steps[index-1].lastRoadName
+	}
 	return steps
+}
+
+// classifyManeuver corrects Valhalla's type by the angle. Valhalla calls every slip road a ramp.
+func classifyManeuver(source valhallaManeuver) api.Maneuver {
+	maneuver, isKnown := maneuversByType[source.Type]
+	isFork := slices.Contains([]api.Maneuver{api.ManeuverKeepLeft, api.ManeuverKeepRight, api.ManeuverMerge, api.ManeuverStraight}, maneuver)
+	angleDeg := math.Abs(math.Remainder(float64(source.BearingAfter-source.BearingBefore), 360))
+	if !isKnown || (isFork && angleDeg > maxForkAngleDeg) {
+		return classifyTurn(source.BearingBefore, source.BearingAfter)
+	}
+	return maneuver
 }
 
 func (s *step) continueOnto(next step) {
 	s.distanceM += next.distanceM
-	s.roadName, s.isARoad, s.bearingAfter = next.roadName, next.isARoad, next.bearingAfter
+	s.roadName, s.lastRoadName, s.isARoad = next.roadName, next.roadName, next.isARoad
+	s.bearingAfter = next.bearingAfter
 }
 
 // isNameChange reports whether the driver just follows the road. Going straight off an A road

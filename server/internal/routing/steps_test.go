@@ -14,6 +14,7 @@ const (
 	typeSlightRight     = 9
 	typeRight           = 10
 	typeLeft            = 15
+	typeRampRight       = 18
 	typeStayLeft        = 24
 	typeRoundaboutEnter = 26
 )
@@ -87,6 +88,26 @@ func TestNameChangeIsNoInstruction(t *testing.T) {
 func TestGoingStraightOffTheA9IsAnInstruction(t *testing.T) {
 	actual := simplifyBetweenEnds(valhallaManeuver{Type: typeContinue, LengthKm: 0.2, StreetNames: []string{"School Lane"}})
 	assert.Equal(t, []string{"Go straight onto School Lane"}, listInstructions(actual))
+}
+
+func TestRampIsWordedByItsAngle(t *testing.T) {
+	for angleDeg, expected := range map[int]string{30: "Keep right", 124: "Turn right"} {
+		actual := simplifyBetweenEnds(valhallaManeuver{Type: typeRampRight, LengthKm: 0.2, BearingBefore: 300, BearingAfter: (300 + angleDeg) % 360})
+		assert.Equal(t, []string{expected}, listInstructions(actual))
+	}
+}
+
+func TestTurnAlongTheSameRoadStaysOnIt(t *testing.T) {
+	actual := simplifyBetweenEnds(valhallaManeuver{Type: typeLeft, LengthKm: 0.2, StreetNames: []string{"AA009"}})
+	assert.Equal(t, []string{"Turn left to stay on A9"}, listInstructions(actual))
+}
+
+func TestSameRoadIsRecognisedAfterANameChange(t *testing.T) {
+	actual := simplifyBetweenEnds(
+		valhallaManeuver{Type: typeBecomes, LengthKm: 0.2, StreetNames: []string{"School Lane"}},
+		valhallaManeuver{Type: typeLeft, LengthKm: 0.2, StreetNames: []string{"School Lane"}},
+	)
+	assert.Equal(t, []string{"Turn left to stay on School Lane"}, listInstructions(actual))
 }
 
 func TestRoundaboutWithoutAnExitCountHasNoExitNumber(t *testing.T) {

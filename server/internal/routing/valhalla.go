@@ -12,10 +12,10 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
-	"akuhire/server/internal/geo"
 )
 
 const (
+	// valhallaTimeout covers all of the requests for one route.
 	valhallaTimeout = 3 * time.Second
 	// maxIdleConnectionCount replaces net/http's default of 2, which reconnects under any load.
 	maxIdleConnectionCount = 64
@@ -37,76 +37,96 @@ type valhallaResponse struct {
 	} `json:"trip"`
 }
 
+type valhallaLocateResult struct {
+	Edges []struct {
+		Info struct {
+			Shape string `json:"shape"`
+		} `json:"edge_info"`
+	} `json:"edges"`
+}
+
 // ValhallaRouter is a client of a Valhalla server.
 type ValhallaRouter struct {
-	routeURL string
-	client   *http.Client
+	baseURL string
+	client  *http.Client
 }
 
 // NewValhallaRouter returns a client of the server at baseURL.
 func NewValhallaRouter(baseURL string) *ValhallaRouter {
 	return &ValhallaRouter{
-		routeURL: strings.TrimSuffix(baseURL, "/") + "/route",
-		client: &http.Client{
-			Timeout:   valhallaTimeout,
-			Transport: &http.Transport{MaxIdleConnsPerHost: maxIdleConnectionCount},
-		},
+		baseURL: strings.TrimSuffix(baseURL, "/"),
+		client:  &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: maxIdleConnectionCount}},
 	}
 }
 
 // ComputeRoute implements Router.
 func (r *ValhallaRouter) ComputeRoute(ctx context.Context, query Query, closures []api.RoadClosure) (api.Route, error) {
-	request := buildRequest(query)
-	if len(closures) == 0 {
-		return r.fetchRoute(ctx, request)
+	ctx, cancel := context.WithTimeout(ctx, valhallaTimeout)
+	defer cancel()
+	found, err := r.findLegForHeading(ctx, query, closures)
+	if err != nil {
+		return api.Route{}, err
 	}
-	// A polygon closes each road that it touches from junction to junction. With an endpoint on such
-	// a road, Valhalla finds no path to it, or leaves it through the closure. So the exclusions are
-	// relaxed, first to single points and then to none, until a route avoids the closures themselves.
-	attempts := []valhallaRequest{excludePolygons(request, closures), excludeLocations(request, closures), request}
-	for _, attempt := range attempts {
-		route, err := r.fetchRoute(ctx, attempt)
-		if apperror.GetCode(err) == api.ErrorCodeNoRoute {
-			continue
-		}
-		if err != nil {
-			return api.Route{}, err
-		}
-		path, err := geo.DecodePolyline(route.Polyline)
-		if err != nil {
-			return api.Route{}, err
-		}
-		if !crossesClosure(path, closures) {
-			return route, nil
-		}
+	if found == nil {
+		return api.Route{}, apperror.New(api.ErrorCodeNoRoute, "no open road connects the endpoints")
 	}
-	return api.Route{}, convertErrorCode(valhallaNoPath)
+	steps := simplifySteps(found.maneuvers)
+	if query.Heading != nil && startsAgainstHeading(found.path, *query.Heading) {
+		steps = insertUTurn(steps)
+	}
+	return buildRoute(found, steps), nil
 }
 
-func (r *ValhallaRouter) fetchRoute(ctx context.Context, request valhallaRequest) (api.Route, error) {
-	response, err := r.sendRequest(ctx, request)
-	if err != nil {
-		return api.Route{}, newUnavailableError(err)
+// fetchLeg returns nil if no path connects the request's locations.
+func (r *ValhallaRouter) fetchLeg(ctx context.Context, request valhallaRequest) (*leg, error) {
+	var response valhallaResponse
+	if err := r.sendRequest(ctx, "/route", request, &response); err != nil {
+		return nil, newUnavailableError(err)
+	}
+	switch response.ErrorCode {
+	case valhallaUnconnectedRegions, valhallaUnreachable, valhallaNoPath:
+		return nil, nil
+	case valhallaNoEdgeNearby, valhallaDistanceExceeded:
+		// Only an endpoint outside Sri Lanka can exceed the distance limit of 500 km.
+		return nil, apperror.New(api.ErrorCodeNoRoadNearby, "no road within %d m of an endpoint", searchCutoffM)
 	}
 	if len(response.Trip.Legs) == 0 {
-		return api.Route{}, convertErrorCode(response.ErrorCode)
+		return nil, newUnavailableError(fmt.Errorf("response has no route and error_code %d", response.ErrorCode))
 	}
-	route, err := convertLeg(response.Trip.Legs[0])
+	decoded, err := decodeLeg(response.Trip.Legs[0])
 	if err != nil {
-		return api.Route{}, newUnavailableError(err)
+		return nil, newUnavailableError(err)
 	}
-	return route, nil
+	return decoded, nil
+}
+
+// fetchDestinationJunctions returns both ends of the edge that is nearest to query.To.
+func (r *ValhallaRouter) fetchDestinationJunctions(ctx context.Context, query Query) ([]api.Location, error) {
+	request := buildRequest(query)
+	request.Locations, request.Verbose = request.Locations[1:], true
+	var results []valhallaLocateResult
+	if err := r.sendRequest(ctx, "/locate", request, &results); err != nil {
+		return nil, newUnavailableError(err)
+	}
+	if len(results) == 0 || len(results[0].Edges) == 0 {
+		return nil, nil
+	}
+	path, err := decodeShape(results[0].Edges[0].Info.Shape)
+	if err != nil {
+		return nil, newUnavailableError(err)
+	}
+	return []api.Location{path[0], path[len(path)-1]}, nil
 }
 
 // sendRequest uses POST, so that coordinates appear in no URL and therefore in no error or log.
-func (r *ValhallaRouter) sendRequest(ctx context.Context, payload valhallaRequest) (valhallaResponse, error) {
+func (r *ValhallaRouter) sendRequest(ctx context.Context, urlPath string, payload valhallaRequest, result any) error {
 	requestBody, err := json.Marshal(payload)
 	if err != nil {
-		return valhallaResponse{}, fmt.Errorf("encode request: %w", err)
+		return fmt.Errorf("encode request: %w", err)
 	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, r.routeURL, bytes.NewReader(requestBody))
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, r.baseURL+urlPath, bytes.NewReader(requestBody))
 	if err != nil {
-		return valhallaResponse{}, err
+		return err
 	}
 	request.Header.Set("Content-Type", "application/json")
 	// This unsent header lets net/http retry the POST when Valhalla has closed an idle connection.
@@ -114,30 +134,17 @@ func (r *ValhallaRouter) sendRequest(ctx context.Context, payload valhallaReques
 
 	response, err := r.client.Do(request)
 	if err != nil {
-		return valhallaResponse{}, err
+		return err
 	}
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
 	if err != nil {
-		return valhallaResponse{}, fmt.Errorf("read response: %w", err)
+		return fmt.Errorf("read response: %w", err)
 	}
-	var decoded valhallaResponse
-	if err := json.Unmarshal(responseBody, &decoded); err != nil {
-		return valhallaResponse{}, fmt.Errorf("decode response with status %d: %w", response.StatusCode, err)
+	if err := json.Unmarshal(responseBody, result); err != nil {
+		return fmt.Errorf("decode response with status %d: %w", response.StatusCode, err)
 	}
-	return decoded, nil
-}
-
-func convertErrorCode(errorCode int) error {
-	switch errorCode {
-	case valhallaNoEdgeNearby, valhallaDistanceExceeded:
-		// Only an endpoint outside Sri Lanka can exceed the distance limit of 500 km.
-		return apperror.New(api.ErrorCodeNoRoadNearby, "no road within %d m of an endpoint", searchCutoffM)
-	case valhallaUnconnectedRegions, valhallaUnreachable, valhallaNoPath:
-		return apperror.New(api.ErrorCodeNoRoute, "no open road connects the endpoints")
-	default:
-		return newUnavailableError(fmt.Errorf("response has no route and error_code %d", errorCode))
-	}
+	return nil
 }
 
 // newUnavailableError keeps the cause, which names an internal address, out of the client's message.

@@ -32,7 +32,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   );
   const diagnostics = createDiagnostics({ device, api, records });
   const realtime = createRealtimeClient({ device, diagnostics });
-  const clock = createServerClock({ records });
+  const clock = createServerClock({ device, records });
   const resyncTrigger = createResyncTrigger();
   const core = { device, api, queryClient, records, diagnostics, realtime, resyncTrigger, clock };
 

@@ -1,9 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { createNanoEvents } from 'nanoevents';
 
 import type { DeviceAdapters, DeviceStatus, Network } from '@/core/device/adapters';
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import { buildFix, PICKUP } from './records';
+
+/** The sum of the changes to the phone's clock. It outlives a restart of the app. */
+let clockShiftMs = 0;
 
 /** Returns storage over `rows`. A test restarts the app by passing the same rows again. */
 export function createFakeStorage(rows = new Map<string, string>()) {
@@ -62,6 +67,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
       stopBackgroundUpdates: jest.fn(async () => {}),
       isServiceRunning: jest.fn(async () => true),
     },
+    monotonicClock: { now: () => Date.now() - clockShiftMs, originId: 'boot' },
     network,
     photoPicker: {
       pickPhoto: jest.fn(),
@@ -76,6 +82,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
       stop: jest.fn(),
     },
     storage: createFakeStorage(storedRows),
+    system: { platform: 'android 34', listLanguageCodes: () => ['en'], createUuid: randomUUID },
     checkIntegrity: jest.fn(async () => ({ isEmulator: false, isRooted: false })),
     openUrl: jest.fn(async () => {}),
     startNativeTimer: jest.fn(
@@ -87,6 +94,10 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     deviceStatus,
     sendFix: (fix: LocationFix) => events.emit('fix', fix),
     dismissNotification: () => events.emit('dismiss'),
+    shiftClock(shiftMs: number) {
+      clockShiftMs += shiftMs;
+      jest.setSystemTime(Date.now() + shiftMs);
+    },
     setForeground(nextIsForeground: boolean) {
       isForeground = nextIsForeground;
       events.emit('lifecycleChange');

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { system } from '@/core/device/expo/system';
 import type { MapViewProps } from '@/core/device/mapView';
 import { createServices } from '@/createServices';
 import type { RunningServices } from '@/shell/startServices';
@@ -62,6 +63,7 @@ export function createBrowserServices(
     location: createFakeLocationProvider(phone, phone.vehicle, (fixes) =>
       services.handleBackgroundFixes(fixes),
     ),
+    monotonicClock: { now: () => performance.now(), originId: system.createUuid() },
     network: createCuttableNetwork(phone, {
       httpAdapter: getAdapter('xhr'),
       onChange: watchBrowserNetwork,
@@ -75,6 +77,7 @@ export function createBrowserServices(
       stop: () => {},
     },
     storage: AsyncStorage,
+    system,
     checkIntegrity: phone.checkIntegrity,
     openUrl: async (url) => appendLog(phone, 'url', url),
     startNativeTimer: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),

@@ -1,12 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createServiceHook } from '@/core/services/servicesContext';
-import { hasElapsed } from '@/core/time/hasElapsed';
 
 import { fetchSnapshot } from './fetchSnapshot';
 import type { ConnectedServices } from './services';
-
-const CLOCK_JUMP_MS = 60_000;
 
 /** Keeps the other services consistent with the server. */
 export interface ConnectionService {
@@ -26,7 +23,6 @@ export function createConnectionService(services: ConnectedServices): Connection
   const { realtime, diagnostics, auth, syncQueue } = services;
   const store = createStore(() => ({ hasResyncFailed: false }));
   let isResyncDue = false;
-  let clockCheckedAt = Date.now();
 
   function isSignedIn(): boolean {
     return auth.store.getState().status === 'signed_in';
@@ -44,16 +40,10 @@ export function createConnectionService(services: ConnectedServices): Connection
     return !hasResyncFailed;
   }
 
-  /** A change of the phone's clock, as by the mobile network, invalidates the server clock's offset. */
-  function detectClockJump(): void {
-    if (hasElapsed(clockCheckedAt, CLOCK_JUMP_MS)) isResyncDue = true;
-    clockCheckedAt = Date.now();
-  }
-
   async function retryPendingWork(): Promise<void> {
     services.bidding.expireAlert();
     if (!isSignedIn()) return;
-    detectClockJump();
+    services.clock.recordClockChange();
     realtime.reconnectIfLost();
     await Promise.all([syncQueue.flush(), isResyncDue && resync()]);
     if (realtime.store.getState().status !== 'connected') return;

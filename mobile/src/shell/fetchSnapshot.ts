@@ -3,13 +3,13 @@ import { openDriverStorage } from './session';
 
 /** Fetches GET /me and applies it, which makes up for every event that the socket missed. */
 export async function fetchSnapshot(services: ConnectedServices): Promise<void> {
-  const { api, auth, clock, account, syncQueue, trip, bidding } = services;
+  const { device, api, auth, clock, account, syncQueue, trip, bidding } = services;
   const session = auth.store.getState();
   const appliers = [account, bidding, trip].map((consumer) => consumer.prepareForSnapshot());
-  const startedAt = performance.now();
+  const startedAt = device.monotonicClock.now();
 
   const { data: snapshot } = await api.getMe();
-  clock.calibrate(snapshot.serverTime, performance.now() - startedAt);
+  clock.calibrate(snapshot.serverTime, device.monotonicClock.now() - startedAt);
   if (auth.store.getState() !== session) return;
   if (snapshot.driver) await openDriverStorage(services, snapshot.driver.id);
   if (auth.store.getState() !== session) return;

@@ -15,12 +15,14 @@ export interface DeviceAdapters {
   appLifecycle: AppLifecycle;
   deviceSettings: DeviceSettings;
   location: LocationProvider;
+  monotonicClock: MonotonicClock;
   network: Network;
   photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   soundPlayer: SoundPlayer;
   speech: Speech;
   storage: KeyValueStorage;
+  system: System;
   checkIntegrity: () => Promise<DeviceIntegrity>;
   /** Opens the dialler, the SMS app or the maps app. */
   openUrl: (url: string) => Promise<void>;
@@ -33,6 +35,22 @@ export type Unsubscribe = () => void;
 export interface AppConfiguration {
   apiUrl: string;
   appVersion: string;
+}
+
+export interface System {
+  /** The operating system's name and version. */
+  platform: string;
+  /** Returns the driver's languages in order of preference. */
+  listLanguageCodes: () => (string | null)[];
+  createUuid: () => string;
+}
+
+/** Keeps counting in deep sleep, and ignores changes of the phone's clock. */
+export interface MonotonicClock {
+  /** Milliseconds since the origin. */
+  now: () => number;
+  /** Two processes' readings are comparable only if this is equal. */
+  originId: string;
 }
 
 export interface NotificationText {

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
@@ -60,7 +59,7 @@ export function createDiagnostics({ device, api, records }: Dependencies): Diagn
       stack: getStackFrames(error).slice(0, MAX_STACK_LENGTH),
       isFatal,
       appVersion: device.configuration.appVersion,
-      platform: `${Platform.OS} ${Platform.Version}`,
+      platform: device.system.platform,
     };
     store.setState(({ reports }) => ({ reports: [...reports, report].slice(-MAX_REPORT_COUNT) }));
   }

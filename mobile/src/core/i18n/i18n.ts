@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next's fallback is wrong for zero in Sinhala.
 import 'intl-pluralrules';
 
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -21,9 +20,8 @@ function isLanguage(languageCode: string | null): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }
 
-/** Returns the first supported language among the phone's preferences, or English. */
-export function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+/** Returns the first supported language among `languageCodes`, or English. */
+export function selectLanguage(languageCodes: (string | null)[]): Language {
   return languageCodes.find(isLanguage) ?? 'en';
 }
 
@@ -31,7 +29,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: catalogs,
-  lng: getDeviceLanguage(),
+  lng: 'en',
   fallbackLng: 'en',
   // React Native renders strings as text, so HTML escaping would corrupt names such as O'Brien.
   interpolation: { escapeValue: false },

@@ -25,6 +25,7 @@ jest.mock('expo-task-manager', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
 const mockAlarmModule = {
+  getBootCount: jest.fn(),
   hasGoogleMapsKey: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),

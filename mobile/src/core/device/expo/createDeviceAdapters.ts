@@ -14,11 +14,13 @@ import { checkIntegrity } from './integrity';
 import { locationProvider } from './locationProvider';
 import { NativeMapView } from './map/NativeMapView';
 import { SchematicMapView } from './map/SchematicMapView';
+import { createMonotonicClock } from './monotonicClock';
 import { startNativeTimer } from './nativeTimer';
 import { createNetwork } from './network';
 import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
+import { system } from './system';
 
 export function createDeviceAdapters(
   configuration: AppConfiguration = readConfiguration(),
@@ -33,12 +35,14 @@ export function createDeviceAdapters(
     appLifecycle,
     deviceSettings: isAndroid ? androidDeviceSettings : deviceSettings,
     location: locationProvider,
+    monotonicClock: createMonotonicClock(appLifecycle),
     network: createNetwork(configuration.apiUrl),
     photoPicker,
     secureStorage,
     soundPlayer: isAndroid ? createAlarmSoundPlayer() : createAudioSoundPlayer(),
     speech,
     storage: AsyncStorage,
+    system,
     checkIntegrity,
     openUrl: (url) => Linking.openURL(url),
     startNativeTimer,

@@ -1,5 +1,5 @@
 import type { Speech } from '@/core/device/adapters';
-import { getDeviceLanguage, i18n } from '@/core/i18n/i18n';
+import { i18n } from '@/core/i18n/i18n';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 
 import type { NavigationEffect } from '../domain/effects';
@@ -25,12 +25,12 @@ export function createVoiceGuidance(
   let latestEffectKey: string | null = null;
 
   async function speakEffect(effect: NavigationEffect, leg: Leg): Promise<void> {
-    const { isVoiceMuted, language } = preferences.getValues();
+    const { isVoiceMuted } = preferences.getValues();
     const effectKey = getEffectKey(effect);
     if (isVoiceMuted || effectKey === latestEffectKey) return;
     latestEffectKey = effectKey;
 
-    const appLanguage = language ?? getDeviceLanguage();
+    const appLanguage = preferences.getLanguage();
     const voiceLanguage = (await speech.hasVoice(appLanguage)) ? appLanguage : 'en';
     // A newer effect, muting or the end of the leg may have come during the voice lookup.
     if (effectKey !== latestEffectKey) return;

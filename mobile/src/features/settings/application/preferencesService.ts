@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { useStore, type StoreApi } from 'zustand';
 
-import { getDeviceLanguage, i18n } from '@/core/i18n/i18n';
+import type { DeviceAdapters } from '@/core/device/adapters';
+import type { Language } from '@/core/http/generated/types.gen';
+import { i18n, selectLanguage } from '@/core/i18n/i18n';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 
@@ -18,6 +20,8 @@ export interface PreferencesService {
   phoneStore: StoreApi<PhonePreferences>;
   driverStore: StoreApi<DriverPreferences>;
   getValues: () => Preferences;
+  /** Returns the chosen language, or else the phone's. */
+  getLanguage: () => Language;
   update: (changes: Partial<Preferences>) => void;
 }
 
@@ -31,11 +35,12 @@ export function usePreference<Key extends keyof Preferences>(key: Key): Preferen
   return useStore(driverStore, selectValue);
 }
 
-export function createPreferencesService({
-  records,
-}: {
+interface Dependencies {
+  device: DeviceAdapters;
   records: RecordStorage;
-}): PreferencesService {
+}
+
+export function createPreferencesService({ device, records }: Dependencies): PreferencesService {
   const phoneStore = records.phone.addRecord(PHONE_PREFERENCES_RECORD);
   const driverStore = records.driver.addRecord(DRIVER_PREFERENCES_RECORD);
 
@@ -50,10 +55,16 @@ export function createPreferencesService({
     driverStore.setState(DRIVER_PREFERENCES_RECORD.schema.parse(values));
   }
 
-  phoneStore.subscribe((preferences) => {
-    const language = preferences.language ?? getDeviceLanguage();
-    if (language !== i18n.language) void i18n.changeLanguage(language);
-  });
+  function getLanguage(): Language {
+    return phoneStore.getState().language ?? selectLanguage(device.system.listLanguageCodes());
+  }
 
-  return { phoneStore, driverStore, getValues, update };
+  function applyLanguage(): void {
+    if (getLanguage() !== i18n.language) void i18n.changeLanguage(getLanguage());
+  }
+
+  applyLanguage();
+  phoneStore.subscribe(applyLanguage);
+
+  return { phoneStore, driverStore, getValues, getLanguage, update };
 }

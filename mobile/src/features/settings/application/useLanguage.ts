@@ -1,8 +1,10 @@
-import type { Language } from '@/core/http/generated/types.gen';
-import { getDeviceLanguage } from '@/core/i18n/i18n';
+import { useStore } from 'zustand';
 
-import { usePreference } from './preferencesService';
+import type { Language } from '@/core/http/generated/types.gen';
+
+import { usePreferences } from './preferencesService';
 
 export function useLanguage(): Language {
-  return usePreference('language') ?? getDeviceLanguage();
+  const { phoneStore, getLanguage } = usePreferences();
+  return useStore(phoneStore, getLanguage);
 }

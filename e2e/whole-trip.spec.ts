@@ -27,7 +27,9 @@ for (const vehicleType of ['tuk', 'bike'] as const) {
     await expect(tripScreen.roadRoute).toBeVisible();
     await phone.driveTo(trip.pickup);
     await phone.waitUntilParked();
-    await expect(page.getByText(t('navigation.summary.prompt.pickup'))).toBeVisible();
+    await expect(
+      page.getByText(t('navigation.summary.arrived.pickup'), { exact: true }),
+    ).toBeVisible();
     await tripScreen.pressButton(t('trip.arrive'));
     await tripScreen.pressButton(t('trip.start'));
 

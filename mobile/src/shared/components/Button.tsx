@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'accent' | 'success' | 'danger' | 'outline' | 'text';
+type ButtonVariant = 'primary' | 'tonal' | 'accent' | 'success' | 'danger' | 'outline' | 'text';
 
 interface ButtonColors {
   fill?: ColorName;
@@ -20,6 +20,7 @@ interface ButtonColors {
 
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { fill: 'primary', content: 'onPrimary' },
+  tonal: { fill: 'primaryTint', content: 'primary' },
   accent: { fill: 'accent', content: 'onAccent' },
   success: { fill: 'success', content: 'onSuccess' },
   danger: { fill: 'danger', content: 'onDanger' },

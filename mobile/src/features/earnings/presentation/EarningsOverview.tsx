@@ -67,7 +67,7 @@ export function EarningsOverview({ range, report, query }: EarningsOverviewProps
           />
         </View>
       )}
-      <EarningsTiles totals={report.totals} />
+      <EarningsTiles report={report} />
     </>
   );
 }

@@ -13,13 +13,15 @@ import { Touchable } from '@/shared/components/Touchable';
 
 import { useNetAfterFuel } from '../application/useNetAfterFuel';
 import { useCommissionBalanceQuery } from '../data/earningsQueries';
-import type { EarningsTotals } from '../domain/earningsReport';
+import type { EarningsReport, EarningsTotals } from '../domain/earningsReport';
 
 /** The after-fuel estimate and the commission balance, each leading to its screen. */
-export function EarningsTiles({ totals }: { totals: EarningsTotals }): ReactNode {
+export function EarningsTiles({ report }: { report: EarningsReport }): ReactNode {
+  const { totals, rows } = report;
+  const isDistanceKnown = !rows.some((row) => row.isUnsynced);
   return (
     <View style={styles.tiles}>
-      {totals.tripCount > 0 && <FuelTile totals={totals} />}
+      {totals.tripCount > 0 && isDistanceKnown && <FuelTile totals={totals} />}
       <CommissionTile />
     </View>
   );

@@ -8,6 +8,7 @@ import { spacing } from '@/core/theme/theme';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 
+import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
 import { useNetAfterFuel } from '../application/useNetAfterFuel';
 import { getDrivenKm } from '../domain/earningsReport';
 import { ValueRow } from './ValueRow';
@@ -20,6 +21,7 @@ interface FareBreakdownProps {
 export function FareBreakdown({ trip, isCompact = false }: FareBreakdownProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
+  const isUnsynced = useIsTripUnsynced(trip.id);
   const afterFuelLkr = useNetAfterFuel(trip.netLkr, getDrivenKm(trip));
 
   return (
@@ -32,7 +34,7 @@ export function FareBreakdown({ trip, isCompact = false }: FareBreakdownProps): 
       <Divider />
       <View>
         <ValueRow variant="total" label={t('earnings.net')} value={formatMoney(trip.netLkr)} />
-        {afterFuelLkr !== null && (
+        {afterFuelLkr !== null && !isUnsynced && (
           <ValueRow
             variant="note"
             label={t('earnings.afterFuel')}

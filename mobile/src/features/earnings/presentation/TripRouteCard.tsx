@@ -10,10 +10,15 @@ import { Card } from '@/shared/components/Card';
 import { MapCredit } from '@/shared/components/MapCredit';
 import { StopList } from '@/shared/components/StopList';
 
+import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
+
 const MAP_HEIGHT = 172;
 const MAP_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function buildMapScene({ routePolyline, pickup, dropoff }: Trip): {
+function buildMapScene(
+  { routePolyline, pickup, dropoff }: Trip,
+  isUnsynced: boolean,
+): {
   camera: MapCamera;
   route: MapRoute;
 } {
@@ -23,13 +28,14 @@ function buildMapScene({ routePolyline, pickup, dropoff }: Trip): {
   const path = isApproximate ? [pickup, dropoff] : recordedPath;
   return {
     camera: { mode: 'fit', locations: [pickup, ...path, dropoff] },
-    route: { path, isApproximate },
+    route: { path, isApproximate: isApproximate || isUnsynced },
   };
 }
 
 export function TripRouteCard({ trip }: { trip: Trip }): ReactNode {
   const { MapView } = useDevice();
-  const scene = useMemo(() => buildMapScene(trip), [trip]);
+  const isUnsynced = useIsTripUnsynced(trip.id);
+  const scene = useMemo(() => buildMapScene(trip, isUnsynced), [trip, isUnsynced]);
 
   return (
     <Card padding="none">

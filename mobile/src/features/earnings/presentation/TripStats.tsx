@@ -7,6 +7,8 @@ import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
 import { StatTile } from '@/shared/components/StatTile';
 
+import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
+
 interface TripStatsProps {
   trip: Trip;
   variant: 'muted' | 'outlined';
@@ -15,7 +17,8 @@ interface TripStatsProps {
 export function TripStats({ trip, variant }: TripStatsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
-  const distance = formatDistance(trip.distanceKm * 1000);
+  const isUnsynced = useIsTripUnsynced(trip.id);
+  const distance = isUnsynced ? t('earnings.notMeasured') : formatDistance(trip.distanceKm * 1000);
   const duration = formatDuration(trip.durationMin);
 
   return (

@@ -20,7 +20,7 @@ export function TripTimeline({ timestamps }: { timestamps: TripTimestamps }): Re
   const events = EVENT_NAMES.flatMap((name) => {
     const at = timestamps[name];
     return at === undefined ? [] : [{ name, at }];
-  });
+  }).sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
 
   return (
     <Card style={styles.card}>

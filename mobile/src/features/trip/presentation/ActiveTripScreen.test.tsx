@@ -76,6 +76,18 @@ test('the wait reads 3:00 after a restart 3 minutes later', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('3:00');
 });
 
+test('a start without a trusted fix says that it is finding the position', async () => {
+  const app = await renderTrip();
+  await act(() => parkAt(app, PICKUP_WAYPOINT));
+  await pressControl('button', 'Arrived');
+  app.device.location.getCurrentFix.mockReturnValue(new Promise(() => {}));
+  await advanceTime(31_000);
+
+  await pressControl('button', 'Start trip');
+
+  expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+});
+
 test('the camera turns to the heading of the road', async () => {
   const app = await renderTrip();
 

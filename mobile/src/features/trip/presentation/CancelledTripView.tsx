@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/core/http/generated/types.gen';
+import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -22,6 +23,9 @@ interface CancelledTripViewProps {
 export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps): ReactNode {
   const { t } = useTranslation();
   const { dismissEndedTrip } = useTrip();
+  const callOffice = useCallOffice();
+  // A passenger cannot cancel after the start, so this start was given unaware of the cancellation.
+  const isStartedUnaware = cancelledBy === 'passenger' && trip.timestamps.started !== undefined;
   // A tap meant for the trip's main action must not dismiss the notice unread.
   const isGuarded = useTapGuard(trip.id);
   const message = t(`events.cancelled.${cancelledBy}`, { name: trip.passengerFirstName });
@@ -39,6 +43,13 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
       }
     >
       <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
+      {isStartedUnaware && callOffice && (
+        <Banner
+          tone="info"
+          message={t('trip.cancelled.passengerOnBoard')}
+          action={{ label: t('common.callOffice'), onPress: callOffice }}
+        />
+      )}
       <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
       <Card>
         <StopList pickupLabel={trip.pickup.label} dropoffLabel={trip.dropoff.label} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ApiError } from '@/core/http/apiError';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { describeError } from '@/core/i18n/describeError';
-import { useLocationFix } from '@/features/tracking/application/trackingService';
+import { useTrustedFix } from '@/features/tracking/application/trackingService';
 import { Banner } from '@/shared/components/Banner';
 
 import { checkPickupDistance } from '../domain/tripRules';
@@ -20,6 +20,6 @@ export function CommandErrorBanner({ trip, error }: { trip: Trip; error: ApiErro
 
 /** Counts the distance down as the driver approaches, and disappears at the pickup. */
 function PickupDistanceBanner({ trip }: { trip: Trip }): ReactNode {
-  const error = checkPickupDistance(trip, useLocationFix() ?? undefined);
+  const error = checkPickupDistance(trip, useTrustedFix() ?? undefined);
   return error && <Banner tone="danger" message={describeError(error)} />;
 }

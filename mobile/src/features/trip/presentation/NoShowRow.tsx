@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { useServerTime } from '@/core/time/useServerTime';
-import { useTracking } from '@/features/tracking/application/trackingService';
 import { RadioRow } from '@/shared/components/RadioRow';
 
-import { getNoShowTime, isNearPickup } from '../domain/tripRules';
+import { getNoShowTime } from '../domain/tripRules';
+import { useIsAwayFromPickup } from './useIsAwayFromPickup';
 
 interface NoShowRowProps {
   trip: Trip;
@@ -21,7 +20,7 @@ export function NoShowRow({ trip, isSelected, onSelect }: NoShowRowProps): React
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
   const now = useServerTime();
-  const isAtPickup = useStore(useTracking().store, ({ fix }) => fix && isNearPickup(trip, fix));
+  const isAwayFromPickup = useIsAwayFromPickup(trip);
 
   function describeLock(): string | undefined {
     const noShowTime = getNoShowTime(trip);
@@ -29,7 +28,7 @@ export function NoShowRow({ trip, isSelected, onSelect }: NoShowRowProps): React
     if (now < noShowTime) {
       return t('trip.cancel.noShowCountdown', { time: formatCountdown(noShowTime - now) });
     }
-    return isAtPickup ? undefined : t('trip.cancel.noShowNeedsPickup');
+    return isAwayFromPickup ? t('trip.cancel.noShowNeedsPickup') : undefined;
   }
 
   const lockReason = describeLock();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { getDistanceM } from '@/core/geo/geometry';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { useTracking } from '@/features/tracking/application/trackingService';
@@ -10,12 +10,18 @@ import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { SlideButton } from '@/shared/components/SlideButton';
 
 import { useTrip } from '../application/tripService';
-import { isNearDropoff, isNearPickup } from '../domain/tripRules';
+import {
+  getDropoffDistanceM,
+  getPickupDistanceM,
+  isNearDropoff,
+  isNearPickup,
+} from '../domain/tripRules';
+import { useIsAwayFromPickup } from './useIsAwayFromPickup';
 
 /** The actions that ask for confirmation away from their stop. */
 const STOP_ACTIONS = {
-  arrive: { stop: 'pickup', isNearStop: isNearPickup },
-  complete: { stop: 'dropoff', isNearStop: isNearDropoff },
+  arrive: { stop: 'pickup', isNearStop: isNearPickup, getStopDistanceM: getPickupDistanceM },
+  complete: { stop: 'dropoff', isNearStop: isNearDropoff, getStopDistanceM: getDropoffDistanceM },
 } as const;
 
 interface Confirmation {
@@ -33,18 +39,20 @@ interface TripActionProps {
 export function TripAction({ trip, isGuarded }: TripActionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormatters();
-  const { sendCommand } = useTrip();
+  const { store, sendCommand } = useTrip();
+  const isStartPending = useStore(store, (state) => state.pendingCommand?.action === 'start');
+  const isAwayFromPickup = useIsAwayFromPickup(trip);
   const tracking = useTracking();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
   function requestAction(action: Confirmation['action']): void {
-    const { stop, isNearStop } = STOP_ACTIONS[action];
-    const { fix } = tracking.store.getState();
+    const { stop, isNearStop, getStopDistanceM } = STOP_ACTIONS[action];
+    const fix = tracking.getTrustedFix();
     if (!fix || isNearStop(trip, fix)) return sendCommand(action);
     setConfirmation({
       action,
       stopLabel: trip[stop].label,
-      distanceM: getDistanceM(fix, trip[stop]),
+      distanceM: getStopDistanceM(trip, fix),
     });
   }
 
@@ -57,6 +65,7 @@ export function TripAction({ trip, isGuarded }: TripActionProps): ReactNode {
     <>
       {trip.state === 'to_pickup' && (
         <Button
+          variant={isAwayFromPickup ? 'tonal' : 'primary'}
           label={t('trip.arrive')}
           haptic="impact"
           isGuarded={isGuarded}
@@ -69,6 +78,7 @@ export function TripAction({ trip, isGuarded }: TripActionProps): ReactNode {
           label={t('trip.start')}
           haptic="impact"
           isGuarded={isGuarded}
+          isLoading={isStartPending}
           onPress={() => sendCommand('start')}
         />
       )}

@@ -1,9 +1,14 @@
 openapi: 3.0.3
 info:
   title: AkuHire API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     The driver, passenger and operator APIs. IDs are UUIDs and times are RFC 3339 in UTC.
+
+    The app sends its version in the `X-App-Version` header; a request without it counts as 1.0.0.
+
+    An enum with `x-fallback` can gain values. A client reads an unknown one as the fallback, or as
+    absent if that is null. A new value in any other enum needs a higher `minimumAppVersion` first.
 
     Socket.IO is served at `/socket.io/` and takes `auth: {token}`. A rejected connection carries an
     `Error` as the `data` of `connect_error`.
@@ -63,6 +68,7 @@ paths:
     post:
       operationId: verifyCode
       summary: Exchanges a code for a session token and revokes the previous token.
+      description: The driver is set offline, unless a trip is active.
       security: []
       requestBody:
         required: true
@@ -153,7 +159,7 @@ paths:
   /online:
     post:
       operationId: goOnline
-      summary: Sets the driver online.
+      summary: Sets the driver online. An app below minimumAppVersion gets 403 app_update_required.
       security: [{ driverToken: [] }]
       requestBody:
         required: true
@@ -477,6 +483,38 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Driver' }
         default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateDriver
+      summary: Changes the given details. A new phone ends the session. Rejected during a trip.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DriverPatch' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Driver' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/drivers/{id}/changes:
+    get:
+      operationId: listDriverChanges
+      summary: Lists the details that the operator's changes replaced, newest first.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DriverChangeList' }
+        default: { $ref: '#/components/responses/Failure' }
   /operator/drivers/{id}/approve:
     post:
       operationId: approveDriver
@@ -757,6 +795,7 @@ components:
         - driver_blocked # 403
         - driver_not_approved # 403
         - passenger_not_verified # 403
+        - app_update_required # 403
         - not_found # 404
         - already_registered # 409
         - driver_offline # 409
@@ -775,6 +814,7 @@ components:
         - landline_phone # 422
         - code_incorrect # 422
         - code_expired # 422
+        - code_already_used # 422
         - code_attempts_exhausted # 422
         - invalid_name # 422
         - invalid_plate # 422
@@ -800,6 +840,12 @@ components:
         retryAfterSeconds: { type: integer, description: Set with rate_limited. }
         remainingAttemptCount: { type: integer, description: Set with code_incorrect. }
         distanceM: { type: integer, description: Set with too_far_from_pickup. }
+        sessionEndReason: { $ref: '#/components/schemas/SessionEndReason' }
+    SessionEndReason:
+      type: string
+      description: Set with unauthorized for a revoked token, except after a sign-out.
+      enum: [signed_in_elsewhere, phone_changed, account_deleted]
+      x-fallback: null
     Health:
       type: object
       required: [status]
@@ -868,10 +914,14 @@ components:
       properties:
         token: { type: string }
         isNewDriver: { type: boolean }
+        wasSetOffline:
+          type: boolean
+          description: Set if this sign-in set an online driver offline, which withdraws open bids.
 
     RegistrationForm:
       type: object
-      required: [name, vehicleType, plate, photo]
+      description: A first submission needs a photo. A later one without it keeps the stored photo.
+      required: [name, vehicleType, plate]
       properties:
         name: { type: string, description: 2 to 80 characters in any script. }
         vehicleType: { $ref: '#/components/schemas/VehicleType' }
@@ -935,6 +985,26 @@ components:
           description: Set by GET /operator/drivers and GET /operator/drivers/{id} only.
           items: { $ref: '#/components/schemas/ReviewFlag' }
         version: { type: integer, description: The record with the highest version is current. }
+    DriverPatch:
+      type: object
+      additionalProperties: false
+      properties:
+        plate: { type: string, maxLength: 32 }
+        vehicleType: { $ref: '#/components/schemas/VehicleType' }
+        phone: { $ref: '#/components/schemas/PhoneInput' }
+    DriverChange:
+      type: object
+      required: [changedAt, previousPhone, previousPlate, previousVehicleType]
+      properties:
+        changedAt: { type: string, format: date-time }
+        previousPhone: { type: string }
+        previousPlate: { type: string }
+        previousVehicleType: { $ref: '#/components/schemas/VehicleType' }
+    DriverChangeList:
+      type: object
+      required: [changes]
+      properties:
+        changes: { type: array, items: { $ref: '#/components/schemas/DriverChange' } }
     Snapshot:
       type: object
       required:
@@ -1430,6 +1500,8 @@ components:
         bikeRatePerKmLkr: { type: integer }
         durationFactor: { type: number, format: double, description: Scales routing durations. }
         officePhone: { type: string, description: Absent until the operator sets it. }
+        minimumAppVersion: { type: string, description: An older app cannot go online. }
+        appUpdateUrl: { type: string, description: The link on the app's update screen. }
     SettingsPatch:
       type: object
       additionalProperties: false
@@ -1440,6 +1512,12 @@ components:
         bikeRatePerKmLkr: { type: integer, minimum: 0, maximum: 10000 }
         durationFactor: { type: number, format: double, minimum: 0.5, maximum: 5 }
         officePhone: { type: string, maxLength: 32, description: A mobile number or a landline. }
+        minimumAppVersion:
+          type: string
+          description: Empty removes the minimum.
+          pattern: '^(\d{1,4}\.\d{1,4}\.\d{1,4})?$'
+          example: 1.1.0
+        appUpdateUrl: { type: string, maxLength: 500, description: An https URL. Empty removes it. }
     DriverPage:
       type: object
       required: [drivers]

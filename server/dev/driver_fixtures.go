@@ -39,6 +39,7 @@ func (f *fixtures) createDriver(ctx context.Context, number string, options deva
 		Name:        cmp.Or(options.Name, "Mohamed Rifkan"),
 		Plate:       cmp.Or(options.Plate, "CP AAB-4821"),
 		VehicleType: cmp.Or(options.VehicleType, api.VehicleTypeTuk),
+		Photo:       &api.PhotoFile{},
 	}
 	photo, err := drawVehiclePhoto(form.VehicleType)
 	if err != nil {

@@ -87,7 +87,7 @@ func (f *fixture) newPhoto(width int) api.PhotoFile {
 }
 
 func (f *fixture) newForm() api.RegistrationForm {
-	return api.RegistrationForm{Name: "Mohamed Rifkan", VehicleType: api.VehicleTypeTuk, Plate: "CP QXZ-4821", Photo: f.newPhoto(8)}
+	return api.RegistrationForm{Name: "Mohamed Rifkan", VehicleType: api.VehicleTypeTuk, Plate: "CP QXZ-4821", Photo: new(f.newPhoto(8))}
 }
 
 func (f *fixture) signIn(number string) uuid.UUID {

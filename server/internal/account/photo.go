@@ -13,9 +13,9 @@ import (
 	"akuhire/server/internal/apperror"
 )
 
-// convertedPhoto is a valid photo that has not been written yet.
+// convertedPhoto is a valid photo that has not been written yet. Its id is nil if none was uploaded.
 type convertedPhoto struct {
-	id      uuid.UUID
+	id      *uuid.UUID
 	content []byte
 }
 
@@ -60,10 +60,10 @@ func (s *Service) tryDeleteOrphanedPhotos(ctx context.Context) {
 	}
 }
 
-func (s *Service) convertUpload(ctx context.Context, upload api.PhotoFile) (*convertedPhoto, error) {
-	content, err := s.Photos.ConvertUpload(ctx, upload)
-	if err != nil {
-		return nil, err
+func (s *Service) convertUpload(ctx context.Context, upload *api.PhotoFile) (convertedPhoto, error) {
+	if upload == nil {
+		return convertedPhoto{}, nil
 	}
-	return &convertedPhoto{id: uuid.New(), content: content}, nil
+	content, err := s.Photos.ConvertUpload(ctx, *upload)
+	return convertedPhoto{id: new(uuid.New()), content: content}, err
 }

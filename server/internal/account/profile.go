@@ -25,19 +25,16 @@ func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, form ap
 		}
 		params.Name = &name
 	}
-	var photo *convertedPhoto
-	if form.Photo != nil {
-		var err error
-		if photo, err = s.convertUpload(ctx, *form.Photo); err != nil {
-			return api.Driver{}, err
-		}
-		params.PhotoID = &photo.id
+	photo, err := s.convertUpload(ctx, form.Photo)
+	if err != nil {
+		return api.Driver{}, err
 	}
+	params.PhotoID = photo.id
 	return s.changeDriver(ctx, driverID, photo, func(queries *db.Queries) error {
 		if _, err := queries.LockDriver(ctx, driverID); err != nil {
 			return convertDriverError(err)
 		}
-		if photo != nil {
+		if photo.id != nil {
 			if err := queries.InsertOrphanedPhoto(ctx, driverID); err != nil {
 				return err
 			}
@@ -48,26 +45,24 @@ func (s *Service) UpdateProfile(ctx context.Context, driverID uuid.UUID, form ap
 
 // GetVehicleType returns the vehicle type for which the driver's routes are computed.
 func (s *Service) GetVehicleType(ctx context.Context, driverID uuid.UUID) (api.VehicleType, error) {
-	if vehicleType, ok := s.vehicleTypes.Load(driverID); ok {
-		return vehicleType.(api.VehicleType), nil
-	}
-	driver, err := s.queries.GetDriver(ctx, driverID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return "", apperror.New(api.ErrorCodeDriverNotApproved, "account has no driver registration")
-	}
-	if err != nil {
-		return "", err
-	}
-	if driver.Status == api.DriverStatusApproved {
-		s.vehicleTypes.Store(driverID, driver.VehicleType)
-	}
-	return driver.VehicleType, nil
+	return s.vehicleTypes.GetOrLoad(driverID, func() (api.VehicleType, error) {
+		driver, err := s.queries.GetDriver(ctx, driverID)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return "", apperror.New(api.ErrorCodeDriverNotApproved, "account has no driver registration")
+		}
+		return driver.VehicleType, err
+	})
+}
+
+// evictVehicleType must follow every write of it, also a failed one, whose commit may have succeeded.
+func (s *Service) evictVehicleType(driverID uuid.UUID) {
+	s.vehicleTypes.EvictEntries(func(cachedID uuid.UUID, _ api.VehicleType) bool { return cachedID == driverID })
 }
 
 // changeDriver runs change in a transaction and publishes its result. A photo, if there is one, is
 // written as the last step before the commit, so that a failed change leaves no file.
 func (s *Service) changeDriver(
-	ctx context.Context, driverID uuid.UUID, photo *convertedPhoto, change func(*db.Queries) error,
+	ctx context.Context, driverID uuid.UUID, photo convertedPhoto, change func(*db.Queries) error,
 ) (api.Driver, error) {
 	var driver api.Driver
 	err := s.Dispatch.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) (err error) {
@@ -75,11 +70,12 @@ func (s *Service) changeDriver(
 			return err
 		}
 		driver, err = record.LoadDriver(ctx, queries, driverID)
-		if err != nil || photo == nil {
+		if err != nil || photo.id == nil {
 			return err
 		}
-		return s.Photos.WritePhoto(photo.id, photo.content)
+		return s.Photos.WritePhoto(*photo.id, photo.content)
 	})
+	s.evictVehicleType(driverID)
 	if err != nil {
 		return api.Driver{}, err
 	}

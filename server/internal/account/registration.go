@@ -29,16 +29,28 @@ func (s *Service) RegisterDriver(ctx context.Context, accountID uuid.UUID, form 
 		if err != nil {
 			return err
 		}
-		if err := queries.InsertOrphanedPhoto(ctx, accountID); err != nil {
+		if err := prepareRegistrationPhoto(ctx, queries, accountID, photo); err != nil {
 			return err
 		}
 		if err := queries.InsertDriverLocation(ctx, accountID); err != nil {
 			return err
 		}
 		params.ID, params.Phone, params.PhoneHash = accountID, account.Phone, s.Auth.HashPhone(account.Phone)
-		params.PhotoID, params.Now = &photo.id, s.Clock.Now()
+		params.PhotoID, params.Now = photo.id, s.Clock.Now()
 		return queries.UpsertRegistration(ctx, params)
 	})
+}
+
+// prepareRegistrationPhoto orphans the stored photo if there is a new one. A first registration needs one.
+func prepareRegistrationPhoto(ctx context.Context, queries *db.Queries, accountID uuid.UUID, photo convertedPhoto) error {
+	if photo.id != nil {
+		return queries.InsertOrphanedPhoto(ctx, accountID)
+	}
+	isRegistered, err := queries.HasRegistration(ctx, accountID)
+	if err != nil || isRegistered {
+		return err
+	}
+	return apperror.NewForField(api.ErrorCodeInvalidPhoto, "photo", "a first registration needs a photo")
 }
 
 func parseRegistration(form api.RegistrationForm) (db.UpsertRegistrationParams, error) {

@@ -50,8 +50,8 @@ func TestRegisterRejectsInvalidFieldAndStoresNothing(t *testing.T) {
 		api.ErrorCodeInvalidName:   func(form *api.RegistrationForm) { form.Name = " " },
 		api.ErrorCodeInvalidValue:  func(form *api.RegistrationForm) { form.VehicleType = "van" },
 		api.ErrorCodeInvalidPlate:  func(form *api.RegistrationForm) { form.Plate = "1234" },
-		api.ErrorCodeInvalidPhoto:  func(form *api.RegistrationForm) { form.Photo = newUpload([]byte("text")) },
-		api.ErrorCodePhotoTooLarge: func(form *api.RegistrationForm) { form.Photo = newUpload(make([]byte, photo.MaxBytes+1)) },
+		api.ErrorCodeInvalidPhoto:  func(form *api.RegistrationForm) { form.Photo = new(newUpload([]byte("text"))) },
+		api.ErrorCodePhotoTooLarge: func(form *api.RegistrationForm) { form.Photo = new(newUpload(make([]byte, photo.MaxBytes+1))) },
 	}
 
 	for expected, change := range changes {
@@ -140,4 +140,26 @@ func TestResubmissionChangesTheVehicleTypeOfRoutes(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, api.VehicleTypeBike, actual)
+}
+
+func TestFirstRegistrationNeedsAPhoto(t *testing.T) {
+	f := newFixture(t)
+	form := f.newForm()
+	form.Photo = nil
+
+	_, err := f.RegisterDriver(t.Context(), f.signIn(number), form)
+
+	assert.Equal(t, api.ErrorCodeInvalidPhoto, apperror.GetCode(err))
+}
+
+func TestResubmissionWithoutAPhotoKeepsTheStoredOne(t *testing.T) {
+	f := newFixture(t)
+	previous, form := f.registerDriver(number), f.newForm()
+	form.Plate, form.Photo = "QA-1234", nil
+
+	actual, err := f.RegisterDriver(t.Context(), previous.ID, form)
+
+	require.NoError(t, err)
+	assert.Equal(t, "QA-1234", actual.Plate)
+	assert.Equal(t, 8, f.getPhotoWidth(previous.ID))
 }

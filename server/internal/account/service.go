@@ -2,11 +2,12 @@
 package account
 
 import (
-	"sync"
-
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"akuhire/server/api"
 	"akuhire/server/internal/auth"
+	"akuhire/server/internal/cache"
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/dispatch"
@@ -28,8 +29,8 @@ type Dependencies struct {
 type Service struct {
 	Dependencies
 	queries *db.Queries
-	// vehicleTypes caches api.VehicleType by driver ID. An approved registration never changes.
-	vehicleTypes sync.Map
+	// vehicleTypes saves a query on every route.
+	vehicleTypes *cache.Map[uuid.UUID, api.VehicleType]
 }
 
 // NewService returns a Service.
@@ -37,5 +38,6 @@ func NewService(dependencies Dependencies) *Service {
 	return &Service{
 		Dependencies: dependencies,
 		queries:      db.New(dependencies.Pool),
+		vehicleTypes: cache.NewMap[uuid.UUID, api.VehicleType](),
 	}
 }

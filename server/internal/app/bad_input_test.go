@@ -188,6 +188,8 @@ func TestBadOperatorInputChangesNothing(t *testing.T) {
 		{"rate beyond float64", "PATCH /operator/settings", newRawJSON(`{"commissionRate": 1e999}`), 422, "invalid_value", "commissionRate"},
 		{"misspelt setting", "PATCH /operator/settings", object{"comissionRate": 0.12}, 422, "invalid_value", ""},
 		{"NUL in a reason", "POST " + driverPath + "/reject", object{"reason": "\x00"}, 422, "invalid_value", "reason"},
+		{"unknown vehicle type", "PATCH " + driverPath, object{"plate": "QA-1234", "vehicleType": "car"}, 422, "invalid_value", "vehicleType"},
+		{"misspelt detail", "PATCH " + driverPath, object{"plates": "QA-1234"}, 422, "invalid_value", ""},
 		{"negative payment", "POST " + driverPath + "/payments", object{"id": uuid.New(), "amountLkr": -1}, 422, "invalid_value", "amountLkr"},
 		{"payment over the limit", "POST " + driverPath + "/payments", object{"id": uuid.New(), "amountLkr": 1_000_001}, 422, "invalid_value", "amountLkr"},
 		{"time past year 9999 in UTC", "POST /operator/road-closures", closure, 422, "invalid_value", "expiresAt"},
@@ -205,6 +207,10 @@ func TestUnknownIDInAnyPathIsNotFound(t *testing.T) {
 	for pattern, operation := range getOperations() {
 		if strings.Contains(pattern, "{id}") {
 			method, target := expandPattern(pattern)
+			body := body
+			if method == http.MethodPatch {
+				body = object{} // A patch rejects unknown properties.
+			}
 
 			actual := server.sendRequest(t, tokens[listSchemes(operation)[0]], method, target, body)
 

@@ -1,6 +1,7 @@
 package app_test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"testing"
@@ -11,6 +12,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/app"
 	"akuhire/server/internal/postgres/postgrestest"
+	"akuhire/server/internal/routing"
 )
 
 // setDatabaseAvailable ends the connections to the test's database and allows or rejects new ones.
@@ -85,15 +87,22 @@ func TestPingDuringADatabaseOutageIsAcknowledgedWith503(t *testing.T) {
 	require.Equal(t, http.StatusServiceUnavailable, driverSocket.emitEvent(t, "ping", batch).Status)
 }
 
-func usePanickingSender(dependencies *app.Dependencies) {
-	dependencies.Sender = fakeSenderFunc(func() { panic("internal detail") })
+type panickingRouter struct{ routing.Router }
+
+func (panickingRouter) ComputeRoute(context.Context, routing.Query, []api.RoadClosure) (api.Route, error) {
+	panic("internal detail")
+}
+
+func requestPanickingRoute(t *testing.T) (*testServer, response) {
+	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.Router = panickingRouter{} })
+	token := server.registerDriver(t, driverPhone).token
+	return server, server.sendRequest(t, token, "GET", "/route?from=7.36,80.61&to=7.35,80.62", nil)
 }
 
 func TestPanicIsHiddenFromTheClient(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, usePanickingSender)
 
-	actual := server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+	_, actual := requestPanickingRoute(t)
 
 	apiErr := requireErrorCode(t, actual, http.StatusInternalServerError, api.ErrorCodeInternalError)
 	require.Equal(t, "internal server error", apiErr.Message)
@@ -101,9 +110,19 @@ func TestPanicIsHiddenFromTheClient(t *testing.T) {
 
 func TestPanicIsLogged(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, usePanickingSender)
 
-	server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+	server, _ := requestPanickingRoute(t)
 
 	require.Contains(t, server.log.String(), "internal detail")
+}
+
+func TestPanicInTheSenderFailsOnlyItsRequest(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, func(dependencies *app.Dependencies) {
+		dependencies.Sender = fakeSenderFunc(func() { panic("internal detail") })
+	})
+
+	actual := server.sendRequest(t, "", "POST", "/auth/code", object{"phone": driverPhone})
+
+	requireErrorCode(t, actual, http.StatusServiceUnavailable, api.ErrorCodeSmsUnavailable)
 }

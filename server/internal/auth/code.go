@@ -15,6 +15,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
+	"akuhire/server/internal/digits"
 	"akuhire/server/internal/phone"
 )
 
@@ -31,7 +32,7 @@ func (s *Service) VerifyCode(ctx context.Context, body api.VerifyCodeBody) (api.
 	if err != nil {
 		return api.Session{}, err
 	}
-	if err := s.consumeCode(ctx, number, nonDigitPattern.ReplaceAllString(body.Code, "")); err != nil {
+	if err := s.consumeCode(ctx, number, nonDigitPattern.ReplaceAllString(digits.Normalize(body.Code), "")); err != nil {
 		return api.Session{}, err
 	}
 	return s.CreateSession(ctx, number)
@@ -43,9 +44,10 @@ func (s *Service) DeleteExpiredCodes(ctx context.Context) error {
 	return errors.Join(s.queries.DeleteExpiredCodes(ctx, now), s.queries.DeleteOldCodeSends(ctx, now.Add(-day)))
 }
 
-// consumeCode deletes the stored code if code matches it. The row lock serialises concurrent guesses.
+// consumeCode replaces the stored hash with that of the used code if code matches it, so that a retry
+// after a lost response is told what happened. The row lock serialises concurrent guesses.
 func (s *Service) consumeCode(ctx context.Context, number, code string) error {
-	phoneHash := s.HashPhone(number)
+	phoneHash, usedCodeHash := s.HashPhone(number), s.computeHash("used code", number+":"+code)
 	// A mismatch is returned after the transaction, because its failed attempt has to commit.
 	var mismatchErr error
 	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
@@ -58,11 +60,13 @@ func (s *Service) consumeCode(ctx context.Context, number, code string) error {
 			return fmt.Errorf("read code: %w", err)
 		case stored.FailedAttemptCount >= maxAttemptCount:
 			return newAttemptError(0)
+		case hmac.Equal(stored.CodeHash, usedCodeHash):
+			return apperror.NewForField(api.ErrorCodeCodeAlreadyUsed, "code", "code has already signed in; request a new one")
 		case !hmac.Equal(stored.CodeHash, s.hashCode(number, code)):
 			mismatchErr = newAttemptError(maxAttemptCount - stored.FailedAttemptCount - 1)
 			return queries.RecordFailedCodeAttempt(ctx, phoneHash)
 		default:
-			return queries.DeleteCode(ctx, phoneHash)
+			return queries.SetCodeHash(ctx, db.SetCodeHashParams{PhoneHash: phoneHash, CodeHash: usedCodeHash})
 		}
 	})
 	if err != nil {

@@ -15,6 +15,7 @@ import (
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/phone"
 	"akuhire/server/internal/sms"
+	"akuhire/server/internal/transport"
 )
 
 // confirmationTimeout is shorter than the app's request timeout, so a slow gateway fails no call.
@@ -91,13 +92,19 @@ func (s *Service) replaceCode(ctx context.Context, number, code string) (db.Sign
 func (s *Service) startSend(ctx context.Context, number, message string) <-chan error {
 	result := make(chan error, 1)
 	go func() {
-		err := s.Sender.Send(context.WithoutCancel(ctx), number, message)
+		err := s.sendWithRecovery(context.WithoutCancel(ctx), number, message)
 		if err != nil {
 			slog.ErrorContext(ctx, "send code", "error", err)
 		}
 		result <- err
 	}()
 	return result
+}
+
+// sendWithRecovery is needed because no middleware covers the goroutine of startSend.
+func (s *Service) sendWithRecovery(ctx context.Context, number, message string) (err error) {
+	defer transport.RecoverPanic(&err)
+	return s.Sender.Send(ctx, number, message)
 }
 
 // waitForRejection returns an error only if the message was certainly not sent.

@@ -3,6 +3,7 @@ package auth_test
 import (
 	"context"
 	"errors"
+	"strings"
 	"testing"
 	"time"
 
@@ -126,6 +127,13 @@ func TestVerifyCodeIgnoresPastedSpaces(t *testing.T) {
 	assert.NoError(t, f.submitCode(" "+code[:3]+"\u00a0"+code[3:]+"\n"))
 }
 
+func TestVerifyCodeAcceptsTamilDigits(t *testing.T) {
+	f := newFixture(t)
+	code := strings.Map(func(digit rune) rune { return digit - '0' + '௦' }, f.receiveCode(number))
+
+	assert.NoError(t, f.submitCode(code))
+}
+
 func TestIncorrectCodeReportsRemainingAttempts(t *testing.T) {
 	f := newFixture(t)
 	f.receiveCode(number)
@@ -177,7 +185,7 @@ func TestCodeSignsInOnlyOnce(t *testing.T) {
 
 	actual := countConcurrentResults(4, func() error { return f.submitCode(code) })
 
-	assert.Equal(t, map[api.ErrorCode]int{"ok": 1, api.ErrorCodeCodeExpired: 3}, actual)
+	assert.Equal(t, map[api.ErrorCode]int{"ok": 1, api.ErrorCodeCodeAlreadyUsed: 3}, actual)
 }
 
 func TestDeleteExpiredCodesLeavesNoRowAfterADay(t *testing.T) {

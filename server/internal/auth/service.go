@@ -9,10 +9,13 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"akuhire/server/internal/cache"
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/sms"
 )
+
+type tokenHash = [sha256.Size]byte
 
 // Disconnector closes the sockets of a driver whose session has ended.
 type Disconnector interface {
@@ -33,8 +36,9 @@ type Dependencies struct {
 // Service is safe for concurrent use. It caches sessions, so one process may use a database.
 type Service struct {
 	Dependencies
-	queries  *db.Queries
-	sessions *sessionCache
+	queries *db.Queries
+	// sessions maps each current token to its account, which saves a query on every request.
+	sessions *cache.Map[tokenHash, uuid.UUID]
 	// reservationMutex makes checking the limits and recording a send atomic. Unlike a database
 	// lock, it occupies no pooled connection while a flood of requests waits.
 	reservationMutex sync.Mutex
@@ -45,7 +49,7 @@ func NewService(dependencies Dependencies) *Service {
 	return &Service{
 		Dependencies: dependencies,
 		queries:      db.New(dependencies.Pool),
-		sessions:     newSessionCache(),
+		sessions:     cache.NewMap[tokenHash, uuid.UUID](),
 	}
 }
 

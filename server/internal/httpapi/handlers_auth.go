@@ -12,7 +12,7 @@ func (s *server) SendCode(ctx context.Context, request api.SendCodeRequestObject
 }
 
 func (s *server) VerifyCode(ctx context.Context, request api.VerifyCodeRequestObject) (api.VerifyCodeResponseObject, error) {
-	session, err := s.Auth.VerifyCode(ctx, *request.Body)
+	session, err := s.Account.SignIn(ctx, *request.Body)
 	return api.VerifyCode200JSONResponse(session), err
 }
 

@@ -7,6 +7,9 @@ import (
 )
 
 func (s *server) GoOnline(ctx context.Context, request api.GoOnlineRequestObject) (api.GoOnlineResponseObject, error) {
+	if err := s.Settings.CheckAppVersion(getRequestState(ctx).appVersion); err != nil {
+		return nil, err
+	}
 	driver, err := s.Dispatch.GoOnline(ctx, getDriverID(ctx), *request.Body)
 	return api.GoOnline200JSONResponse(driver), err
 }

@@ -16,6 +16,16 @@ func (s *server) GetDriver(ctx context.Context, request api.GetDriverRequestObje
 	return api.GetDriver200JSONResponse(driver), err
 }
 
+func (s *server) UpdateDriver(ctx context.Context, request api.UpdateDriverRequestObject) (api.UpdateDriverResponseObject, error) {
+	driver, err := s.Account.UpdateDriver(ctx, request.ID, *request.Body)
+	return api.UpdateDriver200JSONResponse(driver), err
+}
+
+func (s *server) ListDriverChanges(ctx context.Context, request api.ListDriverChangesRequestObject) (api.ListDriverChangesResponseObject, error) {
+	changes, err := s.Account.ListDriverChanges(ctx, request.ID)
+	return api.ListDriverChanges200JSONResponse(changes), err
+}
+
 func (s *server) ApproveDriver(ctx context.Context, request api.ApproveDriverRequestObject) (api.ApproveDriverResponseObject, error) {
 	driver, err := s.Dispatch.ApproveDriver(ctx, request.ID)
 	return api.ApproveDriver200JSONResponse(driver), err

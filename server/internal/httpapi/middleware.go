@@ -19,6 +19,7 @@ import (
 // requestState is shared by the middleware and the handler of one request.
 type requestState struct {
 	clientAddress string
+	appVersion    string
 	// driverID is uuid.Nil unless the request carries a driver's token.
 	driverID uuid.UUID
 	// uploadBytes is the size of a multipart body.
@@ -50,7 +51,7 @@ func (s *server) observeRequest(next fallibleHandler) http.HandlerFunc {
 		w.Header().Set("X-Request-Id", requestID)
 		w.Header().Set("Cache-Control", "no-store")
 		w.Header().Set("X-Content-Type-Options", "nosniff")
-		state := &requestState{clientAddress: getClientAddress(r, s.TrustedProxies)}
+		state := &requestState{clientAddress: getClientAddress(r, s.TrustedProxies), appVersion: r.Header.Get("X-App-Version")}
 		r = r.WithContext(context.WithValue(r.Context(), requestStateKey{}, state))
 
 		result := httpsnoop.CaptureMetricsFn(w, func(w http.ResponseWriter) {

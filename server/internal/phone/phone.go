@@ -4,17 +4,16 @@ package phone
 import (
 	"regexp"
 
-	"golang.org/x/text/unicode/norm"
-
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/digits"
 )
 
 const countryCode = "+94"
 
 var (
 	// Cf covers the direction marks that surround a number pasted from a contact.
-	separatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Pd}\p{Cf}().]`)
+	separatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Pd}\p{Cf}().,/]`)
 	numberPattern    = regexp.MustCompile(`^(?:\+94|0094|94)?0?([1-9]\d{8})$`)
 )
 
@@ -33,7 +32,7 @@ func ParseMobile(field, input string) (string, error) {
 
 // ParseMobileOrLandline returns input as +94XXXXXXXXX. Its error names field.
 func ParseMobileOrLandline(field, input string) (string, error) {
-	compact := separatorPattern.ReplaceAllString(norm.NFKC.String(input), "")
+	compact := separatorPattern.ReplaceAllString(digits.Normalize(input), "")
 	match := numberPattern.FindStringSubmatch(compact)
 	if match == nil {
 		return "", apperror.NewForField(api.ErrorCodeInvalidPhone, field,

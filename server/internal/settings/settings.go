@@ -71,10 +71,17 @@ func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (
 
 func parsePatch(patch api.SettingsPatch) (db.UpdateSettingsParams, error) {
 	params := db.UpdateSettingsParams{
-		BaseFareLkr:      patch.BaseFareLkr,
-		TukRatePerKmLkr:  patch.TukRatePerKmLkr,
-		BikeRatePerKmLkr: patch.BikeRatePerKmLkr,
-		DurationFactor:   patch.DurationFactor,
+		BaseFareLkr:       patch.BaseFareLkr,
+		TukRatePerKmLkr:   patch.TukRatePerKmLkr,
+		BikeRatePerKmLkr:  patch.BikeRatePerKmLkr,
+		DurationFactor:    patch.DurationFactor,
+		MinimumAppVersion: patch.MinimumAppVersion,
+		AppUpdateUrl:      patch.AppUpdateURL,
+	}
+	if patch.AppUpdateURL != nil {
+		if err := validateUpdateURL(*patch.AppUpdateURL); err != nil {
+			return params, err
+		}
 	}
 	if rate := patch.CommissionRate; rate != nil {
 		if !pricing.IsValidRate(*rate) {
@@ -102,11 +109,13 @@ func parseOfficePhone(input string) (string, error) {
 
 func convertSettings(row db.Setting) *api.Settings {
 	return &api.Settings{
-		CommissionRate:   pricing.ConvertToRate(row.CommissionBasisPoints),
-		BaseFareLkr:      row.BaseFareLkr,
-		TukRatePerKmLkr:  row.TukRatePerKmLkr,
-		BikeRatePerKmLkr: row.BikeRatePerKmLkr,
-		DurationFactor:   row.DurationFactor,
-		OfficePhone:      row.OfficePhone,
+		CommissionRate:    pricing.ConvertToRate(row.CommissionBasisPoints),
+		BaseFareLkr:       row.BaseFareLkr,
+		TukRatePerKmLkr:   row.TukRatePerKmLkr,
+		BikeRatePerKmLkr:  row.BikeRatePerKmLkr,
+		DurationFactor:    row.DurationFactor,
+		MinimumAppVersion: row.MinimumAppVersion,
+		AppUpdateURL:      row.AppUpdateUrl,
+		OfficePhone:       row.OfficePhone,
 	}
 }

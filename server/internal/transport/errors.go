@@ -33,7 +33,8 @@ func getStatus(code api.ErrorCode) int {
 		return http.StatusBadRequest
 	case api.ErrorCodeUnauthorized:
 		return http.StatusUnauthorized
-	case api.ErrorCodeDriverBlocked, api.ErrorCodeDriverNotApproved, api.ErrorCodePassengerNotVerified:
+	case api.ErrorCodeDriverBlocked, api.ErrorCodeDriverNotApproved, api.ErrorCodePassengerNotVerified,
+		api.ErrorCodeAppUpdateRequired:
 		return http.StatusForbidden
 	case api.ErrorCodeNotFound:
 		return http.StatusNotFound
@@ -45,7 +46,7 @@ func getStatus(code api.ErrorCode) int {
 	case api.ErrorCodePayloadTooLarge, api.ErrorCodePhotoTooLarge:
 		return http.StatusRequestEntityTooLarge
 	case api.ErrorCodeInvalidValue, api.ErrorCodeInvalidPhone, api.ErrorCodeLandlinePhone,
-		api.ErrorCodeCodeIncorrect, api.ErrorCodeCodeExpired, api.ErrorCodeCodeAttemptsExhausted,
+		api.ErrorCodeCodeIncorrect, api.ErrorCodeCodeExpired, api.ErrorCodeCodeAlreadyUsed, api.ErrorCodeCodeAttemptsExhausted,
 		api.ErrorCodeInvalidName, api.ErrorCodeInvalidPlate, api.ErrorCodeInvalidPhoto,
 		api.ErrorCodeInvalidFare, api.ErrorCodeLocationRequired, api.ErrorCodeTooFarFromPickup,
 		api.ErrorCodeNoShowTooEarly, api.ErrorCodeNoRoadNearby, api.ErrorCodeNoRoute:

@@ -1,15 +1,16 @@
 import type { ParseKeys } from 'i18next';
 
 import { createTextSchema } from '@/core/validation/createTextSchema';
+import { normalizeDigits } from '@/core/validation/normalizeDigits';
 
 export const COUNTRY_CODE = '+94';
 
 /** Cf covers the direction marks that surround a number pasted from a contact. */
-const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}().]/gu;
+const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}().,/]/gu;
 const NUMBER_PATTERN = /^(?:\+94|0094|94)?0?([1-9]\d{8})$/;
 
 function parsePhone(text: string): string | null {
-  const match = NUMBER_PATTERN.exec(text.normalize('NFKC').replace(SEPARATOR_PATTERN, ''));
+  const match = NUMBER_PATTERN.exec(normalizeDigits(text).replace(SEPARATOR_PATTERN, ''));
   return match && COUNTRY_CODE + match[1];
 }
 

@@ -14,7 +14,7 @@ ON CONFLICT (id) DO UPDATE SET
     vehicle_type = excluded.vehicle_type,
     plate = excluded.plate,
     plate_key = excluded.plate_key,
-    photo_id = excluded.photo_id,
+    photo_id = coalesce(excluded.photo_id, drivers.photo_id),
     submitted_at = excluded.submitted_at,
     status = 'pending',
     rejection_reason = NULL,

@@ -40,8 +40,8 @@ SELECT * FROM sign_in_codes WHERE phone_hash = @phone_hash AND expires_at > @now
 -- name: RecordFailedCodeAttempt :exec
 UPDATE sign_in_codes SET failed_attempt_count = failed_attempt_count + 1 WHERE phone_hash = $1;
 
--- name: DeleteCode :exec
-DELETE FROM sign_in_codes WHERE phone_hash = $1;
+-- name: SetCodeHash :exec
+UPDATE sign_in_codes SET code_hash = $2 WHERE phone_hash = $1;
 
 -- name: DeleteExpiredCodes :exec
 DELETE FROM sign_in_codes WHERE expires_at <= @now;
@@ -58,6 +58,12 @@ ON CONFLICT (account_id) DO UPDATE SET token_hash = excluded.token_hash, created
 
 -- name: HasSession :one
 SELECT EXISTS (SELECT FROM sessions WHERE account_id = $1 AND token_hash = $2);
+
+-- name: GetRevokedSessionState :one
+SELECT
+    EXISTS (SELECT FROM driver_changes WHERE @token_hash::bytea = ANY(revoked_token_hashes)) AS was_phone_changed,
+    EXISTS (SELECT FROM accounts WHERE accounts.id = @account_id) AS has_account,
+    EXISTS (SELECT FROM sessions WHERE sessions.account_id = @account_id) AS has_other_session;
 
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE account_id = $1;

@@ -28,7 +28,8 @@ test('storage failure', async ({ app, capture, driver, page, t }) => {
 });
 
 test('unexpected error', async ({ app, capture, driver, page, t }) => {
-  await app.open(driver, { isMapFailing: true });
+  await app.open(driver, { isBrandFailing: true, alarmVolume: 'denied' });
+  await page.getByText(t('home.phoneWarning.title')).click();
 
   await expect(page.getByText(t('launch.crash.title'))).toBeVisible();
   await capture('launch/unexpected-error');

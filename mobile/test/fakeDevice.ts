@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createNanoEvents } from 'nanoevents';
 
 import type { DeviceAdapters, DeviceStatus, Network } from '@/core/device/adapters';
+import { appLifecycle } from '@/core/device/expo/appLifecycle';
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import { buildFix, PICKUP } from './records';
@@ -51,6 +52,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     appLifecycle: {
       isForeground: () => isForeground,
       onChange: (listener) => events.on('lifecycleChange', listener),
+      onBackPress: appLifecycle.onBackPress,
     },
     deviceSettings: {
       getBrand: jest.fn((): string | null => 'Redmi'),

@@ -17,6 +17,7 @@ import type { FakePhone } from '../fakes/fakePhone';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { appendLog, watchCondition } from '../fakes/phoneState';
 import type { LaunchOptions } from '../phoneController';
+import { createFakeBackButton } from './fakeBackButton';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeSoundPlayer } from './fakeSoundPlayer';
 import { BlankMapView } from './map/BlankMapView';
@@ -58,6 +59,7 @@ export function createBrowserServices(
     appLifecycle: {
       isForeground: () => phone.conditions.getState().isForeground,
       onChange: (listener) => watchCondition(phone, 'isForeground', listener),
+      onBackPress: createFakeBackButton(),
     },
     deviceSettings: createFakeDeviceSettings(phone),
     location: createFakeLocationProvider(phone, phone.vehicle, (fixes) =>

@@ -28,7 +28,12 @@ export function createFakeDeviceSettings(phone: PhoneState): DeviceSettings {
       );
     },
 
-    getBrand: () => phone.conditions.getState().brand,
+    getBrand() {
+      const { brand, isBrandFailing } = phone.conditions.getState();
+      if (isBrandFailing) throw new Error('The fake brand is set to fail.');
+      return brand;
+    },
+
     requestPermission: showPrompt,
     requestBatteryExemption: () => showPrompt('batteryExemption'),
     openSettings: async (requirement) => appendLog(phone, 'settings', requirement),

@@ -25,8 +25,10 @@ export interface PhoneConditions extends Record<DeviceRequirement, RequirementSt
   /** Null for an iPhone. */
   brand: string | null;
   hasVoice: boolean;
-  /** Whether the map throws while rendering, which the app's error boundary must catch. */
+  /** Whether the map throws while rendering, which the app answers with its schematic map. */
   isMapFailing: boolean;
+  /** Whether reading `brand` throws, which crashes the phone check's screen. */
+  isBrandFailing: boolean;
   photoResult: PhotoResult['status'];
   secureStorage: 'working' | 'failing' | 'hanging';
   secureItems: Record<string, string | undefined>;
@@ -53,6 +55,7 @@ export const DEFAULT_CONDITIONS: PhoneConditions = {
   brand: 'Redmi',
   hasVoice: true,
   isMapFailing: false,
+  isBrandFailing: false,
   photoResult: 'picked',
   secureStorage: 'working',
   secureItems: {},

@@ -14,6 +14,7 @@ export function PhoneSection(): ReactNode {
           <ConditionToggle label="App in the foreground" name="isForeground" />
           <ConditionToggle label="Speech voice installed" name="hasVoice" />
           <ConditionToggle label="Crash the map" name="isMapFailing" />
+          <ConditionToggle label="Crash the phone check" name="isBrandFailing" />
           <ConditionChoice
             label="Camera"
             name="photoResult"

@@ -2,6 +2,7 @@ import type { LocationFix } from '@/core/geo/locationFix';
 
 import { applyDuty } from './applyDuty';
 import { watchLocationService } from './locationServiceCheck';
+import { subscribeToLockScreen } from './lockScreenDisplay';
 import type { Services } from './services';
 import { openDriverStorage } from './session';
 import { splitPreferences } from './splitPreferences';
@@ -34,6 +35,7 @@ async function initializeServices(services: Services): Promise<void> {
   applyDuty(services);
   subscribeToSession(services);
   subscribeToDuty(services);
+  subscribeToLockScreen(services);
   subscribeToServer(services);
   subscribeToDevice(services);
 }

@@ -77,18 +77,20 @@ export interface AlertChannel {
   dismiss: () => Promise<void>;
   /**
    * Shows a notification until the app is opened. `win` and `cancellation` replace each other, as
-   * do `offline` and `online`. A win also opens the app over the lock screen.
+   * do `offline` and `online`. A win also opens the app on a locked phone.
    */
   showNotice: (notice: Notice) => Promise<void>;
   /** Removes the notification that a notice with `sound` would replace. */
   dismissNotice: (sound: EventSound) => Promise<void>;
-  /** Keeps the app over the lock screen after the alert or notice that opened it has ended. */
-  setLockScreenDisplay: (isEnabled: boolean) => Promise<void>;
+  /** Lets the app appear over the lock screen without an alert, for `durationMs` from now. */
+  setLockScreenDisplay: (durationMs: number) => Promise<void>;
 }
 
 export interface AppLifecycle {
   isForeground: () => boolean;
   onChange: (listener: () => void) => Unsubscribe;
+  /** Gives Android's Back to the listener that subscribed last, instead of the navigator. */
+  onBackPress: (listener: () => void) => Unsubscribe;
 }
 
 export type Permission = 'foregroundLocation' | 'backgroundLocation' | 'notifications';

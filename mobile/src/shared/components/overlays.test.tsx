@@ -5,12 +5,16 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { appLifecycle } from '@/core/device/expo/appLifecycle';
+import { ServicesContext } from '@/core/services/servicesContext';
 import { dismissToast, showToast } from '@/core/toast/toastStore';
 
 import { ModalUnderlay } from './ModalUnderlay';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TOAST_DURATION_MS, Toaster } from './Toaster';
+
+const SERVICES = { device: { appLifecycle } };
 
 function renderOverlays({ isSheetOpen = false, onClose = jest.fn() } = {}) {
   render(
@@ -25,6 +29,7 @@ function renderOverlays({ isSheetOpen = false, onClose = jest.fn() } = {}) {
       </PortalProvider>
       <Toaster />
     </SafeAreaInsetsContext>,
+    { wrapper: (props) => <ServicesContext value={SERVICES} {...props} /> },
   );
 }
 

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
+import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,10 +9,11 @@ import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import { useAppFonts } from '@/core/theme/useAppFonts';
 import { RequestAlertHost } from '@/features/bidding/presentation/RequestAlertHost';
 import { usePreference } from '@/features/settings/application/preferencesService';
+import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { ModalUnderlay } from '@/shared/components/ModalUnderlay';
 import { Toaster } from '@/shared/components/Toaster';
 
-import { ErrorBoundary } from './ErrorBoundary';
+import { CrashScreen } from './CrashScreen';
 import { SplashScreen } from './SplashScreen';
 import { StageNavigator } from './StageNavigator';
 
@@ -23,7 +25,10 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider appearance={appearance}>
-          <ErrorBoundary onError={diagnostics.reportError}>
+          <ErrorBoundary
+            onError={diagnostics.reportError}
+            fallback={<CrashScreen onRestart={() => void reloadAppAsync()} />}
+          >
             <ScreenLayers />
           </ErrorBoundary>
         </ThemeProvider>

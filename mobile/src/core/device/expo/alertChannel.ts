@@ -34,11 +34,6 @@ const NOTICE_NOTIFICATION_IDS: Record<EventSound, string> = {
   requests: 'requests',
 };
 
-/** Long enough for a slow phone to open the trip screen, which then takes over. */
-const WIN_LOCK_SCREEN_MS = 30_000;
-/** Longer than any trip. */
-const MAX_LOCK_SCREEN_MS = 24 * 60 * 60_000;
-
 /** Notifee launches the main activity for the ID `default`. */
 const OPEN_APP_ACTION = { id: 'default' };
 
@@ -133,9 +128,7 @@ function cancelNotice(sound: EventSound): Promise<void> {
 }
 
 async function displayNotice({ title, body, sound }: Notice): Promise<void> {
-  const isFullScreen = sound === 'win';
   await cancelNotice(sound);
-  if (isFullScreen) await setLockScreenDuration('win', WIN_LOCK_SCREEN_MS);
   await notifee.displayNotification({
     id: NOTICE_NOTIFICATION_IDS[sound],
     title: escapeMarkup(title),
@@ -143,7 +136,7 @@ async function displayNotice({ title, body, sound }: Notice): Promise<void> {
     android: {
       ...ANDROID_DEFAULTS,
       channelId: NOTICE_CHANNEL_ID,
-      ...(isFullScreen && { fullScreenAction: OPEN_APP_ACTION }),
+      ...(sound === 'win' && { fullScreenAction: OPEN_APP_ACTION }),
     },
     ios: { interruptionLevel: 'timeSensitive', sound: `${sound}.wav` },
   });
@@ -201,8 +194,5 @@ export const alertChannel: AlertChannel = {
 
   dismissNotice: (sound) => runSerially(() => cancelNotice(sound)),
 
-  async setLockScreenDisplay(isEnabled) {
-    await setLockScreenDuration('screen', isEnabled ? MAX_LOCK_SCREEN_MS : 0);
-    await setLockScreenDuration('win', 0);
-  },
+  setLockScreenDisplay: (durationMs) => setLockScreenDuration('screen', durationMs),
 };

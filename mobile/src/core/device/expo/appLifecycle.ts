@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import type { AppLifecycle } from '../adapters';
 
@@ -7,6 +7,14 @@ export const appLifecycle: AppLifecycle = {
 
   onChange(listener) {
     const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+
+  onBackPress(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
     return () => subscription.remove();
   },
 };

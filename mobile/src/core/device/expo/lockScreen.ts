@@ -2,11 +2,11 @@ import { Platform } from 'react-native';
 
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
 
-const deadlines = { alert: 0, win: 0, screen: 0 };
+const deadlines = { alert: 0, screen: 0 };
 
 /**
  * Lets the app appear over Android's lock screen for `durationMs`, in place of the previous
- * duration for `reason`. The app stays there until every reason has expired.
+ * duration for `reason`. The app stays there until both reasons have expired.
  */
 export async function setLockScreenDuration(
   reason: keyof typeof deadlines,

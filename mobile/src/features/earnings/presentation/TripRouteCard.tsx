@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevice } from '@/core/device/deviceContext';
 import type { MapCamera, MapRoute } from '@/core/device/mapView';
 import { decodePolyline } from '@/core/geo/geometry';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { spacing } from '@/core/theme/theme';
 import { Card } from '@/shared/components/Card';
 import { MapCredit } from '@/shared/components/MapCredit';
+import { MapView } from '@/shared/components/MapView';
 import { StopList } from '@/shared/components/StopList';
 
 import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
@@ -33,7 +33,6 @@ function buildMapScene(
 }
 
 export function TripRouteCard({ trip }: { trip: Trip }): ReactNode {
-  const { MapView } = useDevice();
   const isUnsynced = useIsTripUnsynced(trip.id);
   const scene = useMemo(() => buildMapScene(trip, isUnsynced), [trip, isUnsynced]);
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useDevice } from '@/core/device/deviceContext';
 import type { MapCamera } from '@/core/device/mapView';
 import { TOWN_CENTER } from '@/core/geo/geometry';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
@@ -14,6 +13,7 @@ import { useAvailability } from '@/features/availability/application/availabilit
 import { useRoadClosures } from '@/features/navigation/application/useRoadClosures';
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { IconButton } from '@/shared/components/IconButton';
+import { MapView } from '@/shared/components/MapView';
 
 import { OnlinePulse } from './OnlinePulse';
 
@@ -22,7 +22,6 @@ const ZOOM = 15.5;
 /** Fills its parent. `topPadding` is the height that the status bar and the top controls cover. */
 export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
   const { t } = useTranslation();
-  const { MapView } = useDevice();
   const fix = useStore(useTracking().store, (state) => state.accurateFix ?? state.fix);
   const type = useVehicleType();
   const roadClosures = useRoadClosures();

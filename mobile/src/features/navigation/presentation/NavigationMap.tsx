@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useDevice } from '@/core/device/deviceContext';
 import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useLocationFix } from '@/features/tracking/application/trackingService';
+import { MapView } from '@/shared/components/MapView';
 
 import type { Itinerary } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
@@ -30,7 +30,6 @@ export function NavigationMap({
   layout,
   onGesture,
 }: NavigationMapProps): ReactNode {
-  const { MapView } = useDevice();
   const fix = useLocationFix();
   const { guidance, hasFetchFailed } = useLegState((state) => state);
   const roadRoute = useRoadRoute(guidance);

@@ -14,7 +14,9 @@ const PROMPTS: Partial<Record<DeviceRequirement, Permission[]>> = {
   notifications: ['notifications'],
 };
 
-export function useFixRequirement(): (requirement: PhoneRequirement) => Promise<void> {
+export function useFixRequirement(): (
+  requirement: Exclude<PhoneRequirement, 'lockTest'>,
+) => Promise<void> {
   const { deviceSettings } = useDevice();
   const preferences = usePreferences();
   const tracking = useTracking();

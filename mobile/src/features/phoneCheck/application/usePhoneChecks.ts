@@ -7,5 +7,5 @@ import { listPhoneChecks, type PhoneCheck } from '../domain/phoneChecks';
 
 export function usePhoneChecks(): PhoneCheck[] {
   const deviceStatus = useStore(useTracking().store, (state) => state.deviceStatus);
-  return listPhoneChecks(deviceStatus, usePreference('volume'));
+  return listPhoneChecks(deviceStatus, usePreference('volume'), usePreference('lockTestResult'));
 }

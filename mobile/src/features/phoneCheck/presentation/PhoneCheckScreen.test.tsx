@@ -6,6 +6,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import type { DeviceStatus } from '@/core/device/adapters';
 
+import { RING_DELAY_MS } from '../application/useLockTest';
+
 async function openPhoneCheck(deviceStatus?: DeviceStatus) {
   const app = await launchApp({
     prepare: ({ phone }) => Object.assign(phone.deviceStatus, deviceStatus),
@@ -30,7 +32,7 @@ it('does not open Settings when the system prompt grants the permission', async 
 
   await pressControl('button', 'Open Settings: Notifications');
 
-  expect(screen.getByText('Yes, it will ring')).toBeOnTheScreen();
+  expect(screen.getByText('One test to go')).toBeOnTheScreen();
   expect(device.deviceSettings.openSettings).not.toHaveBeenCalled();
 });
 
@@ -51,4 +53,75 @@ it('does not silence a request that arrives during a test', async () => {
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 
   expect(device.soundPlayer.stopRingtone).not.toHaveBeenCalled();
+});
+
+it("opens the page of a step for the phone's brand", async () => {
+  const { device } = await openPhoneCheck();
+
+  await pressControl('button', /Show on Lock screen/);
+
+  expect(device.deviceSettings.openSettings).toHaveBeenCalledWith('appDetails');
+});
+
+describe('the lock test', () => {
+  async function startLockTest() {
+    const app = await openPhoneCheck();
+    await pressControl('button', 'Test with the phone locked');
+    return app;
+  }
+
+  async function lockPhone({ phone }, durationMs: number) {
+    await act(async () => phone.setForeground(false));
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await act(async () => phone.setForeground(true));
+  }
+
+  it('does not ring in the foreground', async () => {
+    const { device } = await startLockTest();
+
+    await act(() => jest.advanceTimersByTimeAsync(RING_DELAY_MS));
+
+    expect(device.soundPlayer.startRingtone).not.toHaveBeenCalled();
+  });
+
+  it('rings and notifies after the phone has been locked for the delay', async () => {
+    const app = await startLockTest();
+
+    await lockPhone(app, RING_DELAY_MS);
+
+    expect(app.device.soundPlayer.startRingtone).toHaveBeenCalledTimes(1);
+    expect(app.device.alertChannel.showTest).toHaveBeenCalledTimes(1);
+  });
+
+  it('waits again if the phone is unlocked early', async () => {
+    const app = await startLockTest();
+
+    await lockPhone(app, RING_DELAY_MS - 1);
+    await act(() => jest.advanceTimersByTimeAsync(1));
+
+    expect(screen.getByText('Lock your phone now')).toBeOnTheScreen();
+  });
+
+  it('asks what happened although the phone suspended the app', async () => {
+    const app = await startLockTest();
+    app.device.startNativeTimer.mockReturnValue(new Promise(() => {}));
+
+    await lockPhone(app, RING_DELAY_MS);
+
+    expect(screen.getByText('What happened?')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['It rang, and AkuHire opened by itself', 'Yes, it will ring'],
+    ['It rang, but AkuHire didn’t open', '1 thing to fix'],
+    ['It didn’t ring', '1 thing to fix'],
+  ])('ends on the answer "%s" with "%s"', async (answer, expected) => {
+    const app = await startLockTest();
+    await lockPhone(app, RING_DELAY_MS);
+
+    await pressControl('button', new RegExp(answer));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(app.device.soundPlayer.stopRingtone).toHaveBeenCalled();
+  });
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
@@ -9,6 +9,8 @@ import { Screen } from '@/shared/components/Screen';
 
 import { usePhoneChecks } from '../application/usePhoneChecks';
 import { useTestAlert } from '../application/useTestAlert';
+import { BrandGuideCard } from './BrandGuideCard';
+import { LockTestSheet } from './LockTestSheet';
 import { PhoneCheckCard } from './PhoneCheckCard';
 import { PhoneCheckRow } from './PhoneCheckRow';
 import { PhoneCheckSummary } from './PhoneCheckSummary';
@@ -18,19 +20,17 @@ export function PhoneCheckScreen(): ReactNode {
   const checks = usePhoneChecks();
   const unmetChecks = checks.filter(({ isMet }) => !isMet);
   const metChecks = checks.filter(({ isMet }) => isMet);
-  // The app cannot read a manufacturer's power manager, so this check keeps its steps when met.
-  const metBatteryCheck = metChecks.find(({ requirement }) => requirement === 'batteryExemption');
-  const otherMetChecks = metChecks.filter((check) => check !== metBatteryCheck);
 
   return (
-    <Screen title={t('phoneCheck.title')} onBack={router.back} footer={<TestAlertButton />}>
+    <Screen title={t('phoneCheck.title')} onBack={router.back} footer={<TestButtons />}>
       <PhoneCheckSummary unmetCount={unmetChecks.length} />
-      {unmetChecks.map((check) => (
-        <PhoneCheckCard key={check.requirement} {...check} />
+      {unmetChecks.map(({ requirement }) => (
+        <PhoneCheckCard key={requirement} requirement={requirement} />
       ))}
-      {otherMetChecks.length > 0 && (
+      <BrandGuideCard />
+      {metChecks.length > 0 && (
         <Card padding="rows">
-          {otherMetChecks.map((check, index) => (
+          {metChecks.map((check, index) => (
             <Fragment key={check.requirement}>
               {index > 0 && <Divider />}
               <PhoneCheckRow {...check} />
@@ -38,21 +38,35 @@ export function PhoneCheckScreen(): ReactNode {
           ))}
         </Card>
       )}
-      {metBatteryCheck && <PhoneCheckCard {...metBatteryCheck} />}
     </Screen>
   );
 }
 
-function TestAlertButton(): ReactNode {
+function TestButtons(): ReactNode {
   const { t } = useTranslation();
-  const { isPlaying, togglePlayback } = useTestAlert();
+  const { isPlaying, setIsPlaying } = useTestAlert();
+  const [isLockTestOpen, setIsLockTestOpen] = useState(false);
+
+  function openLockTest(): void {
+    setIsPlaying(false);
+    setIsLockTestOpen(true);
+  }
 
   return (
-    <Button
-      variant="accent"
-      icon={isPlaying ? 'stop' : 'play'}
-      label={isPlaying ? t('phoneCheck.stopTest') : t('phoneCheck.startTest')}
-      onPress={togglePlayback}
-    />
+    <>
+      <Button
+        variant="accent"
+        icon="lock-closed"
+        label={t('phoneCheck.lockTest.start')}
+        onPress={openLockTest}
+      />
+      <Button
+        variant="text"
+        icon={isPlaying ? 'stop' : 'play'}
+        label={isPlaying ? t('phoneCheck.stopTest') : t('phoneCheck.startTest')}
+        onPress={() => setIsPlaying(!isPlaying)}
+      />
+      {isLockTestOpen && <LockTestSheet onClose={() => setIsLockTestOpen(false)} />}
+    </>
   );
 }

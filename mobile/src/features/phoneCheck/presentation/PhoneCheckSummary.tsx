@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, sizes, spacing } from '@/core/theme/theme';
+import { usePreference } from '@/features/settings/application/preferencesService';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
@@ -12,6 +13,7 @@ export function PhoneCheckSummary({ unmetCount }: { unmetCount: number }): React
   const { t } = useTranslation();
   const styles = useStyles();
   const isReady = unmetCount === 0;
+  const readyState = usePreference('lockTestResult') === 'passed' ? 'passing' : 'untested';
 
   return (
     <Card accessible aria-live="polite" variant="brand" style={styles.card}>
@@ -21,11 +23,11 @@ export function PhoneCheckSummary({ unmetCount }: { unmetCount: number }): React
       <View style={styles.texts}>
         <Text variant="heading" color="onBrand">
           {isReady
-            ? t('phoneCheck.passing.title')
+            ? t(`phoneCheck.${readyState}.title`)
             : t('phoneCheck.failing.title', { count: unmetCount })}
         </Text>
         <Text variant="small" color="onBrandSecondary">
-          {isReady ? t('phoneCheck.passing.message') : t('phoneCheck.failing.message')}
+          {isReady ? t(`phoneCheck.${readyState}.message`) : t('phoneCheck.failing.message')}
         </Text>
       </View>
     </Card>

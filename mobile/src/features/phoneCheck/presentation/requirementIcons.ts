@@ -12,4 +12,5 @@ export const REQUIREMENT_ICONS: Record<PhoneRequirement, IconName> = {
   preciseLocation: 'locate',
   backgroundLocation: 'infinite',
   batteryExemption: 'battery-half',
+  lockTest: 'lock-closed',
 };

@@ -10,6 +10,8 @@ export const PHONE_PREFERENCES_RECORD = {
     /** Null selects the phone's language. */
     language: z.enum(['en', 'ta', 'si']).nullable().default(null),
     appearance: z.enum(['system', 'light', 'dark']).default('system'),
+    /** The driver's answer to the last test with the phone locked. */
+    lockTestResult: z.enum(['passed', 'failed']).nullable().default(null),
   }),
   // Version 1 also held the driver's preferences, which the shell's splitPreferences moves.
   migrate: (state: unknown): unknown => state,

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { Platform } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
@@ -7,10 +8,12 @@ import { MAP_PROPS, renderMap } from '@test/renderMap';
 
 import { toLatLng } from './nativeCamera';
 import { NativeMapView } from './NativeMapView';
+import { SchematicCover } from './SchematicCover';
 
 const mockAnimateCamera = jest.fn();
 const mockAnimateMarker = jest.fn();
 
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   function FakeMapView({ ref, children }) {
@@ -56,6 +59,7 @@ function renderReadyMap(props?) {
 beforeEach(() => {
   jest.clearAllMocks();
   Platform.OS = 'android';
+  jest.mocked(useIsFocused).mockReturnValue(true);
 });
 
 it('sets the padding only once the map is ready', () => {
@@ -121,13 +125,30 @@ it('animates the vehicle to the next fix instead of jumping', () => {
   expect(getProps(Marker).coordinate).toEqual(toLatLng(PICKUP));
 });
 
-it('draws the vehicle at its latest fix after Android rebuilt the map', () => {
-  const updateMap = renderReadyMap({ vehicle: VEHICLE });
-  updateMap({ vehicle: MOVED_VEHICLE });
+it('unmounts the native map while its screen is not focused', () => {
+  const updateMap = renderReadyMap();
+  jest.mocked(useIsFocused).mockReturnValue(false);
 
-  reportMapReady();
+  updateMap({});
 
-  expect(getProps(Marker).coordinate).toEqual(toLatLng(MOVED_VEHICLE.location));
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+});
+
+it('draws the vehicle over the native map until its tiles have loaded', () => {
+  renderReadyMap({ vehicle: VEHICLE });
+  expect(getProps(SchematicCover).vehicle).toEqual(VEHICLE);
+
+  act(() => getProps(MapView).onMapLoaded());
+
+  expect(screen.UNSAFE_queryByType(SchematicCover)).toBeNull();
+});
+
+it('uncovers a native map whose tiles never load', () => {
+  renderReadyMap();
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.UNSAFE_queryByType(SchematicCover)).toBeNull();
 });
 
 it("rotates the vehicle relative to the camera's heading", () => {

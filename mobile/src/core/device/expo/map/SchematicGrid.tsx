@@ -47,10 +47,16 @@ interface SchematicGridProps {
   projection: Projection;
   size: MapSize;
   padding: MapPadding;
+  hasLegend: boolean;
 }
 
-/** A ground grid with a compass and a scale bar of one cell. */
-export function SchematicGrid({ projection, size, padding }: SchematicGridProps): ReactNode {
+/** A ground grid. Its legend is a compass and a scale bar of one cell. */
+export function SchematicGrid({
+  projection,
+  size,
+  padding,
+  hasLegend,
+}: SchematicGridProps): ReactNode {
   const colors = useTheme().map;
   const { formatDistance } = useFormatters();
   const { center, headingDeg, metersPerDp } = projection;
@@ -68,22 +74,24 @@ export function SchematicGrid({ projection, size, padding }: SchematicGridProps)
   return (
     <>
       <Path d={gridPathData} stroke={colors.street} strokeWidth={1.5} />
-      <G transform={`translate(${legendX} ${legendY})`}>
-        <Circle r={15} fill={colors.street} stroke={colors.streetCasing} />
-        <G transform={`rotate(${-headingDeg})`}>
-          <Path d="M-4 0L0 -10L4 0Z" fill={colors.closure} />
-          <Path d="M-4 0L0 10L4 0Z" fill={colors.vehicleOffDuty} />
+      {hasLegend && (
+        <G transform={`translate(${legendX} ${legendY})`}>
+          <Circle r={15} fill={colors.street} stroke={colors.streetCasing} />
+          <G transform={`rotate(${-headingDeg})`}>
+            <Path d="M-4 0L0 -10L4 0Z" fill={colors.closure} />
+            <Path d="M-4 0L0 10L4 0Z" fill={colors.vehicleOffDuty} />
+          </G>
+          <Path
+            d={`M24 4v5h${cellSizeM / metersPerDp}v-5`}
+            fill="none"
+            stroke={colors.label}
+            strokeWidth={1.5}
+          />
+          <Text x={28} y={1} fontFamily={fontFamily} fontSize={12} fill={colors.label}>
+            {scaleLabel}
+          </Text>
         </G>
-        <Path
-          d={`M24 4v5h${cellSizeM / metersPerDp}v-5`}
-          fill="none"
-          stroke={colors.label}
-          strokeWidth={1.5}
-        />
-        <Text x={28} y={1} fontFamily={fontFamily} fontSize={12} fill={colors.label}>
-          {scaleLabel}
-        </Text>
-      </G>
+      )}
     </>
   );
 }

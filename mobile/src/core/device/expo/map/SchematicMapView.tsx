@@ -41,7 +41,7 @@ export function SchematicMapView(props: MapViewProps): ReactNode {
   const { size, viewport, handleLayout } = useViewport(props.camera, getCameraPadding(props));
   return (
     <View aria-hidden style={styles.container} onLayout={handleLayout}>
-      {size && <MeasuredSchematic {...props} size={size} viewport={viewport} />}
+      {size && <MeasuredSchematic {...props} hasLegend size={size} viewport={viewport} />}
     </View>
   );
 }
@@ -49,18 +49,28 @@ export function SchematicMapView(props: MapViewProps): ReactNode {
 interface MeasuredSchematicProps extends MapViewProps {
   size: MapSize;
   viewport: Viewport;
+  hasLegend: boolean;
 }
 
-function MeasuredSchematic(props: MeasuredSchematicProps): ReactNode {
+export function MeasuredSchematic(props: MeasuredSchematicProps): ReactNode {
   const { size, viewport, padding, roadClosures, route, pickup, dropoff, vehicle } = props;
-  const { pickupLeg, dropoffLeg, requestPickups } = props;
+  const { pickupLeg, dropoffLeg, requestPickups, hasLegend } = props;
   const { colors, map } = useTheme();
-  const projection = createProjection(viewport, size, getCameraPadding(props));
+  const projection = createProjection(
+    viewport,
+    size,
+    hasLegend ? getCameraPadding(props) : padding,
+  );
   const { toScreenPoint, metersPerDp } = projection;
   return (
     <>
       <Svg width={size.width} height={size.height}>
-        <SchematicGrid projection={projection} size={size} padding={padding} />
+        <SchematicGrid
+          projection={projection}
+          size={size}
+          padding={padding}
+          hasLegend={hasLegend}
+        />
         {roadClosures?.map(({ id, location, radiusM }) => (
           <Circle
             key={id}

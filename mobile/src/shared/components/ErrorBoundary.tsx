@@ -1,10 +1,9 @@
-import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
-
-import { CrashScreen } from './CrashScreen';
 
 interface ErrorBoundaryProps {
   onError: (error: Error) => void;
+  /** Replaces `children` once they have thrown. */
+  fallback: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +23,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   override render(): ReactNode {
-    if (!this.state.hasCrashed) return this.props.children;
-    return <CrashScreen onRestart={() => void reloadAppAsync()} />;
+    return this.state.hasCrashed ? this.props.fallback : this.props.children;
   }
 }

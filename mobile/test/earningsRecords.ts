@@ -38,6 +38,7 @@ export function buildEarningsPage(period: Period, trips: Trip[]): Earnings {
     netLkr: 450 * tripCount,
     tripCount,
     drivenKm: 4.3 * tripCount,
+    dailyDistances: completedRows.map(({ endedAt }) => ({ startsAt: endedAt, drivenKm: 4.3 })),
     buckets: completedRows.map(({ endedAt, netLkr }) => ({
       startsAt: endedAt,
       netLkr,

@@ -93,6 +93,7 @@ export function buildBid(overrides?: Partial<Bid>): Bid {
 export function buildTrip(overrides?: Partial<Trip>): Trip {
   return {
     id: randomUUID(),
+    tripNumber: 1042,
     requestId: randomUUID(),
     driverId: DRIVER_ID,
     passengerFirstName: 'Fathima',

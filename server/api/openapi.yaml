@@ -23,6 +23,8 @@ info:
     | `driver:update` | to the app | `Driver` |
     | `settings:update` | to the app | `Settings` |
     | `road-closures:update` | to the app | `RoadClosureList` |
+    | `payment:update` | to the app | `Payment` |
+    | `sos:update` | to the app | `SosAlert` |
     | `ping` | to the server | `PingBatch`, answered with `Acknowledgement` |
     | `trip:state` | to the server | `TripCommand`, answered with `Acknowledgement` |
 
@@ -364,6 +366,10 @@ paths:
             required: true,
             schema: { $ref: '#/components/schemas/EarningsRange' },
           }
+        - name: date
+          in: query
+          description: A day of the period, in Asia/Colombo. Today by default.
+          schema: { type: string, format: date }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -384,6 +390,23 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/CommissionBalance' }
+        default: { $ref: '#/components/responses/Failure' }
+  /sos-alerts:
+    post:
+      operationId: createSosAlert
+      summary: Alerts the operator, also while blocked. Repeating an ID returns the existing alert.
+      security: [{ driverToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateSosAlertBody' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SosAlert' }
         default: { $ref: '#/components/responses/Failure' }
   /diagnostics:
     post:
@@ -614,6 +637,66 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/CommissionBalance' }
         default: { $ref: '#/components/responses/Failure' }
+  /operator/payments/{id}/void:
+    post:
+      operationId: voidPayment
+      summary: Removes a payment from the balance. Repeating it keeps the first reason.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReasonBody' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Payment' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/commission-balances:
+    get:
+      operationId: listCommissionBalances
+      summary: Lists the balance of every driver, highest first.
+      security: [{ operatorKey: [] }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DriverBalanceList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/sos-alerts:
+    get:
+      operationId: listSosAlerts
+      summary: Lists SOS alerts, newest first.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SosAlertPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/sos-alerts/{id}/acknowledge:
+    post:
+      operationId: acknowledgeSosAlert
+      summary: Tells the driver that the alert was seen. Repeating it keeps the first time.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SosAlert' }
+        default: { $ref: '#/components/responses/Failure' }
   /operator/passenger-verification:
     put:
       operationId: setPassengerVerification
@@ -677,10 +760,18 @@ paths:
   /operator/trips:
     get:
       operationId: listTrips
-      summary: Lists trips, newest first.
+      summary: Lists the trips that match every given filter, newest first.
       security: [{ operatorKey: [] }]
       parameters:
         - { name: state, in: query, schema: { $ref: '#/components/schemas/TripStateFilter' } }
+        - { name: driverId, in: query, schema: { type: string, format: uuid } }
+        - name: date
+          in: query
+          description: The day in Asia/Colombo on which the trip was accepted.
+          schema: { type: string, format: date }
+        - name: tripNumber
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 2147483647 }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -689,6 +780,34 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TripPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/trips/{id}:
+    get:
+      operationId: getTripForOperator
+      summary: Returns a trip with the passenger's phone numbers.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Trip' }
+        default: { $ref: '#/components/responses/Failure' }
+  /operator/trips/{id}/complete:
+    post:
+      operationId: completeTripForOperator
+      summary: Completes a started trip, also a cancelled one, and charges the commission.
+      security: [{ operatorKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Trip' }
         default: { $ref: '#/components/responses/Failure' }
   /operator/trips/{id}/pings:
     get:
@@ -984,6 +1103,10 @@ components:
           type: array
           description: Set by GET /operator/drivers and GET /operator/drivers/{id} only.
           items: { $ref: '#/components/schemas/ReviewFlag' }
+        previousAccounts:
+          type: array
+          description: The causes of deleted_with_block_or_debt, for 90 days after the deletion.
+          items: { $ref: '#/components/schemas/PreviousAccount' }
         version: { type: integer, description: The record with the highest version is current. }
     DriverPatch:
       type: object
@@ -1005,6 +1128,15 @@ components:
       required: [changes]
       properties:
         changes: { type: array, items: { $ref: '#/components/schemas/DriverChange' } }
+    PreviousAccount:
+      type: object
+      description: A deleted account that had the same phone number.
+      required: [driverId, deletedAt, wasBlocked, debtLkr]
+      properties:
+        driverId: { type: string, format: uuid, description: Record payments of the debt here. }
+        deletedAt: { type: string, format: date-time }
+        wasBlocked: { type: boolean }
+        debtLkr: { type: integer, description: The commission that is still unpaid. }
     Snapshot:
       type: object
       required:
@@ -1025,6 +1157,10 @@ components:
           description: The driver's latest closed bids, newest first. Those beyond 10 may be absent.
           items: { $ref: '#/components/schemas/Bid' }
         activeTrip: { $ref: '#/components/schemas/Trip' }
+        sosAlert: { $ref: '#/components/schemas/SosAlert' } # The latest of the last hour.
+        balanceVersion:
+          type: integer
+          description: Changes with each completed trip, payment and voided payment. Set with driver.
         settings: { $ref: '#/components/schemas/Settings' }
         roadClosures: { type: array, items: { $ref: '#/components/schemas/RoadClosure' } }
         serverTime: { type: string, format: date-time }
@@ -1192,7 +1328,16 @@ components:
     TripState: { type: string, enum: [to_pickup, arrived, in_progress, completed, cancelled] }
     TripStateFilter:
       type: string
-      enum: [active, to_pickup, arrived, in_progress, completed, cancelled]
+      description: no_recent_ping selects the active trips without a ping for an hour.
+      enum:
+        - active
+        - to_pickup
+        - arrived
+        - in_progress
+        - completed
+        - cancelled
+        - cancelled_after_start
+        - no_recent_ping
     CancelReason: { type: string, enum: [passenger_no_show, vehicle_problem, other] }
     CancelledBy: { type: string, enum: [driver, passenger, operator] }
     TripTimestamps:
@@ -1213,6 +1358,7 @@ components:
       required:
         [
           id,
+          tripNumber,
           requestId,
           driverId,
           passengerFirstName,
@@ -1237,7 +1383,13 @@ components:
         driverId: { type: string, format: uuid }
         passengerFirstName: { type: string }
         passengerVerified: { type: boolean }
-        contactPhone: { type: string, description: Set only while the trip is active. }
+        tripNumber: { type: integer, description: A short number to read over the phone. }
+        contactPhone:
+          type: string
+          description: Set while the trip is active, and by GET /operator/trips/{id}.
+        passengerPhone:
+          type: string
+          description: The passenger's own number. Set by GET /operator/trips/{id} only.
         note:
           { type: string, description: The passenger's note. Set only while the trip is active. }
         pickup: { $ref: '#/components/schemas/Stop' }
@@ -1250,6 +1402,7 @@ components:
         state: { $ref: '#/components/schemas/TripState' }
         cancelReason: { $ref: '#/components/schemas/CancelReason' }
         cancelledBy: { $ref: '#/components/schemas/CancelledBy' }
+        isCompletedByOperator: { type: boolean, description: Absent if false. }
         distanceKm: { type: number, format: double }
         pickupDistanceKm:
           type: number
@@ -1401,6 +1554,12 @@ components:
         startsAt: { type: string, format: date-time }
         netLkr: { type: integer }
         tripCount: { type: integer }
+    DailyDistance:
+      type: object
+      required: [startsAt, drivenKm]
+      properties:
+        startsAt: { type: string, format: date-time }
+        drivenKm: { type: number, format: double }
     EarningsTrip:
       type: object
       description: A finished trip without its route. All three amounts of a cancelled trip are 0.
@@ -1439,7 +1598,18 @@ components:
       type: object
       description: Totals and buckets cover the completed trips of the whole period, on every page.
       required:
-        [startsAt, endsAt, grossLkr, commissionLkr, netLkr, tripCount, drivenKm, buckets, trips]
+        [
+          startsAt,
+          endsAt,
+          grossLkr,
+          commissionLkr,
+          netLkr,
+          tripCount,
+          drivenKm,
+          dailyDistances,
+          buckets,
+          trips,
+        ]
       properties:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time, description: Exclusive. }
@@ -1447,7 +1617,14 @@ components:
         commissionLkr: { type: integer }
         netLkr: { type: integer }
         tripCount: { type: integer }
-        drivenKm: { type: number, format: double, description: Includes the drives to pickups. }
+        drivenKm:
+          type: number
+          format: double
+          description: Includes the drives to pickups, and an estimate for each cancelled trip.
+        dailyDistances:
+          type: array
+          description: drivenKm by day, for the days that have a trip.
+          items: { $ref: '#/components/schemas/DailyDistance' }
         buckets:
           type: array
           description: The hours of today, or the days of a week or month, that have a trip.
@@ -1467,9 +1644,11 @@ components:
         id: { type: string, format: uuid }
         amountLkr: { type: integer }
         createdAt: { type: string, format: date-time }
+        voidedAt: { type: string, format: date-time, description: A voided payment counts as 0. }
+        voidReason: { type: string }
     CommissionBalance:
       type: object
-      required: [commissionLkr, paidLkr, balanceLkr, payments]
+      required: [commissionLkr, paidLkr, balanceLkr, payments, latestTripIds]
       properties:
         commissionLkr: { type: integer }
         paidLkr: { type: integer }
@@ -1478,6 +1657,67 @@ components:
           type: array
           description: The latest 50, newest first.
           items: { $ref: '#/components/schemas/Payment' }
+        latestTripIds:
+          type: array
+          description: The latest 10 trips in commissionLkr. The app adds those that are still queued.
+          items: { type: string, format: uuid }
+    DriverContact:
+      type: object
+      description: Every field is empty after the account's deletion.
+      required: [name, plate, phone]
+      properties:
+        name: { type: string }
+        plate: { type: string }
+        phone: { type: string }
+    DriverBalance:
+      type: object
+      required: [driverId, driver, commissionLkr, paidLkr, balanceLkr]
+      properties:
+        driverId: { type: string, format: uuid }
+        driver: { $ref: '#/components/schemas/DriverContact' }
+        deletedAt: { type: string, format: date-time }
+        commissionLkr: { type: integer }
+        paidLkr: { type: integer }
+        balanceLkr: { type: integer }
+    DriverBalanceList:
+      type: object
+      required: [balances]
+      properties:
+        balances:
+          type: array
+          description: Approved and blocked drivers, and deleted ones whose balance is not 0.
+          items: { $ref: '#/components/schemas/DriverBalance' }
+
+    CreateSosAlertBody:
+      type: object
+      description: Without location, the alert gets the driver's last known one.
+      required: [id, at]
+      properties:
+        id: { type: string, format: uuid }
+        at: { type: string, format: date-time }
+        location: { $ref: '#/components/schemas/Location' }
+        locatedAt:
+          { type: string, format: date-time, description: The time of location; at by default. }
+    SosAlert:
+      type: object
+      description: GET /operator/sos-alerts sets driver.
+      required: [id, driverId, at, receivedAt]
+      properties:
+        id: { type: string, format: uuid }
+        driverId: { type: string, format: uuid }
+        driver: { $ref: '#/components/schemas/DriverContact' }
+        at: { type: string, format: date-time, description: When the driver raised the alert. }
+        location: { $ref: '#/components/schemas/TimedLocation' }
+        receivedAt: { type: string, format: date-time }
+        smsSentAt:
+          { type: string, format: date-time, description: When the gateway accepted the SMS. }
+        acknowledgedAt: { type: string, format: date-time }
+    SosAlertPage:
+      type: object
+      required: [sosAlerts]
+      properties:
+        sosAlerts: { type: array, items: { $ref: '#/components/schemas/SosAlert' } }
+        nextCursor: { type: string }
 
     ReasonBody:
       type: object
@@ -1499,7 +1739,11 @@ components:
         tukRatePerKmLkr: { type: integer }
         bikeRatePerKmLkr: { type: integer }
         durationFactor: { type: number, format: double, description: Scales routing durations. }
-        officePhone: { type: string, description: Absent until the operator sets it. }
+        officePhone:
+          type: string
+          description: Until it is set, the operator gets no value and drivers get onCallPhone.
+        onCallPhone:
+          { type: string, description: The mobile number for SOS texts. Set for drivers only. }
         minimumAppVersion: { type: string, description: An older app cannot go online. }
         appUpdateUrl: { type: string, description: The link on the app's update screen. }
     SettingsPatch:

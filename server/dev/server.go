@@ -49,6 +49,9 @@ func newServer(ctx context.Context, config config, pool *pgxpool.Pool, clock clo
 	return &server{app: application, fixtures: fixtures, sender: sender, simulator: simulator}, nil
 }
 
+// onCallPhone gets the SOS texts, which FakeSender prints.
+const onCallPhone = "+94700000119"
+
 func newApplication(ctx context.Context, config config, pool *pgxpool.Pool, clock clock.Clock, sender *FakeSender) (*app.App, error) {
 	var router routing.Router = &routingtest.FakeRouter{Road: mainRoad}
 	if config.ValhallaURL != "" {
@@ -60,6 +63,7 @@ func newApplication(ctx context.Context, config config, pool *pgxpool.Pool, cloc
 			JWTSecret:       jwtSecret,
 			OperatorAPIKey:  operatorAPIKey,
 			PassengerAPIKey: passengerAPIKey,
+			OnCallPhone:     onCallPhone,
 			PhotoDirectory:  config.PhotoDirectory,
 		},
 		Pool:   pool,

@@ -31,6 +31,7 @@ func newEnvironment(t *testing.T) (map[string]string, chan string) {
 		"JWT_SECRET":        strings.Repeat("j", 32),
 		"OPERATOR_API_KEY":  strings.Repeat("o", 32),
 		"PASSENGER_API_KEY": strings.Repeat("p", 32),
+		"ON_CALL_PHONE":     "070 000 0119",
 		"PHOTO_DIRECTORY":   t.TempDir(),
 		"VALHALLA_URL":      gateway.URL,
 		"SMS_GATEWAY_URL":   gateway.URL + "/send?to={phone}&text={message}",
@@ -73,6 +74,7 @@ func postJSON(t *testing.T, url, body string) int {
 func TestStartNamesAMissingVariable(t *testing.T) {
 	for _, name := range []string{
 		"DATABASE_URL", "JWT_SECRET", "OPERATOR_API_KEY", "PASSENGER_API_KEY", "PHOTO_DIRECTORY", "VALHALLA_URL",
+		"ON_CALL_PHONE",
 		"SMS_GATEWAY_URL", "SMS_GATEWAY_SUCCESS_PATTERN",
 	} {
 		environment, _ := newEnvironment(t)
@@ -89,6 +91,7 @@ func TestStartNamesAnInvalidVariable(t *testing.T) {
 		{"PASSENGER_API_KEY", "too-short"},
 		{"PASSENGER_API_KEY", strings.Repeat("o", 32)},
 		{"VALHALLA_URL", "valhalla:8002"},
+		{"ON_CALL_PHONE", "081 230 0000"},
 		{"SMS_GATEWAY_URL", "https://sms.example.com/send"},
 	} {
 		environment, _ := newEnvironment(t)

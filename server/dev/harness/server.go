@@ -107,6 +107,7 @@ func (e *Environment) listVariables(upstreams Upstreams) []string {
 		"JWT_SECRET=" + e.jwtSecret,
 		"OPERATOR_API_KEY=" + e.OperatorAPIKey,
 		"PASSENGER_API_KEY=" + e.PassengerAPIKey,
+		"ON_CALL_PHONE=+94700000119",
 		"PHOTO_DIRECTORY=" + filepath.Join(e.directory, "photos"),
 	}
 }

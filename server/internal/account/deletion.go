@@ -53,6 +53,12 @@ func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driv
 	if err := queries.AnonymiseTrips(ctx, driver.ID); err != nil {
 		return fmt.Errorf("anonymise trips: %w", err)
 	}
+	if err := queries.AnonymiseSosAlerts(ctx, driver.ID); err != nil {
+		return fmt.Errorf("anonymise SOS alerts: %w", err)
+	}
+	if err := queries.AnonymisePayments(ctx, driver.ID); err != nil {
+		return fmt.Errorf("anonymise payments: %w", err)
+	}
 	if err := queries.DeleteDriverLocation(ctx, driver.ID); err != nil {
 		return fmt.Errorf("delete driver location: %w", err)
 	}
@@ -73,6 +79,7 @@ func (s *Service) flagBlockOrDebt(ctx context.Context, queries *db.Queries, driv
 	}
 	return queries.UpsertFlaggedPhoneHash(ctx, db.UpsertFlaggedPhoneHashParams{
 		PhoneHash: s.Auth.HashPhone(driver.Phone),
+		DriverID:  driver.ID,
 		ExpiresAt: now.Add(phoneHashRetention),
 	})
 }

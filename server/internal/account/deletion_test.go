@@ -15,6 +15,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/earnings"
+	"akuhire/server/internal/events/eventstest"
 )
 
 const day = 24 * time.Hour
@@ -39,10 +40,14 @@ func (f *fixture) queryStrings(query string) []string {
 	return values
 }
 
+func (f *fixture) newEarningsService() *earnings.Service {
+	return earnings.NewService(earnings.Dependencies{Pool: f.pool, Clock: f.clock, Publisher: eventstest.NewFakePublisher()})
+}
+
 func (f *fixture) recordPayment(driverID uuid.UUID, amountLkr int) {
 	f.t.Helper()
 	body := api.RecordPaymentBody{ID: uuid.New(), AmountLkr: amountLkr}
-	_, err := earnings.NewService(earnings.Dependencies{Pool: f.pool, Clock: f.clock}).RecordPayment(f.t.Context(), driverID, body)
+	_, err := f.newEarningsService().RecordPayment(f.t.Context(), driverID, body)
 	require.NoError(f.t, err)
 }
 

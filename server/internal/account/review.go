@@ -55,6 +55,7 @@ func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.ListDriv
 	}
 	drivers := make([]api.Driver, len(rows))
 	for index, row := range rows {
+		drivers[index] = record.ConvertDriver(db.GetDriverDetailRow(row))
 		flags := []api.ReviewFlag{}
 		if slices.Contains(duplicatePlateKeys, row.Driver.PlateKey) {
 			flags = append(flags, api.ReviewFlagDuplicatePlate)
@@ -64,9 +65,26 @@ func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.ListDriv
 		}
 		if row.Driver.WasDeletedWithBlockOrDebt {
 			flags = append(flags, api.ReviewFlagDeletedWithBlockOrDebt)
+			previousAccounts, err := s.listPreviousAccounts(ctx, row.Driver.Phone)
+			if err != nil {
+				return nil, err
+			}
+			drivers[index].PreviousAccounts = &previousAccounts
 		}
-		drivers[index] = record.ConvertDriver(db.GetDriverDetailRow(row))
 		drivers[index].ReviewFlags = &flags
 	}
 	return drivers, nil
+}
+
+// listPreviousAccounts follows the hash of number, so the link to an anonymised record expires with it.
+func (s *Service) listPreviousAccounts(ctx context.Context, number string) ([]api.PreviousAccount, error) {
+	rows, err := s.queries.ListPreviousAccounts(ctx, s.Auth.HashPhone(number))
+	if err != nil {
+		return nil, fmt.Errorf("list previous accounts: %w", err)
+	}
+	accounts := make([]api.PreviousAccount, len(rows))
+	for index, row := range rows {
+		accounts[index] = api.PreviousAccount{DriverID: row.ID, DeletedAt: row.DeletedAt, WasBlocked: row.WasBlocked, DebtLkr: row.DebtLkr}
+	}
+	return accounts, nil
 }

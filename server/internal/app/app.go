@@ -23,6 +23,7 @@ import (
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/settings"
 	"akuhire/server/internal/sms"
+	"akuhire/server/internal/sos"
 	"akuhire/server/internal/transport"
 )
 
@@ -95,18 +96,25 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 }
 
 func newServices(ctx context.Context, dependencies Dependencies, hub *realtime.Hub) (httpapi.Services, error) {
-	pool, clock := dependencies.Pool, dependencies.Clock
+	pool, clock, onCallPhone := dependencies.Pool, dependencies.Clock, dependencies.Config.OnCallPhone
 	photos, err := photo.NewStore(dependencies.Config.PhotoDirectory)
 	if err != nil {
 		return httpapi.Services{}, fmt.Errorf("open PHOTO_DIRECTORY: %w", err)
 	}
-	settingsService, err := settings.NewService(ctx, settings.Dependencies{Pool: pool, Publisher: hub})
+	settingsService, err := settings.NewService(ctx, settings.Dependencies{Pool: pool, Publisher: hub, OnCallPhone: onCallPhone})
 	if err != nil {
 		return httpapi.Services{}, err
 	}
 	services := httpapi.Services{
 		Settings: settingsService,
-		Earnings: earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock}),
+		Earnings: earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock, Publisher: hub}),
+		SOS: sos.NewService(sos.Dependencies{
+			Pool:        pool,
+			Clock:       clock,
+			Publisher:   hub,
+			Sender:      dependencies.Sender,
+			OnCallPhone: onCallPhone,
+		}),
 		Routing: routing.NewService(routing.Dependencies{
 			Pool:      pool,
 			Clock:     clock,

@@ -9,6 +9,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"akuhire/server/internal/phone"
+
 	"akuhire/server/internal/sms"
 )
 
@@ -26,6 +28,7 @@ type Config struct {
 	PassengerAPIKey string         `env:"PASSENGER_API_KEY,notEmpty"`
 	PhotoDirectory  string         `env:"PHOTO_DIRECTORY,notEmpty"`
 	ValhallaURL     string         `env:"VALHALLA_URL,notEmpty"`
+	OnCallPhone     string         `env:"ON_CALL_PHONE,notEmpty"`
 	MetricsAddress  string         `env:"METRICS_ADDRESS"`
 	TrustedProxies  []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
@@ -37,6 +40,9 @@ type Config struct {
 func LoadConfig(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
+		return Config{}, err
+	}
+	if config.OnCallPhone, err = phone.ParseMobile("ON_CALL_PHONE", config.OnCallPhone); err != nil {
 		return Config{}, err
 	}
 	return config, config.validateValues()

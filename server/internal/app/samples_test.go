@@ -2,6 +2,7 @@ package app_test
 
 import (
 	"encoding/json"
+	"errors"
 	"flag"
 	"fmt"
 	"os"
@@ -37,6 +38,7 @@ func TestSamplesAreCurrent(t *testing.T) {
 	server.sampleBids(t, driver)
 	server.sampleTrips(t, driver)
 	server.sampleAccount(t, driver)
+	server.sampleCorrections(t, driver)
 
 	actual := encodeSamples(t, object{"events": driverSocket.collectEvents(t), "responses": removeDuplicates(t, server.responses)})
 
@@ -98,6 +100,19 @@ func (s *testServer) sampleAccount(t *testing.T, driver testDriver) {
 	s.sendRequest(t, driver.token, "POST", "/online", api.GoOnlineBody{Location: driverLocation})
 	s.callAPI(t, operatorKey, "POST", driverPath+"/unblock", nil)
 	s.callAPI(t, operatorKey, "GET", "/operator/passengers", nil)
+}
+
+// sampleCorrections has the operator void a payment and acknowledge an SOS alert.
+func (s *testServer) sampleCorrections(t *testing.T, driver testDriver) {
+	paymentID, alertID := uuid.New(), uuid.New()
+	// Otherwise smsSentAt would depend on when the job runs.
+	s.sender.SetError(errors.New("gateway is down"))
+	s.clock.Advance(time.Second)
+	s.callAPI(t, operatorKey, "POST", "/operator/drivers/"+driver.id+"/payments", api.RecordPaymentBody{ID: paymentID, AmountLkr: 5000})
+	s.callAPI(t, operatorKey, "POST", "/operator/payments/"+paymentID.String()+"/void", api.ReasonBody{Reason: "Typed 5000 for 50"})
+	s.callAPI(t, operatorKey, "GET", "/operator/commission-balances", nil)
+	s.callAPI(t, driver.token, "POST", "/sos-alerts", api.CreateSosAlertBody{ID: alertID, At: s.clock.Now(), Location: &driverLocation})
+	s.callAPI(t, operatorKey, "POST", "/operator/sos-alerts/"+alertID.String()+"/acknowledge", nil)
 }
 
 // collectEvents returns the events so far, which the server sent before the acknowledgement.

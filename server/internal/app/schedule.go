@@ -21,6 +21,7 @@ type job struct {
 func (a *App) listJobs() []job {
 	return []job{
 		{"expire_requests", time.Second, a.Dispatch.ExpireRequests},
+		{"send_sos_messages", time.Second, a.SOS.SendDueMessages},
 		{"expire_blocks", 5 * time.Second, a.Dispatch.ExpireBlocks},
 		{"expire_presence", 5 * time.Second, a.Dispatch.ExpirePresence},
 		{"refresh_median_fares", 5 * time.Minute, a.Dispatch.RefreshMedianFares},

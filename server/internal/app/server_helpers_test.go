@@ -23,6 +23,7 @@ import (
 const (
 	operatorKey  = "operator-key-for-tests"
 	passengerKey = "passenger-key-for-tests"
+	onCallPhone  = "+94700000119"
 )
 
 // testServer is the whole server on a loopback port, with its own database.
@@ -53,6 +54,7 @@ func newTestServer(t testing.TB) (*testServer, app.Dependencies) {
 			JWTSecret:       "jwt-secret-for-tests",
 			OperatorAPIKey:  operatorKey,
 			PassengerAPIKey: passengerKey,
+			OnCallPhone:     onCallPhone,
 			PhotoDirectory:  t.TempDir(),
 		},
 		Clock:      server.clock,

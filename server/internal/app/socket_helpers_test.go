@@ -31,6 +31,8 @@ var eventSchemaNames = map[string]string{
 	"driver:update":        "Driver",
 	"settings:update":      "Settings",
 	"road-closures:update": "RoadClosureList",
+	"payment:update":       "Payment",
+	"sos:update":           "SosAlert",
 }
 
 type receivedEvent struct {

@@ -25,7 +25,7 @@ func (s *Service) GetSnapshot(ctx context.Context, driverID uuid.UUID) (api.Snap
 		BidRequests:  []api.RideRequest{},
 		OpenRequests: []api.RideRequest{},
 		RecentBids:   []api.Bid{},
-		Settings:     s.Settings.GetSettings(),
+		Settings:     s.Settings.GetDriverSettings(),
 		RoadClosures: roadClosures,
 	}
 	err = db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) error {
@@ -44,6 +44,9 @@ func addDriverState(ctx context.Context, queries *db.Queries, driverID uuid.UUID
 		return err
 	}
 	snapshot.Driver = &driver
+	if err := addOperatorState(ctx, queries, driverID, snapshot); err != nil {
+		return err
+	}
 
 	if snapshot.OpenRequests, err = listOpenRequests(ctx, queries, driverID, snapshot.ServerTime); err != nil {
 		return err

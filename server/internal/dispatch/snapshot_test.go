@@ -21,7 +21,7 @@ func TestSnapshotBeforeRegistrationHasNoDriver(t *testing.T) {
 		OpenRequests: []api.RideRequest{},
 		RecentBids:   []api.Bid{},
 		RoadClosures: []api.RoadClosure{},
-		Settings:     f.settings.GetSettings(),
+		Settings:     f.settings.GetDriverSettings(),
 		ServerTime:   f.clock.Now(),
 	}
 	assert.Equal(t, expected, actual)

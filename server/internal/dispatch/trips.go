@@ -8,7 +8,6 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
-	"akuhire/server/internal/pagination"
 	"akuhire/server/internal/record"
 )
 
@@ -31,33 +30,6 @@ func getDriverTrip(ctx context.Context, queries *db.Queries, driverID, tripID uu
 		return db.Trip{}, newNotFoundError("trip", tripID)
 	}
 	return trip, nil
-}
-
-// ListTrips returns one page of all drivers' trips, most recently accepted first.
-func (s *Service) ListTrips(ctx context.Context, params api.ListTripsParams) (api.TripPage, error) {
-	page, err := pagination.ParsePage(params.Cursor, params.Limit)
-	if err != nil {
-		return api.TripPage{}, err
-	}
-	query := db.ListTripsParams{BeforeTime: page.Before.Time, BeforeID: page.Before.ID, RowLimit: page.RowLimit}
-	if params.State != nil && *params.State == api.TripStateFilterActive {
-		query.IsActiveOnly = true
-	} else {
-		query.State = (*api.TripState)(params.State)
-	}
-	rows, err := s.queries.ListTrips(ctx, query)
-	if err != nil {
-		return api.TripPage{}, fmt.Errorf("list trips: %w", err)
-	}
-
-	rows, nextCursor := pagination.TrimRows(page, rows, func(row db.Trip) pagination.Cursor {
-		return pagination.Cursor{Time: row.AcceptedAt, ID: row.ID}
-	})
-	trips := make([]api.Trip, len(rows))
-	for index, row := range rows {
-		trips[index] = record.ConvertTrip(row)
-	}
-	return api.TripPage{Trips: trips, NextCursor: nextCursor}, nil
 }
 
 // ListTripPings returns the unfiltered track of any trip, oldest ping first.

@@ -30,13 +30,17 @@ func (f *fixture) getBalance() api.CommissionBalance {
 
 func TestBalanceIsCommissionMinusPayments(t *testing.T) {
 	f := newFixture(t)
-	f.insertTrip(dbtest.Trip{FareLkr: 500})
-	f.insertTrip(dbtest.Trip{FareLkr: 1000, EndedAt: f.clock.Now().AddDate(-1, 0, 0)})
+	tripIDs := []uuid.UUID{
+		f.insertTrip(dbtest.Trip{FareLkr: 500}),
+		f.insertTrip(dbtest.Trip{FareLkr: 1000, EndedAt: f.clock.Now().AddDate(-1, 0, 0)}),
+	}
 	older, newer := f.payCommission(uuid.New(), 40), f.payCommission(uuid.New(), 60)
 
 	actual := f.getBalance()
 
-	expected := api.CommissionBalance{CommissionLkr: 150, PaidLkr: 100, BalanceLkr: 50, Payments: []api.Payment{newer, older}}
+	expected := api.CommissionBalance{
+		CommissionLkr: 150, PaidLkr: 100, BalanceLkr: 50, Payments: []api.Payment{newer, older}, LatestTripIds: tripIDs,
+	}
 	assert.Equal(t, expected, actual)
 }
 
@@ -46,7 +50,7 @@ func TestActiveAndCancelledTripsOweNothing(t *testing.T) {
 	_, err := f.pool.Exec(t.Context(), `UPDATE trips SET state = 'in_progress', ended_at = NULL WHERE id = $1`, f.insertTrip(dbtest.Trip{}))
 	require.NoError(t, err)
 
-	assert.Equal(t, api.CommissionBalance{Payments: []api.Payment{}}, f.getBalance())
+	assert.Equal(t, api.CommissionBalance{Payments: []api.Payment{}, LatestTripIds: []uuid.UUID{}}, f.getBalance())
 }
 
 func TestOverpaymentGivesNegativeBalance(t *testing.T) {

@@ -11,14 +11,19 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
+	"akuhire/server/internal/events"
 	"akuhire/server/internal/pagination"
 	"akuhire/server/internal/record"
 )
 
+// townSpeedKmPerHour estimates how far a driver got before a cancellation.
+const townSpeedKmPerHour = 22
+
 // Dependencies are the arguments of NewService.
 type Dependencies struct {
-	Pool  *pgxpool.Pool
-	Clock clock.Clock
+	Pool      *pgxpool.Pool
+	Clock     clock.Clock
+	Publisher events.Publisher
 }
 
 // Service is safe for concurrent use.
@@ -31,9 +36,9 @@ func NewService(dependencies Dependencies) *Service {
 	return &Service{Dependencies: dependencies}
 }
 
-// GetEarnings returns the totals of the current period and one page of its trips.
+// GetEarnings returns the totals of a period and one page of its trips.
 func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params api.GetEarningsParams) (api.Earnings, error) {
-	period, err := getPeriod(params.Range, s.Clock.Now())
+	period, err := parsePeriod(params, s.Clock.Now())
 	if err != nil {
 		return api.Earnings{}, err
 	}
@@ -44,6 +49,9 @@ func (s *Service) GetEarnings(ctx context.Context, driverID uuid.UUID, params ap
 	var earnings api.Earnings
 	err = db.ReadSnapshot(ctx, s.Pool, func(queries *db.Queries) (err error) {
 		if earnings, err = getTotals(ctx, queries, driverID, period); err != nil {
+			return err
+		}
+		if err := addDistances(ctx, queries, driverID, &earnings); err != nil {
 			return err
 		}
 		earnings.Trips, earnings.NextCursor, err = listTrips(ctx, queries, driverID, period, page)
@@ -69,9 +77,26 @@ func getTotals(ctx context.Context, queries *db.Queries, driverID uuid.UUID, per
 		totals.CommissionLkr += row.CommissionLkr
 		totals.NetLkr += row.NetLkr
 		totals.TripCount += row.TripCount
-		totals.DrivenKm += row.DrivenKm
 	}
 	return totals, nil
+}
+
+func addDistances(ctx context.Context, queries *db.Queries, driverID uuid.UUID, earnings *api.Earnings) error {
+	rows, err := queries.ListDailyDistances(ctx, db.ListDailyDistancesParams{
+		DriverID:       driverID,
+		StartsAt:       earnings.StartsAt,
+		EndsAt:         earnings.EndsAt,
+		SpeedKmPerHour: townSpeedKmPerHour,
+	})
+	if err != nil {
+		return fmt.Errorf("list daily distances: %w", err)
+	}
+	earnings.DailyDistances = make([]api.DailyDistance, len(rows))
+	for index, row := range rows {
+		earnings.DailyDistances[index] = api.DailyDistance{StartsAt: row.StartsAt, DrivenKm: row.DrivenKm}
+		earnings.DrivenKm += row.DrivenKm
+	}
+	return nil
 }
 
 func listTrips(

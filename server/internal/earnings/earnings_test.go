@@ -14,23 +14,27 @@ import (
 	"akuhire/server/internal/clock/clocktest"
 	"akuhire/server/internal/db/dbtest"
 	"akuhire/server/internal/earnings"
+	"akuhire/server/internal/events/eventstest"
 	"akuhire/server/internal/postgres/postgrestest"
 	"akuhire/server/internal/vectortest"
 )
 
 type fixture struct {
 	*earnings.Service
-	t        *testing.T
-	pool     *pgxpool.Pool
-	clock    *clocktest.FakeClock
-	driverID uuid.UUID
+	t         *testing.T
+	pool      *pgxpool.Pool
+	clock     *clocktest.FakeClock
+	publisher *eventstest.FakePublisher
+	driverID  uuid.UUID
 }
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
 	pool, clock := postgrestest.NewPool(t), clocktest.NewFakeClock()
 	driverID := dbtest.InsertDriver(t, pool, dbtest.Driver{}).ID
-	return &fixture{Service: earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock}), t: t, pool: pool, clock: clock, driverID: driverID}
+	publisher := eventstest.NewFakePublisher()
+	service := earnings.NewService(earnings.Dependencies{Pool: pool, Clock: clock, Publisher: publisher})
+	return &fixture{Service: service, t: t, pool: pool, clock: clock, publisher: publisher, driverID: driverID}
 }
 
 func (f *fixture) insertTrip(trip dbtest.Trip) uuid.UUID {
@@ -70,8 +74,9 @@ func TestEarningsShowGrossCommissionAndNet(t *testing.T) {
 		StartsAt: parseColomboTime(t, "2027-01-08 00:00"),
 		EndsAt:   parseColomboTime(t, "2027-01-09 00:00"),
 		GrossLkr: 500, CommissionLkr: 50, NetLkr: 450, TripCount: 1, DrivenKm: 3.5,
-		Buckets: []api.EarningsBucket{{StartsAt: parseColomboTime(t, "2027-01-08 09:00"), NetLkr: 450, TripCount: 1}},
-		Trips:   actual.Trips,
+		DailyDistances: []api.DailyDistance{{StartsAt: parseColomboTime(t, "2027-01-08 00:00"), DrivenKm: 3.5}},
+		Buckets:        []api.EarningsBucket{{StartsAt: parseColomboTime(t, "2027-01-08 09:00"), NetLkr: 450, TripCount: 1}},
+		Trips:          actual.Trips,
 	}
 	assert.Equal(t, expected, actual)
 }

@@ -5,10 +5,14 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/clock"
 )
 
-// Sri Lanka has no daylight saving time, so a fixed offset needs no time zone database.
-var colombo = time.FixedZone("Asia/Colombo", int((5*time.Hour + 30*time.Minute).Seconds()))
+// The bounds of the date parameter keep a period's times within RFC 3339.
+const (
+	minYear = 2000
+	maxYear = 2999
+)
 
 // period is a calendar period in Colombo, as UTC times. endsAt is exclusive.
 type period struct {
@@ -19,8 +23,18 @@ type period struct {
 
 // GetDayStart returns the last midnight in Colombo at or before now, in Colombo's time zone.
 func GetDayStart(now time.Time) time.Time {
-	year, month, day := now.In(colombo).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, colombo)
+	return clock.GetDateStart(now.In(clock.Colombo))
+}
+
+// parsePeriod returns the period that contains params.Date, or now without one.
+func parsePeriod(params api.GetEarningsParams, now time.Time) (period, error) {
+	if params.Date == nil {
+		return getPeriod(params.Range, now)
+	}
+	if year := params.Date.Year(); year < minYear || year > maxYear {
+		return period{}, apperror.NewForField(api.ErrorCodeInvalidValue, "date", "date must be in the years %d to %d", minYear, maxYear)
+	}
+	return getPeriod(params.Range, clock.GetDateStart(params.Date.Time))
 }
 
 func getPeriod(earningsRange api.EarningsRange, now time.Time) (period, error) {

@@ -16,6 +16,8 @@ const (
 	DriverUpdate       Name = "driver:update"
 	SettingsUpdate     Name = "settings:update"
 	RoadClosuresUpdate Name = "road-closures:update"
+	PaymentUpdate      Name = "payment:update"
+	SosUpdate          Name = "sos:update"
 )
 
 // Publisher delivers events without blocking. Socket.IO implements it; delivery to a closed app

@@ -25,3 +25,13 @@ func (s *server) RecordPayment(ctx context.Context, request api.RecordPaymentReq
 	payment, err := s.Earnings.RecordPayment(ctx, request.ID, *request.Body)
 	return api.RecordPayment201JSONResponse(payment), err
 }
+
+func (s *server) VoidPayment(ctx context.Context, request api.VoidPaymentRequestObject) (api.VoidPaymentResponseObject, error) {
+	payment, err := s.Earnings.VoidPayment(ctx, request.ID, request.Body.Reason)
+	return api.VoidPayment200JSONResponse(payment), err
+}
+
+func (s *server) ListCommissionBalances(ctx context.Context, _ api.ListCommissionBalancesRequestObject) (api.ListCommissionBalancesResponseObject, error) {
+	balances, err := s.Earnings.ListCommissionBalances(ctx)
+	return api.ListCommissionBalances200JSONResponse(balances), err
+}

@@ -25,3 +25,13 @@ func (s *server) CloseTrip(ctx context.Context, request api.CloseTripRequestObje
 	trip, err := s.Dispatch.CloseTrip(ctx, request.ID)
 	return api.CloseTrip200JSONResponse(trip), err
 }
+
+func (s *server) GetTripForOperator(ctx context.Context, request api.GetTripForOperatorRequestObject) (api.GetTripForOperatorResponseObject, error) {
+	trip, err := s.Dispatch.GetTripForOperator(ctx, request.ID)
+	return api.GetTripForOperator200JSONResponse(trip), err
+}
+
+func (s *server) CompleteTripForOperator(ctx context.Context, request api.CompleteTripForOperatorRequestObject) (api.CompleteTripForOperatorResponseObject, error) {
+	trip, err := s.Dispatch.CompleteTripForOperator(ctx, request.ID)
+	return api.CompleteTripForOperator200JSONResponse(trip), err
+}

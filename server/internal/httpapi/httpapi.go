@@ -22,6 +22,7 @@ import (
 	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/settings"
+	"akuhire/server/internal/sos"
 	"akuhire/server/internal/transport"
 )
 
@@ -33,6 +34,7 @@ type Services struct {
 	Earnings *earnings.Service
 	Routing  *routing.Service
 	Settings *settings.Service
+	SOS      *sos.Service
 }
 
 // Dependencies holds everything that NewHandler needs.

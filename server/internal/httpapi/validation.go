@@ -24,6 +24,8 @@ const (
 // errIncompleteBody is no 400, after which the app would discard a queued command instead of retrying.
 var errIncompleteBody = apperror.New(api.ErrorCodeServiceUnavailable, "the body did not arrive completely")
 
+var parameterOptions = &openapi3filter.Options{SchemaValidationOptions: []openapi3.SchemaValidationOption{transport.WithFormats}}
+
 func validateParameters(operation *openapi3.Operation, r *http.Request) error {
 	for _, reference := range operation.Parameters {
 		parameter := reference.Value
@@ -34,7 +36,7 @@ func validateParameters(operation *openapi3.Operation, r *http.Request) error {
 			}
 			continue
 		}
-		input := &openapi3filter.RequestValidationInput{Request: r}
+		input := &openapi3filter.RequestValidationInput{Request: r, Options: parameterOptions}
 		if err := openapi3filter.ValidateParameter(r.Context(), input, parameter); err != nil {
 			return transport.DescribeInvalidValue(parameter.Name, err)
 		}

@@ -12,6 +12,7 @@ import (
 func ConvertTrip(row db.Trip) api.Trip {
 	trip := api.Trip{
 		ID:                 row.ID,
+		TripNumber:         row.TripNumber,
 		RequestID:          row.RequestID,
 		DriverID:           row.DriverID,
 		State:              row.State,
@@ -33,6 +34,9 @@ func ConvertTrip(row db.Trip) api.Trip {
 		WaitStartedAt:      row.WaitStartedAt,
 		LeftPickupAt:       row.LeftPickupAt,
 		Version:            row.Version,
+	}
+	if row.IsCompletedByOperator {
+		trip.IsCompletedByOperator = new(true)
 	}
 	switch row.State {
 	case api.TripStateCompleted:

@@ -2,6 +2,7 @@
 package settings
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -22,6 +23,8 @@ import (
 type Dependencies struct {
 	Pool      *pgxpool.Pool
 	Publisher events.Publisher
+	// OnCallPhone is in E.164 form.
+	OnCallPhone string
 }
 
 // Service serves the settings from memory, since this process is their only writer.
@@ -48,6 +51,14 @@ func (s *Service) GetSettings() api.Settings {
 	return *s.current.Load()
 }
 
+// GetDriverSettings adds the on-call number, which also replaces an absent officePhone.
+func (s *Service) GetDriverSettings() api.Settings {
+	settings := s.GetSettings()
+	settings.OnCallPhone = &s.OnCallPhone
+	settings.OfficePhone = cmp.Or(settings.OfficePhone, settings.OnCallPhone)
+	return settings
+}
+
 // UpdateSettings changes the settings that patch sets and broadcasts the result. An empty officePhone
 // removes the number.
 func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (api.Settings, error) {
@@ -65,7 +76,7 @@ func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (
 	}
 	settings := convertSettings(row)
 	s.current.Store(settings)
-	s.Publisher.Broadcast(events.SettingsUpdate, *settings)
+	s.Publisher.Broadcast(events.SettingsUpdate, s.GetDriverSettings())
 	return *settings, nil
 }
 

@@ -62,6 +62,7 @@ func TestUpdateBroadcastsTheSettings(t *testing.T) {
 
 	expected := applyPatch(t, service, api.SettingsPatch{DurationFactor: new(2.0)})
 
+	expected.OfficePhone, expected.OnCallPhone = &service.OnCallPhone, &service.OnCallPhone
 	assert.Equal(t, []any{expected}, publisher.ListPayloads(uuid.Nil, events.SettingsUpdate))
 }
 

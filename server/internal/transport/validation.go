@@ -30,8 +30,16 @@ var GetSpec = sync.OnceValue(func() *openapi3.T {
 // app applies, so the server stores no ID that the app would reject to parse.
 var WithFormats = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
 	"uuid":      openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringForUUIDOfRFC9562),
+	"date":      openapi3.NewCallbackValidator(validateDate),
 	"date-time": openapi3.NewCallbackValidator(validateTime),
 })
+
+func validateDate(text string) error {
+	if _, err := time.Parse(time.DateOnly, text); err != nil {
+		return errors.New("expected YYYY-MM-DD")
+	}
+	return nil
+}
 
 // validateTime accepts only a time that can be encoded again in UTC.
 func validateTime(text string) error {

@@ -4,10 +4,12 @@ import {
   zBid,
   zClosedRequest,
   zDriver,
+  zPayment,
   zOpenRequestList,
   zRideRequest,
   zRoadClosureList,
   zSettings,
+  zSosAlert,
   zTrip,
 } from '@/core/http/generated/zod.gen';
 
@@ -20,6 +22,8 @@ export const SERVER_EVENT_SCHEMAS = {
   'driver:update': zDriver,
   'settings:update': zSettings,
   'road-closures:update': zRoadClosureList,
+  'payment:update': zPayment,
+  'sos:update': zSosAlert,
 };
 
 type ServerEventName = keyof typeof SERVER_EVENT_SCHEMAS;

@@ -29,8 +29,11 @@ UPDATE requests SET
 WHERE requests.id IN (SELECT request_id FROM anonymised_trips);
 
 -- name: UpsertFlaggedPhoneHash :exec
-INSERT INTO flagged_phone_hashes (phone_hash, expires_at) VALUES (@phone_hash, @expires_at)
-ON CONFLICT (phone_hash) DO UPDATE SET expires_at = excluded.expires_at;
+INSERT INTO flagged_phone_hashes (phone_hash, expires_at, driver_ids)
+VALUES (@phone_hash, @expires_at, ARRAY[@driver_id::uuid])
+ON CONFLICT (phone_hash) DO UPDATE SET
+    expires_at = excluded.expires_at,
+    driver_ids = flagged_phone_hashes.driver_ids || excluded.driver_ids;
 
 -- name: DeleteExpiredPhoneHashes :exec
 DELETE FROM flagged_phone_hashes WHERE expires_at <= @now;

@@ -48,14 +48,6 @@ UPDATE trips SET
 WHERE id = @id
 RETURNING *;
 
--- name: ListTrips :many
-SELECT * FROM trips
-WHERE (NOT @is_active_only::boolean OR ended_at IS NULL)
-    AND (sqlc.narg(state)::trip_state IS NULL OR state = sqlc.narg(state))
-    AND (accepted_at, id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY accepted_at DESC, id DESC
-LIMIT @row_limit;
-
 -- name: ListMedianFares :many
 -- Distance buckets grow by 15% each. A trip also counts in both adjacent buckets, so that a request
 -- near a boundary is compared with trips on both sides of it.

@@ -10,6 +10,9 @@ const pageSchema = z.looseObject({
   netLkr: z.number(),
   tripCount: z.number(),
   drivenKm: z.number(),
+  dailyDistances: z
+    .array(z.looseObject({ startsAt: z.string(), drivenKm: z.number() }))
+    .default([]),
   buckets: z.array(
     z.looseObject({ startsAt: z.string(), netLkr: z.number(), tripCount: z.number() }),
   ),

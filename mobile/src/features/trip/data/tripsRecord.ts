@@ -27,6 +27,8 @@ export const storedTripSummarySchema = z.looseObject({
 const stopSchema = storedLocationSchema.extend({ label: z.string() });
 
 const tripSchema = storedTripSummarySchema.extend({
+  /** 0 in a row of release 1.0.0, until the trip is fetched again. */
+  tripNumber: z.number().default(0),
   passengerFirstName: z.string(),
   passengerVerified: z.boolean(),
   contactPhone: z.string().optional(),

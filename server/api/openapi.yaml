@@ -32,7 +32,7 @@ paths:
   /healthz:
     get:
       operationId: getHealth
-      summary: Reports whether the server reaches its database.
+      summary: Reports whether this process is the active one, and can write its data.
       security: []
       responses:
         '200':

@@ -20,6 +20,7 @@ import (
 	"akuhire/server/internal/photo"
 	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/realtime"
+	"akuhire/server/internal/retention"
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/settings"
 	"akuhire/server/internal/sms"
@@ -49,9 +50,10 @@ type App struct {
 	Pool      *pgxpool.Pool
 	Publisher events.Publisher
 
-	hub     *realtime.Hub
-	logger  *slog.Logger
-	metrics *metrics
+	hub       *realtime.Hub
+	retention *retention.Service
+	logger    *slog.Logger
+	metrics   *metrics
 }
 
 // New assembles the server on a migrated database.
@@ -90,6 +92,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Pool:      dependencies.Pool,
 		Publisher: hub,
 		hub:       hub,
+		retention: retention.NewService(retention.Dependencies{Pool: dependencies.Pool, Clock: dependencies.Clock}),
 		logger:    dependencies.Logger,
 		metrics:   metrics,
 	}, nil

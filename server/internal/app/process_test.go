@@ -54,8 +54,8 @@ func startProcessPair(t *testing.T) (active, standby *testServer, pool *pgxpool.
 	active = startActiveProcess(t, pool.Config().ConnString())
 	standby = startProcess(t, pool.Config().ConnString())
 	require.Eventually(t, func() bool {
-		result, err := pool.Exec(t.Context(), "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'SELECT pid, CASE%'")
-		return err == nil && result.RowsAffected() > 0
+		isWaiting, err := postgrestest.HasWaitingStandby(t.Context(), pool)
+		return err == nil && isWaiting
 	}, eventTimeout, 10*time.Millisecond)
 	return active, standby, pool
 }

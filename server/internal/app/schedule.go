@@ -25,7 +25,7 @@ func (a *App) listJobs() []job {
 		{"expire_blocks", 5 * time.Second, a.Dispatch.ExpireBlocks},
 		{"expire_presence", 5 * time.Second, a.Dispatch.ExpirePresence},
 		{"refresh_median_fares", 5 * time.Minute, a.Dispatch.RefreshMedianFares},
-		{"delete_expired_pings", time.Hour, a.Dispatch.DeleteExpiredPings},
+		{"erase_expired_data", time.Hour, a.retention.EraseExpiredData},
 		{"delete_expired_codes", time.Hour, a.Auth.DeleteExpiredCodes},
 		{"delete_expired_phone_hashes", time.Hour, a.Account.DeleteExpiredPhoneHashes},
 		{"delete_orphaned_photos", time.Hour, a.Account.DeleteOrphanedPhotos},

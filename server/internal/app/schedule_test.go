@@ -31,7 +31,7 @@ func TestScheduleLeavesNoOverdueRow(t *testing.T) {
 	t.Parallel()
 	overdueRowSets := []string{
 		"requests WHERE status = 'open'", "drivers WHERE status = 'blocked'",
-		"pings", "sign_in_codes", "code_sends", "flagged_phone_hashes", "orphaned_photos",
+		"trips WHERE contact_phone <> ''", "pings", "sign_in_codes", "code_sends", "flagged_phone_hashes", "orphaned_photos",
 	}
 	countRows := func(pool *pgxpool.Pool, rowSet string) (rowCount int) {
 		require.NoError(t, pool.QueryRow(t.Context(), "SELECT count(*) FROM "+rowSet).Scan(&rowCount))

@@ -14,6 +14,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/geo"
+	"akuhire/server/internal/retention"
 )
 
 const (
@@ -65,7 +66,7 @@ func selectValidPings(pings []api.Ping, now time.Time) []api.Ping {
 
 func isValidPing(ping api.Ping, now time.Time) bool {
 	return geo.IsValidLocation(api.Location{Lat: ping.Lat, Lng: ping.Lng}) &&
-		ping.At.After(now.Add(-pingRetention)) &&
+		ping.At.After(now.Add(-retention.Period)) &&
 		ping.At.Before(now.Add(maxClockSkew))
 }
 

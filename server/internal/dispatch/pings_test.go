@@ -145,18 +145,6 @@ func TestPingsOfAnUnregisteredAccountAreRejected(t *testing.T) {
 	assertCode(t, api.ErrorCodeDriverNotApproved, err)
 }
 
-func TestPingsAreDeletedAfter90Days(t *testing.T) {
-	f := newFixture(t)
-	trip := f.addTrip()
-	older, newer := f.newPing(&trip.ID, pickup), f.newPing(&trip.ID, pickup)
-	f.recordPings(trip.DriverID, older, newer)
-	f.clock.Set(newer.At.AddDate(0, 0, 90))
-
-	require.NoError(t, f.service.DeleteExpiredPings(t.Context()))
-
-	assert.Equal(t, []api.Ping{newer}, f.listPings(trip))
-}
-
 func TestPingWhoseCommitFailsIsNotAcknowledged(t *testing.T) {
 	f := newFixture(t)
 	trip := f.addTrip()

@@ -15,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/puddle/v2"
 )
 
 const (
@@ -104,5 +105,6 @@ func IsUnavailable(err error) bool {
 	}
 	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkErr := errors.AsType[net.Error](err)
-	return isNetworkErr || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, errLeaseEnded)
+	return isNetworkErr || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, errLeaseEnded) || errors.Is(err, puddle.ErrClosedPool)
 }

@@ -44,11 +44,3 @@ FROM location;
 
 -- name: ListTripPings :many
 SELECT * FROM pings WHERE trip_id = @trip_id ORDER BY recorded_at;
-
--- name: DeletePingsBefore :execrows
-DELETE FROM pings
-WHERE (driver_id, recorded_at) IN (
-    SELECT expired.driver_id, expired.recorded_at FROM pings AS expired
-    WHERE expired.recorded_at < @cutoff
-    LIMIT @row_limit
-);

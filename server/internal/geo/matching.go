@@ -86,7 +86,7 @@ func (r plannedRoute) tracePath(fixes []fix) []api.Location {
 	path := []api.Location{matches[0].location}
 	for index := 1; index < len(matches); index++ {
 		from, to := matches[index-1], matches[index]
-		if from.isOnRoute && to.isOnRoute && measureTravelM(from, to) <= measureReachM(fixes[index-1], fixes[index]) {
+		if from.isOnRoute && to.isOnRoute && measureTravelM(from, to) <= fixes[index].maxStepM {
 			path = append(path, r.listVerticesBetween(from, to)...)
 		}
 		path = append(path, to.location)

@@ -1,6 +1,7 @@
 package geo
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"time"
@@ -16,12 +17,11 @@ const (
 	// maxJitterM is how far apart two fixes of a parked vehicle can be.
 	maxJitterM = 50
 	// minDrivingStepM spaces the fixes of a moving vehicle: wider cuts bends, narrower adds noise.
-	minDrivingStepM    = 20
+	minDrivingStepM    = 15
 	minDrivingSpeedMps = 2.5
-	// maxPingInterval separates normal tracking, one ping every 5 s, from a gap.
+	pingInterval       = 5 * time.Second
+	// maxPingInterval separates normal tracking from a gap.
 	maxPingInterval = 15 * time.Second
-	// maxOutlierRunLength is the most consecutive fixes that keepReachableFixes can skip.
-	maxOutlierRunLength = 120
 )
 
 // Track is the path that a vehicle drove.
@@ -33,9 +33,14 @@ type Track struct {
 }
 
 type fix struct {
-	location  api.Location
-	at        time.Time
-	isDriving bool
+	location api.Location
+	at       time.Time
+	// speedMps is the phone's own measurement, or 0 without one.
+	speedMps float64
+	// odometerM is the most that the vehicle is likely to have driven since the first fix.
+	odometerM float64
+	// maxStepM is the most that it can have driven since it left the previous fix.
+	maxStepM float64
 	// candidates has one entry for each pass of the planned route near the fix.
 	candidates []match
 }
@@ -50,15 +55,16 @@ func FilterTrack(pings []api.Ping, plannedPolyline string, startedAt, endedAt ti
 	}
 	route := newPlannedRoute(plannedPath)
 
-	fixes := dropSpikes(keepReachableFixes(selectAccurateFixes(pings)))
+	fixes := dropOutliers(selectAccurateFixes(pings))
 	if len(fixes) < 2 {
 		return Track{DistanceKm: MeasurePathM(plannedPath) / 1000, Polyline: plannedPolyline, IsPlanned: true}, nil
 	}
 	fixes = addMissingEnds(fixes, plannedPath, startedAt, endedAt)
 	for index := range fixes {
 		fixes[index].candidates = route.findCandidates(fixes[index].location)
+		fixes[index].maxStepM = measureMaxStepM(fixes[max(index-1, 0)], fixes[index])
 	}
-	path := route.tracePath(dropJitter(dropLoneOffRouteFixes(fixes)))
+	path := route.tracePath(dropJitter(fixes))
 	return Track{DistanceKm: MeasurePathM(path) / 1000, Polyline: EncodePolyline(path)}, nil
 }
 
@@ -67,8 +73,7 @@ func selectAccurateFixes(pings []api.Ping) []fix {
 	for _, ping := range pings {
 		location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
 		if IsValidLocation(location) && IsAccurate(ping) && (ping.AccuracyM == nil || *ping.AccuracyM <= maxTrackAccuracyM) {
-			isDriving := ping.Speed != nil && *ping.Speed >= minDrivingSpeedMps
-			fixes = append(fixes, fix{location: location, at: ping.At, isDriving: isDriving})
+			fixes = append(fixes, fix{location: location, at: ping.At, speedMps: *cmp.Or(ping.Speed, new(0.0))})
 		}
 	}
 	return fixes
@@ -79,55 +84,20 @@ func measureReachM(from, to fix) float64 {
 	return maxSpeedMps*to.at.Sub(from.at).Seconds() + maxJitterM
 }
 
+// measureMaxStepM takes consecutive fixes before dropJitter, so that time spent parked adds nothing.
+func measureMaxStepM(from, to fix) float64 {
+	if hasGap(from, to) {
+		return measureReachM(from, to)
+	}
+	return to.odometerM - from.odometerM + 2*maxJitterM
+}
+
 func isReachable(from, to fix) bool {
 	return MeasureDistanceM(from.location, to.location) <= measureReachM(from, to)
 }
 
 func hasGap(from, to fix) bool {
 	return to.at.Sub(from.at) > maxPingInterval
-}
-
-// keepReachableFixes returns the longest subsequence that a vehicle can have driven. Comparing
-// each fix only with the last accepted one would trust a stale first fix and reject the rest.
-func keepReachableFixes(fixes []fix) []fix {
-	chainLengths := make([]int, len(fixes))
-	previousIndexes := make([]int, len(fixes))
-	lastIndex := -1
-	for index := range fixes {
-		chainLengths[index], previousIndexes[index] = 1, -1
-		for previous := index - 1; previous >= max(0, index-1-maxOutlierRunLength); previous-- {
-			if chainLengths[previous] >= chainLengths[index] && isReachable(fixes[previous], fixes[index]) {
-				chainLengths[index], previousIndexes[index] = chainLengths[previous]+1, previous
-			}
-		}
-		if lastIndex < 0 || chainLengths[index] > chainLengths[lastIndex] {
-			lastIndex = index
-		}
-	}
-
-	var chain []fix
-	for index := lastIndex; index >= 0; index = previousIndexes[index] {
-		chain = append(chain, fixes[index])
-	}
-	slices.Reverse(chain)
-	return chain
-}
-
-// dropSpikes removes each fix that jumps away and straight back at a speed that is still possible.
-func dropSpikes(fixes []fix) []fix {
-	var kept []fix
-	for index, current := range fixes {
-		if index == 0 || index == len(fixes)-1 || !isSpike(fixes[index-1], current, fixes[index+1]) {
-			kept = append(kept, current)
-		}
-	}
-	return kept
-}
-
-func isSpike(previous, current, next fix) bool {
-	jumpM := min(MeasureDistanceM(previous.location, current.location), MeasureDistanceM(current.location, next.location))
-	return !hasGap(previous, current) && !hasGap(current, next) &&
-		jumpM > MeasureDistanceM(previous.location, next.location)
 }
 
 // addMissingEnds assumes that a vehicle without fixes at the start or end of its trip was at that
@@ -147,25 +117,6 @@ func addMissingEnds(fixes []fix, plannedPath []api.Location, startedAt, endedAt 
 	return fixes
 }
 
-// dropLoneOffRouteFixes removes each off-route fix that only on-route fixes closely precede and
-// follow. It catches the spikes beside a gap or at an end, which dropSpikes cannot judge.
-func dropLoneOffRouteFixes(fixes []fix) []fix {
-	var kept []fix
-	for index, current := range fixes {
-		var neighbours []fix
-		if index > 0 && !hasGap(fixes[index-1], current) {
-			neighbours = append(neighbours, fixes[index-1])
-		}
-		if index < len(fixes)-1 && !hasGap(current, fixes[index+1]) {
-			neighbours = append(neighbours, fixes[index+1])
-		}
-		if !isOffRoute(current) || len(neighbours) == 0 || slices.ContainsFunc(neighbours, isOffRoute) {
-			kept = append(kept, current)
-		}
-	}
-	return kept
-}
-
 func isOffRoute(current fix) bool {
 	return len(current.candidates) == 0
 }
@@ -175,7 +126,7 @@ func dropJitter(fixes []fix) []fix {
 	var kept []fix
 	for index, current := range fixes {
 		minStepM := float64(maxJitterM)
-		if current.isDriving {
+		if isDriving(fixes, index) {
 			minStepM = minDrivingStepM
 		}
 		if index == 0 || index == len(fixes)-1 ||
@@ -184,4 +135,10 @@ func dropJitter(fixes []fix) []fix {
 		}
 	}
 	return kept
+}
+
+// isDriving also judges by the last two steps, because some phones report no speed.
+func isDriving(fixes []fix, index int) bool {
+	current, earlier := fixes[index], fixes[max(index-2, 0)]
+	return current.speedMps >= minDrivingSpeedMps || MeasureDistanceM(earlier.location, current.location) > maxJitterM
 }

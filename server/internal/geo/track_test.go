@@ -107,6 +107,31 @@ func TestFilterTrackIgnoresASpikeAtAPossibleSpeed(t *testing.T) {
 	assert.InDelta(t, 3, measureTripKm(t, createPings(locations), plannedPath), 0.01)
 }
 
+func TestFilterTrackIgnoresABurstOfPingsBesideTheRoute(t *testing.T) {
+	locations := samplePath(townCenter, getLocation(0, 1200))
+	locations[10], locations[11] = getLocation(120, 400), getLocation(120, 440)
+	pings := createPings(locations)
+
+	assert.InDelta(t, 1.2, measureTripKm(t, pings, plannedPath), 0.01)
+	assert.InDelta(t, 1.2, measureTripKm(t, pings, nil), 0.01, "without a planned route")
+}
+
+func TestFilterTrackCountsAShortDriveIntoASideRoad(t *testing.T) {
+	junction := getLocation(0, 400)
+	pings := createPings(samplePath(townCenter, junction, getLocation(120, 400), junction, getLocation(0, 1200)))
+	assert.InEpsilon(t, 1.44, measureTripKm(t, pings, plannedPath), 0.02)
+}
+
+func TestFilterTrackFollowsAShortcutAfterParking(t *testing.T) {
+	planned := []api.Location{townCenter, getLocation(0, 400), getLocation(60, 400), getLocation(60, 0)}
+	pings := createPings(slices.Concat(
+		samplePath(townCenter, getLocation(0, 200)),
+		slices.Repeat([]api.Location{getLocation(0, 200)}, 6),
+		samplePath(getLocation(60, 200), getLocation(60, 0)),
+	))
+	assert.InDelta(t, 0.46, measureTripKm(t, pings, planned), 0.01)
+}
+
 func TestFilterTrackFillsGapsFromThePlannedRoute(t *testing.T) {
 	pings := createPings(samplePath(plannedPath...))
 	for name, remainingPings := range map[string][]api.Ping{

@@ -5,4 +5,4 @@ DELETE FROM payments WHERE voided_at IS NOT NULL;
 ALTER TABLE payments DROP COLUMN voided_at, DROP COLUMN void_reason;
 DROP INDEX trips_state_accepted, trips_active_accepted, trips_driver_accepted, trips_driver_cancelled,
     trips_cancelled_after_start, trips_driver_cancelled_after_start;
-ALTER TABLE trips DROP COLUMN trip_number, DROP COLUMN is_completed_by_operator;
+ALTER TABLE trips DROP COLUMN trip_number, DROP COLUMN is_completed_by_operator, DROP COLUMN is_cancelled_after_start;

@@ -1,16 +1,17 @@
 ALTER TABLE trips
     ADD COLUMN trip_number integer NOT NULL GENERATED ALWAYS AS IDENTITY (START WITH 1001) UNIQUE,
-    ADD COLUMN is_completed_by_operator boolean NOT NULL DEFAULT false;
+    ADD COLUMN is_completed_by_operator boolean NOT NULL DEFAULT false,
+    -- As a column, this condition has statistics. The planner would take its two parts as independent.
+    ADD COLUMN is_cancelled_after_start boolean NOT NULL
+        GENERATED ALWAYS AS (cancelled_by IS NOT NULL AND started_at IS NOT NULL) STORED;
 
 -- With trips_accepted, these give every filter of ListTrips an index in the list's order.
 CREATE INDEX trips_state_accepted ON trips (state, accepted_at, id);
 CREATE INDEX trips_active_accepted ON trips (accepted_at, id) WHERE ended_at IS NULL;
 CREATE INDEX trips_driver_accepted ON trips (driver_id, accepted_at, id);
 CREATE INDEX trips_driver_cancelled ON trips (driver_id, accepted_at, id) WHERE state = 'cancelled';
-CREATE INDEX trips_cancelled_after_start ON trips (accepted_at, id)
-    WHERE state = 'cancelled' AND started_at IS NOT NULL;
-CREATE INDEX trips_driver_cancelled_after_start ON trips (driver_id, accepted_at, id)
-    WHERE state = 'cancelled' AND started_at IS NOT NULL;
+CREATE INDEX trips_cancelled_after_start ON trips (accepted_at, id) WHERE is_cancelled_after_start;
+CREATE INDEX trips_driver_cancelled_after_start ON trips (driver_id, accepted_at, id) WHERE is_cancelled_after_start;
 
 ALTER TABLE payments
     ADD COLUMN voided_at timestamptz,

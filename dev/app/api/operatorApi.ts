@@ -24,4 +24,27 @@ export class OperatorApi extends OperatorSdk {
     const { data } = await this.listRoadClosures();
     for (const { id } of data.roadClosures) await this.deleteRoadClosure({ path: { id } });
   }
+
+  async acknowledgeLatestSosAlert(driverId: string): Promise<void> {
+    const { data } = await this.listSosAlerts();
+    const alert = data.sosAlerts.find((candidate) => candidate.driverId === driverId);
+    if (!alert) throw new Error('The driver has no SOS alert.');
+    await this.acknowledgeSosAlert({ path: { id: alert.id } });
+  }
+
+  async voidLatestPayment(driverId: string): Promise<void> {
+    const { data } = await this.getDriverCommissionBalance({ path: { id: driverId } });
+    const payment = data.payments.find(({ voidedAt }) => !voidedAt);
+    if (!payment) throw new Error('The driver has no payment to void.');
+    await this.voidPayment({
+      path: { id: payment.id },
+      body: { reason: 'The amount was mistyped.' },
+    });
+  }
+
+  async completeLatestTrip(driverId: string): Promise<void> {
+    const [trip] = (await this.listTrips({ query: { driverId, limit: 1 } })).data.trips;
+    if (!trip) throw new Error('The driver has no trip.');
+    await this.completeTripForOperator({ path: { id: trip.id } });
+  }
 }

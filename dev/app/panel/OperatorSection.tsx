@@ -5,6 +5,7 @@ import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry'
 import type { Driver, Location, Trip } from '@/core/http/generated/types.gen';
 
 import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
+import { CorrectionButtons } from './CorrectionButtons';
 import { usePanel } from './panelContext';
 
 const PAYMENT_LKR = 500;
@@ -67,6 +68,7 @@ export function OperatorSection({ driver, trip }: { driver?: Driver; trip?: Trip
           }
         />
       </ButtonGroup>
+      <CorrectionButtons driver={driver} />
     </Section>
   );
 }

@@ -65,7 +65,7 @@ func buildTripQuery(params api.ListTripsParams, page pagination.Page, now time.T
 	case api.TripStateFilterNoRecentPing:
 		query.IsActiveOnly, query.LastPingCutoff = true, new(now.Add(-recentPingAge))
 	case api.TripStateFilterCancelledAfterStart:
-		query.State, query.IsStartedOnly = new(api.TripStateCancelled), true
+		query.IsCancelledAfterStartOnly = true
 	default:
 		query.State = (*api.TripState)(params.State)
 	}

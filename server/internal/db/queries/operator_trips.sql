@@ -10,7 +10,7 @@ WHERE (sqlc.narg(trip_number)::integer IS NULL OR trip_number = sqlc.narg(trip_n
     AND (sqlc.narg(driver_id)::uuid IS NULL OR trips.driver_id = sqlc.narg(driver_id))
     AND (sqlc.narg(state)::trip_state IS NULL OR state = sqlc.narg(state))
     AND (NOT @is_active_only::boolean OR ended_at IS NULL)
-    AND (NOT @is_started_only::boolean OR started_at IS NOT NULL)
+    AND (NOT @is_cancelled_after_start_only::boolean OR is_cancelled_after_start)
     AND (sqlc.narg(day_start)::timestamptz IS NULL
         OR (accepted_at >= sqlc.narg(day_start) AND accepted_at < sqlc.narg(day_start) + interval '24 hours'))
     AND (sqlc.narg(last_ping_cutoff)::timestamptz IS NULL OR sqlc.narg(last_ping_cutoff) >= greatest(

@@ -3,15 +3,22 @@ import { offsetLocation } from '../support/TripScreen';
 
 /** On Akurana's real roads, this is 190 m from the nearest one. */
 const OFF_ROAD_PICKUP = { label: 'Upper Kasawatta', lat: 7.354149, lng: 80.620623 };
+const OLD_FIX_AGE_MS = 125_000;
 
-test('an old position on Home', async ({ app, capture, driver, page, phone, t }) => {
+test('an old position on Home', async ({ apiUrl, app, capture, driver, page, phone, t }) => {
   await page.clock.install();
   await app.open(driver);
   await page.getByRole('switch').click();
   await expect(page.getByText(t('home.online.title'))).toBeVisible();
   await phone.setConditions({ gpsSignal: 'none' });
+  // The app follows the server's time, so that must advance with the page's.
+  await page.route(`${apiUrl}/me`, async (route) => {
+    const response = await route.fetch();
+    const serverTime = new Date(Date.now() + OLD_FIX_AGE_MS).toISOString();
+    await route.fulfill({ response, json: { ...(await response.json()), serverTime } });
+  });
 
-  await page.clock.runFor(125_000);
+  await page.clock.fastForward(OLD_FIX_AGE_MS);
 
   await expect(page.getByText(t('home.oldPosition.title'))).toBeVisible();
   await capture('home/old-position');

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeInLeft, FadeOut, ZoomIn } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { useAccount } from '@/features/account/application/accountService';
+import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { MapBanner } from '@/features/navigation/presentation/MapBanner';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { VehicleIllustration } from '@/shared/illustrations/VehicleIllustration';
@@ -15,11 +14,11 @@ const VEHICLE_DELAY_MS = 200;
 export function WinBanner({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const vehicleType = useStore(useAccount().store, ({ driver }) => driver?.vehicleType);
+  const vehicleType = useVehicleType();
   const message = t('events.won.title');
   useAnnouncement(message);
 
-  const vehicle = vehicleType && (
+  const vehicle = (
     <Animated.View entering={FadeInLeft.delay(VEHICLE_DELAY_MS)}>
       <VehicleIllustration vehicleType={vehicleType} width={68} />
     </Animated.View>

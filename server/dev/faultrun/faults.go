@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"context"
@@ -35,11 +35,17 @@ type faultInjector struct {
 }
 
 // injectFaults spreads the faults over the trips, so that each happens under load on any machine.
-// Only the first half has restarts. The last process therefore outlives many faults, and shows leaks.
-func (f *faultInjector) injectFaults(ctx context.Context, generator harness.Generator, options options) error {
+// The last third has no failover or restart. Its process therefore outlives many faults, and shows leaks.
+func (f *faultInjector) injectFaults(ctx context.Context, generator harness.Generator, options Options) error {
+	if err := f.injectInSequence(ctx, generator, f.listFailovers(options.FailoverRoundCount), options.TripCount/3); err != nil {
+		return err
+	}
+	if options.FaultRoundCount == 0 {
+		return f.waitForTrips(ctx, options.TripCount)
+	}
 	outages := []fault{{"database cut", f.cutDatabase}, {"socket cut", f.cutSockets}}
-	firstHalf := repeatInRandomOrder(generator, append(outages, fault{"SIGKILL", f.restartServer}), options.faultRoundCount)
-	if err := f.injectInSequence(ctx, generator, firstHalf, options.tripCount/2); err != nil {
+	withRestarts := repeatInRandomOrder(generator, append(outages, fault{"restart", f.restartServer}), options.FaultRoundCount)
+	if err := f.injectInSequence(ctx, generator, withRestarts, options.TripCount*2/3); err != nil {
 		return err
 	}
 
@@ -47,8 +53,8 @@ func (f *faultInjector) injectFaults(ctx context.Context, generator harness.Gene
 	var stalls errgroup.Group
 	stalls.Go(func() error { return f.stallValhalla(ctx) })
 	stalls.Go(func() error { return f.stallSMSGateway(ctx) })
-	secondHalf := repeatInRandomOrder(generator, outages, options.faultRoundCount)
-	return errors.Join(f.injectInSequence(ctx, generator, secondHalf, options.tripCount), stalls.Wait())
+	withoutRestarts := repeatInRandomOrder(generator, outages, options.FaultRoundCount)
+	return errors.Join(f.injectInSequence(ctx, generator, withoutRestarts, options.TripCount), stalls.Wait())
 }
 
 func repeatInRandomOrder(generator harness.Generator, faults []fault, roundCount int) []fault {
@@ -103,48 +109,61 @@ func (f *faultInjector) cutSockets(ctx context.Context, outageDuration time.Dura
 }
 
 func (f *faultInjector) cutDatabase(ctx context.Context, outageDuration time.Duration) error {
-	restore := f.databaseProxy.cutConnections()
+	restore := f.server.databaseProxy.cutConnections()
 	defer restore()
 	if err := harness.Sleep(ctx, outageDuration); err != nil {
 		return err
 	}
-	f.expectUnavailable("database cut", apiclient.DiscardResponse(f.newDirectClient(f.unusedToken).GetMe(ctx)))
+	f.expectUnavailable("database cut", apiclient.DiscardResponse(f.server.newDirectClient(f.unusedToken).GetMe(ctx)))
 	return nil
 }
 
+// stallValhalla expects a route to time out during the stall and to succeed after it.
 func (f *faultInjector) stallValhalla(ctx context.Context) error {
-	return f.stallUpstream(ctx, "Valhalla stall", f.valhallaProxy, func() error {
+	fetchRoute := func() error {
 		params := &api.GetRouteParams{From: "7.365,80.617", To: "7.381,80.616"}
-		return apiclient.DiscardResponse(f.newDirectClient(f.driverToken).GetRoute(ctx, params))
-	})
+		return apiclient.DiscardResponse(f.server.newDirectClient(f.driverToken).GetRoute(ctx, params))
+	}
+	f.expectUnavailable("Valhalla stall", f.callDuringStall(ctx, "Valhalla stall", f.valhallaProxy, fetchRoute))
+	return retryCall(ctx, fetchRoute)
 }
 
+// stallSMSGateway expects a code that the gateway confirms too late to be valid.
 func (f *faultInjector) stallSMSGateway(ctx context.Context) error {
-	client, attemptCount := f.newDirectClient(""), 0
-	return f.stallUpstream(ctx, "SMS gateway stall", f.smsProxy, func() error {
+	client, attemptCount, phone := f.server.newDirectClient(""), 0, ""
+	err := f.callDuringStall(ctx, "SMS gateway stall", f.smsProxy, func() error {
 		// A new number for each attempt avoids the minimum interval between two codes.
 		attemptCount++
-		phone := fmt.Sprintf("+9476%07d", attemptCount)
-		if err := apiclient.DiscardResponse(client.SendCode(ctx, api.SendCodeBody{Phone: phone})); err != nil {
-			return err
-		}
-		body := api.VerifyCodeBody{Phone: phone, Code: f.SMSGateway.GetCode(phone)}
-		return apiclient.DiscardResponse(client.VerifyCode(ctx, body))
+		phone = fmt.Sprintf("+9476%07d", attemptCount)
+		return apiclient.DiscardResponse(client.SendCode(ctx, api.SendCodeBody{Phone: phone}))
 	})
+	if err != nil {
+		return fmt.Errorf("send code during the stall: %w", err)
+	}
+	if err := harness.WaitUntil(ctx, settleTimeout, func() (bool, error) { return f.SMSGateway.GetCode(phone) != "", nil }); err != nil {
+		return fmt.Errorf("wait for the stalled code: %w", err)
+	}
+	body := api.VerifyCodeBody{Phone: phone, Code: f.SMSGateway.GetCode(phone)}
+	err = retryCall(ctx, func() error { return apiclient.DiscardResponse(client.VerifyCode(ctx, body)) })
+	// An attempt whose response was lost has used up the code, and has created the account.
+	if err != nil && f.Pool.QueryRow(ctx, "SELECT FROM accounts WHERE phone = $1", phone).Scan() == nil {
+		return nil
+	}
+	return err
 }
 
-// stallUpstream expects call to time out during the stall and to succeed after it.
-func (f *faultInjector) stallUpstream(ctx context.Context, faultName string, upstream *proxy, call func() error) error {
+func (f *faultInjector) callDuringStall(ctx context.Context, faultName string, upstream *proxy, call func() error) error {
 	f.journal.faults.addItems(faultName)
 	resume := upstream.stallConnections()
-	err := call()
-	// A concurrent database cut fails the call before it reaches the upstream.
-	for apperror.GetCode(err) == api.ErrorCodeServiceUnavailable && harness.Sleep(ctx, stepInterval) == nil {
-		err = call()
+	defer resume()
+	for {
+		// A concurrent database cut fails the call, or closes its connection, before its timeout.
+		err := call()
+		isInterrupted := apperror.GetCode(err) == api.ErrorCodeServiceUnavailable || err != nil && apiclient.GetStatus(err) == 0
+		if !isInterrupted || harness.Sleep(ctx, stepInterval) != nil {
+			return err
+		}
 	}
-	resume()
-	f.expectUnavailable(faultName, err)
-	return retryCall(ctx, call)
 }
 
 func (f *faultInjector) expectUnavailable(faultName string, err error) {

@@ -1,10 +1,14 @@
-package main
+package faultrun
 
 // Each query returns one row per violation. A parameter is a JSON array from the journal.
 const (
+	// A trip that was driven without signal after its cancellation is completed, but was not active.
 	overlappingTripsSQL = `
-		SELECT a.driver_id, a.id, b.id AS other_id FROM trips AS a
-		JOIN trips AS b ON a.driver_id = b.driver_id AND a.id < b.id
+		WITH active AS (
+			SELECT * FROM trips WHERE state <> 'completed' OR request_id::text NOT IN (SELECT json_array_elements_text($1))
+		)
+		SELECT a.driver_id, a.id, b.id AS other_id FROM active AS a
+		JOIN active AS b ON a.driver_id = b.driver_id AND a.id < b.id
 		WHERE tstzrange(a.accepted_at, a.ended_at) && tstzrange(b.accepted_at, b.ended_at)`
 
 	winnerMismatchesSQL = `
@@ -40,15 +44,45 @@ const (
 		WHERE at IS DISTINCT FROM CASE
 			WHEN action = 'arrive' THEN arrived_at
 			WHEN action = 'start' THEN started_at
+			WHEN is_completed_by_operator OR (action, cancelled_by) = ('cancel', 'passenger') THEN at
 			WHEN (action, state) IN (('complete', 'completed'), ('cancel', 'cancelled')) THEN ended_at
 		END`
 
-	// A trip begins at version 1. Each command adds 1, and so does the passenger's cancellation.
+	// A trip begins at version 1. Each command adds 1, and so do the passenger's cancellation and the
+	// operator's completion.
 	doubledCommandsSQL = `
 		SELECT trips.id, version, count("tripId") AS command_count FROM trips
 		LEFT JOIN json_to_recordset($1) AS sent ("tripId" uuid) ON trips.id = "tripId"
 		GROUP BY trips.id
-		HAVING version > 1 + count("tripId") + (request_id::text IN (SELECT json_array_elements_text($2)))::integer`
+		HAVING version > 1 + count("tripId") + is_completed_by_operator::integer
+			+ (request_id::text IN (SELECT json_array_elements_text($2)))::integer`
+
+	// Without its replacement, a bid is withdrawn only when its driver gets a trip.
+	partialPriceChangesSQL = `
+		SELECT sent.* FROM json_to_recordset($1) AS sent (id uuid, "replacesBidId" uuid)
+		JOIN bids AS replaced ON replaced.id = "replacesBidId"
+		LEFT JOIN bids AS replacement ON replacement.id = sent.id
+		WHERE CASE
+			WHEN replacement.id IS NOT NULL THEN replaced.status <> 'withdrawn'
+			ELSE replaced.status = 'withdrawn' AND NOT EXISTS (
+				SELECT FROM trips
+				WHERE trips.driver_id = replaced.driver_id AND accepted_at <= replaced.closed_at AND ended_at >= replaced.created_at
+			)
+		END`
+
+	missingOperatorCompletionsSQL = `
+		SELECT json_array_elements_text($1)::uuid AS id EXCEPT SELECT id FROM trips WHERE state = 'completed'`
+
+	unmatchedPaymentsSQL = `
+		SELECT coalesce(payments.id, sent.id) AS id
+		FROM json_to_recordset($1) AS sent (id uuid, "driverId" uuid, "amountLkr" integer, "isVoided" boolean)
+		FULL JOIN payments ON (payments.id, driver_id, amount_lkr, voided_at IS NOT NULL) = (sent.id, "driverId", "amountLkr", "isVoided")
+		WHERE payments.id IS NULL OR sent.id IS NULL`
+
+	unmatchedSosAlertsSQL = `
+		SELECT id FROM json_to_recordset($1) AS sent (id uuid, at timestamptz)
+		FULL JOIN sos_alerts USING (id)
+		WHERE raised_at IS DISTINCT FROM at`
 
 	wrongAmountsSQL = `
 		SELECT id, fare_lkr, commission_lkr, net_lkr FROM trips
@@ -61,5 +95,6 @@ const (
 		SELECT 'request' AS kind, id FROM requests WHERE status = 'open'
 		UNION SELECT 'bid', id FROM bids WHERE status = 'open'
 		UNION SELECT 'recipients', request_id FROM request_recipients
+		UNION SELECT 'SOS message', id FROM sos_alerts WHERE sms_sent_at IS NULL
 		UNION SELECT 'trip', id FROM trips WHERE ended_at IS NULL`
 )

@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"strings"
@@ -20,7 +20,9 @@ func storeCompletedTrip(t *testing.T) (*pgxpool.Pool, *journal) {
 	trip := dbtest.InsertTrip(t, pool, dbtest.Trip{DriverID: dbtest.InsertDriver(t, pool, dbtest.Driver{}).ID})
 	_, err := pool.Exec(t.Context(), `
 		INSERT INTO bids SELECT id, request_id, driver_id, 1, fare_lkr, 'won', accepted_at FROM trips;
-		INSERT INTO pings SELECT driver_id, started_at, id, 7.365, 80.617, NULL, NULL, false FROM trips`)
+		INSERT INTO pings SELECT driver_id, started_at, id, 7.365, 80.617, NULL, NULL, false FROM trips;
+		INSERT INTO payments (id, driver_id, amount_lkr, created_at, voided_at) SELECT id, driver_id, 50, now(), now() FROM trips;
+		INSERT INTO sos_alerts (id, driver_id, raised_at, received_at, sms_sent_at) SELECT id, driver_id, started_at, now(), now() FROM trips`)
 	require.NoError(t, err)
 
 	journal := &journal{}
@@ -28,6 +30,10 @@ func storeCompletedTrip(t *testing.T) (*pgxpool.Pool, *journal) {
 	journal.bids.addItems(api.CreateBidBody{ID: trip.ID, RequestID: trip.RequestID, FareLkr: trip.FareLkr})
 	journal.pings.addItems(api.Ping{TripID: &trip.ID, Lat: 7.365, Lng: 80.617, At: *trip.StartedAt})
 	journal.commands.addItems(api.TripCommand{TripID: trip.ID, Action: api.TripActionComplete, At: *trip.EndedAt})
+	journal.priceChanges.addItems(api.CreateBidBody{ID: trip.RequestID, ReplacesBidID: &trip.ID})
+	journal.operatorCompletedTripIDs.addItems(trip.ID)
+	journal.payments.addItems(payment{api.RecordPaymentBody{ID: trip.ID, AmountLkr: 50}, trip.DriverID, true})
+	journal.sosAlerts.addItems(api.CreateSosAlertBody{ID: trip.ID, At: *trip.StartedAt})
 	return pool, journal
 }
 
@@ -65,6 +71,13 @@ func TestPlantedViolationIsReported(t *testing.T) {
 		{"reverted completion", "UPDATE trips SET state = 'in_progress', ended_at = NULL", "command is missing"},
 		{"repeated update", "UPDATE trips SET version = version + 1", "command was applied twice"},
 		{"wrong commission", "UPDATE trips SET commission_lkr = 0, net_lkr = fare_lkr", "trip has wrong amounts"},
+		{"replacement beside the replaced bid", "INSERT INTO bids SELECT request_id, request_id, driver_id, 1, 300, 'lost', now() FROM bids", "price change"},
+		{"withdrawal without its replacement", "UPDATE bids SET status = 'withdrawn'", "price change"},
+		{"reverted operator's completion", "UPDATE trips SET state = 'in_progress', ended_at = NULL", "operator's completion is missing"},
+		{"reverted void", "UPDATE payments SET voided_at = NULL", "wrongly voided"},
+		{"deleted SOS alert", "DELETE FROM sos_alerts", "SOS alert is missing"},
+		{"unsent SOS message", "UPDATE sos_alerts SET sms_sent_at = NULL", "SOS message"},
+		{"expired presence", "UPDATE drivers SET offline_reason = 'connection_lost'", "driver was set offline"},
 		{"overdue request", "UPDATE requests SET status = 'open'", "record is still open"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -1,9 +1,10 @@
-package main
+package faultrun
 
 import (
 	"fmt"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -18,14 +19,20 @@ type journal struct {
 	commands            list[api.TripCommand]
 	payments            list[payment]
 	cancelledRequestIDs list[uuid.UUID]
-	faults              list[string]
+	// priceChanges also holds the unacknowledged ones, which must be stored wholly or not at all.
+	priceChanges             list[api.CreateBidBody]
+	operatorCompletedTripIDs list[uuid.UUID]
+	sosAlerts                list[api.CreateSosAlertBody]
+	faults                   list[string]
+	takeovers                list[Takeover]
 	// unexpectedResults describes each response that the contract does not allow.
 	unexpectedResults list[string]
 }
 
 type payment struct {
 	api.RecordPaymentBody
-	driverID uuid.UUID
+	DriverID uuid.UUID `json:"driverId"`
+	IsVoided bool      `json:"isVoided"`
 }
 
 func (j *journal) formatSummary() string {
@@ -33,8 +40,15 @@ func (j *journal) formatSummary() string {
 	for _, name := range j.faults.getItems() {
 		faultCounts[name]++
 	}
-	return fmt.Sprintf("Acknowledged: %d trips, %d bids, %d pings, %d trip commands, %d payments\nFaults: %v",
-		j.trips.countItems(), j.bids.countItems(), j.pings.countItems(), j.commands.countItems(), j.payments.countItems(), faultCounts)
+	longestTakeovers := map[string]time.Duration{}
+	for _, takeover := range j.takeovers.getItems() {
+		longestTakeovers[takeover.Name] = max(longestTakeovers[takeover.Name], takeover.Duration.Round(10*time.Millisecond))
+	}
+	return fmt.Sprintf("Acknowledged: %d trips, %d bids, %d pings, %d trip commands, %d operator completions, %d payments, %d SOS alerts\n"+
+		"Price changes sent: %d\nFaults: %v\nLongest takeovers: %v",
+		j.trips.countItems(), j.bids.countItems(), j.pings.countItems(), j.commands.countItems(),
+		j.operatorCompletedTripIDs.countItems(), j.payments.countItems(), j.sosAlerts.countItems(),
+		j.priceChanges.countItems(), faultCounts, longestTakeovers)
 }
 
 // list is a slice that is safe for concurrent use.

@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"context"

@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"context"
@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	bidProbability = 0.2
+	bidProbability         = 0.2
+	priceChangeProbability = 0.2
 	// eventBufferSize exceeds the number of events that arrive during one step.
 	eventBufferSize = 4096
 )
@@ -39,6 +40,7 @@ type simulatedDriver struct {
 	knownTripIDs      map[uuid.UUID]bool
 	queue             []queueEntry
 	cancellationCount int
+	sosAlertCount     int
 }
 
 func newSimulatedDriver(client *harness.Driver, generator harness.Generator, journal *journal) *simulatedDriver {
@@ -90,8 +92,14 @@ func (d *simulatedDriver) resyncState(ctx context.Context) error {
 	if snapshot.ActiveTrip != nil {
 		d.applyTrip(*snapshot.ActiveTrip)
 	}
+	if reason := snapshot.Driver.OfflineReason; reason != nil {
+		d.journal.unexpectedResults.addItems("driver was set offline: " + string(*reason))
+	}
 	if !snapshot.Driver.Online {
 		return d.GoOnline(ctx)
+	}
+	for _, request := range snapshot.OpenRequests {
+		d.considerRequest(ctx, request)
 	}
 	return nil
 }
@@ -127,7 +135,19 @@ func (d *simulatedDriver) considerRequest(ctx context.Context, request api.RideR
 	if d.hasWork() || d.generator.Float64() >= bidProbability {
 		return
 	}
-	if bid := d.generator.GenerateBid(request.ID); d.CreateBid(ctx, bid) == nil {
-		d.journal.bids.addItems(bid)
+	bid := d.generator.GenerateBid(request.ID)
+	if d.submitBid(ctx, bid) && d.generator.Float64() < priceChangeProbability {
+		replacement := d.generator.GenerateBid(request.ID)
+		replacement.ReplacesBidID = &bid.ID
+		d.journal.priceChanges.addItems(replacement)
+		d.submitBid(ctx, replacement)
 	}
+}
+
+func (d *simulatedDriver) submitBid(ctx context.Context, bid api.CreateBidBody) (isAcknowledged bool) {
+	if d.CreateBid(ctx, bid) != nil {
+		return false
+	}
+	d.journal.bids.addItems(bid)
+	return true
 }

@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"context"
@@ -19,7 +19,6 @@ import (
 const (
 	abandonmentProbability           = 0.03
 	passengerCancellationProbability = 0.1
-	paymentProbability               = 0.2
 	bidTimeout                       = 500 * time.Millisecond
 	// racingAcceptanceCount bids of one request are accepted at once, of which at most one may win.
 	racingAcceptanceCount = 2
@@ -28,7 +27,7 @@ const (
 // simulatedPassenger makes one request after another, and retries each call until it is answered.
 type simulatedPassenger struct {
 	client    harness.Passenger
-	operator  *apiclient.ClientWithResponses
+	operator  simulatedOperator
 	pool      *pgxpool.Pool
 	generator harness.Generator
 	journal   *journal
@@ -60,10 +59,8 @@ func (p simulatedPassenger) requestTrip(ctx context.Context) error {
 		return err
 	case len(trips) == 0 || p.generator.Float64() < passengerCancellationProbability:
 		return p.cancelRequest(ctx, request.ID)
-	case p.generator.Float64() < paymentProbability:
-		return p.recordPayment(ctx, trips[0].DriverID)
 	default:
-		return nil
+		return p.operator.followTrip(ctx, trips[0])
 	}
 }
 
@@ -112,16 +109,6 @@ func (p simulatedPassenger) cancelRequest(ctx context.Context, requestID uuid.UU
 		return ignoreConflict(err)
 	}
 	p.journal.cancelledRequestIDs.addItems(requestID)
-	return nil
-}
-
-func (p simulatedPassenger) recordPayment(ctx context.Context, driverID uuid.UUID) error {
-	body := api.RecordPaymentBody{ID: uuid.New(), AmountLkr: 1 + p.generator.IntN(200)}
-	sendPayment := func() error { return apiclient.DiscardResponse(p.operator.RecordPayment(ctx, driverID, body)) }
-	if err := retryCall(ctx, sendPayment); err != nil {
-		return err
-	}
-	p.journal.payments.addItems(payment{body, driverID})
 	return nil
 }
 

@@ -1,10 +1,13 @@
-package main
+package faultrun
 
 import (
 	"context"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"akuhire/server/api"
+	"akuhire/server/dev/apiclient"
 	"akuhire/server/dev/harness"
 	"akuhire/server/internal/apperror"
 )
@@ -20,6 +23,9 @@ const (
 	driverCancellationProbability = 0.05
 	// maxCancellationCount is one less than the number that blocks a driver.
 	maxCancellationCount = 4
+	sosProbability       = 0.1
+	// maxSosAlertCount is within the rate limit.
+	maxSosAlertCount = 10
 )
 
 type localTrip struct {
@@ -27,10 +33,11 @@ type localTrip struct {
 	step int
 }
 
-// queueEntry holds either pings or a command.
+// queueEntry holds pings, a command or an SOS alert.
 type queueEntry struct {
-	pings   []api.Ping
-	command *api.TripCommand
+	pings    []api.Ping
+	command  *api.TripCommand
+	sosAlert *api.CreateSosAlertBody
 }
 
 // applyTrip adopts a new trip or drops a cancelled one. A trip that the driver has started continues,
@@ -52,12 +59,18 @@ func (d *simulatedDriver) advanceTrip() {
 	}
 	trip := d.trips[0]
 	trip.step++
-	d.enqueuePing(d.generator.GeneratePing(&trip.ID))
+	ping := d.generator.GeneratePing(&trip.ID)
+	if trip.step <= startStep {
+		// Leaving the pickup would update the trip, and be counted as a doubled command.
+		ping.Lat, ping.Lng = trip.Pickup.Lat, trip.Pickup.Lng
+	}
+	d.enqueuePing(ping)
 	switch trip.step {
 	case arriveStep:
 		d.enqueueCommand(trip, api.TripActionArrive)
 	case startStep:
 		d.enqueueCommand(trip, api.TripActionStart)
+		d.considerSosAlert()
 	case endStep:
 		d.enqueueCommand(trip, d.chooseLastAction())
 		d.trips = d.trips[1:]
@@ -72,8 +85,18 @@ func (d *simulatedDriver) chooseLastAction() api.TripAction {
 	return api.TripActionComplete
 }
 
+// considerSosAlert gives each alert its own position, by which its SMS can be found.
+func (d *simulatedDriver) considerSosAlert() {
+	if d.generator.Float64() < sosProbability && d.sosAlertCount < maxSosAlertCount {
+		d.sosAlertCount++
+		fix := d.generator.GeneratePing(nil)
+		alert := api.CreateSosAlertBody{ID: uuid.New(), At: fix.At, Location: &api.Location{Lat: fix.Lat, Lng: fix.Lng}}
+		d.queue = append(d.queue, queueEntry{sosAlert: &alert})
+	}
+}
+
 func (d *simulatedDriver) enqueuePing(ping api.Ping) {
-	if len(d.queue) == 0 || d.queue[len(d.queue)-1].command != nil {
+	if len(d.queue) == 0 || d.queue[len(d.queue)-1].pings == nil {
 		d.queue = append(d.queue, queueEntry{})
 	}
 	lastEntry := &d.queue[len(d.queue)-1]
@@ -100,7 +123,14 @@ func (d *simulatedDriver) flushQueue(ctx context.Context) {
 }
 
 func (d *simulatedDriver) sendEntry(ctx context.Context, entry queueEntry) error {
-	if entry.command == nil {
+	if entry.sosAlert != nil {
+		if err := apiclient.DiscardResponse(d.API.CreateSosAlert(ctx, *entry.sosAlert)); err != nil {
+			return err
+		}
+		d.journal.sosAlerts.addItems(*entry.sosAlert)
+		return nil
+	}
+	if entry.pings != nil {
 		if err := d.SendPings(ctx, entry.pings...); err != nil {
 			return err
 		}

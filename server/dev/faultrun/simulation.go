@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"context"
@@ -21,8 +21,8 @@ const (
 )
 
 // simulateTrips returns once every fault has been injected and the clients have finished their work.
-func simulateTrips(ctx context.Context, system *system, options options) (*journal, error) {
-	clients, err := system.CreateDrivers(ctx, system.getBaseURL(), options.driverCount+1)
+func simulateTrips(ctx context.Context, system *system, options Options) (*journal, error) {
+	clients, err := system.CreateDrivers(ctx, system.getBaseURL(), options.DriverCount+1)
 	if err != nil {
 		return nil, err
 	}
@@ -30,7 +30,7 @@ func simulateTrips(ctx context.Context, system *system, options options) (*journ
 	if err != nil {
 		return nil, err
 	}
-	journal, generator := &journal{}, harness.NewGenerator(options.seed)
+	journal, generator := &journal{}, harness.NewGenerator(options.Seed)
 	injector := &faultInjector{system: system, journal: journal, unusedToken: clients[0].Token, driverToken: clients[1].Token}
 
 	var driverGroup, passengerGroup sync.WaitGroup
@@ -46,8 +46,9 @@ func simulateTrips(ctx context.Context, system *system, options options) (*journ
 		driverGroup.Go(func() { driver.runSteps(ctx) })
 	}
 	var isFinishing atomic.Bool
-	operator := apiclient.NewAPIClient(system.getBaseURL(), apiclient.Sender{Token: system.OperatorAPIKey})
-	for range options.passengerCount {
+	operatorClient := apiclient.NewAPIClient(system.getBaseURL(), apiclient.Sender{Token: system.OperatorAPIKey})
+	for range options.PassengerCount {
+		operator := simulatedOperator{operatorClient, generator.DeriveGenerator(), journal}
 		passenger := simulatedPassenger{passengerClient, operator, system.Pool, generator.DeriveGenerator(), journal}
 		passengerGroup.Go(func() { passenger.requestTrips(ctx, &isFinishing) })
 	}

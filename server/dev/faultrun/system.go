@@ -1,4 +1,4 @@
-package main
+package faultrun
 
 import (
 	"cmp"
@@ -16,12 +16,17 @@ import (
 // system is the server with a proxy on each of its connections.
 type system struct {
 	*harness.Environment
-	// server is replaced by each restart. Clients use clientProxy, whose address stays the same.
-	server                                              *harness.Server
-	clientProxy, databaseProxy, valhallaProxy, smsProxy *proxy
-	upstreams                                           harness.Upstreams
-	idleUsage                                           resourceUsage
-	cleanups                                            []func()
+	// server is replaced by each restart and failover. Clients use clientProxy, whose address stays the same.
+	server                               *server
+	clientProxy, valhallaProxy, smsProxy *proxy
+	idleUsage                            resourceUsage
+	cleanups                             []func()
+}
+
+// server is one process, whose database connections can fail without affecting another's.
+type server struct {
+	*harness.Server
+	databaseProxy *proxy
 }
 
 func startSystem(ctx context.Context, environment *harness.Environment) (_ *system, err error) {
@@ -44,29 +49,14 @@ func startSystem(ctx context.Context, environment *harness.Environment) (_ *syst
 	return s, err
 }
 
-func (s *system) startUpstreams() error {
-	databaseURL, err := url.Parse(s.Database.GetURL())
-	if err != nil {
-		return err
-	}
-	if s.databaseProxy, err = s.addProxy(net.JoinHostPort(databaseURL.Hostname(), cmp.Or(databaseURL.Port(), "5432"))); err != nil {
-		return err
-	}
+func (s *system) startUpstreams() (err error) {
 	valhalla := httptest.NewServer(FakeValhalla{})
 	s.cleanups = append(s.cleanups, valhalla.Close)
 	if s.valhallaProxy, err = s.addProxy(valhalla.Listener.Addr().String()); err != nil {
 		return err
 	}
-	if s.smsProxy, err = s.addProxy(s.SMSGateway.Listener.Addr().String()); err != nil {
-		return err
-	}
-	databaseURL.Host = s.databaseProxy.getAddress()
-	s.upstreams = harness.Upstreams{
-		DatabaseURL:       databaseURL.String(),
-		ValhallaAddress:   s.valhallaProxy.getAddress(),
-		SMSGatewayAddress: s.smsProxy.getAddress(),
-	}
-	return nil
+	s.smsProxy, err = s.addProxy(s.SMSGateway.Listener.Addr().String())
+	return err
 }
 
 func (s *system) addProxy(targetAddress string) (*proxy, error) {
@@ -78,13 +68,34 @@ func (s *system) addProxy(targetAddress string) (*proxy, error) {
 	return started, nil
 }
 
-func (s *system) startServer(ctx context.Context) error {
-	server, err := s.StartServer(ctx, s.upstreams)
-	if err != nil {
+// startServer starts the only process.
+func (s *system) startServer(ctx context.Context) (err error) {
+	if s.server, err = s.startProcess(ctx, s.BinaryPath); err != nil {
 		return err
 	}
-	s.server, s.cleanups = server, append(s.cleanups, server.Kill)
-	return nil
+	return s.server.waitUntilServing(ctx)
+}
+
+func (s *system) startProcess(ctx context.Context, binaryPath string) (*server, error) {
+	databaseURL, err := url.Parse(s.Database.GetURL())
+	if err != nil {
+		return nil, err
+	}
+	databaseProxy, err := s.addProxy(net.JoinHostPort(databaseURL.Hostname(), cmp.Or(databaseURL.Port(), "5432")))
+	if err != nil {
+		return nil, err
+	}
+	databaseURL.Host = databaseProxy.getAddress()
+	started, err := s.StartStandby(ctx, binaryPath, harness.Upstreams{
+		DatabaseURL:       databaseURL.String(),
+		ValhallaAddress:   s.valhallaProxy.getAddress(),
+		SMSGatewayAddress: s.smsProxy.getAddress(),
+	})
+	if err != nil {
+		return nil, err
+	}
+	s.cleanups = append(s.cleanups, started.Kill)
+	return &server{started, databaseProxy}, nil
 }
 
 func (s *system) close() {
@@ -98,8 +109,8 @@ func (s *system) getBaseURL() string {
 }
 
 // newDirectClient bypasses clientProxy, so that cut sockets do not affect it.
-func (s *system) newDirectClient(token string) *apiclient.ClientWithResponses {
-	return apiclient.NewAPIClient("http://"+s.server.Address, apiclient.Sender{Token: token})
+func (s *server) newDirectClient(token string) *apiclient.ClientWithResponses {
+	return apiclient.NewAPIClient("http://"+s.Address, apiclient.Sender{Token: token})
 }
 
 // FakeValhalla answers every query with one recorded route, so that the run needs no road data.

@@ -9,7 +9,8 @@ const FEATURE_LEVELS = [
   ['account'],
   ['navigation', 'safety'],
   ['trip'],
-  ['availability', 'bidding', 'earnings'],
+  ['availability'],
+  ['bidding', 'earnings'],
   ['phoneCheck'],
   ['home', 'profile'],
 ];

@@ -1,5 +1,6 @@
 import { ruler, toLocation, toPoint } from '@/core/geo/geometry';
 
+import { DEFAULT_DROPOFF, DEFAULT_PICKUP } from '../dev/app/api/passengerApi';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ app, driver, page }) => {
@@ -55,7 +56,7 @@ test.describe('a fare of 50', () => {
     await page.getByRole('textbox', { name: t('alert.fare') }).fill('350');
     await page.getByRole('button', { name: t('alert.submit') }).click();
 
-    await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
+    await expect(page.getByText(t('bids.status.waiting', { name: 'Fathima' }))).toBeVisible();
     expect(await driver.listOpenBids()).toMatchObject([{ fareLkr: 350 }]);
   });
 });
@@ -111,6 +112,71 @@ test.describe('in Tamil, in the space that a keyboard leaves on a small phone', 
     await expect(page.getByRole('button', { name: t('alert.submit') })).toBeInViewport({
       ratio: 1,
     });
+  });
+});
+
+test('the phone says the request', async ({ passenger, phone }) => {
+  await passenger.sendRequest();
+
+  await expect
+    .poll(() => phone.getLog('speech'))
+    .toEqual([
+      expect.stringMatching(/Grand Mosque, .* away\. Going to Deegala Temple\. .* rupees/),
+    ]);
+});
+
+test('while driving, the large button bids the suggested fare', async ({
+  driver,
+  page,
+  passenger,
+  phone,
+  t,
+}) => {
+  await phone.driveTo(DEFAULT_DROPOFF);
+  await page.clock.runFor(2_000);
+  const { suggestedFare } = await passenger.sendRequest();
+  await expect(page.getByRole('button', { name: t('alert.otherPrice') })).toBeVisible();
+
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+
+  await expect
+    .poll(() => driver.listOpenBids())
+    .toMatchObject([{ fareLkr: suggestedFare.defaultLkr }]);
+});
+
+test("the passenger's note shows on the alert and on the way to the pickup", async ({
+  page,
+  passenger,
+  t,
+}) => {
+  const note = 'Blue gate, <b>two</b> bags';
+  const { id } = await passenger.sendRequest({ note });
+  await expect(page.getByText(note)).toBeVisible();
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+  await expect(page.getByText(note)).toBeHidden();
+
+  await passenger.acceptOpenBid(id);
+
+  await expect(page.getByText(note)).toBeVisible();
+});
+
+test.describe('in Tamil on a small phone', () => {
+  test.use({ language: 'ta', viewport: { width: 320, height: 640 }, isMapBlank: false });
+
+  test('long names and a note leave the fare presets and the driver in view', async ({
+    page,
+    passenger,
+  }) => {
+    const label = 'அக்குறணை ஸியா மாவட்ட வைத்தியசாலைக்கு எதிரில், பழைய மாத்தளை வீதி';
+
+    await passenger.sendRequest({
+      pickup: { ...DEFAULT_PICKUP, label },
+      dropoff: { ...DEFAULT_DROPOFF, label },
+      note: label,
+    });
+
+    await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('request-alert').getByTestId('map-vehicle')).toBeInViewport();
   });
 });
 

@@ -20,7 +20,7 @@ for (const vehicleType of ['tuk', 'bike'] as const) {
     const request = await passenger.sendRequest({ ...SHORT_TRIP, vehicleType });
     await page.getByRole('button', { name: t('alert.submit') }).click();
     await expect(
-      page.getByText(t('bids.waiting', { name: request.passengerFirstName })),
+      page.getByText(t('bids.status.waiting', { name: request.passengerFirstName })),
     ).toBeVisible();
     const trip = await passenger.acceptOpenBid(request.id);
 

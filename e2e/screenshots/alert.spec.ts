@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { DEFAULT_DROPOFF } from '../../dev/app/api/passengerApi';
 import { expect, test } from '../support/screenshotTest';
 
 const KEYBOARD_HEIGHT = 260;
+const TOAST_DURATION_MS = 5_000;
 
 /** The browser has no on-screen keyboard, so the page gives up the height that one would cover. */
 async function shrinkForKeyboard(page: Page) {
@@ -24,7 +26,7 @@ test.describe('a tuk request', () => {
   });
 
   test('countdown and queue', async ({ capture, page, passenger, t }) => {
-    await passenger.sendRequest();
+    await passenger.sendRequest({ note: 'Blue gate, two bags' });
     await expect(page.getByRole('alertdialog')).toBeVisible();
     await capture('alert/tuk', { isMain: true });
 
@@ -55,12 +57,13 @@ test.describe('a tuk request', () => {
     await capture('alert/invalid-fare');
   });
 
-  test('failed and submitting', async ({ apiUrl, capture, page, passenger, t }) => {
+  test('checking and submitting', async ({ apiUrl, capture, page, passenger, t }) => {
     await passenger.sendRequest();
     await page.route(`${apiUrl}/bids`, (route) => route.abort());
+    await page.route(`${apiUrl}/me`, (route) => route.abort());
     await page.getByRole('button', { name: t('alert.submit') }).click();
-    await expect(page.getByText(t('errors.network_unavailable'))).toBeVisible();
-    await capture('alert/failed');
+    await expect(page.getByText(t('bids.status.checkingBid'))).toBeVisible();
+    await capture('alert/checking');
 
     await page.route(`${apiUrl}/bids`, () => {});
     await page.getByRole('button', { name: t('common.retry') }).click();
@@ -68,14 +71,24 @@ test.describe('a tuk request', () => {
     await capture('alert/submitting');
   });
 
+  test('reconnecting', async ({ capture, page, passenger, phone, t }) => {
+    await passenger.sendRequest();
+    await expect(page.getByRole('timer')).toBeVisible();
+    await phone.setConditions({ isNetworkCut: true });
+    await expect(page.getByTestId('request-alert')).toContainText(t('common.reconnecting'));
+    await capture('alert/reconnecting');
+  });
+
   test('no longer available', async ({ capture, page, passenger, t }) => {
     await capture('alert/no-longer-available', {
       prepare: async () => {
+        await page.clock.runFor(TOAST_DURATION_MS);
         const request = await passenger.sendRequest();
         await expect(page.getByRole('alertdialog')).toBeVisible();
         await passenger.cancelRequest({ path: { id: request.id } });
         await expect(page.getByRole('alertdialog')).toBeHidden();
-        await expect(page.getByText(t('events.requestClosed'))).toBeVisible();
+        const values = { name: 'Fathima', dropoff: DEFAULT_DROPOFF.label };
+        await expect(page.getByText(t('bids.events.requestClosed', values))).toBeVisible();
       },
     });
   });
@@ -107,6 +120,8 @@ test('long values', async ({ app, capture, driver, page, passenger, phone }) => 
       ...request.pickup,
       label: 'Opposite Ziya District Hospital, Old Matale Road, Bulugohotenne',
     },
+    dropoff: { ...request.dropoff, label: 'அக்குறணை ஸியா மாவட்ட வைத்தியசாலைக்கு எதிரில்' },
+    note: 'Third lane after the bridge, the house with the blue gate. Two bags and a sack of rice. My mother walks slowly, so please wait.',
     isApproximate: true,
     suggestedFare: { minLkr: 8_000, maxLkr: 10_000, defaultLkr: 10_000 },
   });
@@ -124,4 +139,39 @@ test('bid limit', async ({ app, capture, driver, page, passenger, t }) => {
 
   await expect(page.getByText(t('errors.bid_limit_reached'))).toBeVisible();
   await capture('alert/bid-limit', { isMain: true });
+});
+
+test('while driving, with a closure', async ({
+  app,
+  capture,
+  driver,
+  operator,
+  page,
+  passenger,
+  phone,
+  t,
+}) => {
+  await operator.closeRoad({ location: DEFAULT_DROPOFF, label: 'Flood at the bridge' });
+  await driver.goOnline();
+  await app.open(driver);
+  await phone.driveTo(DEFAULT_DROPOFF);
+  await page.clock.runFor(2_000);
+  await page.clock.setFixedTime(Date.now() + 2_000);
+
+  await passenger.sendRequest();
+
+  await expect(page.getByRole('button', { name: t('alert.otherPrice') })).toBeVisible();
+  await phone.stopDriving();
+  await capture('alert/driving', { isMain: true });
+});
+
+test('without a position', async ({ app, capture, driver, page, passenger, t }) => {
+  await driver.goOnline();
+  await app.open(driver, { gpsSignal: 'none' });
+  await page.clock.setFixedTime(Date.now());
+
+  await passenger.sendRequest();
+
+  await expect(page.getByText(t('alert.noPosition'), { exact: true })).toBeVisible();
+  await capture('alert/no-position');
 });

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../support/screenshotTest';
 
 const POST_OFFICE = { label: 'Post Office', lat: 7.3639, lng: 80.6208 };
@@ -6,82 +8,109 @@ const HOSPITAL = {
   lat: 7.3745,
   lng: 80.6185,
 };
+const COLLEGE = { label: 'Azhar College', lat: 7.3581, lng: 80.6176 };
 
-test('empty', async ({ app, capture, driver, page, t }) => {
+test.beforeEach(({ page }) => page.clock.install());
+
+/** Stops the countdowns, which would otherwise end during the variants. */
+async function openBidsTab(page: Page) {
+  await page.clock.setFixedTime(Date.now());
+  await page.getByRole('tab', { name: 'Bids' }).click();
+}
+
+test('empty while offline', async ({ app, capture, driver, operator, page, phone, t }) => {
   await app.open(driver);
-  await page.getByRole('tab', { name: t('tabs.bids') }).click();
-
-  await expect(page.getByText(t('bids.empty.title'))).toBeVisible();
+  await openBidsTab(page);
+  await expect(page.getByText(t('bids.empty.offline.message'))).toBeVisible();
   await capture('bids/empty');
+
+  await phone.setConditions({ backgroundLocation: 'denied' });
+  await expect(page.getByText(t('bids.empty.requirement'))).toBeVisible();
+  await capture('bids/empty-permission');
+
+  await operator.blockDriver({ path: { id: driver.id }, body: { reason: 'Insurance expired' } });
+  await expect(page.getByText(t('bids.empty.blocked.message'))).toBeVisible();
+  await capture('bids/empty-blocked', { isMain: true });
+});
+
+test('empty while online', async ({ app, capture, driver, page, phone, t }) => {
+  await driver.goOnline();
+  await app.open(driver);
+  await openBidsTab(page);
+  await expect(page.getByText(t('bids.empty.noRequests.title'))).toBeVisible();
+  await capture('bids/empty-online');
+
+  await phone.setConditions({ isNetworkCut: true });
+  await expect(page.getByText(t('bids.empty.noSignal'))).toBeVisible();
+  await capture('bids/empty-no-signal');
+});
+
+test('open requests', async ({ app, capture, driver, page, passenger, t }) => {
+  await passenger.sendRequest({ firstName: 'Hafsa', dropoff: COLLEGE, note: 'Two bags' });
+  await passenger.sendRequest({ firstName: 'Kamal', pickup: COLLEGE, dropoff: HOSPITAL });
+  await passenger.sendRequest({ firstName: 'Nimal', pickup: POST_OFFICE });
+  await driver.goOnline();
+  await app.open(driver);
+  await page.clock.setFixedTime(Date.now());
+  await expect(page.getByText(t('bids.nearby.count', { count: 3 }))).toBeVisible();
+  await capture('home/open-requests', { isMain: true });
+
+  await openBidsTab(page);
+  await page.getByRole('button', { name: /^Bid .* to Nimal/ }).click();
+  await expect(page.getByText(t('bids.status.waiting', { name: 'Nimal' }))).toBeVisible();
+  await capture('bids/open-requests', { isMain: true });
 });
 
 test('one bid', async ({ apiUrl, app, capture, driver, page, t }) => {
   await driver.createOpenBid();
   await app.open(driver);
-  await page.getByRole('tab', { name: t('tabs.bids') }).click();
-  await expect(page.getByText(t('bids.waiting', { name: 'Fathima' }))).toBeVisible();
-  await capture('bids/one', { isMain: true });
+  await openBidsTab(page);
+  await page.getByRole('button', { name: t('bids.change.action') }).click();
+  await page.getByRole('button', { name: 'Lower the fare' }).click();
+  await capture('bids/change-price', { isMain: true });
 
+  await page.getByRole('button', { name: t('common.close') }).click();
   await page.route(`${apiUrl}/bids/*`, () => {});
   await page.getByRole('button', { name: t('bids.withdraw') }).click();
-  await expect(page.getByText(t('bids.withdrawing'))).toBeVisible();
+  await expect(page.getByText(t('bids.status.withdrawing'))).toBeVisible();
   await capture('bids/withdrawing');
 });
 
-test('three bids', async ({ app, capture, driver, page, phone, t }) => {
+test('three bids', async ({ app, capture, driver, page, passenger, phone, t }) => {
   await driver.createOpenBid();
   await driver.createOpenBid({ firstName: 'Nuwan', pickup: POST_OFFICE, fareLkr: 260 });
   await driver.createOpenBid({ firstName: 'Rizwan', dropoff: HOSPITAL, fareLkr: 10_000 });
-  await page.clock.install();
+  await passenger.sendRequest({ firstName: 'Hafsa', dropoff: COLLEGE });
   await app.open(driver);
-  await page.getByRole('tab', { name: t('tabs.bids') }).click();
-  await expect(page.getByRole('timer')).toHaveCount(3);
-  await capture('bids/three');
-
-  await page.getByRole('button', { name: t('bids.withdrawLabel', { name: 'Fathima' }) }).click();
-  await expect(page.getByText(t('bids.bidAgain'))).toBeVisible();
-  await capture('bids/withdrawn');
+  await openBidsTab(page);
+  await capture('bids/limit', {
+    prepare: () => page.getByTestId('request-card').scrollIntoViewIfNeeded(),
+  });
 
   await phone.setConditions({ isNetworkCut: true });
-  await page.clock.fastForward(90_000);
-  await expect(page.getByText(t('bids.checking'))).toHaveCount(2);
-  await capture('bids/checking');
+  await page.getByRole('button', { name: t('bids.withdrawLabel', { name: 'Fathima' }) }).click();
+  await expect(page.getByText(t('bids.status.checkingWithdrawal'))).toBeVisible();
+  await expect(page.getByText(t('bids.reconnecting'))).toBeVisible();
+  await capture('bids/checking', {
+    isMain: true,
+    prepare: () => page.getByTestId('bids-list').evaluate((list) => (list.scrollTop = 0)),
+  });
 });
 
-test('outcomes', async ({ app, capture, createDriver, dev, driver, page, passenger, t }) => {
-  async function submitBid() {
-    const request = await passenger.sendRequest({ firstName: 'Rizwan' });
-    await page
-      .getByRole('alertdialog')
-      .getByRole('button', { name: t('alert.submit') })
-      .click();
-    await expect(page.getByText(t('bids.waiting', { name: 'Rizwan' }))).toBeVisible();
-    return request;
-  }
+test('results', async ({ app, capture, createDriver, dev, driver, page, passenger, t }) => {
+  await driver.createTrip('completed', { dropoff: POST_OFFICE });
+  await driver.createOpenBid({ dropoff: HOSPITAL });
+  await dev.expireOpenRequests();
+  const { requestId: cancelledRequestId } = await driver.createOpenBid({ dropoff: COLLEGE });
+  await passenger.cancelRequest({ path: { id: cancelledRequestId } });
+  const { requestId } = await driver.createOpenBid({ fareLkr: 430 });
+  const rival = await createDriver();
+  await rival.goOnline();
+  await passenger.acceptBid({ path: { id: (await rival.createBid(requestId, 400)).id } });
 
-  async function waitForOutcome(outcome: 'lost' | 'expired') {
-    await expect(page.getByText(t('bids.empty.title'))).toBeVisible();
-    await expect(page.getByText(t(`events.bid.${outcome}`, { name: 'Rizwan' }))).toBeVisible();
-  }
-
-  await driver.goOnline();
   await app.open(driver);
+  await openBidsTab(page);
 
-  await capture('bids/lost', {
-    prepare: async () => {
-      const rival = await createDriver();
-      await rival.goOnline();
-      const rivalBid = await rival.createBid((await submitBid()).id);
-      await passenger.acceptBid({ path: { id: rivalBid.id } });
-      await waitForOutcome('lost');
-    },
-  });
-
-  await capture('bids/expired', {
-    prepare: async () => {
-      const request = await submitBid();
-      await dev.setRequestExpiry({ path: { id: request.id }, body: { seconds: 0 } });
-      await waitForOutcome('expired');
-    },
-  });
+  await expect(page.getByText(t('bids.results.lost'))).toBeVisible();
+  await capture('bids/results', { isMain: true });
 });

@@ -125,7 +125,12 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
   earnings: ({ page, t }, provide) => provide(new EarningsScreens(page, t)),
   tripScreen: ({ page, t }, provide) => provide(new TripScreen(page, t)),
 
-  dev: ({ apiUrl }, provide) => provide(new DevApi(apiUrl)),
+  // A request that stayed open would be offered to the drivers of the worker's next test.
+  dev: async ({ apiUrl }, provide) => {
+    const dev = new DevApi(apiUrl);
+    await provide(dev);
+    await dev.expireOpenRequests();
+  },
   passenger: ({ apiUrl }, provide) => provide(new PassengerApi(apiUrl, randomUUID)),
 
   // Settings and closures apply to the whole server, which the worker's next test also uses.

@@ -44,7 +44,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   const navigation = createNavigationService({ ...core, preferences, account, tracking });
   const trip = createTripService({ ...core, syncQueue, tracking });
   const earnings = createEarningsService({ ...core, trip });
-  const bidding = createBiddingService({ ...core, preferences });
+  const bidding = createBiddingService({ ...core, preferences, account, tracking });
   const availability = createAvailabilityService({ ...core, account, tracking, trip });
 
   const services: ConnectedServices = {

@@ -59,7 +59,8 @@ export class FakeServer {
     [/^GET \/me$/, () => replyWith(this.buildSnapshot())],
     [/^POST \/online$/, () => replyWith(this.updateDriver({ online: true }))],
     [/^POST \/offline$/, () => replyWith(this.updateDriver({ online: false }))],
-    [/^POST \/bids$/, ({ body }) => replyWith(buildBid(body))],
+    [/^POST \/bids$/, ({ body }) => replyWith(this.createBid(body))],
+    [/^DELETE \/bids\//, ({ route }) => replyWith(this.withdrawBid(route.split('/').at(-1)))],
     [/^GET \/trips\//, () => replyWith(this.trip)],
     [/^POST \/trips\//, (call) => replyWith(this.applyCommand(call))],
     [/^POST \/(pings|diagnostics|auth\/sign-out)$|^DELETE \/me$/, () => replyWith()],
@@ -125,6 +126,20 @@ export class FakeServer {
     return this.trip;
   }
 
+  /** Lists `request` in later snapshots, and sends its event. */
+  createRequest(request: RideRequest) {
+    this.openRequests = [...this.openRequests, request];
+    this.sendEvent('request:new', request);
+    return request;
+  }
+
+  setBidResult(bidId: string, result: Partial<Bid>) {
+    const bid = { ...this.openBids.find(({ id }) => id === bidId)!, ...result };
+    this.openBids = this.openBids.filter(({ id }) => id !== bidId);
+    this.recentBids = [bid, ...this.recentBids];
+    return bid;
+  }
+
   buildSnapshot() {
     return {
       driver: this.driver,
@@ -137,6 +152,21 @@ export class FakeServer {
       roadClosures: [],
       serverTime: getTimeAfter(this.clockOffsetMs),
     };
+  }
+
+  private createBid({ replacesBidId, ...body }) {
+    const earlierBid = this.openBids.find(({ id }) => id === body.id);
+    if (earlierBid) return earlierBid;
+    if (replacesBidId) this.withdrawBid(replacesBidId);
+    this.openBids = [...this.openBids, buildBid(body)];
+    this.bidRequests = this.openRequests;
+    return this.openBids.at(-1);
+  }
+
+  private withdrawBid(bidId: string) {
+    const bid = this.setBidResult(bidId, { status: 'withdrawn' });
+    if (!this.isLosingReplies) this.sendEvent('bid:update', bid);
+    return bid;
   }
 
   private applyCommand({ route }: Call) {

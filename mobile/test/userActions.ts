@@ -11,3 +11,13 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await act(flushPromises);
 }
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Also runs the timer with which React Query reports a mutation's result. */
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+  await advanceTime(1);
+}

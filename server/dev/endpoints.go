@@ -95,3 +95,7 @@ func (s *server) BackdateTrip(ctx context.Context, request devapi.BackdateTripRe
 func (s *server) SetRequestExpiry(ctx context.Context, request devapi.SetRequestExpiryRequestObject) (devapi.SetRequestExpiryResponseObject, error) {
 	return devapi.SetRequestExpiry204Response{}, s.fixtures.setRequestExpiry(ctx, request.ID, *request.Body)
 }
+
+func (s *server) ExpireOpenRequests(ctx context.Context, _ devapi.ExpireOpenRequestsRequestObject) (devapi.ExpireOpenRequestsResponseObject, error) {
+	return devapi.ExpireOpenRequests204Response{}, s.fixtures.expireOpenRequests(ctx)
+}

@@ -52,6 +52,13 @@ func (f *fixtures) setRequestExpiry(ctx context.Context, requestID uuid.UUID, op
 	return f.updateRow(ctx, `UPDATE requests SET expires_at = $2 WHERE id = $1`, requestID, expiresAt)
 }
 
+func (f *fixtures) expireOpenRequests(ctx context.Context) error {
+	if _, err := f.Pool.Exec(ctx, `UPDATE requests SET expires_at = $1 WHERE status = 'open'`, f.clock.Now()); err != nil {
+		return err
+	}
+	return f.Dispatch.ExpireRequests(ctx)
+}
+
 func (f *fixtures) updateRow(ctx context.Context, statement string, args ...any) error {
 	result, err := f.Pool.Exec(ctx, statement, args...)
 	if err == nil && result.RowsAffected() == 0 {

@@ -1,1 +1,1 @@
-export { TripSummaryScreen as default } from '@/features/earnings/presentation/TripSummaryScreen';
+export { TripSummaryRoute as default } from '@/shell/presentation/TripSummaryRoute';

@@ -9,6 +9,8 @@ export function applyServerEvent(services: ConnectedServices, event: ServerEvent
       return bidding.applyRequest(event.payload);
     case 'request:closed':
       return bidding.applyClosedRequest(event.payload);
+    case 'open-requests:update':
+      return bidding.applyOpenRequests(event.payload.openRequests);
     case 'bid:update':
       if (event.payload.trip) trip.applyTrip(event.payload.trip);
       return bidding.applyBid(event.payload);

@@ -121,6 +121,12 @@ paths:
             schema: { $ref: '#/components/schemas/DurationOptions' }
       responses:
         '204': { description: No content }
+  /dev/requests/expire:
+    post:
+      operationId: expireOpenRequests
+      summary: Expires every open request, so that a driver who goes online is offered none.
+      responses:
+        '204': { description: No content }
   /dev/requests/{id}/expiry:
     post:
       operationId: setRequestExpiry

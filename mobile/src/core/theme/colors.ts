@@ -6,6 +6,7 @@ const constantColors = {
   brandMuted: '#5A67A7',
   onBrand: '#FFFFFF',
   onBrandSecondary: '#D1D8F5',
+  successOnBrand: '#7FDDAB',
   dangerOnBrand: '#FF7A6E',
   accent: '#FFC41F',
   onAccent: '#2E2300',

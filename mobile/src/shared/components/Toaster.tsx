@@ -9,6 +9,7 @@ import { radii, spacing } from '@/core/theme/theme';
 import { dismissToast, toastStore, type ToastTone } from '@/core/toast/toastStore';
 
 import { overlayStore } from '../overlayStore';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -37,11 +38,22 @@ export function Toaster(): ReactNode {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
+  function handleAction(): void {
+    dismissToast();
+    toast?.action?.onPress();
+  }
+
   if (!toast) return null;
 
   const isAtTop = bottomOffset === null;
   return (
-    <View style={[styles.container, isAtTop ? { top } : { bottom: bottomOffset }]}>
+    <View
+      style={[
+        styles.container,
+        toast.action && styles.touchable,
+        isAtTop ? { top } : { bottom: bottomOffset },
+      ]}
+    >
       <Animated.View
         role="status"
         entering={isAtTop ? FadeInUp : FadeInDown}
@@ -52,6 +64,15 @@ export function Toaster(): ReactNode {
         <Text color="onToast" style={styles.message}>
           {toast.message}
         </Text>
+        {toast.action && (
+          <Button
+            variant="text"
+            color="accent"
+            label={toast.action.label}
+            onPress={handleAction}
+            style={styles.action}
+          />
+        )}
       </Animated.View>
     </View>
   );
@@ -76,5 +97,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
+  touchable: { pointerEvents: 'box-none' },
   message: { flex: 1 },
+  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 }));

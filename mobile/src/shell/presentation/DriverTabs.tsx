@@ -3,16 +3,19 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useBidding } from '@/features/bidding/application/biddingService';
-import { countOpenBids } from '@/features/bidding/domain/biddingState';
+import { countAvailableRequests, countOpenBids } from '@/features/bidding/domain/biddingState';
 import { TabBar } from '@/shared/components/TabBar';
 
 export function DriverTabs(): ReactElement {
-  const openBidCount = useStore(useBidding().store, countOpenBids);
+  const rowCount = useStore(
+    useBidding().store,
+    (state) => countOpenBids(state) + countAvailableRequests(state),
+  );
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
-      <Tabs.Screen name="bids" options={{ tabBarBadge: openBidCount || undefined }} />
+      <Tabs.Screen name="bids" options={{ tabBarBadge: rowCount || undefined }} />
       <Tabs.Screen name="earnings" />
       <Tabs.Screen name="profile" />
     </Tabs>

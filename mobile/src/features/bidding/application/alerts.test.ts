@@ -4,7 +4,7 @@ import { buildBid, buildRequest, buildTrip, getTimeAfter } from '@test/records';
 async function launchWithAlert(options?) {
   const app = await launchApp(options);
   const request = buildRequest({ expiresAt: getTimeAfter(app.server.clockOffsetMs + 90_000) });
-  app.server.sendEvent('request:new', request);
+  app.server.createRequest(request);
   return { ...app, request, getAlert: () => app.services.bidding.store.getState().alert };
 }
 
@@ -12,7 +12,7 @@ test('a request rings the chosen ringtone with a native timeout of 30 s', async 
   const { services, server, device } = await launchApp();
   services.preferences.update({ ringtone: 'bell', volume: 0.8 });
 
-  server.sendEvent('request:new', buildRequest());
+  server.createRequest(buildRequest());
 
   const expected = { ringtone: 'bell', volume: 0.8, timeoutMs: 30_000 };
   expect(device.soundPlayer.startRingtone).toHaveBeenCalledWith(expected);
@@ -23,7 +23,7 @@ test('a request in the background shows the notification', async () => {
   const request = buildRequest();
   phone.setForeground(false);
 
-  server.sendEvent('request:new', request);
+  server.createRequest(request);
 
   expect(device.alertChannel.show).toHaveBeenCalledWith(request, 30_000);
 });
@@ -38,7 +38,7 @@ describe('after a notification has brought the app over the lock screen', () => 
   it('shows the notification for a queued request too', async () => {
     const { server, device } = await launchOverLockScreen();
     const queuedRequest = buildRequest();
-    server.sendEvent('request:new', queuedRequest);
+    server.createRequest(queuedRequest);
 
     await jest.advanceTimersByTimeAsync(30_000);
 
@@ -49,7 +49,7 @@ describe('after a notification has brought the app over the lock screen', () => 
     const { services, server, device, request } = await launchOverLockScreen();
     services.bidding.skipRequest(request.id);
 
-    server.sendEvent('request:new', buildRequest());
+    server.createRequest(buildRequest());
 
     expect(device.alertChannel.show).toHaveBeenCalledTimes(1);
   });
@@ -58,7 +58,7 @@ describe('after a notification has brought the app over the lock screen', () => 
 test('an alert never outlasts its request', async () => {
   const { services, server } = await launchApp();
 
-  server.sendEvent('request:new', buildRequest({ expiresAt: getTimeAfter(12_000) }));
+  server.createRequest(buildRequest({ expiresAt: getTimeAfter(12_000) }));
 
   expect(services.bidding.store.getState().alert.endsAt).toBe(Date.now() + 12_000);
 });
@@ -75,7 +75,7 @@ test.each([-600_000, 600_000])(
 test('a second request leaves the first on screen', async () => {
   const { server, request, getAlert } = await launchWithAlert();
 
-  server.sendEvent('request:new', buildRequest());
+  server.createRequest(buildRequest());
 
   expect(getAlert().request).toEqual(request);
 });
@@ -83,7 +83,7 @@ test('a second request leaves the first on screen', async () => {
 test('a queued request gets its own 30 s', async () => {
   const { server, getAlert } = await launchWithAlert();
   const queuedRequest = buildRequest();
-  server.sendEvent('request:new', queuedRequest);
+  server.createRequest(queuedRequest);
 
   await jest.advanceTimersByTimeAsync(30_000);
 
@@ -94,7 +94,7 @@ test('a duplicate event does not reopen a skipped request', async () => {
   const { services, server, request, getAlert } = await launchWithAlert();
   services.bidding.skipRequest(request.id);
 
-  server.sendEvent('request:new', request);
+  server.createRequest(request);
 
   expect(getAlert()).toBeNull();
 });
@@ -104,22 +104,23 @@ test('a request that arrives after its closure never rings', async () => {
   const request = buildRequest();
 
   server.sendEvent('request:closed', { id: request.id, status: 'cancelled' });
-  server.sendEvent('request:new', request);
+  server.createRequest(request);
 
   expect(device.soundPlayer.startRingtone).not.toHaveBeenCalled();
 });
 
-test('closing the request on screen says that it is no longer available', async () => {
+test('closing the request on screen names it, not the one that follows', async () => {
   const { server, request } = await launchWithAlert();
+  server.createRequest(buildRequest({ passengerFirstName: 'Nimal' }));
 
   server.sendEvent('request:closed', { id: request.id, status: 'assigned' });
 
-  expect(getToastMessage()).toBe('No longer available');
+  expect(getToastMessage()).toBe('No longer available: Fathima’s hire to Deegala Temple.');
 });
 
 test('a win closes the open and the queued alerts', async () => {
   const { services, server } = await launchWithAlert();
-  server.sendEvent('request:new', buildRequest());
+  server.createRequest(buildRequest());
 
   server.sendEvent('bid:update', buildBid({ status: 'won', trip: buildTrip() }));
 

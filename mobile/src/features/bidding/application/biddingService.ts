@@ -1,153 +1,117 @@
-import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import { hasErrorCode } from '@/core/http/apiError';
-import type {
-  Bid,
-  ClosedRequest,
-  CreateBidBody,
-  RideRequest,
-} from '@/core/http/generated/types.gen';
-import { i18n } from '@/core/i18n/i18n';
+import type { Bid, ClosedRequest, RideRequest } from '@/core/http/generated/types.gen';
+import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
 import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
-import type { ServerClock } from '@/core/time/serverClock';
-import { showToast } from '@/core/toast/toastStore';
-import type { PreferencesService } from '@/features/settings/application/preferencesService';
+import type { RecordStorage } from '@/core/storage/recordStorage';
 
-import * as reducers from '../domain/biddingReducers';
-import { INITIAL_BIDDING_STATE, listOpenBids, type BiddingState } from '../domain/biddingState';
-import { announceBidOutcomes, createAlertSignaler } from './biddingEffects';
+import { BIDDING_RECORD } from '../data/biddingRecord';
+import { INITIAL_BIDDING_STATE, type BiddingState } from '../domain/biddingState';
+import { mergeBid, settleBids } from '../domain/bidReducers';
+import { mergeSnapshot } from '../domain/mergeSnapshot';
+import * as requestReducers from '../domain/requestReducers';
+import { createAlertSignaler } from './alertSignaler';
+import { createAnnouncer } from './announcer';
+import { createBidCommands, type BidCommands } from './bidCommands';
+import type { SpeechDependencies } from './requestSpeech';
 
-export interface BiddingService extends SnapshotConsumer {
+export interface BiddingService extends SnapshotConsumer, BidCommands {
   store: StoreApi<BiddingState>;
   reset: () => void;
+  /** Takes a request that has just been created. No other request rings. */
   applyRequest: (request: RideRequest) => void;
+  applyOpenRequests: (requests: RideRequest[]) => void;
   applyClosedRequest: (closedRequest: ClosedRequest) => void;
   applyBid: (bid: Bid) => void;
-  /** Ends an overdue alert whose timer was frozen. */
+  /** Ends an overdue alert and removes the expired requests, in case their timer was frozen. */
   expireAlert: () => void;
-  /** False closes every alert and ignores new requests. */
-  setAcceptingRequests: (isAccepting: boolean) => void;
+  /** False closes every alert and hides the open requests. */
+  setAcceptingRequests: (isAcceptingRequests: boolean) => void;
+  /** Stops the ringtone and the speech, and leaves the alert open. */
+  silenceAlert: () => void;
+  /** Closes the request's alert. The request stays in the list. */
   skipRequest: (requestId: string) => void;
-  /** Opens the alert again, without ringing, to replace a withdrawn bid. */
-  reopenRequest: (request: RideRequest) => void;
-  /** Resolves to null if the request has closed. Rejects, with the alert open, on other failures. */
-  submitBid: (requestId: string, fareLkr: number) => Promise<Bid | null>;
-  withdrawBid: (bidId: string) => Promise<void>;
+  /** Opens the alert of a listed request, without ringing. */
+  openRequest: (requestId: string) => void;
+  clearPendingNotice: () => void;
 }
 
 export const useBidding = createServiceHook('bidding');
 
-interface Dependencies {
-  device: DeviceAdapters;
+interface Dependencies extends SpeechDependencies {
   api: ApiClient;
-  clock: ServerClock;
-  preferences: PreferencesService;
+  records: RecordStorage;
+  resyncTrigger: ResyncTrigger;
 }
 
 export function createBiddingService(dependencies: Dependencies): BiddingService {
-  const { device, api, clock, preferences } = dependencies;
+  const { device, records, clock } = dependencies;
   const store = createStore(() => INITIAL_BIDDING_STATE);
-  const signalAlert = createAlertSignaler(device);
-  let alertTimeoutId: ReturnType<typeof setTimeout> | undefined;
-  /** The latest bid without a response. A retry reuses its ID, so it cannot create a second bid. */
-  let unconfirmedBid: CreateBidBody | null = null;
+  const storedState = records.session.addRecord(BIDDING_RECORD);
+  const signaler = createAlertSignaler(dependencies);
+  const announcer = createAnnouncer(device);
+  let deadlineTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  /** Every change passes through here, so each sound and message follows from one transition. */
   function updateState(reduce: (state: BiddingState) => BiddingState): void {
     const previousState = store.getState();
-    const state = reducers.advanceAlerts(reduce(previousState), clock.now());
+    const state = requestReducers.advanceRequests(settleBids(reduce(previousState)), clock.now());
+    scheduleDeadline(state);
+    if (shallow(state, previousState)) return;
     store.setState(state);
-    announceBidOutcomes(state, previousState);
-    if (state.alert === previousState.alert) return;
-    signalAlert(state.alert, preferences.getValues());
-    scheduleAlertExpiry();
+    saveState(state);
+    if (state.alert !== previousState.alert) signaler.signalAlert(state.alert);
+    announcer.announceChanges(state, previousState);
+  }
+
+  function saveState({ openRequests, requestStages, activeBids, closedBids }: BiddingState): void {
+    const nextState = { openRequests, requestStages, activeBids, closedBids };
+    if (!shallow(nextState, storedState.getState())) storedState.setState(nextState);
+  }
+
+  function scheduleDeadline(state: BiddingState): void {
+    clearTimeout(deadlineTimeoutId);
+    const delayMs = requestReducers.getNextDeadline(state) - clock.now();
+    if (delayMs < Infinity) deadlineTimeoutId = setTimeout(expireAlert, delayMs);
   }
 
   function expireAlert(): void {
     updateState((state) => state);
-    scheduleAlertExpiry();
   }
 
-  function scheduleAlertExpiry(): void {
-    clearTimeout(alertTimeoutId);
-    const { alert } = store.getState();
-    if (alert) alertTimeoutId = setTimeout(expireAlert, alert.endsAt - clock.now());
-  }
-
-  function applyBid(bid: Bid): void {
-    updateState((state) => reducers.mergeBid(state, bid));
+  function setAcceptingRequests(isAcceptingRequests: boolean): void {
+    // The shell also calls this from a subscription to `store`, in the middle of an update.
+    if (isAcceptingRequests === store.getState().isAcceptingRequests) return;
+    updateState((state) => ({ ...state, isAcceptingRequests }));
   }
 
   function prepareForSnapshot(): ApplySnapshot {
-    const bidsBeforeFetch = listOpenBids(store.getState());
-    return (snapshot) =>
-      updateState((state) => reducers.mergeSnapshot(state, snapshot, bidsBeforeFetch));
+    const stateBeforeFetch = store.getState();
+    return (snapshot) => updateState((state) => mergeSnapshot(state, stateBeforeFetch, snapshot));
   }
 
-  function skipRequest(requestId: string): void {
-    updateState((state) => reducers.removeAlert(state, requestId));
-  }
-
-  function applyClosedRequest(closedRequest: ClosedRequest): void {
-    const isOnScreen = store.getState().alert?.request.id === closedRequest.id;
-    updateState((state) => reducers.closeRequest(state, closedRequest));
-    if (isOnScreen) showToast(i18n.t('events.requestClosed'));
-  }
-
-  function getBidBody(requestId: string, fareLkr: number): CreateBidBody {
-    const isRetry = unconfirmedBid?.requestId === requestId && unconfirmedBid.fareLkr === fareLkr;
-    if (!unconfirmedBid || !isRetry || unconfirmedBid.id in store.getState().bids) {
-      unconfirmedBid = { id: randomUUID(), requestId, fareLkr };
-    }
-    return unconfirmedBid;
-  }
-
-  async function submitBid(requestId: string, fareLkr: number): Promise<Bid | null> {
-    try {
-      const { data: bid } = await api.createBid({ body: getBidBody(requestId, fareLkr) });
-      applyBid(bid);
-      return bid;
-    } catch (error) {
-      if (!hasErrorCode(error, 'request_closed')) throw error;
-      skipRequest(requestId);
-      showToast(i18n.t('events.requestClosed'));
-      return null;
-    }
-  }
-
-  async function withdrawBid(bidId: string): Promise<void> {
-    try {
-      applyBid((await api.withdrawBid({ path: { id: bidId } })).data);
-    } catch (error) {
-      if (!hasErrorCode(error, 'bid_already_won')) throw error;
-      showToast(i18n.t('events.bid.wonBeforeWithdrawal'));
-    }
-  }
-
-  function reset(): void {
-    unconfirmedBid = null;
-    updateState(() => INITIAL_BIDDING_STATE);
-  }
-
-  device.alertChannel.onDismiss(() => device.soundPlayer.stopRingtone());
+  storedState.subscribe((state) => store.setState(state));
+  device.alertChannel.onDismiss(signaler.silenceAlert);
 
   return {
+    ...createBidCommands({ ...dependencies, announcer, getState: store.getState, updateState }),
     store,
-    reset,
-    applyRequest: (request) => updateState((state) => reducers.queueRequest(state, request)),
-    applyClosedRequest,
-    applyBid,
+    reset: () => updateState(() => INITIAL_BIDDING_STATE),
+    applyRequest: (request) => updateState((state) => requestReducers.queueRequest(state, request)),
+    applyOpenRequests: (requests) =>
+      updateState((state) => requests.reduce(requestReducers.addRequest, state)),
+    applyClosedRequest: ({ id }) => updateState((state) => requestReducers.closeRequest(state, id)),
+    applyBid: (bid) => updateState((state) => mergeBid(state, bid)),
     prepareForSnapshot,
     expireAlert,
-    setAcceptingRequests: (isAccepting) =>
-      updateState((state) => reducers.setAcceptingRequests(state, isAccepting)),
-    skipRequest,
-    reopenRequest: (request) =>
-      updateState((state) => reducers.reopenRequest(state, request, clock.now())),
-    submitBid,
-    withdrawBid,
+    setAcceptingRequests,
+    silenceAlert: signaler.silenceAlert,
+    skipRequest: (id) => updateState((state) => requestReducers.skipRequest(state, id)),
+    openRequest: (id) =>
+      updateState((state) => requestReducers.openRequest(state, id, clock.now())),
+    clearPendingNotice: () => updateState((state) => ({ ...state, hasPendingNotice: false })),
   };
 }

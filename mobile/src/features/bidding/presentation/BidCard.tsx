@@ -1,95 +1,109 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { View } from 'react-native';
 
-import type { Bid } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { splitFare } from '@/core/money/commission';
+import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { StopList } from '@/shared/components/StopList';
 import { Text } from '@/shared/components/Text';
+import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
-import { useBidding } from '../application/biddingService';
-import { useCommissionRate } from '../application/useCommissionRate';
-import { useWithdrawBid } from '../application/useWithdrawBid';
-import { BidStatusBar } from './BidStatusBar';
-import { NetFare } from './NetFare';
+import { useSubmitBid, useWithdrawBid } from '../application/bidMutations';
+import { getActiveFareLkr } from '../domain/biddingState';
+import { BidProgress } from './BidProgress';
+import { ChangePriceSheet } from './ChangePriceSheet';
+import type { BidRow } from './useBidsLayout';
 
-interface BidCardProps {
-  /** An open bid, or a withdrawn one that can be replaced. */
-  bid: Bid;
-  isGuarded: boolean;
-}
-
-export function BidCard({ bid, isGuarded }: BidCardProps): ReactNode {
+export function BidCard({ row }: { row: BidRow }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const bidding = useBidding();
-  const request = useStore(bidding.store, (state) => state.requests[bid.requestId]);
-  const { netLkr } = splitFare(bid.fareLkr, useCommissionRate());
+  const { request, openBid, write, layoutKey } = row;
+  const submission = useSubmitBid(request.id);
   const withdrawal = useWithdrawBid();
-  if (!request) return null;
+  const isGuarded = useTapGuard(layoutKey);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isUnconfirmed = write?.isSending === false;
+  const name = request.passengerFirstName;
+  const buttonProps = { isCompact: true, isGuarded, isDisabled: write?.isSending };
 
-  const isWithdrawn = bid.status === 'withdrawn';
-  const openStatus = withdrawal.isPending ? 'withdrawing' : 'open';
+  function withdrawBid(): void {
+    if (openBid) withdrawal.mutate(openBid.id);
+  }
+
+  function repeatWrite(): void {
+    if (write?.body) submission.mutate(write.body.fareLkr);
+    else withdrawBid();
+  }
+
+  function changePrice(fareLkr: number): void {
+    setIsSheetOpen(false);
+    submission.mutate(fareLkr);
+  }
 
   return (
-    <Card padding="none">
-      <BidStatusBar request={request} bidStatus={isWithdrawn ? 'withdrawn' : openStatus} />
-      <View style={styles.body}>
-        <StopList pickupLabel={request.pickup.label} dropoffLabel={request.dropoff.label} />
-        <View style={styles.footer}>
-          <View accessible style={styles.amounts}>
-            <Text
-              variant="figure"
-              color={isWithdrawn ? 'textSecondary' : 'text'}
-              style={isWithdrawn && styles.withdrawnFare}
-            >
-              {formatMoney(bid.fareLkr)}
-            </Text>
-            {!isWithdrawn && <NetFare netLkr={netLkr} />}
-          </View>
-          {isWithdrawn ? (
-            <Button
-              isCompact
-              label={t('bids.bidAgain')}
-              isGuarded={isGuarded}
-              style={styles.action}
-              onPress={() => bidding.reopenRequest(request)}
-            />
-          ) : (
-            <Button
-              isCompact
-              variant="outline"
-              color="danger"
-              label={t('bids.withdraw')}
-              aria-label={t('bids.withdrawLabel', { name: request.passengerFirstName })}
-              haptic="impact"
-              isDisabled={withdrawal.isPending}
-              isGuarded={isGuarded}
-              style={styles.action}
-              onPress={() => withdrawal.mutate(bid.id)}
-            />
-          )}
-        </View>
+    <Card testID="bid-card" style={[styles.card, isUnconfirmed && styles.unconfirmed]}>
+      <View accessible style={styles.summary}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}
+          style={styles.stops}
+        >
+          {t('bids.stops', { pickup: request.pickup.label, dropoff: request.dropoff.label })}
+        </Text>
+        <Text variant="figure">{formatMoney(getActiveFareLkr(row))}</Text>
       </View>
+      <BidProgress activeBid={row} />
+      {isUnconfirmed ? (
+        <Button
+          {...buttonProps}
+          variant="outline"
+          label={t('common.retry')}
+          onPress={repeatWrite}
+        />
+      ) : (
+        <View style={styles.actions}>
+          <Button
+            {...buttonProps}
+            variant="text"
+            color="danger"
+            label={t('bids.withdraw')}
+            aria-label={t('bids.withdrawLabel', { name })}
+            haptic="impact"
+            style={styles.withdraw}
+            onPress={withdrawBid}
+          />
+          <Button
+            {...buttonProps}
+            variant="text"
+            label={t('bids.change.action')}
+            aria-label={t('bids.change.actionLabel', { name })}
+            style={styles.changePrice}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </View>
+      )}
+      {isSheetOpen && openBid && (
+        <ChangePriceSheet
+          request={request}
+          currentFareLkr={openBid.fareLkr}
+          onSubmit={changePrice}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  // The amounts take the free width, unless large text moves the button to its own row.
-  amounts: { flexGrow: 100, alignItems: 'flex-start' },
-  action: { flexGrow: 1 },
-  withdrawnFare: { textDecorationLine: 'line-through' },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  card: { gap: spacing.sm, padding: spacing.md, borderWidth: 2, borderColor: colors.primary },
+  unconfirmed: { borderColor: colors.warning },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stops: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  withdraw: { flexGrow: 1 },
+  changePrice: { flexGrow: 2, backgroundColor: colors.primaryTint },
+}));

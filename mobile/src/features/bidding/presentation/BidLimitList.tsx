@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
 
-import type { Bid } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
@@ -13,42 +11,40 @@ import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 
 import { useBidding } from '../application/biddingService';
-import { useWithdrawBid } from '../application/useWithdrawBid';
-import { listOpenBids } from '../domain/biddingState';
+import { useWithdrawBid } from '../application/bidMutations';
+import { getActiveFareLkr, type ActiveBid } from '../domain/biddingState';
 
 /** Replaces the fare controls until the driver withdraws a bid or one closes. */
 export function BidLimitList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openBids = useStore(useBidding().store, useShallow(listOpenBids));
+  const activeBids = useStore(useBidding().store, (state) => state.activeBids);
 
   return (
     <Card padding="none">
       <Text variant="smallStrong" color="warning" maxFontSizeMultiplier={1.3} style={styles.notice}>
         {t('errors.bid_limit_reached')}
       </Text>
-      {openBids.map((bid) => (
-        <OpenBidRow key={bid.id} bid={bid} />
+      {activeBids.map((activeBid) => (
+        <ActiveBidRow key={activeBid.request.id} activeBid={activeBid} />
       ))}
     </Card>
   );
 }
 
-function OpenBidRow({ bid }: { bid: Bid }): ReactNode {
+function ActiveBidRow({ activeBid }: { activeBid: ActiveBid }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
-  const request = useStore(useBidding().store, (state) => state.requests[bid.requestId]);
   const withdrawal = useWithdrawBid();
-  if (!request) return null;
-
+  const { request, openBid, write } = activeBid;
   const name = request.passengerFirstName;
 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
         <Text variant="smallStrong">
-          {t('alert.openBid', { amount: formatMoney(bid.fareLkr), name })}
+          {t('alert.openBid', { amount: formatMoney(getActiveFareLkr(activeBid)), name })}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {request.dropoff.label}
@@ -60,8 +56,8 @@ function OpenBidRow({ bid }: { bid: Bid }): ReactNode {
         label={t('bids.withdraw')}
         aria-label={t('bids.withdrawLabel', { name })}
         haptic="impact"
-        isLoading={withdrawal.isPending}
-        onPress={() => withdrawal.mutate(bid.id)}
+        isLoading={write !== null}
+        onPress={() => openBid && withdrawal.mutate(openBid.id)}
       />
     </View>
   );

@@ -1,44 +1,61 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsReconnecting } from '@/core/realtime/realtimeClient';
-import { useServerClock } from '@/core/time/serverClock';
+import { spacing } from '@/core/theme/theme';
 import { Banner } from '@/shared/components/Banner';
 import { Screen } from '@/shared/components/Screen';
-import { StatusView } from '@/shared/components/StatusView';
-import { useTapGuard } from '@/shared/hooks/useTapGuard';
+import { ScrollFrame } from '@/shared/components/ScrollFrame';
+import { Text } from '@/shared/components/Text';
 
-import { useBidding } from '../application/biddingService';
-import { countOpenBids, MAX_OPEN_BID_COUNT } from '../domain/biddingState';
-import { listVisibleBids } from '../domain/listVisibleBids';
+import { MAX_OPEN_BID_COUNT } from '../domain/biddingState';
 import { BidCard } from './BidCard';
+import { BidResults } from './BidResults';
+import { NoRequestsView } from './NoRequestsView';
+import { RequestCard } from './RequestCard';
+import { useBidsLayout, type BidsLayout } from './useBidsLayout';
 
 export function BidsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { store } = useBidding();
-  const clock = useServerClock();
-  const bids = useStore(
-    store,
-    useShallow((state) => listVisibleBids(state, clock.now())),
-  );
-  const openCount = useStore(store, countOpenBids);
-  const isReconnecting = useIsReconnecting();
-  // Any change to the list can move another button under the driver's thumb.
-  const isGuarded = useTapGuard(bids.map(({ id, status }) => id + status).join());
-  const hasBids = bids.length > 0;
+  const layout = useBidsLayout();
+  // The rows keep their positions while a finger is on the list.
+  const [frozenLayout, setFrozenLayout] = useState<BidsLayout | null>(null);
+  const freezeLayout = (): void => setFrozenLayout((current) => current ?? layout);
+  const unfreezeLayout = (): void => setFrozenLayout(null);
 
   return (
-    <Screen
-      title={t('bids.title')}
-      subtitle={
-        hasBids ? t('bids.openCount', { openCount, maxCount: MAX_OPEN_BID_COUNT }) : undefined
-      }
-    >
-      {isReconnecting && openCount > 0 && (
+    <Screen title={t('tabs.bids')} isScrollable={false}>
+      <ScrollFrame hasHeader>
+        {(scrollProps) => (
+          <ScrollView
+            {...scrollProps}
+            testID="bids-list"
+            onTouchStart={freezeLayout}
+            onTouchEnd={unfreezeLayout}
+            // Android cancels the touch when it becomes a drag.
+            onTouchCancel={unfreezeLayout}
+            onScrollBeginDrag={freezeLayout}
+            onScrollEndDrag={unfreezeLayout}
+            contentContainerStyle={styles.content}
+          >
+            <BidsSections {...(frozenLayout ?? layout)} />
+          </ScrollView>
+        )}
+      </ScrollFrame>
+    </Screen>
+  );
+}
+
+function BidsSections({ isReconnecting, bidRows, requestRows, results }: BidsLayout): ReactNode {
+  const { t } = useTranslation();
+  const hasBids = bidRows.length > 0;
+  const hasRequests = requestRows.length > 0;
+  const hasResults = results.length > 0;
+  if (!hasBids && !hasRequests && !hasResults) return <NoRequestsView isCompact={false} />;
+
+  return (
+    <>
+      {isReconnecting && (hasBids || hasRequests) && (
         <Banner
           tone="warning"
           icon="cloud-offline"
@@ -46,27 +63,66 @@ export function BidsScreen(): ReactNode {
           message={t('bids.reconnecting')}
         />
       )}
-      {bids.map((bid) => (
-        <Animated.View key={bid.requestId} entering={FadeIn} layout={LinearTransition}>
-          <BidCard bid={bid} isGuarded={isGuarded} />
-        </Animated.View>
-      ))}
-      {!hasBids && <EmptyBids />}
-    </Screen>
+      {hasBids && (
+        <Section
+          title={t('bids.title')}
+          detail={t('bids.openCount', { openCount: bidRows.length, maxCount: MAX_OPEN_BID_COUNT })}
+        >
+          {bidRows.map((row) => (
+            <BidCard key={row.request.id} row={row} />
+          ))}
+        </Section>
+      )}
+      <Section
+        title={t('bids.nearby.title')}
+        detail={requestRows[1]?.pickupLeg ? t('bids.nearby.order') : undefined}
+      >
+        {hasRequests && bidRows.length >= MAX_OPEN_BID_COUNT && (
+          <Banner tone="warning" message={t('errors.bid_limit_reached')} />
+        )}
+        {requestRows.map((row) => (
+          <RequestCard key={row.request.id} row={row} />
+        ))}
+        {!hasRequests && <NoRequestsView isCompact />}
+      </Section>
+      {hasResults && (
+        <Section title={t('bids.results.title')}>
+          <BidResults bids={results} />
+        </Section>
+      )}
+    </>
   );
 }
 
-function EmptyBids(): ReactNode {
-  const { t } = useTranslation();
-  const isOnline = useStore(useBidding().store, (state) => state.isAcceptingRequests);
-  const homeAction = { label: t('bids.empty.goHome'), onPress: () => router.navigate('/') };
+interface SectionProps {
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}
 
+function Section({ title, detail, children }: SectionProps): ReactNode {
   return (
-    <StatusView
-      scene="noBids"
-      title={t('bids.empty.title')}
-      message={isOnline ? t('bids.empty.online') : t('bids.empty.offline')}
-      action={isOnline ? undefined : homeAction}
-    />
+    <View style={styles.section}>
+      <View style={styles.sectionHeader}>
+        <Text role="heading" variant="smallStrong" color="textSecondary">
+          {title}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {detail}
+        </Text>
+      </View>
+      {children}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+  section: { gap: spacing.sm },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -16,7 +16,7 @@ interface FareInputProps {
   isInvalid: boolean;
   onChangeText: (text: string) => void;
   onBlur: () => void;
-  ref: Ref<TextInput>;
+  ref?: Ref<TextInput>;
 }
 
 /** The figure ignores the phone's text size: it is large already, and five digits must fit. */

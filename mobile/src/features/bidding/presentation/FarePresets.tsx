@@ -10,14 +10,9 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 
 import { listFarePresets } from '../domain/fare';
+import type { FareField } from './useFareField';
 
-interface FarePresetsProps {
-  request: RideRequest;
-  selectedFareLkr: number | null;
-  onSelect: (fareLkr: number) => void;
-}
-
-export function FarePresets({ request, selectedFareLkr, onSelect }: FarePresetsProps): ReactNode {
+export function SuggestedRange({ request }: { request: RideRequest }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatNumber } = useFormatters();
@@ -25,20 +20,35 @@ export function FarePresets({ request, selectedFareLkr, onSelect }: FarePresetsP
   const range = { min: formatMoney(suggestedFare.minLkr), max: formatNumber(suggestedFare.maxLkr) };
 
   return (
-    <>
-      <View style={styles.captions}>
+    <View style={styles.captions}>
+      <Text variant="small" color="textSecondary">
+        {t('alert.suggested', range)}
+      </Text>
+      {medianFareLkr !== undefined && (
         <Text variant="small" color="textSecondary">
-          {t('alert.suggested', range)}
+          {t('alert.median', { amount: formatMoney(medianFareLkr) })}
         </Text>
-        {medianFareLkr !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {t('alert.median', { amount: formatMoney(medianFareLkr) })}
-          </Text>
-        )}
-      </View>
-      <View role="radiogroup" aria-label={t('alert.suggested', range)} style={styles.presets}>
-        {listFarePresets(suggestedFare).map((fareLkr) => {
-          const isSelected = fareLkr === selectedFareLkr;
+      )}
+    </View>
+  );
+}
+
+interface FarePresetsProps {
+  request: RideRequest;
+  field: FareField;
+}
+
+export function FarePresets({ request, field }: FarePresetsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMoney, formatNumber } = useFormatters();
+
+  return (
+    <>
+      <SuggestedRange request={request} />
+      <View role="radiogroup" aria-label={t('alert.presets')} style={styles.presets}>
+        {listFarePresets(request.suggestedFare).map((fareLkr) => {
+          const isSelected = fareLkr === field.fareLkr;
           return (
             <Touchable
               key={fareLkr}
@@ -46,7 +56,7 @@ export function FarePresets({ request, selectedFareLkr, onSelect }: FarePresetsP
               aria-checked={isSelected}
               aria-label={formatMoney(fareLkr)}
               haptic="selection"
-              onPress={() => onSelect(fareLkr)}
+              onPress={() => field.setFare(fareLkr)}
               style={[styles.preset, isSelected && styles.selected]}
             >
               <Text

@@ -59,8 +59,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 52,
-    height: sizes.mainAction,
+    width: sizes.mainAction,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.inner,

@@ -2,7 +2,7 @@ import { rejectWith, replyWith } from '@test/FakeServer';
 import { getToastMessage, launchApp, type LaunchedApp } from '@test/launchApp';
 import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { typeText } from '@test/userActions';
+import { advanceTime, pressButton, typeText } from '@test/userActions';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
@@ -10,31 +10,23 @@ import { BackHandler, Platform } from 'react-native';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
 
-import { ALERT_DURATION_MS } from '../domain/biddingReducers';
+import { ALERT_DURATION_MS } from '../domain/requestReducers';
 import * as fareControlsModule from './FareControls';
 
 const PICKUP_ROUTE = { polyline: '', distanceKm: 1.9, durationMin: 5, steps: [] };
 
 afterEach(() => jest.restoreAllMocks());
 
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function sendRequest({ server }: LaunchedApp, overrides?: Partial<RideRequest>) {
   const request = buildRequest(overrides);
-  await act(async () => server.sendEvent('request:new', request));
+  await act(async () => server.createRequest(request));
   await advanceTime(TAP_GUARD_MS);
   return request;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
-}
-
-async function openApp() {
+async function openApp(speedMps = 0) {
   const app = await launchApp();
+  app.phone.sendFix(buildFix(PICKUP, { speedMps }));
   const { getPathname } = await renderApp(app);
   return { ...app, getPathname };
 }
@@ -44,23 +36,57 @@ describe('the figures', () => {
     const app = await openApp();
     const sendRoute = app.server.holdReply(/^GET \/route/);
     await sendRequest(app);
-    expect(screen.getByText('About 700 m to pickup')).toBeOnTheScreen();
+    expect(screen.getByText('~700 m')).toBeOnTheScreen();
 
     sendRoute(replyWith(PICKUP_ROUTE));
     await advanceTime(1);
 
-    expect(screen.getByText('1.9 km to pickup · 5 min')).toBeOnTheScreen();
+    expect(screen.getByText('1.9 km')).toBeOnTheScreen();
   });
 
-  it('subtract the fuel for the drive to the pickup and for the trip', async () => {
+  it('count both legs in the rate and the fuel', async () => {
     const app = await openApp();
     app.server.setHandler(/^GET \/route/, () => replyWith(PICKUP_ROUTE));
     app.services.preferences.update({ fuelCost: { kmPerLitre: 25, pricePerLitreLkr: 300 } });
 
     await sendRequest(app, { distanceKm: 3.1 });
 
-    expect(screen.getByText('You keep Rs. 315')).toBeOnTheScreen();
+    expect(screen.getByText('You keep Rs. 315 · Rs. 63 a km')).toBeOnTheScreen();
     expect(screen.getByText('About Rs. 255 after fuel')).toBeOnTheScreen();
+  });
+
+  it('omit what depends on an old position', async () => {
+    const app = await openApp();
+    await advanceTime(121_000);
+
+    await sendRequest(app);
+
+    expect(screen.getByText('No GPS')).toBeOnTheScreen();
+    expect(screen.getByText('You keep Rs. 315')).toBeOnTheScreen();
+  });
+});
+
+describe('the layout', () => {
+  const isDrivingLayout = () => screen.queryByRole('button', { name: 'Other price' }) !== null;
+
+  it.each([
+    [14, 40, false],
+    [16, 0, true],
+  ])('that opened at %d km/h stays at %d km/h', async (speedKmh, laterSpeedKmh, expected) => {
+    const app = await openApp(speedKmh / 3.6);
+    await sendRequest(app);
+
+    await act(async () => app.phone.sendFix(buildFix(PICKUP, { speedMps: laterSpeedKmh / 3.6 })));
+
+    expect(isDrivingLayout()).toBe(expected);
+  });
+
+  it('changes to the fare controls on "Other price"', async () => {
+    await sendRequest(await openApp(10));
+
+    await pressButton('Other price');
+
+    expect(screen.getByLabelText('Your fare in rupees')).toBeOnTheScreen();
   });
 });
 
@@ -127,8 +153,8 @@ describe('a submitted bid', () => {
 
   it('keeps its fare for a retry after a failure', async () => {
     const app = await openApp();
-    app.server.setHandler(/^POST \/bids/, () => rejectWith(503, 'service_unavailable'));
     await sendRequest(app);
+    await act(async () => app.server.setReachable(false));
     await pressButton(/Raise the fare/);
 
     await pressButton(/Submit bid/);
@@ -146,7 +172,7 @@ describe('a submitted bid', () => {
     sendReply(rejectWith(503, 'service_unavailable'));
     await advanceTime(1);
 
-    expect(getToastMessage()).toBe('We couldn’t confirm your bid to Fathima.');
+    expect(getToastMessage()).toBe('Your bid didn’t reach Fathima.');
   });
 
   it('shows no outcome when its countdown ends without a connection', async () => {

@@ -1,45 +1,50 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useDevice } from '@/core/device/deviceContext';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useModalLayer } from '@/shared/hooks/useModalLayer';
 
 import { useBidding } from '../application/biddingService';
+import { useRequestPreview } from '../application/useRequestPreviews';
 import type { RequestAlert } from '../domain/biddingState';
 import { AlertHeader } from './AlertHeader';
 import { AlertMap } from './AlertMap';
 import { BidPanel } from './BidPanel';
+import { MissedRequestsNotice } from './MissedRequestsNotice';
+
+/** With less height, as above a keyboard, the map and the fare presets give way to the fare field. */
+const MIN_FULL_LAYOUT_HEIGHT = 570;
 
 /** Shows the current request above every screen and sheet. */
 export function RequestAlertHost(): ReactNode {
   const alert = useStore(useBidding().store, (state) => state.alert);
-  return alert && <AlertDialog alert={alert} />;
+  return alert ? <AlertDialog alert={alert} /> : <MissedRequestsNotice />;
 }
 
 function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { soundPlayer } = useDevice();
+  const bidding = useBidding();
   useModalLayer();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   /** Returns false, so that the touch still reaches its target. */
   function handleTouchCapture(): boolean {
-    soundPlayer.stopRingtone();
+    bidding.silenceAlert();
     return false;
   }
 
   return (
     <View
       role="alertdialog"
+      testID="request-alert"
       aria-modal
       aria-label={t(`alert.title.${alert.request.vehicleType}`)}
       onStartShouldSetResponderCapture={handleTouchCapture}
@@ -57,6 +62,8 @@ function AlertContent({ alert }: { alert: RequestAlert }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { passengerFirstName: name, pickup, dropoff } = alert.request;
+  const preview = useRequestPreview(alert.request);
+  const [isCollapsed, setIsCollapsed] = useState(false);
   useAnnouncement(t('alert.announcement', { name, pickup: pickup.label, dropoff: dropoff.label }));
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -66,9 +73,20 @@ function AlertContent({ alert }: { alert: RequestAlert }): ReactNode {
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.content, { paddingTop: insets.top }]}
     >
-      <AlertHeader alert={alert} />
-      <AlertMap request={alert.request} />
-      <BidPanel request={alert.request} />
+      <View
+        onLayout={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT)
+        }
+        style={styles.content}
+      >
+        <AlertHeader alert={alert} />
+        <AlertMap
+          request={alert.request}
+          pickupRoute={preview.pickupLeg?.route}
+          canCollapse={isCollapsed}
+        />
+        <BidPanel preview={preview} isNew={alert.shouldRing} hasPresets={!isCollapsed} />
+      </View>
     </KeyboardAvoidingView>
   );
 }

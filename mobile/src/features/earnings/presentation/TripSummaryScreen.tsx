@@ -24,7 +24,8 @@ import { ValueRow } from './ValueRow';
 /** Below this window height, only the compact layout fits without scrolling. */
 const MIN_REGULAR_HEIGHT = 780;
 
-export function TripSummaryScreen(): ReactNode {
+/** `nextAction` appears above the button that closes the summary. */
+export function TripSummaryScreen({ nextAction }: { nextAction: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -57,6 +58,7 @@ export function TripSummaryScreen(): ReactNode {
         )}
       </ScrollFrame>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {nextAction}
         <Button label={t('common.done')} isGuarded={isGuarded} onPress={dismissEndedTrip} />
       </View>
     </View>
@@ -95,5 +97,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   compactPanel: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   todayTotal: { paddingHorizontal: spacing.lg },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.surface },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -15,7 +15,8 @@ export function describeStep(t: TFunction, step: RouteStep, leg: Leg): string {
   return t(`navigation.maneuver.${key}.${road ? 'named' : 'unnamed'}`, { road, exit });
 }
 
-function describeDistance(t: TFunction, distanceM: number): string {
+/** Words a distance for speech. */
+export function describeDistance(t: TFunction, distanceM: number): string {
   const incrementM = distanceM < 100 ? 10 : 50;
   const roundedM = Math.round(distanceM / incrementM) * incrementM;
   return roundedM > 1000

@@ -7,6 +7,7 @@ export const PHONE_PREFERENCES_RECORD = {
     ringtone: z.enum(['horn', 'bell', 'siren']).default('horn'),
     /** From 0 to 1. */
     volume: z.number().default(1),
+    isRequestSpoken: z.boolean().default(true),
     /** Null selects the phone's language. */
     language: z.enum(['en', 'ta', 'si']).nullable().default(null),
     appearance: z.enum(['system', 'light', 'dark']).default('system'),

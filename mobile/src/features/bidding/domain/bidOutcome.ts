@@ -1,0 +1,50 @@
+import type { Bid } from '@/core/http/generated/types.gen';
+
+import { findActiveBid, findById, type ActiveBid, type BiddingState } from './biddingState';
+
+const MAX_RESULT_COUNT = 5;
+const MAX_RESULT_AGE_MS = 24 * 60 * 60_000;
+
+export type BidOutcome =
+  'won' | 'wonThenCancelled' | 'lost' | 'cancelled' | 'expired' | 'withdrawn';
+
+/** What a snapshot showed about a write whose response was lost, while the bid has no outcome. */
+export type WriteResult = 'delivered' | 'undelivered' | 'unchanged';
+
+/** Returns null for an open bid. */
+export function getBidOutcome({ status, requestStatus, winningFareLkr }: Bid): BidOutcome | null {
+  // Cancelling a trip also cancels its request, whoever won it.
+  if (requestStatus === 'cancelled') {
+    if (status === 'won') return 'wonThenCancelled';
+    if (status === 'lost' && winningFareLkr === undefined) return 'cancelled';
+  }
+  return status === 'open' ? null : status;
+}
+
+/** Returns what the driver must be told about `previous`, an active bid of the state before `state`. */
+export function detectBidChange(
+  previous: ActiveBid,
+  state: BiddingState,
+): BidOutcome | WriteResult | null {
+  const current = findActiveBid(state, previous.request.id);
+  const body = previous.write?.body;
+  const wasUnconfirmed = previous.write?.isSending === false;
+  if (current) {
+    if (!wasUnconfirmed || current.write) return null;
+    return current.openBid?.id === body?.id ? 'delivered' : 'unchanged';
+  }
+  const closedBid =
+    findById(state.closedBids, body?.id) ??
+    findById(state.closedBids, previous.openBid?.id ?? body?.replacesBidId);
+  if (closedBid) return getBidOutcome(closedBid);
+  return wasUnconfirmed && body ? 'undelivered' : null;
+}
+
+/** Returns the last bid on each request that the driver is no longer bidding on, newest first. */
+export function listBidResults(state: BiddingState, now: number): Bid[] {
+  return state.closedBids
+    .filter((bid, _, bids) => bids.find(({ requestId }) => requestId === bid.requestId) === bid)
+    .filter(({ requestId }) => !findActiveBid(state, requestId))
+    .filter(({ createdAt }) => now - Date.parse(createdAt) < MAX_RESULT_AGE_MS)
+    .slice(0, MAX_RESULT_COUNT);
+}

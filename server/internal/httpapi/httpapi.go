@@ -82,7 +82,7 @@ func NewHandler(dependencies Dependencies) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", s.observeRequest(rejectUnknownRoute))
 	mux.HandleFunc("/socket.io/", s.serveSocket)
-	strictHandler := api.NewStrictHandlerWithOptions(s, nil, api.StrictHTTPServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(s, []api.StrictMiddlewareFunc{newOperatorReadLimiter()}, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
 		ResponseErrorHandlerFunc: writeError,
 	})

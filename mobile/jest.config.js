@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
@@ -15,8 +15,7 @@ const ES_MODULE_PACKAGES = [
 // Neither Colombo nor UTC, so that code which depends on the phone's time zone fails its tests.
 process.env.TZ = 'Asia/Dubai';
 
-module.exports = {
-  preset: 'jest-expo',
+const sharedConfig = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeLibraries.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -27,6 +26,31 @@ module.exports = {
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),
   fakeTimers: { enableGlobally: true },
+};
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [, babelOptions] = transform[SOURCE_PATTERN];
+/** Unlike the default preset, Android's has no Babel options of its own. */
+const androidBabelOptions = {
+  ...babelOptions,
+  caller: { ...babelOptions.caller, platform: 'android' },
+};
+
+module.exports = {
+  projects: [
+    // This preset resolves React Native's iOS files.
+    {
+      ...sharedConfig,
+      preset: 'jest-expo',
+      testPathIgnorePatterns: ['/node_modules/', '.android.test.'],
+    },
+    {
+      ...sharedConfig,
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.android.test.ts'],
+      transform: { [SOURCE_PATTERN]: ['babel-jest', androidBabelOptions] },
+    },
+  ],
   // The first test of a file pays for transforming React Native on a cold cache.
   testTimeout: 120_000,
 };

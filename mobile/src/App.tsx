@@ -1,10 +1,9 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { routes } from '@/routes';
 import { ServicesProvider } from '@/shell/presentation/ServicesProvider';
 import type { Services } from '@/shell/services';
-
-const routes = require.context('./app');
 
 export function App({ services }: { services: Services }): ReactElement {
   return (

@@ -16,7 +16,8 @@ export function AlertSettingsCard(): ReactNode {
   const { t } = useTranslation();
   const ringtone = usePreference('ringtone');
   const preview = useRingtonePreview();
-  const isPhoneReady = useIsPhoneReady();
+  const hasPassedLockTest = usePreference('lockTestResult') === 'passed';
+  const isPhoneReady = useIsPhoneReady() && hasPassedLockTest;
 
   return (
     <Card padding="rows">

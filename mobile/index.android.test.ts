@@ -1,0 +1,17 @@
+import { native } from '@test/entry/fakeNativeModules';
+
+import { completeHire } from '@test/entry/completeHire';
+
+test('the production entry completes a hire on Android', async () => {
+  const { Alarm, notifee } = native;
+
+  await completeHire();
+
+  const android = { fullScreenAction: { launchActivity: 'default' } };
+  expect(notifee.displayNotification.mock.calls).toMatchObject([
+    [{ title: 'New hire from Fathima', android }],
+    [{ title: 'You got the hire', android }],
+  ]);
+  expect(Alarm.startRingtone).toHaveBeenCalledWith('horn', 1, 30_000);
+  expect(Alarm.playEventSound).toHaveBeenCalledWith('win', 7200);
+});

@@ -12,7 +12,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"akuhire/server/api"
 	"akuhire/server/dev/apiclient"
@@ -26,20 +25,32 @@ const (
 	acceptanceDelay    = 4 * time.Second
 	cancellationDelay  = 15 * time.Second
 	dispatchRadiusM    = 3000
+	// waitingCostLkrPerMin is what a passenger would pay to be picked up one minute sooner.
+	waitingCostLkrPerMin = 15
+	// One request in this many has a note, and one in this many a rival's bid.
+	noteInterval  = 2
+	rivalInterval = 3
 )
 
-// passengerSimulator acts as the passenger app. A bid within the suggested range is accepted, one
-// of over twice its maximum makes the passenger cancel, and any other expires with the request.
+var passengerNotes = []string{"Blue gate, two bags", "பள்ளிவாசலுக்கு முன்னால் நிற்கிறேன்", "කඩේ ළඟ ඉන්නවා"}
+
+// passengerSimulator acts as the passenger app. It ranks bids by fare and arrival time. It accepts
+// the best one if that is within the suggested range, cancels if it is over twice the range's maximum,
+// and otherwise lets the request expire.
 type passengerSimulator struct {
 	isEnabled atomic.Bool
 
 	// Only the goroutine of runSteps uses the fields below.
-	pool           *pgxpool.Pool
-	client         *apiclient.ClientWithResponses
-	landmarks      landmarkList
-	random         *rand.Rand
-	nextRequestAt  map[uuid.UUID]time.Time // By driver ID.
-	openRequestIDs map[uuid.UUID]struct{}
+	*fixtures
+	client        *apiclient.ClientWithResponses
+	random        *rand.Rand
+	nextRequestAt map[uuid.UUID]time.Time // By driver ID.
+	openRequests  map[uuid.UUID]simulatedRequest
+	requestCount  int
+}
+
+type simulatedRequest struct {
+	hasRival bool
 }
 
 type onlineDriver struct {
@@ -49,13 +60,12 @@ type onlineDriver struct {
 	HasTrip bool
 }
 
-func newPassengerSimulator(pool *pgxpool.Pool, baseURL string, landmarks landmarkList) *passengerSimulator {
+func newPassengerSimulator(fixtures *fixtures, baseURL string) *passengerSimulator {
 	return &passengerSimulator{
-		pool:           pool,
-		client:         apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: passengerAPIKey}),
-		landmarks:      landmarks,
-		random:         rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())),
-		openRequestIDs: map[uuid.UUID]struct{}{},
+		fixtures:     fixtures,
+		client:       apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: passengerAPIKey}),
+		random:       rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())),
+		openRequests: map[uuid.UUID]simulatedRequest{},
 	}
 }
 
@@ -78,7 +88,7 @@ func (s *passengerSimulator) runStep(ctx context.Context, now time.Time) error {
 		return nil
 	}
 	var errs []error
-	for requestID := range s.openRequestIDs {
+	for requestID := range s.openRequests {
 		errs = append(errs, s.answerBids(ctx, requestID, now))
 	}
 	return errors.Join(append(errs, s.sendDueRequests(ctx, now))...)
@@ -109,7 +119,7 @@ func (s *passengerSimulator) sendDueRequests(ctx context.Context, now time.Time)
 }
 
 func (s *passengerSimulator) listOnlineDrivers(ctx context.Context) ([]onlineDriver, error) {
-	rows, err := s.pool.Query(ctx, `
+	rows, err := s.Pool.Query(ctx, `
 		SELECT id, vehicle_type, lat, lng,
 			EXISTS (SELECT FROM trips WHERE trips.driver_id = drivers.id AND ended_at IS NULL)
 		FROM drivers JOIN driver_locations ON driver_id = id WHERE is_online`)
@@ -131,10 +141,14 @@ func (s *passengerSimulator) createRequest(ctx context.Context, driver onlineDri
 		Dropoff:     s.landmarks.chooseDropoff(s.random, pickup),
 		VehicleType: driver.VehicleType,
 	}
+	s.requestCount++
+	if s.requestCount%noteInterval == 1 {
+		body.Note = new(chooseElement(s.random, passengerNotes))
+	}
 	if err := apiclient.DiscardResponse(s.client.CreateRequest(ctx, body)); err != nil {
 		return err
 	}
-	s.openRequestIDs[body.ID] = struct{}{}
+	s.openRequests[body.ID] = simulatedRequest{hasRival: s.requestCount%rivalInterval == 0}
 	return nil
 }
 
@@ -145,22 +159,36 @@ func (s *passengerSimulator) answerBids(ctx context.Context, requestID uuid.UUID
 	}
 	detail := response.JSON200
 	if detail.Request.Status != api.RequestStatusOpen {
-		delete(s.openRequestIDs, requestID)
+		delete(s.openRequests, requestID)
 		return nil
 	}
 	openBids := slices.DeleteFunc(detail.Bids, func(bid api.Bid) bool { return bid.Status != api.BidStatusOpen })
-	if len(openBids) == 0 {
+	if len(openBids) == 0 || now.Sub(openBids[0].CreatedAt) < acceptanceDelay {
 		return nil
 	}
+	if !s.openRequests[requestID].hasRival {
+		return s.answerBestBid(ctx, detail.Request, openBids, now)
+	}
+	rivalBid, err := s.createRivalBid(ctx, detail.Request)
+	if err != nil {
+		return err
+	}
+	err = s.answerBestBid(ctx, detail.Request, append(openBids, rivalBid), now)
+	return errors.Join(err, s.setRivalOffline(ctx, rivalBid.DriverID))
+}
 
-	lowestBid := slices.MinFunc(openBids, func(a, b api.Bid) int { return cmp.Compare(a.FareLkr, b.FareLkr) })
-	bidAge, maxFareLkr := now.Sub(lowestBid.CreatedAt), detail.Request.SuggestedFare.MaxLkr
-	switch {
-	case lowestBid.FareLkr <= maxFareLkr && bidAge >= acceptanceDelay:
-		return apiclient.DiscardResponse(s.client.AcceptBid(ctx, lowestBid.ID))
-	case lowestBid.FareLkr > 2*maxFareLkr && bidAge >= cancellationDelay:
-		return apiclient.DiscardResponse(s.client.CancelRequest(ctx, requestID))
+func (s *passengerSimulator) answerBestBid(ctx context.Context, request api.RideRequest, bids []api.Bid, now time.Time) error {
+	bestBid := slices.MinFunc(bids, func(a, b api.Bid) int { return cmp.Compare(getBidCostLkr(a), getBidCostLkr(b)) })
+	switch maxFareLkr := request.SuggestedFare.MaxLkr; {
+	case bestBid.FareLkr <= maxFareLkr:
+		return apiclient.DiscardResponse(s.client.AcceptBid(ctx, bestBid.ID))
+	case bestBid.FareLkr > 2*maxFareLkr && now.Sub(bestBid.CreatedAt) >= cancellationDelay:
+		return apiclient.DiscardResponse(s.client.CancelRequest(ctx, request.ID))
 	default:
 		return nil
 	}
+}
+
+func getBidCostLkr(bid api.Bid) int {
+	return bid.FareLkr + *bid.PickupEtaMin*waitingCostLkrPerMin
 }

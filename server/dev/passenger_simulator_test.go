@@ -3,11 +3,13 @@ package main
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
 	"akuhire/server/dev/devapi"
+	"akuhire/server/internal/geo"
 )
 
 func TestSimulatorSendsRequestForDriversVehicleType(t *testing.T) {
@@ -52,4 +54,22 @@ func TestSimulatorCancelsRequestAfterExcessiveBid(t *testing.T) {
 	actual, err := s.app.Dispatch.GetRequest(t.Context(), bid.RequestID)
 	require.NoError(t, err)
 	assert.Equal(t, api.RequestStatusCancelled, actual.Request.Status)
+}
+
+func TestSimulatorAddsANoteToItsFirstRequest(t *testing.T) {
+	assert.NotNil(t, startTestServer(t).receiveFirstRequests(api.VehicleTypeTuk)[0].Note)
+}
+
+func TestSimulatorPrefersANearerRivalToASlightlyLowerFare(t *testing.T) {
+	s := startTestServer(t)
+	s.simulator.requestCount = rivalInterval - 1
+	request := s.receiveFirstRequests(api.VehicleTypeTuk)[0]
+	location := geo.OffsetLocation(getLocation(request.Pickup), 0, 1000)
+	s.requireSuccess(s.client.GoOnlineWithResponse(t.Context(), api.GoOnlineBody{Location: location}))
+	body := api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: request.SuggestedFare.DefaultLkr - 10}
+	s.requireSuccess(s.client.CreateBidWithResponse(t.Context(), body))
+
+	s.runSimulatorAfter(acceptanceDelay)
+
+	assert.Equal(t, &request.SuggestedFare.DefaultLkr, s.getSnapshot().RecentBids[0].WinningFareLkr)
 }

@@ -43,9 +43,9 @@ func newServer(ctx context.Context, config config, pool *pgxpool.Pool, clock clo
 	if err != nil {
 		return nil, err
 	}
-	simulator := newPassengerSimulator(pool, "http://"+address.String(), landmarks)
-	simulator.isEnabled.Store(config.IsSimulatorEnabled)
 	fixtures := &fixtures{App: application, clock: clock, landmarks: landmarks}
+	simulator := newPassengerSimulator(fixtures, "http://"+address.String())
+	simulator.isEnabled.Store(config.IsSimulatorEnabled)
 	return &server{app: application, fixtures: fixtures, sender: sender, simulator: simulator}, nil
 }
 

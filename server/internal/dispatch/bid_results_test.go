@@ -83,6 +83,14 @@ func TestLostBidsEventHasTheWinningFareAndNothingAboutTheWinner(t *testing.T) {
 	assert.Equal(t, expected, f.getLastEvent(bid.DriverID, events.BidUpdate))
 }
 
+func TestLateWithdrawalTellsThatTheRequestWasCancelled(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+	f.cancelRequest(bid.RequestID)
+
+	assert.Equal(t, new(api.RequestStatusCancelled), f.withdrawBid(bid).RequestStatus)
+}
+
 func TestPassengerSeesEachBidsArrivalTime(t *testing.T) {
 	f := newFixture(t)
 	request := f.createRequest()

@@ -43,7 +43,20 @@ func (s *Service) CreateBid(ctx context.Context, driverID uuid.UUID, body api.Cr
 	if err != nil {
 		return api.Bid{}, err
 	}
-	return record.ConvertBid(bid), nil
+	return s.convertBid(ctx, bid)
+}
+
+// convertBid adds the request's result to a bid that closed with its request, which a repeated or
+// late call can find.
+func (s *Service) convertBid(ctx context.Context, bid db.Bid) (api.Bid, error) {
+	if bid.Status == api.BidStatusOpen || bid.Status == api.BidStatusWithdrawn {
+		return record.ConvertBid(bid), nil
+	}
+	result, err := s.queries.GetRequestResult(ctx, bid.RequestID)
+	if err != nil {
+		return api.Bid{}, fmt.Errorf("get request result: %w", err)
+	}
+	return record.ConvertBidResult(bid, result.Status, result.WinningFareLkr), nil
 }
 
 func (s *Service) runBidTransaction(ctx context.Context, driverID uuid.UUID, body api.CreateBidBody) (db.Bid, error) {
@@ -159,7 +172,7 @@ func (s *Service) WithdrawBid(ctx context.Context, driverID, bidID uuid.UUID) (a
 	if err != nil {
 		return api.Bid{}, err
 	}
-	return record.ConvertBid(bid), nil
+	return s.convertBid(ctx, bid)
 }
 
 // getWithdrawableBid rejects another driver's bid and one that has won.

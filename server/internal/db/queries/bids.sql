@@ -70,6 +70,12 @@ JOIN requests ON requests.id = bids.request_id
 WHERE bids.driver_id = @driver_id AND bids.status = 'open'
 ORDER BY bids.created_at, bids.id;
 
+-- name: GetRequestResult :one
+SELECT requests.status, trips.fare_lkr AS winning_fare_lkr
+FROM requests
+LEFT JOIN trips ON trips.request_id = requests.id
+WHERE requests.id = @id;
+
 -- name: ListRecentBids :many
 SELECT
     sqlc.embed(bids), requests.status AS request_status, requests.dropoff_label,

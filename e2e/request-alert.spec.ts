@@ -176,7 +176,7 @@ test.describe('in Tamil on a small phone', () => {
     });
 
     await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
-    await expect(page.getByTestId('request-alert').getByTestId('map-vehicle')).toBeInViewport();
+    await expect(page.getByTestId('request-alert').locator('.map-vehicle')).toBeInViewport();
   });
 });
 

@@ -3,13 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import type { MapCamera } from '@/core/device/mapView';
-import { TOWN_CENTER } from '@/core/geo/geometry';
+import { getDistanceM, TOWN_CENTER } from '@/core/geo/geometry';
+import type { Location } from '@/core/http/generated/types.gen';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { radii, spacing } from '@/core/theme/theme';
 import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useAvailability } from '@/features/availability/application/availabilityService';
+import { useBidding } from '@/features/bidding/application/biddingService';
+import { listAvailableRequests } from '@/features/bidding/domain/biddingState';
 import { useRoadClosures } from '@/features/navigation/application/useRoadClosures';
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { IconButton } from '@/shared/components/IconButton';
@@ -17,7 +21,18 @@ import { MapView } from '@/shared/components/MapView';
 
 import { OnlinePulse } from './OnlinePulse';
 
-const ZOOM = 15.5;
+const MAX_ZOOM = 15.5;
+/** What a small phone's map shows around its centre at `MAX_ZOOM`. */
+const VISIBLE_RADIUS_M = 400;
+
+/** Zooms out until every pickup shows, in half levels so that the scale rarely changes. */
+function getZoom(center: Location, pickups: Location[]): number {
+  const radiusM = Math.max(
+    VISIBLE_RADIUS_M,
+    ...pickups.map((pickup) => getDistanceM(center, pickup)),
+  );
+  return MAX_ZOOM - Math.ceil(2 * Math.log2(radiusM / VISIBLE_RADIUS_M)) / 2;
+}
 
 /** Fills its parent. `topPadding` is the height that the status bar and the top controls cover. */
 export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
@@ -25,14 +40,19 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
   const fix = useStore(useTracking().store, (state) => state.accurateFix ?? state.fix);
   const type = useVehicleType();
   const roadClosures = useRoadClosures();
+  const pickups = useStore(
+    useBidding().store,
+    useShallow((state) => listAvailableRequests(state).map(({ pickup }) => pickup)),
+  );
   const isOnDuty = useStore(useAvailability().store, ({ status }) => status === 'online');
   const isReconnecting = useIsReconnecting();
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(true);
 
   const padding = { top: topPadding, right: 0, bottom: radii.sheet, left: 0 };
+  const center = fix ?? TOWN_CENTER;
   const camera: MapCamera = isFollowing
-    ? { mode: 'follow', center: fix ?? TOWN_CENTER, headingDeg: 0, zoom: ZOOM }
+    ? { mode: 'follow', center, headingDeg: 0, zoom: getZoom(center, pickups) }
     : { mode: 'free' };
   const isVehicleCentered = isFocused && isFollowing && fix !== null;
 
@@ -44,6 +64,7 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
         vehicle={
           fix ? { type, location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty } : undefined
         }
+        requestPickups={pickups}
         roadClosures={roadClosures}
         onGesture={() => setIsFollowing(false)}
       />

@@ -10,6 +10,7 @@ import { useDriver } from '@/features/account/application/useDriver';
 import { useAvailability } from '@/features/availability/application/availabilityService';
 import { useBidding } from '@/features/bidding/application/biddingService';
 import { countOpenBids } from '@/features/bidding/domain/biddingState';
+import { OpenRequestsLink } from '@/features/bidding/presentation/OpenRequestsLink';
 import { useIsPhoneReady } from '@/features/phoneCheck/application/useIsPhoneReady';
 import { useOpenSettings } from '@/features/phoneCheck/application/useOpenSettings';
 import { BottomPanel } from '@/shared/components/BottomPanel';
@@ -46,6 +47,7 @@ export function HomePanel(): ReactNode {
           onPress={() => openSettings(cause.requirement)}
         />
       )}
+      <OpenRequestsLink />
       <OnlineControl isBlocked={isBlocked} />
     </BottomPanel>
   );

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsPhoneReady } from '@/features/phoneCheck/application/useIsPhoneReady';
-import { usePreference } from '@/features/settings/application/preferencesService';
+import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
+import { SwitchRow } from '@/shared/components/SwitchRow';
 
 import { useRingtonePreview } from '../application/useRingtonePreview';
 import { VolumeSlider } from './VolumeSlider';
@@ -15,6 +16,8 @@ import { VolumeSlider } from './VolumeSlider';
 export function AlertSettingsCard(): ReactNode {
   const { t } = useTranslation();
   const ringtone = usePreference('ringtone');
+  const isRequestSpoken = usePreference('isRequestSpoken');
+  const preferences = usePreferences();
   const preview = useRingtonePreview();
   const hasPassedLockTest = usePreference('lockTestResult') === 'passed';
   const isPhoneReady = useIsPhoneReady() && hasPassedLockTest;
@@ -28,6 +31,12 @@ export function AlertSettingsCard(): ReactNode {
         onPress={() => router.navigate('/settings/ringtone')}
       />
       <VolumeSlider onRelease={preview.start} />
+      <SwitchRow
+        icon="megaphone"
+        title={t('alert.speech.setting')}
+        isOn={isRequestSpoken}
+        onChange={(isOn) => preferences.update({ isRequestSpoken: isOn })}
+      />
       <ListRow
         icon="notifications"
         title={t('phoneCheck.title')}

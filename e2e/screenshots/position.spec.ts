@@ -18,9 +18,12 @@ test('an old position on Home', async ({ apiUrl, app, capture, driver, page, pho
     await route.fulfill({ response, json: { ...(await response.json()), serverTime } });
   });
 
+  const resync = page.waitForResponse(`${apiUrl}/me`);
   await page.clock.fastForward(OLD_FIX_AGE_MS);
+  await resync;
 
   await expect(page.getByText(t('home.oldPosition.title'))).toBeVisible();
+  await expect(page.getByText(t('home.online.title'))).toBeVisible();
   await capture('home/old-position');
 });
 

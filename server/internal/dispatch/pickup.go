@@ -28,10 +28,14 @@ const (
 	minDepartureDuration = 10 * time.Second
 )
 
+func measurePinDistanceM(location api.Location, trip *db.Trip) float64 {
+	return geo.MeasureDistanceM(location, api.Location{Lat: trip.PickupLat, Lng: trip.PickupLng})
+}
+
 // measurePickupDistanceM returns the distance to the pickup's pin or to its nearest point by road,
 // whichever is shorter. The planned route starts at that point.
 func measurePickupDistanceM(location api.Location, trip *db.Trip) float64 {
-	distanceM := geo.MeasureDistanceM(location, api.Location{Lat: trip.PickupLat, Lng: trip.PickupLng})
+	distanceM := measurePinDistanceM(location, trip)
 	if roadLocation := geo.DecodeFirstLocation(trip.RoutePolyline); roadLocation != nil {
 		return min(distanceM, geo.MeasureDistanceM(location, *roadLocation))
 	}
@@ -42,10 +46,10 @@ func checkAtPickup(location *api.Location, trip *db.Trip) error {
 	if location == nil {
 		return apperror.NewForField(api.ErrorCodeLocationRequired, "location", "location is required for this command")
 	}
-	distanceM := measurePickupDistanceM(*location, trip)
-	if distanceM <= pickupRadiusM+pickupToleranceM {
+	if measurePickupDistanceM(*location, trip) <= pickupRadiusM+pickupToleranceM {
 		return nil
 	}
+	distanceM := measurePinDistanceM(*location, trip)
 	err := apperror.NewForField(api.ErrorCodeTooFarFromPickup, "location",
 		"location is %.0f m from the pickup; the limit is %d m", distanceM, pickupRadiusM)
 	err.DistanceM = new(int(math.Round(distanceM)))

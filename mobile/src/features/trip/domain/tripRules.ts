@@ -38,16 +38,13 @@ export function getPickupDistanceM(trip: Trip, location: Location): number {
   return getStopDistanceM(location, trip.pickup, trip.pickupRoadLocation);
 }
 
-export function getDropoffDistanceM(trip: Trip, location: Location): number {
-  return getStopDistanceM(location, trip.dropoff, decodePolyline(trip.routePolyline).at(-1));
-}
-
 export function isNearPickup(trip: Trip, location: Location): boolean {
   return getPickupDistanceM(trip, location) <= PICKUP_RADIUS_M;
 }
 
 export function isNearDropoff(trip: Trip, location: Location): boolean {
-  return getDropoffDistanceM(trip, location) <= DROPOFF_RADIUS_M;
+  const roadLocation = decodePolyline(trip.routePolyline).at(-1);
+  return getStopDistanceM(location, trip.dropoff, roadLocation) <= DROPOFF_RADIUS_M;
 }
 
 /** Returns `time`, or that of the trip's latest transition if the phone's clock was set back. */
@@ -67,7 +64,7 @@ export function checkPickupDistance(trip: Trip, location: Location | undefined):
     return new ApiError(422, { code: 'location_required', message: 'location is missing.' });
   }
   if (isNearPickup(trip, location)) return null;
-  const distanceM = Math.round(getPickupDistanceM(trip, location));
+  const distanceM = Math.round(getDistanceM(location, trip.pickup));
   const message = `location is ${distanceM} m from the pickup.`;
   return new ApiError(422, { code: 'too_far_from_pickup', message, distanceM });
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getDistanceM } from '@/core/geo/geometry';
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { useTracking } from '@/features/tracking/application/trackingService';
@@ -10,18 +11,13 @@ import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { SlideButton } from '@/shared/components/SlideButton';
 
 import { useTrip } from '../application/tripService';
-import {
-  getDropoffDistanceM,
-  getPickupDistanceM,
-  isNearDropoff,
-  isNearPickup,
-} from '../domain/tripRules';
+import { isNearDropoff, isNearPickup } from '../domain/tripRules';
 import { useIsAwayFromPickup } from './useIsAwayFromPickup';
 
 /** The actions that ask for confirmation away from their stop. */
 const STOP_ACTIONS = {
-  arrive: { stop: 'pickup', isNearStop: isNearPickup, getStopDistanceM: getPickupDistanceM },
-  complete: { stop: 'dropoff', isNearStop: isNearDropoff, getStopDistanceM: getDropoffDistanceM },
+  arrive: { stop: 'pickup', isNearStop: isNearPickup },
+  complete: { stop: 'dropoff', isNearStop: isNearDropoff },
 } as const;
 
 interface Confirmation {
@@ -46,13 +42,13 @@ export function TripAction({ trip, isGuarded }: TripActionProps): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
   function requestAction(action: Confirmation['action']): void {
-    const { stop, isNearStop, getStopDistanceM } = STOP_ACTIONS[action];
+    const { stop, isNearStop } = STOP_ACTIONS[action];
     const fix = tracking.getTrustedFix();
     if (!fix || isNearStop(trip, fix)) return sendCommand(action);
     setConfirmation({
       action,
       stopLabel: trip[stop].label,
-      distanceM: getStopDistanceM(trip, fix),
+      distanceM: getDistanceM(fix, trip[stop]),
     });
   }
 

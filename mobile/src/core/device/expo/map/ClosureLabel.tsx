@@ -10,7 +10,7 @@ import { MARKERS } from './markers';
 export const CLOSURE_LABEL_SIZE = { width: 180, height: 40 };
 
 /**
- * The middle of the top edge belongs on the closure's location. The size is fixed, because Android
+ * The middle of the bottom edge belongs on the closure's location. The size is fixed, because Android
  * draws a marker's view into a bitmap once.
  */
 export function ClosureLabel({ label }: { label: string }): ReactNode {
@@ -32,7 +32,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   frame: {
     ...CLOSURE_LABEL_SIZE,
     alignItems: 'center',
-    paddingTop: MARKERS.closure.sizeDp / 2 + 2,
+    justifyContent: 'flex-end',
+    paddingBottom: MARKERS.closure.sizeDp / 2 + 2,
   },
   text: {
     paddingHorizontal: spacing.sm,

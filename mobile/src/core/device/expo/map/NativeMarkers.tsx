@@ -28,8 +28,8 @@ export function NativeClosureLabel({ closure }: { closure: RoadClosure }): React
       {...COMMON_PROPS}
       coordinate={toLatLng(closure.location)}
       // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
-      anchor={{ x: 0.5, y: 0 }}
-      centerOffset={{ x: 0, y: CLOSURE_LABEL_SIZE.height / 2 }}
+      anchor={{ x: 0.5, y: 1 }}
+      centerOffset={{ x: 0, y: -CLOSURE_LABEL_SIZE.height / 2 }}
     >
       <ClosureLabel label={closure.label} />
     </Marker>

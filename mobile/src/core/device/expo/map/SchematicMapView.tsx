@@ -146,7 +146,7 @@ function ClosureMarker({ point, label }: { point: ScreenPoint; label: string }):
   return (
     <>
       <Marker point={point} image={MARKERS.closure} />
-      <View style={{ position: 'absolute', left, top: point.y }}>
+      <View style={{ position: 'absolute', left, top: point.y - CLOSURE_LABEL_SIZE.height }}>
         <ClosureLabel label={label} />
       </View>
     </>

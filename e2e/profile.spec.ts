@@ -59,7 +59,7 @@ test.describe('signing out', () => {
   });
 
   test('is not reported as an ended session', async ({ page, t }) => {
-    await expect(page.getByText(t('signIn.sessionEnded'))).toBeHidden();
+    await expect(page.getByText(t('signedOut.unspecified'))).toBeHidden();
   });
 });
 

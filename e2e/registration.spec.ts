@@ -73,7 +73,7 @@ test('a rejection arrives live with its reason', async ({ app, createDriver, ope
   await expect(page.getByText('The photo is too dark.')).toBeVisible();
 });
 
-test('a rejected driver resubmits with only a new photo', async ({
+test('a rejected driver resubmits and keeps the photo', async ({
   account,
   app,
   createDriver,
@@ -84,12 +84,12 @@ test('a rejected driver resubmits with only a new photo', async ({
   await app.open(driver);
 
   await account.pressButton('review.rejected.resubmit');
-  await account.takePhoto('photo.add');
   await account.pressButton('registration.submit');
 
   await expect(account.getHeading('review.pending.title')).toBeVisible();
   const { data: storedDriver } = await operator.getDriver({ path: { id: driver.id } });
   expect(storedDriver).toMatchObject({ ...details, status: 'pending' });
+  expect(storedDriver.photoUrl).toBe(driver.profile.photoUrl);
 });
 
 test('a pending driver can delete the account', async ({ account, app, createDriver, page, t }) => {
@@ -98,6 +98,6 @@ test('a pending driver can delete the account', async ({ account, app, createDri
   await account.pressButton('account.menu');
   await account.confirmAction('account.deletion.action');
 
-  await expect(page.getByText(t('account.deletion.done'))).toBeVisible();
+  await expect(page.getByText(t('signedOut.account_deleted'))).toBeVisible();
   await expect(account.getHeading('signIn.phoneTitle')).toBeVisible();
 });

@@ -95,5 +95,5 @@ test('a sign-in on another phone ends this session', async ({ app, dev, driver, 
   const { code } = await dev.getLastSms(phone);
   await driver.api.verifyCode({ body: { phone, code } });
 
-  await expect(page.getByText(t('signIn.sessionEnded'))).toBeVisible();
+  await expect(page.getByText(t('signedOut.signed_in_elsewhere'))).toBeVisible();
 });

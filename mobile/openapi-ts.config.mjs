@@ -1,5 +1,18 @@
 import { defineConfig } from '@hey-api/openapi-ts';
 
+/** Makes an enum with `x-fallback` parse an unknown string as that value, or as absent for null. */
+function resolveEnum(context) {
+  const { $, schema, symbols, nodes } = context;
+  const fallback = schema['x-fallback'];
+  if (fallback === undefined) return undefined;
+  const knownValues = nodes.base(context);
+  if (fallback === null) {
+    return knownValues.attr('optional').call().attr('catch').call($('undefined'));
+  }
+  const withFallback = knownValues.attr('catch').call($.literal(fallback));
+  return $(symbols.z).attr('string').call().attr('pipe').call(withFallback);
+}
+
 export default defineConfig({
   input: '../server/api/openapi.yaml',
   output: { path: 'src/core/http/generated', entryFile: false },
@@ -13,7 +26,7 @@ export default defineConfig({
   },
   plugins: [
     '@hey-api/typescript',
-    { name: 'zod', requests: false },
+    { name: 'zod', requests: false, '~resolvers': { enum: resolveEnum } },
     { name: '@hey-api/client-axios', throwOnError: true },
     {
       name: '@hey-api/sdk',

@@ -83,6 +83,6 @@ test('session ended', async ({ app, capture, driver, page, t }) => {
   await driver.api.signOut();
   await app.openWithoutWaiting(driver);
 
-  await expect(page.getByText(t('signIn.sessionEnded'))).toBeVisible();
+  await expect(page.getByText(t('signedOut.unspecified'))).toBeVisible();
   await capture('sign-in/session-ended');
 });

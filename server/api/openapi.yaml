@@ -995,7 +995,7 @@ components:
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         label: { type: string, maxLength: 120 }
-    VehicleType: { type: string, enum: [tuk, bike] }
+    VehicleType: { type: string, enum: [tuk, bike], x-fallback: tuk }
     Language: { type: string, enum: [en, ta, si] }
     PhoneInput:
       type: string
@@ -1033,6 +1033,7 @@ components:
       properties:
         token: { type: string }
         isNewDriver: { type: boolean }
+        hasActiveTrip: { type: boolean, description: Set if the session begins during a trip. }
         wasSetOffline:
           type: boolean
           description: Set if this sign-in set an online driver offline, which withdraws open bids.
@@ -1056,8 +1057,9 @@ components:
       format: binary
       description: A JPEG or PNG of at most 8 MiB, 13 megapixels and 10,000 pixels per side.
     DriverStatus: { type: string, enum: [pending, approved, blocked, rejected] }
-    BlockKind: { type: string, enum: [cancellations, device_integrity, operator] }
-    OfflineReason: { type: string, enum: [connection_lost, blocked] }
+    BlockKind:
+      { type: string, enum: [cancellations, device_integrity, operator], x-fallback: operator }
+    OfflineReason: { type: string, enum: [connection_lost, blocked], x-fallback: null }
     ReviewFlag: { type: string, enum: [duplicate_plate, rooted_device, deleted_with_block_or_debt] }
     Driver:
       type: object
@@ -1186,7 +1188,7 @@ components:
         appVersion: { type: string, maxLength: 32 }
         platform: { type: string, maxLength: 32 }
 
-    RequestStatus: { type: string, enum: [open, assigned, cancelled, expired] }
+    RequestStatus: { type: string, enum: [open, assigned, cancelled, expired], x-fallback: expired }
     SuggestedFare:
       type: object
       required: [minLkr, maxLkr, defaultLkr]
@@ -1284,7 +1286,7 @@ components:
         trip: { $ref: '#/components/schemas/Trip' }
         driverLocation: { $ref: '#/components/schemas/TimedLocation' }
 
-    BidStatus: { type: string, enum: [open, won, lost, withdrawn, expired] }
+    BidStatus: { type: string, enum: [open, won, lost, withdrawn, expired], x-fallback: expired }
     Bidder:
       type: object
       description: What a passenger sees of a driver.
@@ -1338,8 +1340,9 @@ components:
         - cancelled
         - cancelled_after_start
         - no_recent_ping
-    CancelReason: { type: string, enum: [passenger_no_show, vehicle_problem, other] }
-    CancelledBy: { type: string, enum: [driver, passenger, operator] }
+    CancelReason:
+      { type: string, enum: [passenger_no_show, vehicle_problem, other], x-fallback: other }
+    CancelledBy: { type: string, enum: [driver, passenger, operator], x-fallback: operator }
     TripTimestamps:
       type: object
       required: [accepted]
@@ -1478,6 +1481,7 @@ components:
 
     Maneuver:
       type: string
+      x-fallback: straight
       enum:
         [
           depart,

@@ -1,4 +1,4 @@
-import { replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp, signIn } from '@test/launchApp';
 import {
   buildDriver,
@@ -25,6 +25,12 @@ async function switchDriver(app, driverId) {
   await app.services.auth.signOut();
   app.server.driver = buildDriver({ id: driverId });
   await signIn(app);
+}
+
+async function revokeToken({ server }, sessionEndReason) {
+  server.setHandler(/./, () => rejectWith(401, 'unauthorized', { sessionEndReason }));
+  server.setReachable(true);
+  await flushPromises();
 }
 
 function listDriverKeys({ storedRows }) {
@@ -84,6 +90,18 @@ test('a queue that met a 401 syncs when the same driver signs in again', async (
   expect(app.server.trip.state).toBe('completed');
 });
 
+test.each([
+  ['an online driver is', true, [['offline']]],
+  ['an offline driver is not', false, []],
+])('%s alerted to a sign-in on another phone', async (_, online, expected) => {
+  const app = await launchApp({ serverState: { driver: buildDriver({ online }) } });
+  app.server.setReachable(false);
+
+  await revokeToken(app, 'signed_in_elsewhere');
+
+  expect(app.device.soundPlayer.playEventSound.mock.calls).toEqual(expected);
+});
+
 describe('a deletion', () => {
   async function launchWithUnansweredDeletion() {
     const app = await launchWithPreferences();
@@ -106,23 +124,29 @@ describe('a deletion', () => {
   it("removes the driver's rows although its response was lost", async () => {
     const app = await launchWithUnansweredDeletion();
 
-    app.server.isTokenValid = false;
-    app.server.setReachable(true);
-    await flushPromises();
+    await revokeToken(app, 'account_deleted');
 
     expect(listDriverKeys(app)).toEqual([]);
   });
 
-  it('is not confirmed by a later 401 if it never arrived', async () => {
+  it('finishes after a restart if its response was lost', async () => {
+    const app = await (await launchWithUnansweredDeletion()).restart();
+
+    await revokeToken(app, 'account_deleted');
+
+    expect(listDriverKeys(app)).toEqual([]);
+  });
+
+  it('is not confirmed by a sign-in on another phone', async () => {
     const app = await launchWithUnansweredDeletion();
-    app.server.setReachable(true);
+    app.phone.sendFix(buildFix(PICKUP));
     await flushPromises();
+    const expected = listDriverKeys(app);
 
-    app.server.isTokenValid = false;
-    await app.services.connection.resync();
-    await signIn(app);
+    await revokeToken(app, 'signed_in_elsewhere');
 
-    expect(app.services.preferences.getValues()).toMatchObject(DRIVER_PREFERENCES);
+    expect(app.services.auth.signOutStore.getState().notice.reason).toBe('signed_in_elsewhere');
+    expect(listDriverKeys(app)).toEqual(expected);
   });
 
   it("is not confirmed by a carrier's page", async () => {

@@ -1,6 +1,7 @@
+import { notifyDriver } from '@/core/device/notifyDriver';
 import { i18n } from '@/core/i18n/i18n';
 import { getDriverKeyPrefix, removeDriverRows } from '@/core/storage/recordStorage';
-import { showToast } from '@/core/toast/toastStore';
+import type { SignOutNotice } from '@/features/auth/domain/signOutNotice';
 
 import type { ConnectedServices, Services } from './services';
 
@@ -21,15 +22,35 @@ export async function openDriverStorage(
 
 /** Runs after a sign-out, a deletion or a rejected token, and at a launch without a token. */
 export function endSession(services: Services): void {
-  const { api, realtime, account, records, queryClient } = services;
+  const { api, realtime, records, queryClient, auth, availability, trip } = services;
+  const session = auth.store.getState();
+  const reason = session.status === 'signed_out' ? session.reason : undefined;
+  const wasOnDuty = availability.store.getState().status !== 'offline' || !!trip.getActiveTrip();
+  const isDeleted = reason === 'account_deleted';
+  const hasUnsentTrip = !isDeleted && trip.store.getState().unsyncedTripIds.length > 0;
   api.setToken(null);
   realtime.disconnect();
-  if (account.isPresumedDeleted()) finishDeletion(services);
+  if (isDeleted) finishDeletion(services);
   records.session.reset();
   records.driver.close();
   records.driver.reset();
   resetServices(services);
   queryClient.clear();
+  if (reason) reportSignOut(services, { reason, hasUnsentTrip }, wasOnDuty);
+}
+
+/** Stores the notice for the sign-in screen, and alerts a driver who relies on the session. */
+function reportSignOut(
+  { device, auth }: Services,
+  notice: SignOutNotice,
+  wasOnDuty: boolean,
+): void {
+  const { reason, hasUnsentTrip } = notice;
+  auth.signOutStore.setState({ notice });
+  if (reason === 'requested' || reason === 'account_deleted') return;
+  if (!wasOnDuty && !hasUnsentTrip) return;
+  const title = i18n.t(hasUnsentTrip ? 'signedOut.unsentTrip.title' : 'signedOut.title');
+  notifyDriver(device, 'offline', { title, body: i18n.t(`signedOut.${reason}`) });
 }
 
 function finishDeletion({ device, diagnostics, account, syncQueue }: Services): void {
@@ -41,12 +62,11 @@ function finishDeletion({ device, diagnostics, account, syncQueue }: Services): 
       .then(() => removeDriverRows(device.storage, driver.id))
       .catch(diagnostics.reportError);
   }
-  showToast(i18n.t('account.deletion.done'));
 }
 
 /** A service that is not exempted by name here is reset, and does not compile without `reset`. */
 function resetServices(services: Services): void {
   const { device, api, queryClient, records, realtime, clock, diagnostics, ...features } = services;
-  const { resyncTrigger, preferences, auth, ...sessionServices } = features;
+  const { resyncTrigger, preferences, auth, account, ...sessionServices } = features;
   Object.values(sessionServices).forEach((service) => service.reset());
 }

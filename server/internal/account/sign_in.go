@@ -25,6 +25,7 @@ func (s *Service) SignIn(ctx context.Context, body api.VerifyCodeBody) (api.Sess
 	}
 	switch _, err := s.Dispatch.GoOffline(ctx, driverID); {
 	case apperror.GetCode(err) == api.ErrorCodeTripActive:
+		session.HasActiveTrip = new(true)
 	case err != nil:
 		return api.Session{}, fmt.Errorf("set driver offline: %w", err)
 	case driver.IsOnline:

@@ -13,6 +13,7 @@ interface ConfirmationSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The action is running and cannot be recalled, so the sheet cannot be dismissed. */
   isLoading?: boolean;
   /** Ignores presses on the confirm button; see `useTapGuard`. */
   isGuarded?: boolean;
@@ -51,12 +52,17 @@ export function ConfirmationSheet({
         isGuarded={isGuarded}
         onPress={onConfirm}
       />
-      <Button variant="outline" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
+      <Button
+        variant="outline"
+        label={cancelLabel ?? t('common.notNow')}
+        isDisabled={isLoading}
+        onPress={onClose}
+      />
     </>
   );
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+    <Sheet isOpen={isOpen} title={title} isBusy={isLoading} onClose={onClose} footer={footer}>
       <Text color="textSecondary">{message}</Text>
       {children}
     </Sheet>

@@ -23,6 +23,7 @@ interface IconButtonProps {
   icon?: IconName;
   /** `floating` is for controls over the map. */
   variant?: IconButtonVariant;
+  isDisabled?: boolean;
   /** A short text in place of `icon`. */
   children?: ReactNode;
 }
@@ -32,6 +33,7 @@ export function IconButton({
   onPress,
   icon,
   variant = 'plain',
+  isDisabled = false,
   children,
 }: IconButtonProps): ReactNode {
   const { colors, shadows } = useTheme();
@@ -40,6 +42,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={[
         styles.button,
@@ -47,7 +50,7 @@ export function IconButton({
         variant === 'floating' && { boxShadow: shadows.floating },
       ]}
     >
-      {icon ? <Icon name={icon} size={24} color={content} /> : children}
+      {icon ? <Icon name={icon} size={24} color={isDisabled ? 'divider' : content} /> : children}
     </Touchable>
   );
 }

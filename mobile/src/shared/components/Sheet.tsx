@@ -22,6 +22,8 @@ interface SheetProps {
   title: string;
   /** Called by the close button, the scrim and Android's Back. */
   onClose: () => void;
+  /** Keeps the sheet open, because closing would suggest that its running action was cancelled. */
+  isBusy?: boolean;
   /** Actions that stay visible while `children` scroll. */
   footer?: ReactNode;
   children: ReactNode;
@@ -42,13 +44,23 @@ export function Sheet({ isOpen, ...dialogProps }: SheetProps): ReactNode {
   );
 }
 
-function SheetDialog({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
+function SheetDialog({
+  title,
+  isBusy,
+  onClose,
+  footer,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useModalLayer();
-  useHardwareBack(onClose);
+  useHardwareBack(closeUnlessBusy);
   useAnnouncement(title);
+
+  function closeUnlessBusy(): void {
+    if (!isBusy) onClose();
+  }
 
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
@@ -63,15 +75,20 @@ function SheetDialog({ title, onClose, footer, children }: Omit<SheetProps, 'isO
           exiting={FadeOut}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable tabIndex={-1} onPress={onClose} style={styles.scrim} />
+          <Pressable tabIndex={-1} onPress={closeUnlessBusy} style={styles.scrim} />
         </Animated.View>
         <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.shrinkable}>
-          <BottomPanel onAccessibilityEscape={onClose} style={styles.panel}>
+          <BottomPanel onAccessibilityEscape={closeUnlessBusy} style={styles.panel}>
             <View style={styles.header}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                isDisabled={isBusy}
+                onPress={onClose}
+              />
             </View>
             <ScrollFrame hasHeader hasFooter={Boolean(footer)} style={styles.scrollFrame}>
               {(scrollProps) => (

@@ -2,7 +2,6 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import type { ApiClient } from '@/core/http/apiClient';
-import { hasErrorCode } from '@/core/http/apiError';
 import type { Driver, RoadClosure, Settings } from '@/core/http/generated/types.gen';
 import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
@@ -34,9 +33,6 @@ export interface AccountService extends SnapshotConsumer {
   applyRoadClosures: (roadClosures: RoadClosure[]) => void;
   acknowledgeApproval: () => void;
   deleteAccount: () => Promise<void>;
-  /** Reports whether DELETE /me succeeded, or is unanswered and no snapshot has disproved it. */
-  isPresumedDeleted: () => boolean;
-  reset: () => void;
 }
 
 export const useAccount = createServiceHook('account');
@@ -50,7 +46,6 @@ interface Dependencies {
 export function createAccountService({ api, records, auth }: Dependencies): AccountService {
   const store = records.session.addRecord(ACCOUNT_RECORD);
   const draftStore = records.session.addRecord(REGISTRATION_RECORD);
-  let isPresumedDeleted = false;
 
   /** An equal record keeps its identity, so that it neither counts as changed nor is stored again. */
   function updateState(changes: Partial<AccountState>): void {
@@ -82,7 +77,6 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     }
 
     return function applySnapshot({ driver, settings, roadClosures }) {
-      isPresumedDeleted = false;
       if (driver && isUnchanged('driver')) replaceDriver(driver);
       else if (driver) applyDriver(driver);
       if (isUnchanged('settings')) updateState({ settings });
@@ -100,23 +94,6 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     await applySnapshot((await api.getMe()).data);
   }
 
-  function deleteAccount(): Promise<void> {
-    return auth.revokeSession(async () => {
-      try {
-        await api.deleteMe();
-        isPresumedDeleted = true;
-      } catch (error) {
-        // If only the response was lost, the server rejects the token next, which ends the session.
-        if (hasErrorCode(error, 'network_unavailable')) isPresumedDeleted = true;
-        throw error;
-      }
-    });
-  }
-
-  function reset(): void {
-    isPresumedDeleted = false;
-  }
-
   return {
     store,
     draftStore,
@@ -127,8 +104,6 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     applyRoadClosures: (roadClosures) => store.setState({ roadClosures }),
     prepareForSnapshot,
     acknowledgeApproval: () => store.setState({ isApprovalUnseen: false }),
-    deleteAccount,
-    isPresumedDeleted: () => isPresumedDeleted,
-    reset,
+    deleteAccount: () => auth.revokeSession('account_deleted', () => api.deleteMe()),
   };
 }

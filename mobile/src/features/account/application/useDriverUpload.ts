@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDevice } from '@/core/device/deviceContext';
 import { useApi } from '@/core/http/apiClient';
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 
 import { uploadDriverForm, type DriverForm } from '../data/uploadDriverForm';
 import { useAccount } from './accountService';
@@ -22,7 +22,7 @@ export function useDriverUpload(): DriverUpload {
   const account = useAccount();
   const { photoPicker } = useDevice();
   const [progress, setProgress] = useState(0);
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useExclusiveMutation({
     mutationFn: (form: DriverForm) => uploadDriverForm(api, photoPicker, form, setProgress),
     onMutate: () => setProgress(0),
     onSuccess: account.applyDriver,

@@ -34,12 +34,11 @@ export async function uploadDriverForm(
     onUploadProgress: ({ progress = 0 }: AxiosProgressEvent) => onProgress(progress),
   };
 
-  if (form.kind === 'registration') {
-    const { photoUri, ...fields } = form.values;
-    const photo = await photoPicker.createFormPart(photoUri);
-    return (await api.registerDriver({ ...options, body: { ...fields, photo } })).data;
-  }
-  const { photoUri, ...fields } = form.values;
+  const { name, photoUri } = form.values;
   const photo = photoUri ? await photoPicker.createFormPart(photoUri) : undefined;
-  return (await api.updateMe({ ...options, body: { ...fields, photo } })).data;
+  if (form.kind === 'profile') {
+    return (await api.updateMe({ ...options, body: { name, photo } })).data;
+  }
+  const { vehicleType, plate } = form.values;
+  return (await api.registerDriver({ ...options, body: { name, vehicleType, plate, photo } })).data;
 }

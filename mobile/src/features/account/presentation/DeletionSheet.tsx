@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { InfoRow } from '@/shared/components/InfoRow';
@@ -11,14 +11,9 @@ import { useAccount } from '../application/accountService';
 
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const deletion = useMutation({ mutationFn: useAccount().deleteAccount });
+  const deletion = useExclusiveMutation({ mutationFn: useAccount().deleteAccount });
   // The confirm button appears where the row that opens this sheet was.
   const isGuarded = useTapGuard('deletion');
-
-  function closeUnlessPending(): void {
-    // Closing would suggest that the account is kept, although the request cannot be recalled.
-    if (!deletion.isPending) onClose();
-  }
 
   return (
     <ConfirmationSheet
@@ -32,7 +27,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
       isLoading={deletion.isPending}
       error={deletion.error ? describeError(deletion.error) : undefined}
       onConfirm={deletion.mutate}
-      onClose={closeUnlessPending}
+      onClose={onClose}
     >
       <InfoRow
         icon="trash"

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '@/core/device/adapters';
 import { useDevice } from '@/core/device/deviceContext';
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
@@ -16,7 +16,7 @@ const SOURCES = [
 export function PhotoSourceOptions({ onPick }: { onPick: (uri: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { photoPicker, deviceSettings } = useDevice();
-  const picking = useMutation({
+  const picking = useExclusiveMutation({
     mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
     onSuccess: (result) => {
       if (result.status === 'picked') onPick(result.uri);

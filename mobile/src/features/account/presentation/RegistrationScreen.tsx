@@ -15,13 +15,18 @@ import { useAppForm } from '@/shared/form/useAppForm';
 import { useAccount } from '../application/accountService';
 import { useDriver } from '../application/useDriver';
 import { useDriverUpload } from '../application/useDriverUpload';
-import { createRegistrationDraft, registrationSchema } from '../domain/driverForms';
+import {
+  createRegistrationDraft,
+  registrationSchema,
+  resubmissionSchema,
+} from '../domain/driverForms';
 import { AccountMenu } from './AccountMenu';
 import { FieldGroup } from './FieldGroup';
 import { NameField } from './NameField';
 import { PhotoField } from './PhotoField';
 import { PlateField } from './PlateField';
 import { RejectionBanner } from './RejectionBanner';
+import { SavedPhotoField } from './SavedPhotoField';
 import { UploadStatus } from './UploadStatus';
 import { VehicleField } from './VehicleField';
 
@@ -37,13 +42,13 @@ export function RegistrationScreen(): ReactNode {
   );
   useReviewRedirect(previousSubmission);
 
+  const schema = previousSubmission ? resubmissionSchema : registrationSchema;
   const form = useAppForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: registrationSchema },
+    validators: { onDynamic: schema },
     listeners: { onChange: ({ formApi }) => account.saveDraft(formApi.state.values) },
-    onSubmit: ({ value }) =>
-      upload.start({ kind: 'registration', values: registrationSchema.parse(value) }),
+    onSubmit: ({ value }) => upload.start({ kind: 'registration', values: schema.parse(value) }),
   });
 
   // On a short screen an invalid field may be scrolled out of view, so the footer names it.
@@ -66,7 +71,7 @@ export function RegistrationScreen(): ReactNode {
       <Button
         label={t(upload.error ? 'common.retry' : 'registration.submit')}
         haptic="impact"
-        isLoading={upload.isPending}
+        isLoading={upload.isPending || upload.isSuccess}
         onPress={form.handleSubmit}
       />
     </>
@@ -88,7 +93,11 @@ export function RegistrationScreen(): ReactNode {
         <form.AppField name="name">{() => <NameField />}</form.AppField>
         <form.AppField name="vehicleType">{() => <VehicleField />}</form.AppField>
         <form.AppField name="plate">{() => <PlateField />}</form.AppField>
-        <form.AppField name="photoUri">{() => <PhotoField />}</form.AppField>
+        <form.AppField name="photoUri">
+          {() =>
+            previousSubmission ? <SavedPhotoField driver={previousSubmission} /> : <PhotoField />
+          }
+        </form.AppField>
       </FieldGroup>
     </Screen>
   );

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DriverStatus } from '@/core/http/generated/types.gen';
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { spacing } from '@/core/theme/theme';
 import { showToast } from '@/core/toast/toastStore';
@@ -23,7 +23,7 @@ export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const driver = useDriver();
-  const refresh = useMutation({
+  const refresh = useExclusiveMutation({
     mutationFn: account.refreshDriver,
     onSuccess: () => {
       const isStillPending = account.store.getState().driver?.status === 'pending';
@@ -60,6 +60,10 @@ export function ReviewScreen(): ReactNode {
   );
 }
 
+function openRegistration(): void {
+  router.navigate('/register');
+}
+
 function ReviewActions({ status }: { status: DriverStatus }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
@@ -78,11 +82,16 @@ function ReviewActions({ status }: { status: DriverStatus }): ReactNode {
 
   return (
     <>
-      {status === 'rejected' && (
+      {status === 'pending' && (
         <Button
-          label={t('review.rejected.resubmit')}
-          onPress={() => router.navigate('/register')}
+          variant="outline"
+          icon="create-outline"
+          label={t('review.pending.correct')}
+          onPress={openRegistration}
         />
+      )}
+      {status === 'rejected' && (
+        <Button label={t('review.rejected.resubmit')} onPress={openRegistration} />
       )}
       {callOffice && (
         <Button variant="outline" icon="call" label={t('common.callOffice')} onPress={callOffice} />

@@ -1,14 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { useAuth } from '@/features/auth/application/authService';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const signOut = useMutation({ mutationFn: useAuth().signOut });
+  const signOut = useExclusiveMutation({ mutationFn: useAuth().signOut });
 
   return (
     <ConfirmationSheet

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { zVehicleType } from '@/core/http/generated/zod.gen';
 import { spacing } from '@/core/theme/theme';
 import { ChoiceCard } from '@/shared/components/ChoiceCard';
 import { FieldError } from '@/shared/components/FieldError';
 import { Text } from '@/shared/components/Text';
 import { useFieldContext, useFieldError } from '@/shared/form/formContext';
 import { VehicleIllustration } from '@/shared/illustrations/VehicleIllustration';
+
+import { VEHICLE_TYPES } from '../domain/driverForms';
 
 export function VehicleField(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function VehicleField(): ReactNode {
     <View style={styles.field}>
       <Text variant="smallStrong">{label}</Text>
       <View role="radiogroup" aria-label={label} style={styles.cards}>
-        {zVehicleType.options.map((vehicleType) => (
+        {VEHICLE_TYPES.map((vehicleType) => (
           <ChoiceCard
             key={vehicleType}
             layout="tile"

@@ -1,7 +1,9 @@
+import { doubleTapButton } from '@test/doubleTapButton';
+import { replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
-import { buildDriver } from '@test/records';
+import { buildDriver, getTimeAfter } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { pressControl, typeText } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 
@@ -39,4 +41,35 @@ test('pulling Pending down fetches an approval that the socket missed', async ()
   await act(flushPromises);
 
   expect(screen.getByText('You’re approved!')).toBeOnTheScreen();
+});
+
+describe('a pending driver who corrects the plate', () => {
+  async function correctPlate() {
+    const driver = buildDriver({ status: 'pending', online: false });
+    const app = await launchApp({ serverState: { driver } });
+    await renderApp(app);
+    await pressControl('button', 'Correct my details');
+    await typeText('Plate number', 'ncp qa 1234');
+    return app;
+  }
+
+  test('returns to Pending without choosing a photo again', async () => {
+    const { server } = await correctPlate();
+    server.setHandler(/^POST \/drivers$/, ({ body }) =>
+      replyWith(server.updateDriver({ plate: body.get('plate'), submittedAt: getTimeAfter(1) })),
+    );
+
+    await pressControl('button', 'Submit for review');
+
+    expect(screen.getByText(/NC.QA.1234/)).toBeOnTheScreen();
+  });
+
+  test('submits once after a double tap', async () => {
+    const { server } = await correctPlate();
+    server.holdReply(/^POST \/drivers$/);
+
+    await doubleTapButton('Submit for review');
+
+    expect(server.listCalls(/^POST \/drivers$/)).toHaveLength(1);
+  });
 });

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import { hasErrorCode } from '@/core/http/apiError';
+import { ApiError } from '@/core/http/apiError';
 import type { Language } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
 import { createServiceHook } from '@/core/services/servicesContext';
@@ -12,36 +12,43 @@ import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 
-import { SIGN_IN_RECORD } from '../data/signInRecord';
+import { SIGN_IN_RECORD, SIGN_OUT_RECORD } from '../data/signInRecord';
 import type { CodeDelivery } from '../domain/signInCode';
+import type { SignOutNotice, SignOutReason } from '../domain/signOutNotice';
 
 export const SESSION_TOKEN_KEY = 'sessionToken';
 
 const STORAGE_TIMEOUT_MS = 5_000;
-/** Exceeds the server's timeout for the SMS gateway, so that its failure reaches the driver. */
+/** Includes the server's wait for the SMS gateway. */
 const SEND_CODE_TIMEOUT_MS = 20_000;
 
 type SessionState =
   | { status: 'restoring' }
   | { status: 'restore_failed' }
-  | { status: 'signed_out'; hasExpired: boolean }
+  /** A launch without a token has no `reason`. */
+  | { status: 'signed_out'; reason?: SignOutReason }
   | { status: 'signed_in'; token: string };
 
 export interface AuthService {
   store: StoreApi<SessionState>;
   /** The shell starts and ends the session on these. */
-  events: Emitter<{ signedIn: (token: string) => void; signedOut: () => void }>;
+  events: Emitter<{
+    signedIn: (token: string) => void;
+    signedOut: () => void;
+  }>;
   /** Stored, because Android may kill the app while the driver reads the SMS. */
   deliveryStore: StoreApi<{ delivery: CodeDelivery | null }>;
+  /** Stored until the next sign-in, because a session can end while the phone is in a pocket. */
+  signOutStore: StoreApi<{ notice: SignOutNotice | null }>;
   restoreSession: () => Promise<void>;
   sendCode: (phone: string, language: Language) => Promise<void>;
   recordDelivery: (phone: string, resendAfterSeconds: number) => void;
   verifyCode: (phone: string, code: string) => Promise<void>;
   signOut: () => Promise<void>;
   /** Signs out once `revokeToken` has succeeded. */
-  revokeSession: (revokeToken: () => Promise<unknown>) => Promise<void>;
+  revokeSession: (reason: SignOutReason, revokeToken: () => Promise<unknown>) => Promise<void>;
   /** Signs out because the server rejected the token. */
-  expireSession: () => void;
+  expireSession: (reason?: SignOutReason) => void;
 }
 
 export const useAuth = createServiceHook('auth');
@@ -57,6 +64,7 @@ export function createAuthService({ device, api, records, clock }: Dependencies)
   const { secureStorage } = device;
   const store = createStore<SessionState>(() => ({ status: 'restoring' }));
   const deliveryStore = records.phone.addRecord(SIGN_IN_RECORD);
+  const signOutStore = records.phone.addRecord(SIGN_OUT_RECORD);
   const events: AuthService['events'] = createNanoEvents();
   let isRevokingSession = false;
 
@@ -70,7 +78,7 @@ export function createAuthService({ device, api, records, clock }: Dependencies)
     try {
       const storedToken = secureStorage.getItem(SESSION_TOKEN_KEY);
       const token = await pTimeout(storedToken, { milliseconds: STORAGE_TIMEOUT_MS });
-      return token ? { status: 'signed_in', token } : { status: 'signed_out', hasExpired: false };
+      return token ? { status: 'signed_in', token } : { status: 'signed_out' };
     } catch {
       return { status: 'restore_failed' };
     }
@@ -97,46 +105,59 @@ export function createAuthService({ device, api, records, clock }: Dependencies)
   }
 
   async function verifyCode(phone: string, code: string): Promise<void> {
-    const { token } = (await api.verifyCode({ body: { phone, code } })).data;
+    const { data } = await api.verifyCode({ body: { phone, code } });
+    const { token, wasSetOffline, hasActiveTrip } = data;
+    const hasUnsentTrip = signOutStore.getState().notice?.hasUnsentTrip;
     setSession({ status: 'signed_in', token });
     deliveryStore.setState({ delivery: null });
+    signOutStore.setState({ notice: null });
+    if (wasSetOffline) showToast(i18n.t('signIn.wasSetOffline'));
+    if (hasActiveTrip && !hasUnsentTrip) showToast(i18n.t('signIn.hasActiveTrip'));
     secureStorage
       .setItem(SESSION_TOKEN_KEY, token)
       .catch(() => showToast(i18n.t('events.sessionNotSaved'), 'error'));
   }
 
-  function clearSession(hasExpired: boolean): void {
-    setSession({ status: 'signed_out', hasExpired });
+  function clearSession(reason: SignOutReason): void {
+    setSession({ status: 'signed_out', reason });
     // The token is already revoked, so a copy that cannot be removed grants nothing.
     secureStorage.removeItem(SESSION_TOKEN_KEY).catch(() => undefined);
   }
 
-  async function revokeSession(revokeToken: () => Promise<unknown>): Promise<void> {
+  async function revokeSession(
+    reason: SignOutReason,
+    revokeToken: () => Promise<unknown>,
+  ): Promise<void> {
     isRevokingSession = true;
     try {
       await revokeToken();
-      clearSession(false);
+      clearSession(reason);
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized')) throw error;
-      clearSession(true);
+      if (!(error instanceof ApiError) || error.code !== 'unauthorized') throw error;
+      clearSession(error.details.sessionEndReason ?? 'unspecified');
     } finally {
       isRevokingSession = false;
     }
   }
 
   function signOut(): Promise<void> {
-    return revokeSession(() => api.signOut());
+    return revokeSession('requested', () => api.signOut());
   }
 
-  function expireSession(): void {
+  function expireSession(reason: SignOutReason = 'unspecified'): void {
     // The socket is rejected as soon as the driver's own sign-out commits, before its response.
-    if (store.getState().status === 'signed_in' && !isRevokingSession) clearSession(true);
+    if (store.getState().status === 'signed_in' && !isRevokingSession) clearSession(reason);
   }
+
+  api.events.on('errorResponse', ({ status, details }) => {
+    if (status === 401) expireSession(details.sessionEndReason);
+  });
 
   return {
     store,
     events,
     deliveryStore,
+    signOutStore,
     restoreSession,
     sendCode,
     recordDelivery,

@@ -5,6 +5,7 @@ import { extractCode, isNewCodeRequired } from './signInCode';
 test.each([
   ['a typed digit is appended', '48', '482', '482'],
   ['a deleted digit is removed', '482', '48', '48'],
+  ['a Tamil digit is converted', '48', '48௨', '482'],
   ['a letter is ignored', '48', '48a', '48'],
   ['a seventh digit is ignored', '482913', '4829137', '482913'],
   ['a pasted code may contain a space', '', '482 913', '482913'],

@@ -1,4 +1,5 @@
 import { ApiError } from '@/core/http/apiError';
+import { normalizeDigits } from '@/core/validation/normalizeDigits';
 
 export const CODE_LENGTH = 6;
 
@@ -18,7 +19,8 @@ export function isCodeUnexpired(delivery: CodeDelivery | null, now: number): boo
 }
 
 /** Returns the digits to show after an edit. A pasted code or SMS replaces `previousCode`. */
-export function extractCode(text: string, previousCode: string): string {
+export function extractCode(typedText: string, previousCode: string): string {
+  const text = normalizeDigits(typedText);
   const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
   const codeText = WHOLE_CODE_PATTERN.exec(insertedText)?.[0] ?? text;
   return codeText.replace(/\D/g, '').slice(0, CODE_LENGTH);
@@ -29,6 +31,7 @@ export function isNewCodeRequired(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     (error.code === 'code_expired' ||
+      error.code === 'code_already_used' ||
       error.code === 'code_attempts_exhausted' ||
       error.details.remainingAttemptCount === 0)
   );

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode, isPermanentError } from '@/core/http/apiError';
+import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
@@ -31,7 +31,7 @@ export function CodeStep({ delivery, onChangeNumber }: CodeStepProps): ReactNode
   const auth = useAuth();
   const [code, setCode] = useState('');
   const sendCode = useSendCode(() => showToast(t('signIn.resent'), 'success'));
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     mutationFn: (typedCode: string) => auth.verifyCode(delivery.phone, typedCode),
     // A failed resend would otherwise hide the result of this attempt.
     onMutate: sendCode.reset,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
-import { useStore } from 'zustand';
 
 import { hasErrorCode } from '@/core/http/apiError';
 import { useFormatters } from '@/core/i18n/formatters';
@@ -12,7 +11,6 @@ import { mobilePhoneSchema, removeCountryCode } from '@/core/phone/mobilePhone';
 import { spacing } from '@/core/theme/theme';
 import { useServerClock } from '@/core/time/serverClock';
 import { LanguageSwitch } from '@/features/settings/presentation/LanguageSwitch';
-import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 import { useAppForm } from '@/shared/form/useAppForm';
@@ -21,6 +19,7 @@ import { useAuth } from '../application/authService';
 import { useSendCode } from '../application/useSendCode';
 import type { CodeDelivery } from '../domain/signInCode';
 import { SignInStep } from './SignInStep';
+import { SignOutBanner } from './SignOutBanner';
 
 const phoneFormSchema = z.object({ phone: mobilePhoneSchema });
 
@@ -36,16 +35,12 @@ export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNo
   const clock = useServerClock();
   const sendCode = useSendCode(onCodeSent);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasSessionExpired = useStore(
-    auth.store,
-    (session) => session.status === 'signed_out' && session.hasExpired,
-  );
 
   function requestCode(phone: string): void {
     // The server would reject a second code this soon, and the first one is still on its way.
     const isAlreadySent = lastDelivery?.phone === phone && clock.now() < lastDelivery.resendAt;
     if (isAlreadySent) onCodeSent();
-    else if (!sendCode.isPending) sendCode.mutate(phone);
+    else sendCode.mutate(phone);
   }
 
   function skipToCode(phone: string): void {
@@ -69,9 +64,10 @@ export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNo
   );
 
   // An earlier request may have sent a code although its response was lost.
+  const requestedPhone = sendCode.variables;
   const errorAction =
-    sendCode.isError && hasErrorCode(sendCode.error, 'rate_limited')
-      ? { label: t('signIn.enterCode'), onPress: () => skipToCode(sendCode.variables) }
+    requestedPhone && hasErrorCode(sendCode.error, 'rate_limited')
+      ? { label: t('signIn.enterCode'), onPress: () => skipToCode(requestedPhone) }
       : undefined;
 
   return (
@@ -79,7 +75,7 @@ export function PhoneStep({ lastDelivery, onCodeSent }: PhoneStepProps): ReactNo
       {!isKeyboardVisible && (
         <View style={styles.preamble}>
           <LanguageSwitch />
-          {hasSessionExpired && <Banner tone="info" message={t('signIn.sessionEnded')} />}
+          <SignOutBanner />
         </View>
       )}
       <View style={styles.texts}>

@@ -29,11 +29,12 @@ test.each([
 });
 
 test.each(LANGUAGES)('each maneuver has its own wording in %s', (language) => {
-  const texts = zManeuver.options.map((maneuver) =>
+  const maneuvers = zManeuver.out.unwrap().options;
+  const texts = maneuvers.map((maneuver) =>
     describeStep(i18n.getFixedT(language), buildStep(maneuver), 'pickup'),
   );
 
-  expect(new Set(texts).size).toBe(zManeuver.options.length);
+  expect(new Set(texts).size).toBe(maneuvers.length);
 });
 
 test('a close second turn is spoken with the first', () => {

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { Driver } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
+import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { useDriver } from '@/features/account/application/useDriver';
 import { useDriverUpload } from '@/features/account/application/useDriverUpload';
-import { useSavedPhoto } from '@/features/account/application/useSavedPhoto';
 import { profileSchema } from '@/features/account/domain/driverForms';
 import { FieldGroup } from '@/features/account/presentation/FieldGroup';
 import { NameField } from '@/features/account/presentation/NameField';
-import { PhotoField } from '@/features/account/presentation/PhotoField';
+import { SavedPhotoField } from '@/features/account/presentation/SavedPhotoField';
 import { UploadStatus } from '@/features/account/presentation/UploadStatus';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
-import { Text } from '@/shared/components/Text';
 import { useAppForm } from '@/shared/form/useAppForm';
 
 import { FormScreen } from './FormScreen';
@@ -28,7 +28,7 @@ export function EditProfileScreen(): ReactNode {
 function EditProfileForm({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
-  const savedPhoto = useSavedPhoto(driver);
+  const callOffice = useCallOffice();
   const upload = useDriverUpload();
   const form = useAppForm({
     defaultValues: { name: driver.name, photoUri: '' },
@@ -54,22 +54,23 @@ function EditProfileForm({ driver }: { driver: Driver }): ReactNode {
     <FormScreen
       title={t('profile.edit')}
       hasChanges={hasChanges}
+      isSaving={upload.isPending}
       outcome={upload.isSuccess ? 'saved' : null}
       footer={footer}
     >
       <FieldGroup isDisabled={upload.isPending}>
         <form.AppField name="name">{() => <NameField />}</form.AppField>
-        <form.AppField name="photoUri">
-          {() => <PhotoField savedPhoto={savedPhoto} />}
-        </form.AppField>
+        <form.AppField name="photoUri">{() => <SavedPhotoField driver={driver} />}</form.AppField>
       </FieldGroup>
       <Card variant="muted" padding="rows">
         <ListRow title={t(`vehicle.${driver.vehicleType}`)} value={driver.plate} />
         <ListRow title={t('signIn.phoneLabel')} value={formatPhone(driver.phone)} />
       </Card>
-      <Text variant="small" color="textSecondary">
-        {t('profile.fixedDetails')}
-      </Text>
+      <Banner
+        tone="info"
+        message={t('profile.fixedDetails')}
+        action={callOffice ? { label: t('common.callOffice'), onPress: callOffice } : undefined}
+      />
     </FormScreen>
   );
 }

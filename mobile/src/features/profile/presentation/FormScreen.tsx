@@ -13,6 +13,8 @@ export type FormOutcome = 'saved' | 'removed';
 interface FormScreenProps {
   title: string;
   hasChanges: boolean;
+  /** A save that was sent cannot be recalled, so the screen stays until its result is known. */
+  isSaving?: boolean;
   /** Once set, the screen confirms it in a toast and closes. */
   outcome: FormOutcome | null;
   footer: ReactNode;
@@ -23,6 +25,7 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   hasChanges,
+  isSaving = false,
   outcome,
   footer,
   children,
@@ -33,7 +36,8 @@ export function FormScreen({
 
   usePreventRemove(hasChanges && !outcome, ({ data }) => {
     Keyboard.dismiss();
-    setPreventedAction(data.action);
+    if (isSaving) showToast(t('profile.stillSaving'));
+    else setPreventedAction(data.action);
   });
 
   useEffect(() => {

@@ -69,3 +69,30 @@ test('a double tap on "Delete account" deletes nothing', async () => {
 
   expect(app.server.listCalls(/^DELETE/)).toEqual([]);
 });
+
+test('a profile that is being saved cannot be discarded', async () => {
+  const app = await launchApp();
+  app.server.holdReply(/^PATCH \/me$/);
+  const { getPathname } = await renderApp(app, '/settings/edit');
+  await typeText('Full name', 'Nuwan Perera');
+  await pressControl('button', 'Save');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  await act(async () => router.dismissTo('/bids'));
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(getPathname()).toBe('/settings/edit');
+});
+
+test('a running sign-out cannot be dismissed', async () => {
+  const app = await launchApp();
+  app.server.holdReply(/sign-out$/);
+  await renderApp(app, '/profile');
+  await pressControl('button', /Sign out/);
+
+  await pressControl('button', /Sign out/);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+});

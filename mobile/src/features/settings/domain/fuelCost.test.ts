@@ -7,6 +7,7 @@ test.each([
   [' 25.5 ', 25.5],
   ['25,5', 25.5],
   ['25.', 25],
+  ['௨௫', 25],
   ['25 km/l', 25],
 ])('the fuel economy "%s" is %d km per litre', (text, expected) => {
   expect(kmPerLitre.parse(text)).toBe(expected);

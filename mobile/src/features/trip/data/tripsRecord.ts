@@ -12,7 +12,7 @@ export const storedTripSummarySchema = z.looseObject({
   commissionRate: z.number(),
   commissionLkr: z.number(),
   netLkr: z.number(),
-  cancelReason: z.enum(['passenger_no_show', 'vehicle_problem', 'other']).optional(),
+  cancelReason: z.enum(['passenger_no_show', 'vehicle_problem', 'other']).optional().catch('other'),
   distanceKm: z.number(),
   durationMin: z.number(),
   timestamps: z.looseObject({
@@ -36,7 +36,7 @@ const tripSchema = storedTripSummarySchema.extend({
   pickupRoadLocation: storedLocationSchema.optional(),
   dropoff: stopSchema,
   note: z.string().optional(),
-  cancelledBy: z.enum(['driver', 'passenger', 'operator']).optional(),
+  cancelledBy: z.enum(['driver', 'passenger', 'operator']).optional().catch('operator'),
   pickupDistanceKm: z.number(),
   routePolyline: z.string(),
   waitStartedAt: z.string().optional(),

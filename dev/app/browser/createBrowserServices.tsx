@@ -65,7 +65,8 @@ export function createBrowserServices(
     location: createFakeLocationProvider(phone, phone.vehicle, (fixes) =>
       services.handleBackgroundFixes(fixes),
     ),
-    monotonicClock: { now: () => performance.now(), originId: system.createUuid() },
+    // Unlike performance.now, this counts the computer's sleep, and a test can stop it.
+    monotonicClock: { now: () => Date.now(), originId: system.createUuid() },
     network: createCuttableNetwork(phone, {
       httpAdapter: getAdapter('xhr'),
       onChange: watchBrowserNetwork,

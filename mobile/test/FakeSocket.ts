@@ -2,9 +2,13 @@ import { EventEmitter } from 'node:events';
 
 import type { FakeServer } from './FakeServer';
 
-/** The part of socket.io-client's Socket that the app uses. It never reconnects on a timer. */
+const HEARTBEAT_INTERVAL_MS = 15_000;
+
+/** The part of socket.io-client's Socket that the app uses. */
 export class FakeSocket extends EventEmitter {
   connected = false;
+  readonly io = new EventEmitter();
+  private heartbeatIntervalId;
 
   constructor(private readonly server: FakeServer) {
     super();
@@ -19,17 +23,18 @@ export class FakeSocket extends EventEmitter {
   disconnect(reason = 'io client disconnect') {
     if (this.connected) {
       this.connected = false;
+      this.stopHeartbeats();
       this.emit('disconnect', reason);
     }
     return this;
   }
 
-  onAny(listener) {
-    this.on('server_event', listener);
+  stopHeartbeats() {
+    clearInterval(this.heartbeatIntervalId);
   }
 
-  timeout() {
-    return this;
+  onAny(listener) {
+    this.on('server_event', listener);
   }
 
   /** Answers through the server's handler of the equivalent HTTP call. */
@@ -41,7 +46,10 @@ export class FakeSocket extends EventEmitter {
 
   private finishHandshake() {
     this.connected = this.server.isReachable && this.server.isTokenValid;
-    if (this.connected) return this.emit('connect');
+    if (this.connected) {
+      this.heartbeatIntervalId = setInterval(() => this.io.emit('ping'), HEARTBEAT_INTERVAL_MS);
+      return this.emit('connect');
+    }
     const data = this.server.isReachable ? { code: 'unauthorized' } : undefined;
     return this.emit('connect_error', Object.assign(new Error('The handshake failed.'), { data }));
   }

@@ -23,7 +23,7 @@ export function createCuttableNetwork(
     return network.httpAdapter(config).finally(() => throwIfCut(config));
   };
 
-  /** Fails below Socket.IO, so that its own reconnection runs as it does without signal. */
+  /** Fails below Socket.IO, so that the socket reports what it reports without signal. */
   class CuttableTransport extends WebSocketTransport {
     private stopWatching?: () => void;
 

@@ -1,7 +1,6 @@
 import { replyWith } from '@test/FakeServer';
-import { FakeSocket } from '@test/FakeSocket';
 import { cancelAllTimers, flushPromises, launchApp } from '@test/launchApp';
-import { buildFix, buildRequest, buildTrip, PICKUP } from '@test/records';
+import { buildFix, buildRequest, buildTrip, PICKUP, SETTINGS } from '@test/records';
 
 /** Moves the app to Android's background, where no JavaScript timer fires, for `durationMs`. */
 async function freezeTimers({ phone }, durationMs) {
@@ -10,15 +9,13 @@ async function freezeTimers({ phone }, durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-test('with frozen timers a background fix uploads its ping over HTTP', async () => {
+test('with frozen timers a background fix uploads its ping', async () => {
   const app = await launchApp({ serverState: { trip: buildTrip() } });
   await freezeTimers(app, 5_000);
 
   await app.services.handleBackgroundFixes([buildFix(PICKUP)]);
 
-  expect(app.server.listCalls(/pings$/)).toMatchObject([{ transport: 'http' }]);
+  expect(app.server.listCalls(/pings$/)).toHaveLength(1);
 });
 
 test('with frozen timers a background fix reconnects the socket', async () => {
@@ -50,21 +47,47 @@ test('in the foreground a ping goes over the socket', async () => {
   expect(server.listCalls(/pings$/)).toMatchObject([{ transport: 'socket' }]);
 });
 
-test('losing the network shows as reconnecting at once', async () => {
-  const { services, server } = await launchApp();
+test('a ping goes over HTTP while the socket is down', async () => {
+  const { server, phone } = await launchApp();
+  server.socket.disconnect('transport close');
 
-  server.setReachable(false);
+  phone.sendFix(buildFix(PICKUP));
+  await flushPromises();
 
-  expect(services.realtime.store.getState().status).toBe('reconnecting');
+  expect(server.listCalls(/pings$/)).toMatchObject([{ transport: 'http' }]);
 });
 
-test('a first handshake that never ends shows as reconnecting', async () => {
-  jest.spyOn(FakeSocket.prototype, 'connect').mockReturnThis();
-  const { services } = await launchApp();
+test('an idle driver on a live socket fetches no snapshot', async () => {
+  const { server } = await launchApp();
+  const expected = server.listCalls(/^GET \/me$/).length;
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(600_000);
 
-  expect(services.realtime.store.getState().status).toBe('reconnecting');
+  expect(server.listCalls(/^GET \/me$/)).toHaveLength(expected);
+});
+
+test.each([
+  ['in order', [0, 1]],
+  ['out of order', [1, 0]],
+])('the later of two snapshots prevails when they arrive %s', async (_, arrivalOrder) => {
+  const { services, server } = await launchApp();
+  const replies = [110, 120].map((baseFareLkr) =>
+    replyWith({ ...server.buildSnapshot(), settings: { ...SETTINGS, baseFareLkr } }),
+  );
+  const senders = [];
+  for (const reply of replies) {
+    const sendReply = server.holdReply(/^GET \/me$/);
+    senders.push(() => sendReply(reply));
+    void services.connection.resync();
+    await flushPromises();
+  }
+
+  for (const index of arrivalOrder) {
+    senders[index]();
+    await flushPromises();
+  }
+
+  expect(services.account.store.getState().settings.baseFareLkr).toBe(120);
 });
 
 test('a failed snapshot is fetched again', async () => {

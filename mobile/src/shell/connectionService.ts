@@ -1,9 +1,18 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createServiceHook } from '@/core/services/servicesContext';
+import { countOpenBids } from '@/features/bidding/domain/biddingState';
 
-import { fetchSnapshot } from './fetchSnapshot';
+import { createSnapshotFetcher } from './fetchSnapshot';
 import type { ConnectedServices } from './services';
+
+/** How often `retryPendingWork` runs, from a timer or from fast location updates. */
+export const RETRY_INTERVAL_MS = 5_000;
+/** A run can come this much early, and must not be skipped. */
+const INTERVAL_TOLERANCE_MS = 1_000;
+const DISCONNECTED_RESYNC_INTERVAL_MS = 10_000;
+/** A native timer keeps the CPU awake, so it covers only the first two minutes of an outage. */
+const MAX_NATIVE_RETRY_COUNT = 24;
 
 /** Keeps the other services consistent with the server. */
 export interface ConnectionService {
@@ -20,42 +29,68 @@ export interface ConnectionService {
 export const useConnection = createServiceHook('connection');
 
 export function createConnectionService(services: ConnectedServices): ConnectionService {
-  const { realtime, diagnostics, auth, syncQueue } = services;
+  const { device, realtime, diagnostics, auth, syncQueue, bidding, availability } = services;
   const store = createStore(() => ({ hasResyncFailed: false }));
-  let isResyncDue = false;
+  const fetchSnapshot = createSnapshotFetcher(services);
+  let isResyncRequested = false;
+  let resyncStartedAt = -Infinity;
+  let failureCount = 0;
 
   function isSignedIn(): boolean {
     return auth.store.getState().status === 'signed_in';
   }
 
+  function isConnected(): boolean {
+    return realtime.store.getState().status === 'connected';
+  }
+
   async function resync(): Promise<boolean> {
     if (!isSignedIn()) return false;
-    isResyncDue = false;
+    isResyncRequested = false;
+    resyncStartedAt = device.monotonicClock.now();
     const session = auth.store.getState();
-    const [result] = await Promise.allSettled([fetchSnapshot(services)]);
+    const [result] = await Promise.allSettled([fetchSnapshot()]);
     if (auth.store.getState() !== session) return false;
     const hasResyncFailed = result.status === 'rejected';
-    if (hasResyncFailed) isResyncDue = true;
+    failureCount = hasResyncFailed ? failureCount + 1 : 0;
     store.setState({ hasResyncFailed });
+    if (hasResyncFailed) scheduleBackgroundRetry();
     return !hasResyncFailed;
   }
 
+  /** No location callback comes without a GPS fix, or after the driver has gone offline. */
+  function scheduleBackgroundRetry(): void {
+    if (device.appLifecycle.isForeground() || failureCount > MAX_NATIVE_RETRY_COUNT) return;
+    device.startNativeTimer(RETRY_INTERVAL_MS).then(retryPendingWork, diagnostics.reportError);
+  }
+
+  /** An open bid is polled even on a connected socket, whose silent loss takes 22 s to show. */
+  function getResyncIntervalMs(): number {
+    if (failureCount > 0 || countOpenBids(bidding.store.getState()) > 0) return RETRY_INTERVAL_MS;
+    return isConnected() ? Infinity : DISCONNECTED_RESYNC_INTERVAL_MS;
+  }
+
+  function isResyncDue(): boolean {
+    const elapsedMs = device.monotonicClock.now() - resyncStartedAt;
+    return isResyncRequested || elapsedMs >= getResyncIntervalMs() - INTERVAL_TOLERANCE_MS;
+  }
+
   async function retryPendingWork(): Promise<void> {
-    services.bidding.expireAlert();
+    bidding.expireAlert();
     if (!isSignedIn()) return;
     services.clock.recordClockChange();
-    realtime.reconnectIfLost();
-    await Promise.all([syncQueue.flush(), isResyncDue && resync()]);
-    if (realtime.store.getState().status !== 'connected') return;
-    await Promise.all([services.availability.syncOffline(), diagnostics.uploadReports()]);
+    realtime.checkLiveness();
+    await Promise.all([syncQueue.flush(), availability.syncStatus(), isResyncDue() && resync()]);
+    if (isConnected()) await diagnostics.uploadReports();
   }
 
   function requestResync(): void {
-    isResyncDue = true;
+    isResyncRequested = true;
     void retryPendingWork();
   }
 
   function reset(): void {
+    failureCount = 0;
     store.setState({ hasResyncFailed: false });
   }
 

@@ -1,5 +1,6 @@
 import { applyDuty, applyTrackingMode } from './applyDuty';
 import { applyServerEvent } from './applyServerEvent';
+import { RETRY_INTERVAL_MS } from './connectionService';
 import type { Services } from './services';
 import { endSession, openDriverStorage, startSession } from './session';
 
@@ -51,7 +52,11 @@ export function subscribeToDevice(services: Services): void {
   }
 
   device.alertChannel.onMessage(bidding.applyRequest);
-  device.network.onChange(realtime.restart);
+  device.network.onChange(() => {
+    realtime.restart();
+    services.syncQueue.abandonUpload();
+    connection.requestResync();
+  });
   device.appLifecycle.onChange(() => {
     refreshDeviceStatus();
     if (!device.appLifecycle.isForeground()) return;
@@ -61,5 +66,5 @@ export function subscribeToDevice(services: Services): void {
   // Android reports no event when GPS is switched off from the quick settings.
   refreshDeviceStatus();
   setInterval(refreshDeviceStatus, POLL_INTERVAL_MS);
-  setInterval(connection.retryPendingWork, POLL_INTERVAL_MS);
+  setInterval(connection.retryPendingWork, RETRY_INTERVAL_MS);
 }

@@ -16,10 +16,11 @@ import (
 const (
 	// authenticationTimeout closes a connection that has presented no valid token.
 	authenticationTimeout = 20 * time.Second
-	heartbeatInterval     = 22 * time.Second
+	// heartbeatInterval must stay well under the 22 s after which the app replaces a silent socket.
+	heartbeatInterval = 15 * time.Second
 	// heartbeatTimeout must exceed heartbeatInterval. The library starts the timer after sending a
 	// heartbeat, so a very fast reply cancels nothing, and only the next heartbeat stops that timer.
-	heartbeatTimeout = heartbeatInterval + 3*time.Second
+	heartbeatTimeout = 25 * time.Second
 )
 
 // Hub holds the drivers' sockets and implements events.Publisher.

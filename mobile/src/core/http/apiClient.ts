@@ -9,7 +9,8 @@ import { createClient } from './generated/client';
 import { Sdk } from './generated/sdk.gen';
 import { parseErrorResponse } from './parseErrorResponse';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+/** A call on a new connection takes three round trips, of up to 5 s each on a slow link. */
+export const REQUEST_TIMEOUT_MS = 20_000;
 
 /**
  * The generated calls, made with the session token. A call rejects with a ZodError if the body of

@@ -32,7 +32,8 @@ it('opens an authenticated WebSocket on a new Manager', () => {
     auth: { token: 'session-token' },
     transports: ['websocket'],
     forceNew: true,
-    reconnectionDelayMax: 5000,
+    reconnection: false,
+    timeout: 60_000,
   });
 });
 

@@ -2,9 +2,10 @@ import { io, type ManagerOptions, type Socket } from 'socket.io-client';
 
 export const SOCKET_OPTIONS: Partial<ManagerOptions> = {
   transports: ['websocket'],
-  // A cached Manager would keep the previous session's backoff state.
   forceNew: true,
-  reconnectionDelayMax: 5000,
+  // The realtime client reconnects, and ends a handshake, without the library's timers.
+  reconnection: false,
+  timeout: 60_000,
 };
 
 export function openSocket(url: string, token: string): Socket {

@@ -44,7 +44,7 @@ test.each([
   await availability.goOnline();
 
   const offlineCause = { kind: 'requirement_unmet', requirement };
-  expect(getState()).toEqual({ status: 'offline', offlineCause });
+  expect(getState()).toMatchObject({ status: 'offline', offlineCause });
 });
 
 test('the driver stays offline when no fix arrives within 30 s', async () => {
@@ -54,7 +54,7 @@ test('the driver stays offline when no fix arrives within 30 s', async () => {
   void availability.goOnline();
   await jest.advanceTimersByTimeAsync(30_000);
 
-  expect(getState()).toEqual({ status: 'offline', offlineCause: { kind: 'no_fix' } });
+  expect(getState()).toMatchObject({ status: 'offline', offlineCause: { kind: 'no_fix' } });
 });
 
 test('a fix that arrives after going offline leaves tracking off', async () => {

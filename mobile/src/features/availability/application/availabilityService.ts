@@ -2,169 +2,265 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
-import { notifyDriver } from '@/core/device/notifyDriver';
 import type { ApiClient } from '@/core/http/apiClient';
-import { isPermanentError } from '@/core/http/apiError';
+import { isRejection } from '@/core/http/apiError';
 import type { Location } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
+import type { RealtimeClient } from '@/core/realtime/realtimeClient';
+import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
+import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
+import type { ServerClock } from '@/core/time/serverClock';
+import { showToast } from '@/core/toast/toastStore';
 import type { AccountService } from '@/features/account/application/accountService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 import type { TripService } from '@/features/trip/application/tripService';
 
 import { AVAILABILITY_RECORD } from '../data/availabilityRecord';
-import { findUnmetRequirement, type OnlineRequirement } from '../domain/onlineRequirements';
+import {
+  PHASE_STATUSES,
+  type AvailabilityPhase,
+  type AvailabilityState,
+  type OfflineCause,
+} from '../domain/availabilityState';
+import { findUnmetRequirement } from '../domain/onlineRequirements';
+import { announceSetOffline } from './announceSetOffline';
+import { createOutageMonitor, type OutageState } from './outageMonitor';
 import { requestPermissions } from './requestPermissions';
 
-/** Why the driver is offline without having chosen it. */
-export type OfflineCause =
-  | { kind: 'requirement_unmet'; requirement: OnlineRequirement }
-  | { kind: 'no_fix' }
-  | { kind: 'call_failed'; error: unknown }
-  | { kind: 'connection_lost' };
-
-export interface AvailabilityState {
-  status: 'offline' | 'going_online' | 'online';
-  offlineCause: OfflineCause | null;
-}
-
-export interface AvailabilityService {
+export interface AvailabilityService extends SnapshotConsumer {
   store: StoreApi<AvailabilityState>;
+  outageStore: StoreApi<OutageState>;
   reset: () => void;
   /** Prompts for permissions, waits for a fix and tells the server. A failure sets offlineCause. */
   goOnline: () => Promise<void>;
   /** Takes effect on the phone at once, and also abandons an attempt to go online. */
   goOffline: () => void;
-  /** Tells the server of a `goOffline` that it has not acknowledged. */
-  syncOffline: () => Promise<void>;
+  /** Call it regularly. It makes the server match the driver's choice, and warns of an outage. */
+  syncStatus: () => Promise<void>;
 }
 
 export const useAvailability = createServiceHook('availability');
+
+interface OnlineAttempt {
+  phase: 'locating' | 'sending' | 'checking';
+  /** What the driver is shown if the check finds that the call did not arrive. */
+  error?: unknown;
+}
 
 interface Dependencies {
   device: DeviceAdapters;
   api: ApiClient;
   records: RecordStorage;
+  realtime: RealtimeClient;
+  resyncTrigger: ResyncTrigger;
+  clock: ServerClock;
   account: AccountService;
   tracking: TrackingService;
   trip: TripService;
 }
 
 export function createAvailabilityService(dependencies: Dependencies): AvailabilityService {
-  const { device, api, records, account, tracking, trip } = dependencies;
-  const store = createStore<AvailabilityState>(() => ({ status: 'offline', offlineCause: null }));
-  const intent = records.session.addRecord(AVAILABILITY_RECORD);
+  const { device, api, records, resyncTrigger, account, tracking, trip } = dependencies;
+  const store = createStore<AvailabilityState>(() => ({
+    status: 'offline',
+    phase: 'offline',
+    offlineCause: null,
+  }));
+  const choice = records.session.addRecord(AVAILABILITY_RECORD);
+  const outages = createOutageMonitor({ ...dependencies, isWaitingForRequests });
   // Keeps POST /online and POST /offline in the order in which the driver chose them.
   const runSerially = pLimit(1);
-  let onlineAttempt: AbortController | null = null;
+  let currentAttempt: OnlineAttempt | null = null;
 
-  function deriveStatus(): void {
-    const isOnline =
-      account.store.getState().driver?.online && !intent.getState().isOfflineUnsynced;
-    if (isOnline) store.setState({ status: 'online', offlineCause: null });
-    else store.setState({ status: onlineAttempt ? 'going_online' : 'offline' });
+  function isWaitingForRequests(): boolean {
+    return store.getState().status === 'online' && !trip.getActiveTrip();
   }
 
-  async function postOnline({ lat, lng }: Location, signal: AbortSignal): Promise<void> {
+  function getPhase(): AvailabilityPhase {
+    const { driver } = account.store.getState();
+    if (currentAttempt) return currentAttempt.phase;
+    if (choice.getState().hasChosenOffline) return driver?.online ? 'going_offline' : 'offline';
+    if (driver?.online)
+      return outages.store.getState().outage?.isAnnounced ? 'no_signal' : 'online';
+    const canResume = driver?.offlineReason === 'connection_lost' && outages.canResume();
+    return canResume ? 'resuming' : 'offline';
+  }
+
+  function deriveState(): void {
+    const previousState = store.getState();
+    const phase = getPhase();
+    if (phase === previousState.phase) return;
+    const status = PHASE_STATUSES[phase];
+    store.setState(
+      status === 'offline' ? { status, phase } : { status, phase, offlineCause: null },
+    );
+
+    const reason = account.store.getState().driver?.offlineReason;
+    if (!reason || !wasSetOffline(previousState)) return;
+    if (reason === 'connection_lost') store.setState({ offlineCause: { kind: reason } });
+    announceSetOffline(device, reason);
+  }
+
+  function wasSetOffline(previousState: AvailabilityState): boolean {
+    const hasGoneOffline = previousState.status === 'online' && getPhase() === 'offline';
+    return hasGoneOffline && !choice.getState().hasChosenOffline;
+  }
+
+  function endAttempt(offlineCause: OfflineCause | null): void {
+    currentAttempt = null;
+    store.setState({ offlineCause });
+    deriveState();
+  }
+
+  async function postOnline({ lat, lng }: Location): Promise<void> {
     const body = { location: { lat, lng }, integrity: await device.checkIntegrity() };
     account.applyDriver((await api.goOnline({ body })).data);
-    if (!signal.aborted) intent.setState({ isOfflineUnsynced: false });
   }
 
-  async function attemptOnline(signal: AbortSignal): Promise<OfflineCause | null> {
+  async function attemptOnline(attempt: OnlineAttempt): Promise<OfflineCause | null> {
     const requirement = await requestPermissions(device.deviceSettings, tracking);
     if (requirement) return { kind: 'requirement_unmet', requirement };
-    if (signal.aborted) return null;
+    if (attempt !== currentAttempt) return null;
     const fix = await tracking.getCurrentFix().catch(() => null);
     if (!fix) return { kind: 'no_fix' };
-    if (!signal.aborted) await runSerially(() => postOnline(fix, signal));
+    if (attempt !== currentAttempt) return null;
+    attempt.phase = 'sending';
+    choice.setState({ hasChosenOffline: false });
+    await runSerially(() => postOnline(fix));
     return null;
   }
 
   async function goOnline(): Promise<void> {
     if (store.getState().status !== 'offline') return;
-    onlineAttempt = new AbortController();
-    const { signal } = onlineAttempt;
-    store.setState({ status: 'going_online', offlineCause: null });
-    const offlineCause = await attemptOnline(signal).catch((error: unknown): OfflineCause => ({
-      kind: 'call_failed',
-      error,
-    }));
-    if (signal.aborted) return;
-    onlineAttempt = null;
-    store.setState({ offlineCause });
-    deriveStatus();
-  }
-
-  async function postOffline(): Promise<void> {
-    // Until the trip's last command has synced, the server would reject the call.
-    const hasUnsyncedTrip = trip.store.getState().unsyncedTripIds.length > 0;
-    if (!intent.getState().isOfflineUnsynced || hasUnsyncedTrip) return;
+    const attempt: OnlineAttempt = { phase: 'locating' };
+    currentAttempt = attempt;
+    deriveState();
     try {
-      account.applyDriver((await api.goOffline()).data);
-      intent.setState({ isOfflineUnsynced: false });
+      const offlineCause = await attemptOnline(attempt);
+      if (attempt === currentAttempt) endAttempt(offlineCause);
     } catch (error) {
-      // A rejection means that a bid won first, so the driver stays online for that trip.
-      if (isPermanentError(error)) intent.setState({ isOfflineUnsynced: false });
+      if (attempt !== currentAttempt) return;
+      const mayHaveArrived = attempt.phase === 'sending' && !isRejection(error);
+      if (!mayHaveArrived) return endAttempt({ kind: 'call_failed', error });
+      currentAttempt = { phase: 'checking', error };
+      deriveState();
+      resyncTrigger.requestResync();
     }
   }
 
-  function syncOffline(): Promise<void> {
-    return runSerially(postOffline);
+  /** A bid that won first keeps the driver online until its trip's last command has synced. */
+  async function postOffline(): Promise<void> {
+    if (trip.getActiveTrip() || trip.store.getState().unsyncedTripIds.length > 0) return;
+    // After a failure the phase stays, so the next `syncStatus` repeats the call.
+    await Promise.allSettled([api.goOffline().then(({ data }) => account.applyDriver(data))]);
   }
 
-  function abortOnlineAttempt(): void {
-    onlineAttempt?.abort();
-    onlineAttempt = null;
+  async function resumeOnline(): Promise<void> {
+    const location =
+      tracking.store.getState().accurateFix ?? account.store.getState().driver?.lastLocation;
+    try {
+      if (location) await postOnline(location);
+    } catch (error) {
+      if (isRejection(error)) outages.store.setState({ outage: null });
+    }
+  }
+
+  async function sendPendingCall(): Promise<void> {
+    const { phase } = store.getState();
+    if (phase === 'going_offline') await postOffline();
+    if (phase === 'resuming') await resumeOnline();
+  }
+
+  async function syncStatus(): Promise<void> {
+    deriveState();
+    outages.checkOutage();
+    explainWonTrip();
+    if (runSerially.pendingCount === 0) await runSerially(sendPendingCall);
   }
 
   function goOffline(): void {
     if (trip.getActiveTrip()) return;
-    abortOnlineAttempt();
-    intent.setState({ isOfflineUnsynced: true });
-    void syncOffline();
+    currentAttempt = null;
+    choice.setState({ hasChosenOffline: true });
+    void syncStatus();
   }
 
-  function reset(): void {
-    abortOnlineAttempt();
-    store.setState(store.getInitialState());
+  function explainWonTrip(): void {
+    const tripId = trip.getActiveTrip()?.id;
+    const { hasChosenOffline, explainedTripId } = choice.getState();
+    if (!hasChosenOffline || !tripId || tripId === explainedTripId) return;
+    if (!device.appLifecycle.isForeground()) return;
+    choice.setState({ explainedTripId: tripId });
+    showToast(i18n.t('events.wonBeforeOffline'));
   }
 
-  function notifySetOffline(body: string): void {
-    notifyDriver(device, 'offline', { title: i18n.t('events.setOffline.title'), body });
+  /** Runs after the account service has applied the same snapshot. */
+  function prepareForSnapshot(): ApplySnapshot {
+    const stateBeforeFetch = store.getState();
+    const checkedAttempt = currentAttempt?.phase === 'checking' ? currentAttempt : null;
+    return function applySnapshot() {
+      const { driver } = account.store.getState();
+      outages.recordContact();
+      if (driver?.online) outages.endOutage();
+      if (checkedAttempt && checkedAttempt === currentAttempt) {
+        endAttempt({ kind: 'call_failed', error: checkedAttempt.error });
+        if (!driver?.online) announceSetOffline(device, 'unexplained');
+      }
+      const isExplained = driver?.offlineReason ?? store.getState().offlineCause;
+      if (!isExplained && wasSetOffline(stateBeforeFetch)) {
+        store.setState({ offlineCause: { kind: 'unexplained' } });
+        announceSetOffline(device, 'unexplained');
+      }
+      if (getPhase() === 'resuming') void syncStatus();
+    };
   }
 
-  function handleAccountChange(): void {
-    const { driver } = account.store.getState();
-    const wasSetOffline = driver?.online === false && store.getState().status === 'online';
-    if (wasSetOffline && driver.offlineReason === 'connection_lost') {
-      store.setState({ offlineCause: { kind: 'connection_lost' } });
-      notifySetOffline(i18n.t('events.setOffline.connectionLost'));
-    }
-    if (wasSetOffline && driver.offlineReason === 'blocked') {
-      notifySetOffline(i18n.t('home.block.notice'));
-    }
-    deriveStatus();
+  /** The driver's event can arrive before the response to POST /online, or in its place. */
+  function handleGoneOnline(): void {
+    if (currentAttempt?.phase !== 'locating') currentAttempt = null;
+    outages.endOutage();
   }
 
   /** Goes offline when a permission is revoked, and clears the guidance once it is restored. */
   function enforceRequirements(): void {
     const requirement = findUnmetRequirement(tracking.store.getState().deviceStatus);
-    const { status, offlineCause } = store.getState();
+    const { offlineCause } = store.getState();
     if (offlineCause?.kind === 'requirement_unmet' && offlineCause.requirement !== requirement) {
       store.setState({ offlineCause: null });
     }
-    if (!requirement || status !== 'online' || trip.getActiveTrip()) return;
+    if (!requirement || !isWaitingForRequests()) return;
     goOffline();
     store.setState({ offlineCause: { kind: 'requirement_unmet', requirement } });
-    notifySetOffline(i18n.t('events.setOffline.requirementUnmet'));
+    announceSetOffline(device, 'requirement_unmet');
   }
 
-  intent.subscribe(deriveStatus);
-  account.store.subscribe(handleAccountChange);
-  tracking.store.subscribe(enforceRequirements);
-  trip.store.subscribe(enforceRequirements);
+  function reset(): void {
+    currentAttempt = null;
+    store.setState(store.getInitialState());
+  }
 
-  return { store, reset, goOnline, goOffline, syncOffline };
+  choice.subscribe(deriveState);
+  outages.store.subscribe(deriveState);
+  account.store.subscribe(({ driver }, previousState) => {
+    if (driver?.online && previousState.driver?.online === false) handleGoneOnline();
+    deriveState();
+  });
+  tracking.store.subscribe(enforceRequirements);
+  trip.store.subscribe(() => {
+    enforceRequirements();
+    // Tracking stops with the trip, so no later location callback would send the call.
+    if (getPhase() === 'going_offline' && api.hasToken()) void syncStatus();
+  });
+
+  return {
+    store,
+    outageStore: outages.store,
+    reset,
+    goOnline,
+    goOffline,
+    syncStatus,
+    prepareForSnapshot,
+  };
 }

@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
+const firstVersionSchema = z.object({ isOfflineUnsynced: z.boolean().optional() });
+
 export const AVAILABILITY_RECORD = {
   name: 'availability',
-  version: 1,
+  version: 2,
   schema: z.object({
-    /** The driver went offline, and the server has not acknowledged that. */
-    isOfflineUnsynced: z.boolean().default(false),
+    /** The driver's latest choice. It is sent again whenever the server has the driver online. */
+    hasChosenOffline: z.boolean().default(false),
+    /** The latest trip that was won in spite of that choice, once the driver has been told why. */
+    explainedTripId: z.string().nullable().default(null),
+  }),
+  migrate: (state: unknown): unknown => ({
+    hasChosenOffline: firstVersionSchema.parse(state).isOfflineUnsynced,
   }),
 };

@@ -7,26 +7,30 @@ import type { Driver } from '@/core/http/generated/types.gen';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { spacing } from '@/core/theme/theme';
 import { useAvailability } from '@/features/availability/application/availabilityService';
+import { describeOutage } from '@/features/availability/application/outageMonitor';
 import { useIsPhoneReady } from '@/features/phoneCheck/application/useIsPhoneReady';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 
 export function AvailabilityHeading({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
-  const status = useStore(useAvailability().store, (state) => state.status);
+  const availability = useAvailability();
+  const phase = useStore(availability.store, (state) => state.phase);
+  const recovery = useStore(availability.outageStore, (state) => state.recovery);
   const isReconnecting = useIsReconnecting();
   const isPhoneReady = useIsPhoneReady();
 
-  if (status === 'offline') {
-    return <Heading title={t('home.offline.title')} message={t('home.offline.message')} />;
-  }
-  if (status === 'going_online') {
-    return <Heading title={t('home.locating.title')} message={t('home.locating.message')} />;
+  if (phase !== 'online') {
+    return <Heading title={t(`home.${phase}.title`)} message={t(`home.${phase}.message`)} />;
   }
   if (isReconnecting) {
     return (
       <Heading title={t('home.reconnecting.title')} message={t('home.reconnecting.message')} />
     );
+  }
+  if (recovery) {
+    const message = describeOutage(recovery.outageDurationMs);
+    return <Heading title={t('home.backOnline.title')} message={message} />;
   }
   if (!isPhoneReady) return <Heading title={t('home.online.title')} />;
 

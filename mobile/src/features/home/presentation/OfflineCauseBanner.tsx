@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/core/i18n/describeError';
-import type { OfflineCause } from '@/features/availability/application/availabilityService';
+import type { OfflineCause } from '@/features/availability/domain/availabilityState';
 import { REQUIREMENT_ICONS } from '@/features/phoneCheck/presentation/requirementIcons';
 import { Banner } from '@/shared/components/Banner';
 import type { IconName } from '@/shared/components/Icon';
@@ -35,6 +35,12 @@ function describeCause(cause: OfflineCause, t: TFunction): CauseDescription {
       return { icon: 'locate', title: t('home.noFix.title'), message: t('home.noFix.message') };
     case 'call_failed':
       return { icon: 'warning', title: t('home.callFailed'), message: describeError(cause.error) };
+    case 'unexplained':
+      return {
+        icon: 'power',
+        title: t('events.setOffline.title'),
+        message: t('events.setOffline.unexplained'),
+      };
     case 'connection_lost':
       return {
         icon: 'cloud-offline',

@@ -14,7 +14,7 @@ import { PermissionSheet } from './PermissionSheet';
 export function OnlineControl({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const availability = useAvailability();
   const tracking = useTracking();
-  const { status, offlineCause } = useStore(availability.store);
+  const { status, phase, offlineCause } = useStore(availability.store);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   // Neither a double tap nor a tap meant for an alert that has just closed may flip the switch.
   const alertRequestId = useStore(useBidding().store, ({ alert }) => alert?.request.id);
@@ -36,7 +36,7 @@ export function OnlineControl({ isBlocked }: { isBlocked: boolean }): ReactNode 
   return (
     <>
       <OnlineSwitch
-        status={status}
+        phase={phase}
         isBlocked={isBlocked}
         isGuarded={isGuarded}
         onPress={handlePress}

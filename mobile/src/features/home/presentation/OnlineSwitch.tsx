@@ -5,7 +5,10 @@ import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radii } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
-import type { AvailabilityState } from '@/features/availability/application/availabilityService';
+import {
+  PHASE_STATUSES,
+  type AvailabilityPhase,
+} from '@/features/availability/domain/availabilityState';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -15,11 +18,18 @@ const TRACK_COLORS = {
   offline: { fill: 'primary', content: 'onPrimary' },
   going_online: { fill: 'primaryTint', content: 'primary' },
   online: { fill: 'success', content: 'onSuccess' },
+  no_signal: { fill: 'warningTint', content: 'warning' },
   blocked: { fill: 'track', content: 'textSecondary' },
 } as const;
 
+/** The switch stays on through an outage, but says "online" only while the server does. */
+function getAppearance(phase: AvailabilityPhase): Exclude<keyof typeof TRACK_COLORS, 'blocked'> {
+  if (phase === 'no_signal') return phase;
+  return phase === 'resuming' ? 'going_online' : PHASE_STATUSES[phase];
+}
+
 interface OnlineSwitchProps {
-  status: AvailabilityState['status'];
+  phase: AvailabilityPhase;
   isBlocked: boolean;
   /** Ignores presses without looking disabled; see `useTapGuard`. */
   isGuarded: boolean;
@@ -27,7 +37,7 @@ interface OnlineSwitchProps {
 }
 
 export function OnlineSwitch({
-  status,
+  phase,
   isBlocked,
   isGuarded,
   onPress,
@@ -35,8 +45,9 @@ export function OnlineSwitch({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [trackWidth, setTrackWidth] = useState(THUMB_OUTER_SIZE);
-  const { fill, content } = TRACK_COLORS[isBlocked ? 'blocked' : status];
-  const isOnline = status === 'online';
+  const appearance = getAppearance(phase);
+  const { fill, content } = TRACK_COLORS[isBlocked ? 'blocked' : appearance];
+  const isOnline = PHASE_STATUSES[phase] === 'online';
   const thumbOffset = isOnline ? trackWidth - THUMB_OUTER_SIZE : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(thumbOffset) }],
@@ -46,7 +57,7 @@ export function OnlineSwitch({
     <Touchable
       role="switch"
       aria-checked={isOnline}
-      aria-busy={status === 'going_online'}
+      aria-busy={appearance === 'going_online'}
       disabled={isBlocked || isGuarded}
       haptic="impact"
       onPress={onPress}
@@ -61,11 +72,11 @@ export function OnlineSwitch({
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
-        {t(`home.toggle.${status}`)}
+        {t(`home.toggle.${appearance}`)}
       </Text>
       <View style={[styles.spacer, !isOnline && styles.vacantSpacer]} />
       <TrackThumb style={thumbStyle}>
-        {status === 'going_online' ? (
+        {appearance === 'going_online' ? (
           <ActivityIndicator aria-hidden color={colors.onThumb} />
         ) : (
           <Icon name={isBlocked ? 'lock-closed' : 'power'} size={26} color="onThumb" />

@@ -2,6 +2,7 @@ import { createFakeStorage } from '@test/fakeDevice';
 import { flushPromises } from '@test/launchApp';
 import fc from 'fast-check';
 
+import { REQUEST_TIMEOUT_MS } from '@/core/http/apiClient';
 import { createNetworkError } from '@/core/http/apiError';
 
 import { createSyncQueue } from './syncQueue';
@@ -38,13 +39,16 @@ async function createSimulation() {
     deliverUpload: () => settleUpload({ isReceived: true, isAcknowledged: true }),
     loseRequest: () => settleUpload({ isReceived: false, isAcknowledged: false }),
     loseAcknowledgement: () => settleUpload({ isReceived: true, isAcknowledged: false }),
-    passDeadline: () => jest.advanceTimersByTime(10_000),
+    passDeadline: () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS),
     restartApp: () => {
       rows = new Map(rows);
       uploads = [];
       const sendItem = (item) =>
         new Promise((resolve, reject) => uploads.push({ item, resolve, reject }));
-      queue = createSyncQueue({ device: { storage: createFakeStorage(rows) }, sendItem });
+      queue = createSyncQueue({
+        device: { storage: createFakeStorage(rows), monotonicClock: performance },
+        sendItem,
+      });
       return queue.open('driver');
     },
   };

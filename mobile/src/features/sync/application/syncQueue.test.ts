@@ -16,7 +16,7 @@ function buildCommand(tripId, action) {
 
 async function openQueue(driverId = 'driver', storage = createFakeStorage()) {
   const sendItem = jest.fn(async () => undefined);
-  const queue = createSyncQueue({ device: { storage }, sendItem });
+  const queue = createSyncQueue({ device: { storage, monotonicClock: performance }, sendItem });
   await queue.open(driverId);
   return { queue, sendItem, storage, getEntries: () => queue.store.getState().entries };
 }

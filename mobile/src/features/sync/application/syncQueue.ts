@@ -7,7 +7,6 @@ import { REQUEST_TIMEOUT_MS } from '@/core/http/apiClient';
 import { isPermanentError, type ApiError } from '@/core/http/apiError';
 import type { Ping, Trip, TripCommand } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
-import { hasElapsed } from '@/core/time/hasElapsed';
 import { showToast } from '@/core/toast/toastStore';
 
 import { createQueueStorage, type QueueStorage } from '../data/queueStorage';
@@ -26,6 +25,8 @@ export interface SyncQueue {
   enqueueCommand: (command: TripCommand) => Promise<void>;
   /** Sends entries until the queue is empty or one cannot be delivered. */
   flush: () => Promise<void>;
+  /** Lets `flush` repeat the upload in flight, whose connection may be dead. */
+  abandonUpload: () => void;
   events: Emitter<{
     /** Carries the server's trip, just before the acknowledged command leaves the queue. */
     commandAccepted: (trip: Trip) => void;
@@ -36,8 +37,8 @@ export interface SyncQueue {
 
 interface Upload {
   entry: QueueEntry;
-  /** Expiry is computed from this, since a timer does not fire in Android's background. */
-  startedAt: number;
+  /** A time of the monotonic clock, since a timer does not fire in Android's background. */
+  deadline: number;
 }
 
 interface Dependencies {
@@ -98,11 +99,11 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
   /** Uploads the first entry, and reports whether that removed it from the queue. */
   async function uploadFirstEntry(): Promise<boolean> {
     const entry = store.getState().entries[0];
-    const isUploading =
-      currentUpload !== null && !hasElapsed(currentUpload.startedAt, REQUEST_TIMEOUT_MS);
+    const now = device.monotonicClock.now();
+    const isUploading = currentUpload !== null && now < currentUpload.deadline;
     if (!entry || isUploading) return false;
 
-    const upload = { entry, startedAt: Date.now() };
+    const upload = { entry, deadline: now + REQUEST_TIMEOUT_MS };
     currentUpload = upload;
     const [result] = await Promise.allSettled([sendItem(entry)]);
     if (currentUpload !== upload) return false;
@@ -112,6 +113,10 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
     else if (isPermanentError(result.reason)) await dropEntry(entry, result.reason);
     else return false;
     return true;
+  }
+
+  function abandonUpload(): void {
+    currentUpload = null;
   }
 
   async function flush(): Promise<void> {
@@ -127,6 +132,7 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
       updateEntries((entries) => appendPing(entries, ping, currentUpload?.entry)),
     enqueueCommand: (command) => updateEntries((entries) => appendCommand(entries, command)),
     flush,
+    abandonUpload,
     events,
   };
 }

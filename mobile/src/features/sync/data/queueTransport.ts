@@ -1,4 +1,3 @@
-import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
 import { createNetworkError } from '@/core/http/apiError';
 import type { Trip, TripCommand } from '@/core/http/generated/types.gen';
@@ -10,12 +9,11 @@ import type { QueueItem } from '../domain/queueEntry';
 export type SendQueueItem = (item: QueueItem) => Promise<Trip | undefined>;
 
 interface Dependencies {
-  device: DeviceAdapters;
   api: ApiClient;
   realtime: RealtimeClient;
 }
 
-export function createQueueTransport({ device, api, realtime }: Dependencies): SendQueueItem {
+export function createQueueTransport({ api, realtime }: Dependencies): SendQueueItem {
   async function sendOverSocket(item: QueueItem): Promise<Trip | undefined> {
     const acknowledgement =
       item.kind === 'pings'
@@ -49,12 +47,10 @@ export function createQueueTransport({ device, api, realtime }: Dependencies): S
     return undefined;
   }
 
-  // In the background only HTTP can time out: its timer is native, and the socket's is frozen.
+  // The socket costs less mobile data, and its acknowledgements prove that it is alive.
   return async (item) => {
     if (!api.hasToken()) throw createNetworkError('The session token is not loaded.');
     const isConnected = realtime.store.getState().status === 'connected';
-    return isConnected && device.appLifecycle.isForeground()
-      ? sendOverSocket(item)
-      : sendOverHttp(item);
+    return isConnected ? sendOverSocket(item) : sendOverHttp(item);
   };
 }

@@ -80,6 +80,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
     soundPlayer: { startRingtone: jest.fn(), stopRingtone: jest.fn(), playEventSound: jest.fn() },
     speech: {
       hasVoice: jest.fn(async () => true),
+      isAudible: jest.fn(() => true),
       speak: jest.fn(async () => {}),
       stop: jest.fn(),
     },

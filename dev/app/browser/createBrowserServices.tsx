@@ -76,6 +76,7 @@ export function createBrowserServices(
     soundPlayer: createFakeSoundPlayer(phone),
     speech: {
       hasVoice: async () => phone.conditions.getState().hasVoice,
+      isAudible: () => true,
       speak: async (text) => appendLog(phone, 'speech', text),
       stop: () => {},
     },

@@ -60,6 +60,7 @@ function createAlarmModule(locationTasks: Map<string, object>) {
     ...createAsyncFunctions('enableLockScreenDisplay', 'disableLockScreenDisplay'),
     startTimer: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     getAlarmVolume: () => 1,
+    getMediaVolume: () => 1,
     hasForegroundService: () => locationTasks.size > 0,
     stopForegroundServices: () => {},
     canUseFullScreenIntent: () => true,

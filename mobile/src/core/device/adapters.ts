@@ -195,6 +195,8 @@ export interface SoundPlayer {
 
 export interface Speech {
   hasVoice: (language: Language) => Promise<boolean>;
+  /** Speech follows the media volume, which can be low while the ringtone is loud. */
+  isAudible: () => boolean;
   /** Speaks `text`, interrupting the previous utterance. Resolves when it ends or is stopped. */
   speak: (text: string, language: Language) => Promise<void>;
   stop: () => void;

@@ -8,7 +8,7 @@ function denyAudioSession(): never {
 async function launchWithoutSound() {
   const app = await launchApp();
   const { soundPlayer, speech } = app.device;
-  for (const call of [...Object.values(soundPlayer), ...Object.values(speech)]) {
+  for (const call of [...Object.values(soundPlayer), speech.hasVoice, speech.speak, speech.stop]) {
     call.mockImplementation(denyAudioSession);
   }
   app.phone.setForeground(false);
@@ -18,7 +18,7 @@ async function launchWithoutSound() {
 test('a request is shown although sound and speech throw', async () => {
   const { device, server, services } = await launchWithoutSound();
 
-  server.sendEvent('request:new', buildRequest());
+  server.createRequest(buildRequest());
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(services.bidding.store.getState().alert).not.toBeNull();

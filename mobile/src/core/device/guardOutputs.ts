@@ -38,6 +38,7 @@ export function guardOutputs(
       playEventSound: guardCall(soundPlayer.playEventSound),
     },
     speech: {
+      ...speech,
       hasVoice: async (language) => (await guardCall(speech.hasVoice)(language)) ?? false,
       speak: guardCall(speech.speak),
       stop: guardCall(speech.stop),

@@ -1,6 +1,10 @@
 import * as ExpoSpeech from 'expo-speech';
+import { Platform } from 'react-native';
 
+import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
 import type { Speech } from '../adapters';
+
+const MIN_MEDIA_VOLUME = 0.3;
 
 export const speech: Speech = {
   async hasVoice(language) {
@@ -8,6 +12,10 @@ export const speech: Speech = {
     const voices = await ExpoSpeech.getAvailableVoicesAsync().catch(() => []);
     return voices.some((voice) => voice.language.split('-')[0] === language);
   },
+
+  // On iOS the ringtone follows the same volume.
+  isAudible: () =>
+    Platform.OS !== 'android' || getAlarmModule().getMediaVolume() >= MIN_MEDIA_VOLUME,
 
   async speak(text, language) {
     // Both calls run in order on the module's native queue.

@@ -65,7 +65,8 @@ export function createAlertSignaler(dependencies: SpeechDependencies): AlertSign
     // lock screen until `timeoutMs`, so an alert that directly follows a notified one needs its own.
     isNotificationShown ||= !device.appLifecycle.isForeground();
     if (isNotificationShown) void device.alertChannel.show(alert.request, timeoutMs);
-    if (preferences.getValues().isRequestSpoken) void speakBetweenRings(alert);
+    const shouldSpeak = preferences.getValues().isRequestSpoken && device.speech.isAudible();
+    if (shouldSpeak) void speakBetweenRings(alert);
   }
 
   return { signalAlert, silenceAlert };

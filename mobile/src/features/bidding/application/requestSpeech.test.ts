@@ -84,6 +84,14 @@ test.each([
   },
 );
 
+test('the ringtone does not pause for speech that would be inaudible', async () => {
+  const { device } = await receiveRequest((app) =>
+    app.device.speech.isAudible.mockReturnValue(false),
+  );
+
+  expect(device.soundPlayer.stopRingtone).not.toHaveBeenCalled();
+});
+
 test('a touch during the speech ends it, and the ringtone does not resume', async () => {
   const { services, device } = await receiveRequest(stallSpeech);
 

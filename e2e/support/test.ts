@@ -138,7 +138,9 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     const operator = new OperatorApi(apiUrl);
     const { data: originalSettings } = await operator.getSettings();
     await provide(operator);
-    await operator.updateSettings({ body: originalSettings });
+    await operator.updateSettings({
+      body: { minimumAppVersion: '', appUpdateUrl: '', ...originalSettings },
+    });
     await operator.reopenRoads();
   },
 

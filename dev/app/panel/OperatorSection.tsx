@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry';
 import type { Driver, Location, Trip } from '@/core/http/generated/types.gen';
 
+import { AccountButtons } from './AccountButtons';
 import { ActionButton, ButtonGroup, Label, Row, Section } from './controls';
 import { CorrectionButtons } from './CorrectionButtons';
 import { usePanel } from './panelContext';
@@ -69,6 +70,7 @@ export function OperatorSection({ driver, trip }: { driver?: Driver; trip?: Trip
         />
       </ButtonGroup>
       <CorrectionButtons driver={driver} />
+      <AccountButtons driver={driver} />
     </Section>
   );
 }

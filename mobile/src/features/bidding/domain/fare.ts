@@ -1,5 +1,6 @@
 import type { SuggestedFare } from '@/core/http/generated/types.gen';
 import { zFareLkr } from '@/core/http/generated/zod.gen';
+import { normalizeDigits } from '@/core/validation/normalizeDigits';
 
 export const FARE_STEP_LKR = 10;
 
@@ -13,7 +14,7 @@ function validateFare(fareLkr: number): number | null {
 
 /** Accepts forms such as "1,250", "350/-" and "Rs. 350". Returns null for an invalid fare. */
 export function parseFare(text: string): number | null {
-  const amount = text.replace(/\s/g, '').replace(CURRENCY_PATTERN, ' ').trim();
+  const amount = normalizeDigits(text).replace(/\s/g, '').replace(CURRENCY_PATTERN, ' ').trim();
   if (!WHOLE_AMOUNT_PATTERN.test(amount)) return null;
   return validateFare(Number(amount.replaceAll(',', '')));
 }

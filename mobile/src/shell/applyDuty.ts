@@ -1,11 +1,11 @@
-import { countOpenBids } from '@/features/bidding/domain/biddingState';
+import { canBidWin } from '@/features/bidding/domain/biddingState';
 import type { TrackingMode } from '@/features/tracking/domain/pingSchedule';
 import { getItinerary } from '@/features/trip/application/getItinerary';
 
 import type { Services } from './services';
 
-function isAwaitingServer({ realtime, bidding }: Services): boolean {
-  const hasOpenBid = countOpenBids(bidding.store.getState()) > 0;
+function isAwaitingServer({ realtime, clock, bidding }: Services): boolean {
+  const hasOpenBid = canBidWin(bidding.store.getState(), clock.now());
   return hasOpenBid || realtime.store.getState().status === 'reconnecting';
 }
 
@@ -13,7 +13,9 @@ function getTrackingMode(services: Services): TrackingMode {
   const { account, availability, trip } = services;
   const activeTrip = trip.getActiveTrip();
   if (activeTrip) return { kind: 'trip', tripId: activeTrip.id };
-  if (availability.store.getState().status === 'online') {
+  const { status: availabilityStatus, phase } = availability.store.getState();
+  // The response to POST /online may find the app in the background, where no service can start.
+  if (availabilityStatus !== 'offline' && phase !== 'locating') {
     return { kind: 'idle', isAwaitingServer: isAwaitingServer(services) };
   }
   const status = account.store.getState().driver?.status;

@@ -1,7 +1,5 @@
-import { createStore, type StoreApi } from 'zustand';
-
 import { createServiceHook } from '@/core/services/servicesContext';
-import { countOpenBids } from '@/features/bidding/domain/biddingState';
+import { canBidWin } from '@/features/bidding/domain/biddingState';
 
 import { createSnapshotFetcher } from './fetchSnapshot';
 import type { ConnectedServices } from './services';
@@ -16,7 +14,6 @@ const MAX_NATIVE_RETRY_COUNT = 24;
 
 /** Keeps the other services consistent with the server. */
 export interface ConnectionService {
-  store: StoreApi<{ hasResyncFailed: boolean }>;
   /** Fetches and applies the server's snapshot, and reports whether that succeeded. */
   resync: () => Promise<boolean>;
   /** Runs `retryPendingWork` with a resync. */
@@ -29,11 +26,13 @@ export interface ConnectionService {
 export const useConnection = createServiceHook('connection');
 
 export function createConnectionService(services: ConnectedServices): ConnectionService {
-  const { device, realtime, diagnostics, auth, syncQueue, bidding, availability } = services;
-  const store = createStore(() => ({ hasResyncFailed: false }));
+  const { device, realtime, clock, diagnostics, auth, syncQueue, bidding, availability } = services;
+  const { store } = services.resyncTrigger;
   const fetchSnapshot = createSnapshotFetcher(services);
   let isResyncRequested = false;
   let resyncStartedAt = -Infinity;
+  /** The failure of a resync that started before this time no longer matters. */
+  let successStartedAt = -Infinity;
   let failureCount = 0;
 
   function isSignedIn(): boolean {
@@ -47,11 +46,14 @@ export function createConnectionService(services: ConnectedServices): Connection
   async function resync(): Promise<boolean> {
     if (!isSignedIn()) return false;
     isResyncRequested = false;
-    resyncStartedAt = device.monotonicClock.now();
+    const startedAt = device.monotonicClock.now();
+    resyncStartedAt = startedAt;
     const session = auth.store.getState();
     const [result] = await Promise.allSettled([fetchSnapshot()]);
     if (auth.store.getState() !== session) return false;
+    if (startedAt < successStartedAt) return true;
     const hasResyncFailed = result.status === 'rejected';
+    if (!hasResyncFailed) successStartedAt = startedAt;
     failureCount = hasResyncFailed ? failureCount + 1 : 0;
     store.setState({ hasResyncFailed });
     if (hasResyncFailed) scheduleBackgroundRetry();
@@ -66,7 +68,8 @@ export function createConnectionService(services: ConnectedServices): Connection
 
   /** An open bid is polled even on a connected socket, whose silent loss takes 22 s to show. */
   function getResyncIntervalMs(): number {
-    if (failureCount > 0 || countOpenBids(bidding.store.getState()) > 0) return RETRY_INTERVAL_MS;
+    if (failureCount > 0 || canBidWin(bidding.store.getState(), clock.now()))
+      return RETRY_INTERVAL_MS;
     return isConnected() ? Infinity : DISCONNECTED_RESYNC_INTERVAL_MS;
   }
 
@@ -78,7 +81,7 @@ export function createConnectionService(services: ConnectedServices): Connection
   async function retryPendingWork(): Promise<void> {
     bidding.expireAlert();
     if (!isSignedIn()) return;
-    services.clock.recordClockChange();
+    clock.recordClockChange();
     realtime.checkLiveness();
     await Promise.all([syncQueue.flush(), availability.syncStatus(), isResyncDue() && resync()]);
     if (isConnected()) await diagnostics.uploadReports();
@@ -94,5 +97,7 @@ export function createConnectionService(services: ConnectedServices): Connection
     store.setState({ hasResyncFailed: false });
   }
 
-  return { store, resync, requestResync, retryPendingWork, reset };
+  realtime.events.on('invalidEvent', requestResync);
+
+  return { resync, requestResync, retryPendingWork, reset };
 }

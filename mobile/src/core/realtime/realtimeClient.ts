@@ -13,6 +13,7 @@ import type {
 } from '@/core/http/generated/types.gen';
 import { zAcknowledgement } from '@/core/http/generated/zod.gen';
 import { parseErrorResponse } from '@/core/http/parseErrorResponse';
+import { useResyncTrigger } from '@/core/resync/resyncTrigger';
 import { createServiceHook } from '@/core/services/servicesContext';
 
 import { parseServerEvent, type ServerEvent } from './serverEvents';
@@ -48,14 +49,18 @@ export interface RealtimeClient {
     /** Anything that the server sent, heartbeats included. */
     packet: () => void;
     serverEvent: (event: ServerEvent) => void;
+    invalidEvent: () => void;
     unauthorized: () => void;
   }>;
 }
 
 export const useRealtime = createServiceHook('realtime');
 
+/** Reports whether the screen may be behind the server. */
 export function useIsReconnecting(): boolean {
-  return useStore(useRealtime().store, (state) => state.status === 'reconnecting');
+  const hasResyncFailed = useStore(useResyncTrigger().store, (state) => state.hasResyncFailed);
+  const isSocketLost = useStore(useRealtime().store, (state) => state.status === 'reconnecting');
+  return isSocketLost || hasResyncFailed;
 }
 
 interface Dependencies {
@@ -90,6 +95,7 @@ export function createRealtimeClient({ device, diagnostics }: Dependencies): Rea
       if (event) events.emit('serverEvent', event);
     } catch (error) {
       diagnostics.reportError(error);
+      events.emit('invalidEvent');
     }
   }
 

@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
+import { useResyncTrigger } from '@/core/resync/resyncTrigger';
 import { useAccount, type AccountState } from '@/features/account/application/accountService';
 import { useAuth } from '@/features/auth/application/authService';
 import { useTrip, type TripsState } from '@/features/trip/application/tripService';
-
-import { useConnection } from '../connectionService';
 
 type AccountStage = 'loading' | 'registration' | 'review' | 'home';
 type TripStage = 'trip' | 'trip_summary';
@@ -27,7 +26,7 @@ function selectTripStage({ currentTrip }: TripsState): TripStage | null {
 
 export function useAppStage(): AppStage {
   const sessionStatus = useStore(useAuth().store, (session) => session.status);
-  const hasResyncFailed = useStore(useConnection().store, (state) => state.hasResyncFailed);
+  const hasResyncFailed = useStore(useResyncTrigger().store, (state) => state.hasResyncFailed);
   const accountStage = useStore(useAccount().store, selectAccountStage);
   const tripStage = useStore(useTrip().store, selectTripStage);
 

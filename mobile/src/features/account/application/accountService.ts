@@ -29,6 +29,8 @@ export interface AccountService extends SnapshotConsumer {
   saveDraft: (draft: RegistrationDraft) => void;
   refreshDriver: () => Promise<void>;
   applyDriver: (driver: Driver) => void;
+  /** Applies the driver that a call returns, by the same rule as a snapshot's. */
+  applyDriverResponse: (call: Promise<{ data: Driver }>) => Promise<void>;
   applySettings: (settings: Settings) => void;
   applyRoadClosures: (roadClosures: RoadClosure[]) => void;
   acknowledgeApproval: () => void;
@@ -69,6 +71,16 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
       replaceDriver(driver);
   }
 
+  function applyFetchedDriver(driver: Driver, driverBeforeFetch: Driver | null): void {
+    if (store.getState().driver === driverBeforeFetch) replaceDriver(driver);
+    else applyDriver(driver);
+  }
+
+  async function applyDriverResponse(call: Promise<{ data: Driver }>): Promise<void> {
+    const driverBeforeCall = store.getState().driver;
+    applyFetchedDriver((await call).data, driverBeforeCall);
+  }
+
   function prepareForSnapshot(): ApplySnapshot {
     const stateBeforeFetch = store.getState();
 
@@ -77,8 +89,7 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     }
 
     return function applySnapshot({ driver, settings, roadClosures }) {
-      if (driver && isUnchanged('driver')) replaceDriver(driver);
-      else if (driver) applyDriver(driver);
+      if (driver) applyFetchedDriver(driver, stateBeforeFetch.driver);
       if (isUnchanged('settings')) updateState({ settings });
       if (isUnchanged('roadClosures')) updateState({ roadClosures });
     };
@@ -100,6 +111,7 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
     saveDraft,
     refreshDriver,
     applyDriver,
+    applyDriverResponse,
     applySettings: (settings) => store.setState({ settings }),
     applyRoadClosures: (roadClosures) => store.setState({ roadClosures }),
     prepareForSnapshot,

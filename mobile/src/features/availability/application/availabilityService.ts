@@ -116,7 +116,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   async function postOnline({ lat, lng }: Location): Promise<void> {
     const body = { location: { lat, lng }, integrity: await device.checkIntegrity() };
-    account.applyDriver((await api.goOnline({ body })).data);
+    await account.applyDriverResponse(api.goOnline({ body }));
   }
 
   async function attemptOnline(attempt: OnlineAttempt): Promise<OfflineCause | null> {
@@ -154,7 +154,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   async function postOffline(): Promise<void> {
     if (trip.getActiveTrip() || trip.store.getState().unsyncedTripIds.length > 0) return;
     // After a failure the phase stays, so the next `syncStatus` repeats the call.
-    await Promise.allSettled([api.goOffline().then(({ data }) => account.applyDriver(data))]);
+    await Promise.allSettled([account.applyDriverResponse(api.goOffline())]);
   }
 
   async function resumeOnline(): Promise<void> {
@@ -245,6 +245,8 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   outages.store.subscribe(deriveState);
   account.store.subscribe(({ driver }, previousState) => {
     if (driver?.online && previousState.driver?.online === false) handleGoneOnline();
+    // A block, or its end, outdates the reason for which the last call failed.
+    if (driver?.status !== previousState.driver?.status) store.setState({ offlineCause: null });
     deriveState();
   });
   tracking.store.subscribe(enforceRequirements);

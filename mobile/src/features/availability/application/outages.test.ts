@@ -87,6 +87,16 @@ test('a POST /online that arrives after the driver went offline is undone', asyn
   expect(server.driver.online).toBe(false);
 });
 
+test('the location service starts before the response to POST /online', async () => {
+  const app = await launchApp({ serverState: { driver: buildDriver({ online: false }) } });
+  app.server.holdReply(/online$/);
+
+  void app.services.availability.goOnline();
+  await flushPromises();
+
+  expect(app.device.location.startBackgroundUpdates).toHaveBeenCalled();
+});
+
 test('a POST /online that never arrived is reported once the signal is back', async () => {
   const app = await launchApp({ serverState: { driver: buildDriver({ online: false }) } });
   app.server.setReachable(false);

@@ -1,6 +1,6 @@
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
-import { ApiError, hasErrorCode } from '@/core/http/apiError';
+import { hasErrorCode, isRejection } from '@/core/http/apiError';
 import type { Bid, CreateBidBody, RideRequest } from '@/core/http/generated/types.gen';
 import { i18n } from '@/core/i18n/i18n';
 import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
@@ -29,11 +29,6 @@ interface Dependencies {
   updateState: (reduce: (state: BiddingState) => BiddingState) => void;
 }
 
-/** Reports whether the server refused a call. After any other failure, it may have taken effect. */
-export function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
-}
-
 export function createBidCommands(dependencies: Dependencies): BidCommands {
   const { device, api, resyncTrigger, announcer, getState, updateState } = dependencies;
 
@@ -55,7 +50,7 @@ export function createBidCommands(dependencies: Dependencies): BidCommands {
       updateState((state) => {
         // An event, a snapshot or the end of the session may have settled the write already.
         if (findActiveBid(state, request.id)?.write !== write) return state;
-        if (isRefusal(error)) return updateActiveBid(state, request, { write: earlierWrite });
+        if (isRejection(error)) return updateActiveBid(state, request, { write: earlierWrite });
         return {
           ...updateActiveBid(state, request, { write: { body, isSending: false } }),
           lateWriteDeadline: Math.max(state.lateWriteDeadline, Date.parse(request.expiresAt)),

@@ -1,15 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { isRejection } from '@/core/http/apiError';
 import type { Bid } from '@/core/http/generated/types.gen';
 import { describeError } from '@/core/i18n/describeError';
 import { showToast } from '@/core/toast/toastStore';
 
-import { isRefusal } from './bidCommands';
 import { useBidding } from './biddingService';
 
 /** After any other failure, the bid itself shows that its result is being checked. */
 function reportRefusal(error: Error): void {
-  if (isRefusal(error)) showToast(describeError(error), 'error');
+  if (isRejection(error)) showToast(describeError(error), 'error');
 }
 
 /** Takes the fare of a new bid, or the new price of the open one. */

@@ -56,6 +56,10 @@ export function HomePanel(): ReactNode {
 function AvailabilitySummary({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
   const openBidCount = useStore(useBidding().store, countOpenBids);
+  const isGoingOffline = useStore(
+    useAvailability().store,
+    ({ phase }) => phase === 'going_offline',
+  );
   const isPhoneReady = useIsPhoneReady();
 
   return (
@@ -67,7 +71,7 @@ function AvailabilitySummary({ driver }: { driver: Driver }): ReactNode {
           color="primary"
           icon="pricetags"
           title={t('home.openBids.title', { count: openBidCount })}
-          message={t('home.openBids.message')}
+          message={t(isGoingOffline ? 'home.openBids.canStillWin' : 'home.openBids.message')}
           onPress={() => router.navigate('/bids')}
         />
       )}

@@ -125,6 +125,10 @@ func (f *fixtures) expirePresence(ctx context.Context, driverID uuid.UUID) error
 	return f.publishDriver(ctx, driverID)
 }
 
+func (f *fixtures) restoreDriverBackup(ctx context.Context, driverID uuid.UUID) error {
+	return f.updateRow(ctx, `UPDATE drivers SET is_online = false, offline_reason = NULL, version = 1 WHERE id = $1`, driverID)
+}
+
 func (f *fixtures) publishDriver(ctx context.Context, driverID uuid.UUID) error {
 	driver, err := record.LoadDriver(ctx, db.New(f.Pool), driverID)
 	if err != nil {

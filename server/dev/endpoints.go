@@ -88,6 +88,14 @@ func (s *server) ExpirePresence(ctx context.Context, request devapi.ExpirePresen
 	return devapi.ExpirePresence204Response{}, s.fixtures.expirePresence(ctx, request.ID)
 }
 
+func (s *server) RestoreDriverBackup(ctx context.Context, request devapi.RestoreDriverBackupRequestObject) (devapi.RestoreDriverBackupResponseObject, error) {
+	return devapi.RestoreDriverBackup204Response{}, s.fixtures.restoreDriverBackup(ctx, request.ID)
+}
+
+func (s *server) AdvanceClock(ctx context.Context, request devapi.AdvanceClockRequestObject) (devapi.AdvanceClockResponseObject, error) {
+	return devapi.AdvanceClock204Response{}, s.advanceClock(ctx, *request.Body)
+}
+
 func (s *server) BackdateTrip(ctx context.Context, request devapi.BackdateTripRequestObject) (devapi.BackdateTripResponseObject, error) {
 	return devapi.BackdateTrip204Response{}, s.fixtures.backdateTrip(ctx, request.ID, *request.Body)
 }

@@ -27,18 +27,19 @@ const (
 // server is the production application with the development tools around it.
 type server struct {
 	app       *app.App
+	clock     *offsetClock
 	fixtures  *fixtures
 	sender    *FakeSender
 	simulator *passengerSimulator
 }
 
 // newServer takes the address at which the passenger simulator will reach the server.
-func newServer(ctx context.Context, config config, pool *pgxpool.Pool, clock clock.Clock, address net.Addr) (*server, error) {
+func newServer(ctx context.Context, config config, pool *pgxpool.Pool, baseClock clock.Clock, address net.Addr) (*server, error) {
 	landmarks, err := loadLandmarks()
 	if err != nil {
 		return nil, err
 	}
-	sender := &FakeSender{}
+	clock, sender := &offsetClock{base: baseClock}, &FakeSender{}
 	application, err := newApplication(ctx, config, pool, clock, sender)
 	if err != nil {
 		return nil, err
@@ -46,7 +47,7 @@ func newServer(ctx context.Context, config config, pool *pgxpool.Pool, clock clo
 	fixtures := &fixtures{App: application, clock: clock, landmarks: landmarks}
 	simulator := newPassengerSimulator(fixtures, "http://"+address.String())
 	simulator.isEnabled.Store(config.IsSimulatorEnabled)
-	return &server{app: application, fixtures: fixtures, sender: sender, simulator: simulator}, nil
+	return &server{app: application, clock: clock, fixtures: fixtures, sender: sender, simulator: simulator}, nil
 }
 
 // onCallPhone gets the SOS texts, which FakeSender prints.

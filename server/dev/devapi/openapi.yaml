@@ -108,6 +108,25 @@ paths:
         - $ref: '#/components/parameters/Id'
       responses:
         '204': { description: No content }
+  /dev/drivers/{id}/backup-restoration:
+    post:
+      operationId: restoreDriverBackup
+      summary: Has the effect of restoring a backup with the driver offline, at version 1.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: No content }
+  /dev/clock:
+    post:
+      operationId: advanceClock
+      summary: Moves the server's clock `seconds` forward, and expires what is then overdue.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DurationOptions' }
+      responses:
+        '204': { description: No content }
   /dev/trips/{id}/backdate:
     post:
       operationId: backdateTrip

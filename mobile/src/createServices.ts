@@ -13,6 +13,7 @@ import { createAvailabilityService } from '@/features/availability/application/a
 import { createBiddingService } from '@/features/bidding/application/biddingService';
 import { createEarningsService } from '@/features/earnings/application/earningsService';
 import { createNavigationService } from '@/features/navigation/application/navigationService';
+import { createSosService } from '@/features/safety/application/sosService';
 import { createPreferencesService } from '@/features/settings/application/preferencesService';
 import { createSyncQueue } from '@/features/sync/application/syncQueue';
 import { createQueueTransport } from '@/features/sync/data/queueTransport';
@@ -39,7 +40,12 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   const preferences = createPreferencesService(core);
   const auth = createAuthService(core);
   const account = createAccountService({ ...core, auth });
-  const syncQueue = createSyncQueue({ ...core, sendItem: createQueueTransport(core) });
+  const sos = createSosService(core);
+  const sendItem = createQueueTransport(core);
+  const syncQueue = createSyncQueue({
+    ...core,
+    sendItem: (item) => sos.sendPendingAlert().then(() => sendItem(item)),
+  });
   const tracking = createTrackingService({ ...core, syncQueue });
   const navigation = createNavigationService({ ...core, preferences, account, tracking });
   const trip = createTripService({ ...core, syncQueue, tracking });
@@ -52,6 +58,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
     preferences,
     auth,
     account,
+    sos,
     syncQueue,
     tracking,
     navigation,

@@ -1,7 +1,14 @@
 import { createNanoEvents } from 'nanoevents';
 
 import type { Network } from '@/core/device/adapters';
-import type { Bid, Driver, ErrorCode, RideRequest, Trip } from '@/core/http/generated/types.gen';
+import type {
+  Bid,
+  Driver,
+  ErrorCode,
+  RideRequest,
+  SosAlert,
+  Trip,
+} from '@/core/http/generated/types.gen';
 import { isTripActive } from '@/features/trip/domain/tripRules';
 
 import { FakeSocket } from './FakeSocket';
@@ -41,6 +48,8 @@ export function rejectWith(status: number, code: ErrorCode, details = {}): Reply
 export class FakeServer {
   driver: Driver | undefined = buildDriver();
   trip: Trip | undefined;
+  sosAlert: SosAlert | undefined;
+  balanceVersion: number | undefined;
   openBids: Bid[] = [];
   bidRequests: RideRequest[] = [];
   openRequests: RideRequest[] = [];
@@ -61,6 +70,7 @@ export class FakeServer {
     [/^POST \/offline$/, () => replyWith(this.updateDriver({ online: false }))],
     [/^POST \/bids$/, ({ body }) => replyWith(this.createBid(body))],
     [/^DELETE \/bids\//, ({ route }) => replyWith(this.withdrawBid(route.split('/').at(-1)))],
+    [/^POST \/sos-alerts$/, (call) => replyWith(this.createSosAlert(call))],
     [/^GET \/trips\//, () => replyWith(this.trip)],
     [/^POST \/trips\//, (call) => replyWith(this.applyCommand(call))],
     [/^POST \/(pings|diagnostics|auth\/sign-out)$|^DELETE \/me$/, () => replyWith()],
@@ -140,6 +150,11 @@ export class FakeServer {
     return bid;
   }
 
+  acknowledgeSosAlert() {
+    this.sosAlert = { ...this.sosAlert!, acknowledgedAt: getTimeAfter(0) };
+    return this.sosAlert;
+  }
+
   buildSnapshot() {
     return {
       driver: this.driver,
@@ -149,6 +164,8 @@ export class FakeServer {
       recentBids: this.recentBids,
       activeTrip: this.trip && isTripActive(this.trip) ? this.trip : undefined,
       settings: SETTINGS,
+      sosAlert: this.sosAlert,
+      balanceVersion: this.balanceVersion,
       roadClosures: [],
       serverTime: getTimeAfter(this.clockOffsetMs),
     };
@@ -167,6 +184,12 @@ export class FakeServer {
     const bid = this.setBidResult(bidId, { status: 'withdrawn' });
     if (!this.isLosingReplies) this.sendEvent('bid:update', bid);
     return bid;
+  }
+
+  private createSosAlert({ body: { id, at, location } }: Call) {
+    const driverId = this.driver!.id;
+    this.sosAlert = { id, driverId, at, receivedAt: at, location: location && { ...location, at } };
+    return this.sosAlert;
   }
 
   private applyCommand({ route }: Call) {

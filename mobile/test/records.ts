@@ -23,6 +23,7 @@ export const SETTINGS: Settings = {
   bikeRatePerKmLkr: 50,
   durationFactor: 1.7,
   officePhone: '+94812300000',
+  onCallPhone: '+94700000119',
 };
 
 export function getTimeAfter(offsetMs: number) {

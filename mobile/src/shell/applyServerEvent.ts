@@ -18,6 +18,10 @@ export function applyServerEvent(services: ConnectedServices, event: ServerEvent
       return trip.applyTrip(event.payload);
     case 'driver:update':
       return account.applyDriver(event.payload);
+    case 'payment:update':
+      return services.earnings.applyPayment(event.payload);
+    case 'sos:update':
+      return services.sos.applyAlert(event.payload);
     case 'settings:update':
       return account.applySettings(event.payload);
     case 'road-closures:update':

@@ -7,7 +7,14 @@ import { openDriverStorage } from './session';
  */
 export function createSnapshotFetcher(services: ConnectedServices): () => Promise<void> {
   const { device, api, auth, clock, resyncTrigger, syncQueue } = services;
-  const consumers = [services.account, services.bidding, services.trip, services.availability];
+  const consumers = [
+    services.account,
+    services.bidding,
+    services.trip,
+    services.availability,
+    services.earnings,
+    services.sos,
+  ];
   let startedSequence = 0;
   let appliedSequence = 0;
 

@@ -13,6 +13,7 @@ import type { AvailabilityService } from '@/features/availability/application/av
 import type { BiddingService } from '@/features/bidding/application/biddingService';
 import type { EarningsService } from '@/features/earnings/application/earningsService';
 import type { NavigationService } from '@/features/navigation/application/navigationService';
+import type { SosService } from '@/features/safety/application/sosService';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
@@ -33,6 +34,7 @@ export interface Services {
   preferences: PreferencesService;
   auth: AuthService;
   account: AccountService;
+  sos: SosService;
   syncQueue: SyncQueue;
   tracking: TrackingService;
   navigation: NavigationService;

@@ -60,7 +60,7 @@ describe('without signal, a phone upgraded from 1.0.0', () => {
   it.each([/start$/, /pings$/, /complete$/, /offline$/, /diagnostics$/])(
     'makes its pending call %s once signal returns',
     async (routePattern) => {
-      [app.server.trip] = tripCompleted.trips.state.confirmedTrips;
+      app.server.trip = { ...tripCompleted.trips.state.confirmedTrips[0], tripNumber: 1042 };
 
       app.server.setReachable(true);
       await jest.advanceTimersByTimeAsync(5_000);

@@ -20,7 +20,7 @@ func TestAcceptBidCreatesTheTripFromTheRequestAndBid(t *testing.T) {
 	actual := f.acceptBid(f.createBid(driverID, request.ID))
 
 	expected := api.Trip{
-		ID: actual.ID, RequestID: request.ID, DriverID: driverID, State: api.TripStateToPickup, Version: 1,
+		ID: actual.ID, TripNumber: 1001, RequestID: request.ID, DriverID: driverID, State: api.TripStateToPickup, Version: 1,
 		PassengerFirstName: "Fathima", PassengerVerified: true, ContactPhone: new(passengerPhone),
 		Pickup: request.Pickup, Dropoff: request.Dropoff,
 		FareLkr: 500, CommissionRate: 0.1, CommissionLkr: 50, NetLkr: 450,

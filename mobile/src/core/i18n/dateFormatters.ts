@@ -10,6 +10,8 @@ export interface DateFormatters {
   formatWeekday: (time: Instant) => string;
   /** "F", for a chart's axis. */
   formatWeekdayInitial: (time: Instant) => string;
+  /** "Jan" */
+  formatMonth: (time: Instant) => string;
   /** "8 Jan" */
   formatDate: (time: Instant) => string;
   /** "Today", "Yesterday" or "Fri 8 Jan". */
@@ -42,10 +44,12 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     return getName('weekdayInitials', toColomboTime(time).day());
   }
 
+  function formatMonth(time: Instant): string {
+    return getName('months', toColomboTime(time).month());
+  }
+
   function formatDate(time: Instant): string {
-    const colomboTime = toColomboTime(time);
-    const month = getName('months', colomboTime.month());
-    return t('format.date', { day: colomboTime.date(), month });
+    return t('format.date', { day: toColomboTime(time).date(), month: formatMonth(time) });
   }
 
   function formatWeekdayDate(time: Instant): string {
@@ -76,7 +80,7 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     const last = toColomboTime(lastTime);
     if (first.isSame(last, 'day')) return formatDate(firstTime);
     if (first.isSame(last, 'month')) {
-      const month = getName('months', first.month());
+      const month = formatMonth(firstTime);
       return t('format.dayRange', { firstDay: first.date(), lastDay: last.date(), month });
     }
     return t('format.range', { first: formatDate(firstTime), last: formatDate(lastTime) });
@@ -86,6 +90,7 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     formatTime,
     formatWeekday,
     formatWeekdayInitial,
+    formatMonth,
     formatDate,
     formatDayHeading,
     formatDateTime,

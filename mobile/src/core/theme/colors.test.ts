@@ -31,6 +31,7 @@ const TEXT_PAIRS = [
   ['onPrimary', 'primary'],
   ['onSuccess', 'success'],
   ['onDanger', 'danger'],
+  ['onEmergency', 'emergency'],
   ['onThumb', 'thumb'],
 ] as const;
 

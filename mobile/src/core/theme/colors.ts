@@ -13,6 +13,9 @@ const constantColors = {
   pickup: '#12784A',
   dropoff: '#C62F25',
   onStop: '#FFFFFF',
+  /** SOS controls, which stay red in the dark theme. */
+  emergency: '#C62F25',
+  onEmergency: '#FFFFFF',
   /** The handle of a slide control or switch. */
   thumb: '#FFFFFF',
   onThumb: '#0E1747',

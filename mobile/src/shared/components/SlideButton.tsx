@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
+import { Pressable, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 
+import { getAssistiveProps } from '../getAssistiveProps';
 import { playHaptic } from '../haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -45,11 +46,6 @@ export function SlideButton({
     onConfirm();
   }
 
-  function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    // Only a press from a keyboard or a switch has no coordinates.
-    if (!nativeEvent.pageX) handleConfirm();
-  }
-
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     maxOffset.set(nativeEvent.layout.width - THUMB_OUTER_SIZE);
   }
@@ -68,12 +64,8 @@ export function SlideButton({
   return (
     <GestureDetector gesture={panGesture}>
       <Pressable
-        role="button"
         aria-label={ariaLabel}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={handleConfirm}
-        onAccessibilityTap={handleConfirm}
-        onPress={handlePress}
+        {...getAssistiveProps(handleConfirm)}
         onLayout={handleLayout}
         style={styles.track}
       >

@@ -8,6 +8,7 @@ import { useDiagnostics } from '@/core/diagnostics/diagnostics';
 import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import { useAppFonts } from '@/core/theme/useAppFonts';
 import { RequestAlertHost } from '@/features/bidding/presentation/RequestAlertHost';
+import { SosSheet } from '@/features/safety/presentation/SosSheet';
 import { usePreference } from '@/features/settings/application/preferencesService';
 import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { ModalUnderlay } from '@/shared/components/ModalUnderlay';
@@ -37,7 +38,7 @@ export function RootLayout(): ReactElement {
   );
 }
 
-/** From back to front: the screen, its sheets, the request alert and the toast. */
+/** From back to front: the screen, its sheets, the request alert, the SOS sheet and the toast. */
 function ScreenLayers(): ReactElement {
   const areFontsLoaded = useAppFonts();
   if (!areFontsLoaded) return <SplashScreen />;
@@ -50,6 +51,7 @@ function ScreenLayers(): ReactElement {
         </ModalUnderlay>
       </PortalProvider>
       <RequestAlertHost />
+      <SosSheet />
       <Toaster />
     </>
   );

@@ -8,6 +8,7 @@ import { InfoRow } from '@/shared/components/InfoRow';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
 import { useAccount } from '../application/accountService';
+import { DeletionBalanceBanner } from './DeletionBalanceBanner';
 
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
       onConfirm={deletion.mutate}
       onClose={onClose}
     >
+      <DeletionBalanceBanner />
       <InfoRow
         icon="trash"
         iconColor="danger"

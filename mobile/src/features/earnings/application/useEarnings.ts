@@ -8,7 +8,7 @@ import { useTrip } from '@/features/trip/application/tripService';
 
 import { useEarningsQuery, type EarningsPages } from '../data/earningsQueries';
 import { buildEarningsReport, type EarningsReport } from '../domain/earningsReport';
-import { getPeriod } from '../domain/period';
+import { formatApiDate, isInPeriod, selectPeriod } from '../domain/period';
 import { useEarningsService } from './earningsService';
 import { useDayStart } from './useDayStart';
 
@@ -16,11 +16,17 @@ export interface EarningsResult {
   /** While `query` has no data, it holds only the trips that are stored on the phone. */
   report: EarningsReport;
   query: UseInfiniteQueryResult<EarningsPages>;
+  /** The period contains today. */
+  isCurrent: boolean;
 }
 
-export function useEarnings(range: EarningsRange): EarningsResult {
-  const query = useEarningsQuery(range, useEarningsService().todayStore);
+/** `date` selects an earlier period. */
+export function useEarnings(range: EarningsRange, date?: string): EarningsResult {
   const dayStart = useDayStart();
+  const period = useMemo(() => selectPeriod(range, date, dayStart), [range, date, dayStart]);
+  const isCurrent = isInPeriod(dayStart, period);
+  const firstDate = isCurrent ? undefined : formatApiDate(period.startTime);
+  const query = useEarningsQuery(range, firstDate, useEarningsService().todayStore);
   const { store } = useTrip();
   // Each queued ping rebuilds these arrays with the same elements.
   const trips = useStore(
@@ -34,8 +40,8 @@ export function useEarnings(range: EarningsRange): EarningsResult {
   const pages = query.data?.pages;
 
   const report = useMemo(
-    () => buildEarningsReport(getPeriod(range, dayStart), pages ?? [], { trips, unsyncedTripIds }),
-    [range, dayStart, pages, trips, unsyncedTripIds],
+    () => buildEarningsReport(period, pages ?? [], { trips, unsyncedTripIds }),
+    [period, pages, trips, unsyncedTripIds],
   );
-  return { report, query };
+  return { report, query, isCurrent };
 }

@@ -9,56 +9,43 @@ import {
 import type { StoreApi } from 'zustand';
 
 import { useApi } from '@/core/http/apiClient';
-import type {
-  CommissionBalance,
-  Earnings,
-  EarningsRange,
-  Trip,
-} from '@/core/http/generated/types.gen';
+import type { Earnings, EarningsRange, Trip } from '@/core/http/generated/types.gen';
+import { EARNINGS_KEY } from '@/core/money/commissionBalanceQuery';
 
 import type { TodayEarnings } from './todayEarningsRecord';
 
 export type EarningsPages = InfiniteData<Earnings>;
 
-/** The prefix of every query of this feature. */
-export const EARNINGS_KEY = ['earnings'];
 const PAGES_KEY = [...EARNINGS_KEY, 'pages'];
 
 /** Long, because earnings change only when a trip ends, which invalidates them. */
 const PAGES_STALE_TIME_MS = 10 * 60_000;
 
+/** `date` is a day of the period, or undefined for the current period. */
 export function useEarningsQuery(
   range: EarningsRange,
+  date: string | undefined,
   todayStore: StoreApi<TodayEarnings>,
 ): UseInfiniteQueryResult<EarningsPages> {
   const api = useApi();
+  const isToday = range === 'today' && date === undefined;
   return useInfiniteQuery({
-    queryKey: [...PAGES_KEY, range],
+    queryKey: [...PAGES_KEY, range, date],
     queryFn: async ({ pageParam: cursor }) => {
-      const { data: page } = await api.getEarnings({ query: { range, cursor } });
-      if (range === 'today' && cursor === '') todayStore.setState({ page });
+      const { data: page } = await api.getEarnings({ query: { range, date, cursor } });
+      if (isToday && cursor === '') todayStore.setState({ page });
       return page;
     },
     initialData: (): InfiniteData<Earnings, string> | undefined => {
       const { page } = todayStore.getState();
-      return range === 'today' && page ? { pages: [page], pageParams: [''] } : undefined;
+      return isToday && page ? { pages: [page], pageParams: [''] } : undefined;
     },
     initialDataUpdatedAt: 0,
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     staleTime: PAGES_STALE_TIME_MS,
     // No screen observes the query during a trip, and the trip may end without signal.
-    gcTime: Infinity,
-  });
-}
-
-export function useCommissionBalanceQuery(): UseQueryResult<CommissionBalance> {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...EARNINGS_KEY, 'commission-balance'],
-    queryFn: async () => (await api.getCommissionBalance()).data,
-    // No event announces a payment, and a driver opens the balance to see that it was recorded.
-    refetchOnMount: 'always',
+    gcTime: date === undefined ? Infinity : PAGES_STALE_TIME_MS,
   });
 }
 

@@ -1,11 +1,14 @@
-import type { Earnings, EarningsBucket, EarningsTrip, Trip } from '@/core/http/generated/types.gen';
+import type {
+  DailyDistance,
+  Earnings,
+  EarningsBucket,
+  EarningsTrip,
+  Trip,
+} from '@/core/http/generated/types.gen';
 
 import { isInPeriod, type Period } from './period';
 
-export type EarningsTotals = Pick<
-  Earnings,
-  'grossLkr' | 'commissionLkr' | 'netLkr' | 'tripCount' | 'drivenKm'
->;
+export type EarningsTotals = Pick<Earnings, 'grossLkr' | 'commissionLkr' | 'netLkr' | 'tripCount'>;
 
 export interface EarningsRow extends EarningsTrip {
   isUnsynced: boolean;
@@ -17,6 +20,8 @@ export interface EarningsReport {
   totals: EarningsTotals;
   /** Unordered. A trip that the server has not counted is a bucket of its own. */
   buckets: EarningsBucket[];
+  /** Like `buckets`, for the distances driven. */
+  distances: DailyDistance[];
   /** The loaded trips, newest first. */
   rows: EarningsRow[];
 }
@@ -31,15 +36,14 @@ const ZERO_TOTALS: EarningsTotals = {
   commissionLkr: 0,
   netLkr: 0,
   tripCount: 0,
-  drivenKm: 0,
 };
 
 export function getEndedAt({ timestamps }: Trip): string {
   return timestamps.completed ?? timestamps.cancelled ?? timestamps.accepted;
 }
 
-export function getDrivenKm(trip: Trip): number {
-  return trip.pickupDistanceKm + trip.distanceKm;
+export function getTripDistance(trip: Trip): DailyDistance {
+  return { startsAt: getEndedAt(trip), drivenKm: trip.pickupDistanceKm + trip.distanceKm };
 }
 
 function toEarningsTrip(trip: Trip): EarningsTrip {
@@ -62,7 +66,6 @@ function addToTotals(totals: EarningsTotals, trip: Trip): EarningsTotals {
     commissionLkr: totals.commissionLkr + trip.commissionLkr,
     netLkr: totals.netLkr + trip.netLkr,
     tripCount: totals.tripCount + 1,
-    drivenKm: totals.drivenKm + getDrivenKm(trip),
   };
 }
 
@@ -107,6 +110,7 @@ export function buildEarningsReport(
     period,
     totals: uncountedTrips.reduce(addToTotals, firstPage ?? ZERO_TOTALS),
     buckets: [...(firstPage?.buckets ?? []), ...uncountedTrips.map(toBucket)],
+    distances: [...(firstPage?.dailyDistances ?? []), ...uncountedTrips.map(getTripDistance)],
     rows: [...missingTrips.map(toEarningsTrip), ...serverRows]
       .sort((first, second) => Date.parse(second.endedAt) - Date.parse(first.endedAt))
       .map((row) => ({ ...row, isUnsynced: unsyncedTripIds.includes(row.id) })),

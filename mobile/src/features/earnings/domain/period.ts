@@ -35,3 +35,14 @@ export function getPeriod(range: EarningsRange, time: number): Period {
 export function isInPeriod(time: number, { startTime, endTime }: Period): boolean {
   return time >= startTime && time < endTime;
 }
+
+/** Returns the API's `date` for the Colombo day of `time`. */
+export function formatApiDate(time: number): string {
+  return toColomboTime(time).format('YYYY-MM-DD');
+}
+
+/** Returns the period that contains `date`, or the current one if `date` is absent or in the future. */
+export function selectPeriod(range: EarningsRange, date: string | undefined, now: number): Period {
+  // A date parses as midnight in UTC, which is on the same day in Colombo.
+  return getPeriod(range, date ? Math.min(Date.parse(date), now) : now);
+}

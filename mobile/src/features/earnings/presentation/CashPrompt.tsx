@@ -26,6 +26,9 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
   const fare = useFormatters().formatMoney(trip.fareLkr);
   const isUnsynced = useStore(useTrip().store, (state) => state.unsyncedTripIds.includes(trip.id));
   const syncColor = isUnsynced ? 'accent' : 'onBrandSecondary';
+  const syncedKey = trip.isCompletedByOperator
+    ? 'tripDetail.completedByOperator'
+    : 'tripSummary.synced';
   useAnnouncement(t('tripSummary.announcement', { fare }));
 
   return (
@@ -55,7 +58,7 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
           maxFontSizeMultiplier={1.15}
           style={styles.syncLabel}
         >
-          {t(isUnsynced ? 'tripSummary.unsynced' : 'tripSummary.synced')}
+          {t(isUnsynced ? 'tripSummary.unsynced' : syncedKey)}
         </Text>
       </View>
     </View>

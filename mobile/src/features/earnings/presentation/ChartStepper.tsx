@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
-import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
+
+import { StepButton } from './StepButton';
 
 interface ChartStepperProps {
   title: string;
@@ -23,7 +23,12 @@ export function ChartStepper({ title, value, onEarlier, onLater }: ChartStepperP
 
   return (
     <View style={styles.stepper}>
-      <StepButton icon="chevron-back" label={t('earnings.chart.earlier')} onPress={onEarlier} />
+      <StepButton
+        fill="brand"
+        icon="chevron-back"
+        label={t('earnings.chart.earlier')}
+        onPress={onEarlier}
+      />
       <View accessible role="status" aria-live="polite" style={styles.texts}>
         <Text variant="caption" color="onBrandSecondary" align="center" maxFontSizeMultiplier={1.5}>
           {title}
@@ -32,29 +37,13 @@ export function ChartStepper({ title, value, onEarlier, onLater }: ChartStepperP
           {value}
         </Text>
       </View>
-      <StepButton icon="chevron-forward" label={t('earnings.chart.later')} onPress={onLater} />
+      <StepButton
+        fill="brand"
+        icon="chevron-forward"
+        label={t('earnings.chart.later')}
+        onPress={onLater}
+      />
     </View>
-  );
-}
-
-interface StepButtonProps {
-  icon: IconName;
-  label: string;
-  onPress?: () => void;
-}
-
-function StepButton({ icon, label, onPress }: StepButtonProps): ReactNode {
-  const styles = useStyles();
-
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-      style={styles.button}
-    >
-      <Icon name={icon} size={20} color={onPress ? 'onBrand' : 'brandMuted'} />
-    </Touchable>
   );
 }
 
@@ -68,5 +57,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: spacing.xs,
     pointerEvents: 'none',
   },
-  button: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -13,8 +13,8 @@ import { Divider } from '@/shared/components/Divider';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 
+import { useCommissionBalance } from '../application/useCommissionBalance';
 import { usePullToRefresh } from '../application/usePullToRefresh';
-import { useCommissionBalanceQuery } from '../data/earningsQueries';
 import { BrandFigures } from './BrandFigures';
 import { LoadError } from './LoadError';
 import { PaymentList } from './PaymentList';
@@ -25,7 +25,8 @@ import { TotalsSkeleton } from './TotalsSkeleton';
 export function CommissionScreen(): ReactNode {
   const { t } = useTranslation();
   const callOffice = useCallOffice();
-  const query = useCommissionBalanceQuery();
+  const { formatMoney } = useFormatters();
+  const { balance, query } = useCommissionBalance();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const refetch = (): void => void query.refetch();
 
@@ -55,11 +56,18 @@ export function CommissionScreen(): ReactNode {
           onRetry={refetch}
         />
       )}
-      {query.data && (
+      {balance && (
         <>
-          <BalanceCard balance={query.data} />
+          <BalanceCard balance={balance} />
+          {balance.uncountedLkr > 0 && (
+            <Banner
+              tone="warning"
+              icon="cloud-offline"
+              message={t('commission.uncounted', { amount: formatMoney(balance.uncountedLkr) })}
+            />
+          )}
           <Banner tone="info" message={t('commission.explanation')} />
-          <PaymentList payments={query.data.payments} />
+          <PaymentList payments={balance.payments} />
         </>
       )}
     </Screen>

@@ -24,7 +24,12 @@ interface EarningsOverviewProps extends EarningsResult {
 }
 
 /** What precedes the trips: the totals, or the loading, error or empty state in their place. */
-export function EarningsOverview({ range, report, query }: EarningsOverviewProps): ReactNode {
+export function EarningsOverview({
+  range,
+  report,
+  query,
+  isCurrent,
+}: EarningsOverviewProps): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const minHeight = useWindowDimensions().height * STATUS_HEIGHT_FRACTION;
@@ -59,12 +64,20 @@ export function EarningsOverview({ range, report, query }: EarningsOverviewProps
         <TotalsCard range={range} report={report} isPartial={query.isLoadingError} />
       ) : (
         <View style={{ minHeight }}>
-          <StatusView
-            scene="noEarnings"
-            title={t(`earnings.empty.${range}`)}
-            message={t('earnings.empty.message')}
-            action={{ label: t('earnings.empty.action'), onPress: () => router.navigate('/') }}
-          />
+          {isCurrent ? (
+            <StatusView
+              scene="noEarnings"
+              title={t(`earnings.empty.${range}`)}
+              message={t('earnings.empty.message')}
+              action={{ label: t('earnings.empty.action'), onPress: () => router.navigate('/') }}
+            />
+          ) : (
+            <StatusView
+              scene="noEarnings"
+              title={t('earnings.empty.past')}
+              message={t('earnings.empty.pastMessage')}
+            />
+          )}
         </View>
       )}
       <EarningsTiles report={report} />

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
 import { zEarningsRange } from '@/core/http/generated/zod.gen';
 import { spacing } from '@/core/theme/theme';
@@ -9,18 +10,24 @@ import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 
 import { useEarnings } from '../application/useEarnings';
+import { formatApiDate } from '../domain/period';
 import { EarningsList } from './EarningsList';
 import { EarningsOverview } from './EarningsOverview';
+import { PeriodStepper } from './PeriodStepper';
 
-const rangeSchema = zEarningsRange.catch('today');
+const paramsSchema = z.object({
+  range: zEarningsRange.catch('today'),
+  date: z.iso.date().optional().catch(undefined),
+});
 
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation();
-  const range = rangeSchema.parse(useLocalSearchParams().range);
-  const earnings = useEarnings(range);
+  const { range, date } = paramsSchema.parse(useLocalSearchParams());
+  const earnings = useEarnings(range, date);
+  const isEarlierDay = range === 'today' && !earnings.isCurrent;
   const options = zEarningsRange.options.map((value) => ({
     value,
-    label: t(`earnings.range.${value}`),
+    label: t(`earnings.range.${value === 'today' && isEarlierDay ? 'day' : value}`),
   }));
 
   return (
@@ -30,7 +37,12 @@ export function EarningsScreen(): ReactNode {
           label={t('earnings.period')}
           options={options}
           value={range}
-          onChange={(value) => router.setParams({ range: value })}
+          onChange={(value) => router.setParams({ range: value, date: '' })}
+        />
+        <PeriodStepper
+          range={range}
+          period={earnings.report.period}
+          onChange={(time) => router.setParams({ date: time === null ? '' : formatApiDate(time) })}
         />
       </View>
       {/* The key resets the scroll position and the selected bar. */}
@@ -44,5 +56,5 @@ export function EarningsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ranges: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  ranges: { paddingHorizontal: spacing.lg, gap: spacing.xs },
 });

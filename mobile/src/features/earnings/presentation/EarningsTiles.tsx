@@ -11,26 +11,27 @@ import { Skeleton } from '@/shared/components/Skeleton';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 
+import { useCommissionBalance } from '../application/useCommissionBalance';
 import { useNetAfterFuel } from '../application/useNetAfterFuel';
-import { useCommissionBalanceQuery } from '../data/earningsQueries';
-import type { EarningsReport, EarningsTotals } from '../domain/earningsReport';
+import type { EarningsReport } from '../domain/earningsReport';
 
 /** The after-fuel estimate and the commission balance, each leading to its screen. */
 export function EarningsTiles({ report }: { report: EarningsReport }): ReactNode {
-  const { totals, rows } = report;
+  const { distances, rows } = report;
+  const hasDriven = distances.some(({ drivenKm }) => drivenKm > 0);
   const isDistanceKnown = !rows.some((row) => row.isUnsynced);
   return (
     <View style={styles.tiles}>
-      {totals.tripCount > 0 && isDistanceKnown && <FuelTile totals={totals} />}
+      {hasDriven && isDistanceKnown && <FuelTile report={report} />}
       <CommissionTile />
     </View>
   );
 }
 
-function FuelTile({ totals }: { totals: EarningsTotals }): ReactNode {
+function FuelTile({ report }: { report: EarningsReport }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const afterFuelLkr = useNetAfterFuel(totals.netLkr, totals.drivenKm);
+  const afterFuelLkr = useNetAfterFuel(report.totals.netLkr, report.distances);
 
   return (
     <Tile label={t('earnings.afterFuel')} onPress={() => router.navigate('/settings/fuel')}>
@@ -46,7 +47,7 @@ function FuelTile({ totals }: { totals: EarningsTotals }): ReactNode {
 function CommissionTile(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { data: balance, isPending } = useCommissionBalanceQuery();
+  const { balance, query } = useCommissionBalance();
   if (balance?.commissionLkr === 0 && balance.paidLkr === 0) return null;
   const isInCredit = balance !== undefined && balance.balanceLkr < 0;
 
@@ -55,7 +56,7 @@ function CommissionTile(): ReactNode {
       label={t(isInCredit ? 'commission.credit' : 'commission.owed')}
       onPress={() => router.navigate('/commission')}
     >
-      {isPending ? (
+      {query.isPending ? (
         <Skeleton height={22} width={72} />
       ) : (
         <Text variant="bodyStrong" color={balance ? 'text' : 'textSecondary'}>

@@ -10,7 +10,7 @@ import { Divider } from '@/shared/components/Divider';
 
 import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
 import { useNetAfterFuel } from '../application/useNetAfterFuel';
-import { getDrivenKm } from '../domain/earningsReport';
+import { getTripDistance } from '../domain/earningsReport';
 import { ValueRow } from './ValueRow';
 
 interface FareBreakdownProps {
@@ -22,7 +22,7 @@ export function FareBreakdown({ trip, isCompact = false }: FareBreakdownProps): 
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
   const isUnsynced = useIsTripUnsynced(trip.id);
-  const afterFuelLkr = useNetAfterFuel(trip.netLkr, getDrivenKm(trip));
+  const afterFuelLkr = useNetAfterFuel(trip.netLkr, [getTripDistance(trip)]);
 
   return (
     <Card style={isCompact && styles.compact}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Payment } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
+import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { ListRow } from '@/shared/components/ListRow';
@@ -14,8 +15,6 @@ import { useDayStart } from '../application/useDayStart';
 
 export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatDayHeading, formatMoney, formatTime } = useFormatters();
-  const dayStart = useDayStart();
 
   return (
     <View style={styles.section}>
@@ -31,22 +30,10 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
             subtitle={t('commission.noPaymentsHint')}
           />
         )}
-        {payments.map(({ id, amountLkr, createdAt }, index) => (
-          <Fragment key={id}>
+        {payments.map((payment, index) => (
+          <Fragment key={payment.id}>
             {index > 0 && <Divider />}
-            <View accessible role="group">
-              <ListRow
-                icon="checkmark-circle"
-                iconColor="success"
-                title={formatDayHeading(createdAt, dayStart)}
-                subtitle={formatTime(createdAt)}
-                trailing={
-                  <Text variant="figureSmall" maxFontSizeMultiplier={1.6}>
-                    {formatMoney(amountLkr)}
-                  </Text>
-                }
-              />
-            </View>
+            <PaymentRow payment={payment} />
           </Fragment>
         ))}
       </Card>
@@ -54,7 +41,47 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
   );
 }
 
+function PaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayHeading, formatMoney, formatTime } = useFormatters();
+  const dayStart = useDayStart();
+  const { amountLkr, createdAt, voidedAt, voidReason } = payment;
+  const isVoided = voidedAt !== undefined;
+
+  return (
+    <View accessible role="group">
+      <ListRow
+        icon={isVoided ? 'close-circle' : 'checkmark-circle'}
+        iconColor={isVoided ? 'danger' : 'success'}
+        title={formatDayHeading(createdAt, dayStart)}
+        subtitle={formatTime(createdAt)}
+        trailing={
+          <Text
+            variant="figureSmall"
+            color={isVoided ? 'textSecondary' : 'text'}
+            maxFontSizeMultiplier={1.6}
+            style={isVoided && styles.voidedAmount}
+          >
+            {formatMoney(amountLkr)}
+          </Text>
+        }
+      />
+      {isVoided && (
+        <View style={styles.voidNote}>
+          <Badge tone="danger" label={t('commission.voided')} />
+          <Text variant="small" color="textSecondary">
+            {voidReason}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   heading: { paddingHorizontal: spacing.xs },
+  voidedAmount: { textDecorationLine: 'line-through' },
+  // Aligns with the row's title.
+  voidNote: { gap: spacing.xs, paddingLeft: 34, paddingBottom: spacing.md },
 });

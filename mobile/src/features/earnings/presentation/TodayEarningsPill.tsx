@@ -36,7 +36,9 @@ export function TodayEarningsPill(): ReactNode {
   return (
     <Touchable
       aria-label={t('earnings.pill.label', { amount: describeAmount() })}
-      onPress={() => router.navigate({ pathname: '/earnings', params: { range: 'today' } })}
+      onPress={() =>
+        router.navigate({ pathname: '/earnings', params: { range: 'today', date: '' } })
+      }
       style={styles.pill}
     >
       <View style={styles.icon}>

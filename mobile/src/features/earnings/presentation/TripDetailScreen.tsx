@@ -2,23 +2,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { radii, spacing } from '@/core/theme/theme';
-import { useTrip } from '@/features/trip/application/tripService';
 import { Badge } from '@/shared/components/Badge';
 import { Banner } from '@/shared/components/Banner';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
 
 import { useDayStart } from '../application/useDayStart';
-import { useTripQuery } from '../data/earningsQueries';
+import { useTripDetail } from '../application/useTripDetail';
 import { getEndedAt } from '../domain/earningsReport';
 import { FareBreakdown } from './FareBreakdown';
 import { LoadError } from './LoadError';
 import { SkeletonGroup } from './SkeletonGroup';
+import { TripNumberRow } from './TripNumberRow';
 import { TripRouteCard } from './TripRouteCard';
 import { TripStats } from './TripStats';
 import { TripTimeline } from './TripTimeline';
@@ -28,13 +27,9 @@ const ROUTE_CARD_HEIGHT = 264;
 export function TripDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { trips, unsyncedTripIds } = useStore(useTrip().store);
-  // The phone's copy opens without signal, and is ahead of the server's until it syncs.
-  const localTrip = trips.find((trip) => trip.id === id);
-  const query = useTripQuery(id, localTrip === undefined);
-  const trip = localTrip ?? query.data;
+  const { trip, isUnsynced, query } = useTripDetail(id);
 
-  if (trip) return <LoadedTripScreen trip={trip} isUnsynced={unsyncedTripIds.includes(id)} />;
+  if (trip) return <LoadedTripScreen trip={trip} isUnsynced={isUnsynced} />;
 
   return (
     <Screen title={t('tripDetail.title')} onBack={router.back}>
@@ -86,10 +81,14 @@ function LoadedTripScreen({ trip, isUnsynced }: { trip: Trip; isUnsynced: boolea
           />
         )}
         <CancellationBanner trip={trip} />
+        {trip.isCompletedByOperator && (
+          <Banner tone="info" title={t('tripDetail.completedByOperator')} />
+        )}
+        <TripNumberRow tripNumber={trip.tripNumber} />
         <TripRouteCard trip={trip} />
         {isCompleted && <TripStats trip={trip} variant="outlined" />}
         {isCompleted && <FareBreakdown trip={trip} />}
-        <TripTimeline timestamps={trip.timestamps} />
+        <TripTimeline timestamps={trip.timestamps} endedAt={endedAt} />
       </View>
     </Screen>
   );

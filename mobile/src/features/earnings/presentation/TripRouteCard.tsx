@@ -12,8 +12,9 @@ import { StopList } from '@/shared/components/StopList';
 
 import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
 
-const MAP_HEIGHT = 172;
-const MAP_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const MAP_HEIGHT = 188;
+/** The bottom padding keeps the markers above the credit. */
+const MAP_PADDING = { top: 0, right: 0, bottom: 20, left: 0 };
 
 function buildMapScene(
   { routePolyline, pickup, dropoff }: Trip,

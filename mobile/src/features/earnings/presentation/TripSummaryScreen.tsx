@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useFormatters } from '@/core/i18n/formatters';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
+import { SosButton } from '@/features/safety/presentation/SosButton';
 import { useTrip } from '@/features/trip/application/tripService';
 import { Button } from '@/shared/components/Button';
 import { ScrollFrame } from '@/shared/components/ScrollFrame';
@@ -18,6 +19,7 @@ import { useTapGuard } from '@/shared/hooks/useTapGuard';
 import { useEarnings } from '../application/useEarnings';
 import { CashPrompt } from './CashPrompt';
 import { FareBreakdown } from './FareBreakdown';
+import { TripNumberRow } from './TripNumberRow';
 import { TripStats } from './TripStats';
 import { ValueRow } from './ValueRow';
 
@@ -52,11 +54,13 @@ export function TripSummaryScreen({ nextAction }: { nextAction: ReactNode }): Re
               />
               <FareBreakdown trip={trip} isCompact={isCompact} />
               <TripStats trip={trip} variant="muted" />
+              <TripNumberRow tripNumber={trip.tripNumber} />
               <TodayTotal />
             </View>
           </ScrollView>
         )}
       </ScrollFrame>
+      <SosButton isInCorner />
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
         {nextAction}
         <Button label={t('common.done')} isGuarded={isGuarded} onPress={dismissEndedTrip} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TripTimestamps } from '@/core/http/generated/types.gen';
+import { getDayOffset } from '@/core/i18n/colomboTime';
 import { useFormatters } from '@/core/i18n/formatters';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { spacing } from '@/core/theme/theme';
@@ -13,9 +14,15 @@ import { ValueRow } from './ValueRow';
 
 const EVENT_NAMES = ['accepted', 'arrived', 'started', 'completed', 'cancelled'] as const;
 
-export function TripTimeline({ timestamps }: { timestamps: TripTimestamps }): ReactNode {
+interface TripTimelineProps {
+  timestamps: TripTimestamps;
+  /** The screen's title names this day, so a time on another day gets its date. */
+  endedAt: string;
+}
+
+export function TripTimeline({ timestamps, endedAt }: TripTimelineProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDateTime, formatTime } = useFormatters();
   const styles = useStyles();
   const events = EVENT_NAMES.flatMap((name) => {
     const at = timestamps[name];
@@ -38,7 +45,7 @@ export function TripTimeline({ timestamps }: { timestamps: TripTimestamps }): Re
           <ValueRow
             variant="note"
             label={t(`tripDetail.event.${name}`)}
-            value={formatTime(at)}
+            value={getDayOffset(at, endedAt) === 0 ? formatTime(at) : formatDateTime(at)}
             style={styles.texts}
           />
         </View>

@@ -3,8 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FuelCost } from '@/core/money/fuel';
+import { useServerClock } from '@/core/time/serverClock';
 import { usePreference, usePreferences } from '@/features/settings/application/preferencesService';
 import { fuelCostSchema } from '@/features/settings/domain/fuelCost';
+import { changeFuelCost } from '@/features/settings/domain/fuelCostHistory';
 import { Button } from '@/shared/components/Button';
 import { useAppForm } from '@/shared/form/useAppForm';
 
@@ -15,11 +17,12 @@ import { PurposeCard } from './PurposeCard';
 export function FuelCostScreen(): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferences();
+  const clock = useServerClock();
   const savedCost = usePreference('fuelCost');
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
 
   function saveCost(fuelCost: FuelCost | null): void {
-    preferences.update({ fuelCost });
+    preferences.update(changeFuelCost(preferences.getValues(), fuelCost, clock.now()));
     setOutcome(fuelCost ? 'saved' : 'removed');
   }
 
@@ -60,6 +63,7 @@ export function FuelCostScreen(): ReactNode {
         {(field) => (
           <field.TextField
             label={t('fuel.price')}
+            hint={savedCost ? t('earnings.fuelPriceHint') : undefined}
             prefix={t('format.currency')}
             inputMode="decimal"
           />

@@ -31,13 +31,13 @@ export function EmergencyCallTile({ service, number, icon }: EmergencyCallTilePr
       style={styles.tile}
     >
       <View style={styles.icons}>
-        <Icon name={icon} size={26} color="onDanger" />
-        <Icon name="call" size={18} color="onDanger" />
+        <Icon name={icon} size={26} color="onEmergency" />
+        <Icon name="call" size={18} color="onEmergency" />
       </View>
-      <Text variant="figureLarge" color="onDanger">
+      <Text variant="figureLarge" color="onEmergency">
         {number}
       </Text>
-      <Text variant="bodyStrong" color="onDanger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="bodyStrong" color="onEmergency" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {service}
       </Text>
     </Touchable>
@@ -50,7 +50,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     minWidth: '47%',
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.emergency,
   },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 }));

@@ -7,45 +7,43 @@ import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
 import { useAccount } from '@/features/account/application/accountService';
 import { usePreference } from '@/features/settings/application/preferencesService';
-import { useTracking } from '@/features/tracking/application/trackingService';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { ListRow } from '@/shared/components/ListRow';
-import { Text } from '@/shared/components/Text';
 import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
 import { createSosSmsUrl } from '../application/createSosSmsUrl';
+import { useGetSosFix } from '../application/useGetSosFix';
 import { EmergencyCallTile } from './EmergencyCallTile';
+import { OperatorAlert } from './OperatorAlert';
 
 const POLICE_NUMBER = '119';
 const AMBULANCE_NUMBER = '1990';
 
-/** Every action uses stored data and the phone network, so none needs mobile data. */
+/** The calls and texts use stored data and the phone network, so they need no mobile data. */
 export function SosActions(): ReactNode {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
   const openUrl = useOpenUrl();
-  const tracking = useTracking();
+  const getSosFix = useGetSosFix();
   const contact = usePreference('emergencyContact');
   const { driver, settings } = useStore(useAccount().store);
   const officePhone = settings?.officePhone;
 
   return (
     <>
-      <Text color="textSecondary">{t('sos.message')}</Text>
       <View style={styles.tiles}>
         <EmergencyCallTile service={t('sos.police')} number={POLICE_NUMBER} icon="shield" />
         <EmergencyCallTile service={t('sos.ambulance')} number={AMBULANCE_NUMBER} icon="medkit" />
       </View>
+      {driver && <OperatorAlert driver={driver} />}
       {driver && (
         <Card padding="rows">
           <ListRow
             icon="chatbubble-ellipses"
             title={contact ? t('sos.textContact', { name: contact.name }) : t('sos.textAnyone')}
             subtitle={t(contact ? 'sos.textContactHint' : 'sos.textAnyoneHint')}
-            onPress={() =>
-              openUrl(createSosSmsUrl(driver, tracking.store.getState().fix, contact?.phone))
-            }
+            onPress={() => openUrl(createSosSmsUrl(driver, getSosFix(), contact?.phone))}
           />
           {officePhone && (
             <>

@@ -18,15 +18,16 @@ export const PHONE_PREFERENCES_RECORD = {
   migrate: (state: unknown): unknown => state,
 };
 
+const fuelCostSchema = z.object({ kmPerLitre: z.number(), pricePerLitreLkr: z.number() });
+
 export const DRIVER_PREFERENCES_RECORD = {
   name: 'preferences',
   version: 1,
   schema: z.object({
     isVoiceMuted: z.boolean().default(false),
-    fuelCost: z
-      .object({ kmPerLitre: z.number(), pricePerLitreLkr: z.number() })
-      .nullable()
-      .default(null),
+    fuelCost: fuelCostSchema.nullable().default(null),
+    fuelCostSavedAt: z.number().default(0),
+    pastFuelCosts: z.array(fuelCostSchema.extend({ replacedAt: z.number() })).default([]),
     emergencyContact: z.object({ name: z.string(), phone: z.string() }).nullable().default(null),
   }),
 };

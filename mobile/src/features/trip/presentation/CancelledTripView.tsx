@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useCallOffice } from '@/features/account/application/useCallOffice';
+import { SosButton } from '@/features/safety/presentation/SosButton';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -33,27 +34,30 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
   useHardwareBack(dismissEndedTrip);
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('trip.cancelled.dismiss')}
-          isGuarded={isGuarded}
-          onPress={dismissEndedTrip}
-        />
-      }
-    >
-      <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
-      {isStartedUnaware && callOffice && (
-        <Banner
-          tone="info"
-          message={t('trip.cancelled.passengerOnBoard')}
-          action={{ label: t('common.callOffice'), onPress: callOffice }}
-        />
-      )}
-      <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
-      <Card>
-        <StopList pickupLabel={trip.pickup.label} dropoffLabel={trip.dropoff.label} />
-      </Card>
-    </Screen>
+    <>
+      <Screen
+        footer={
+          <Button
+            label={t('trip.cancelled.dismiss')}
+            isGuarded={isGuarded}
+            onPress={dismissEndedTrip}
+          />
+        }
+      >
+        <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
+        {isStartedUnaware && callOffice && (
+          <Banner
+            tone="info"
+            message={t('trip.cancelled.passengerOnBoard')}
+            action={{ label: t('common.callOffice'), onPress: callOffice }}
+          />
+        )}
+        <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
+        <Card>
+          <StopList pickupLabel={trip.pickup.label} dropoffLabel={trip.dropoff.label} />
+        </Card>
+      </Screen>
+      <SosButton isInCorner />
+    </>
   );
 }

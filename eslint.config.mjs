@@ -18,6 +18,10 @@ const FEATURE_LEVELS = [
 /** A layer may import only the layers before it. */
 const LAYERS = ['domain', 'data', 'application', 'presentation'];
 
+/** The ARIA roles that React Native maps on Android, in ReactAccessibilityDelegate.kt. */
+const ANDROID_ROLES =
+  'alert|button|checkbox|combobox|grid|heading|img|link|list|menu|menubar|menuitem|none|progressbar|radio|radiogroup|scrollbar|searchbox|slider|spinbutton|summary|switch|tab|tablist|timer|toolbar';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'mobile/test/**'];
 
 function restrictImports(files, forbiddenPatterns) {
@@ -79,6 +83,13 @@ export default defineConfig(
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXAttribute[name.name='role'] > Literal[value!=/^(${ANDROID_ROLES})$/]`,
+          message: 'Android ignores this role. Use `accessible` or `aria-live` instead.',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {

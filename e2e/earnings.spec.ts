@@ -135,7 +135,7 @@ test.describe('the chart', () => {
   });
 
   test('selects the nearest bar when a tap misses it', async ({ page, t }) => {
-    const chart = page.getByRole('figure', { name: t('earnings.chart.label') });
+    const chart = page.getByRole('list', { name: t('earnings.chart.label') });
 
     await chart.click({ position: { x: 40, y: 20 } });
 

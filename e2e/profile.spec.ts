@@ -68,7 +68,7 @@ test('a sign-out without signal shows its failure', async ({ account, page, phon
 
   await account.confirmAction('account.signOut.action');
 
-  await expect(page.getByRole('dialog')).toContainText(t('errors.network_unavailable'));
+  await expect(page.getByTestId('sheet')).toContainText(t('errors.network_unavailable'));
 });
 
 test('after deletion, the number signs in as a new driver', async ({ account, driver }) => {

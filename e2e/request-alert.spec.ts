@@ -23,9 +23,7 @@ test('a request 1 km away opens the alert, ringing and counting down from 30', a
 
   await passenger.sendRequest({ pickup: { ...location, label: 'Matale Road' } });
 
-  await expect(page.getByRole('alertdialog', { name: t('alert.title.tuk') })).toContainText(
-    'Matale Road',
-  );
+  await expect(page.getByLabel(t('alert.title.tuk'), { exact: true })).toContainText('Matale Road');
   await expect(page.getByRole('timer')).toHaveText('30');
   expect(await phone.isRinging()).toBe(true);
 });
@@ -37,7 +35,7 @@ test('a touch anywhere on the alert stops the ringtone', async ({ page, passenge
   await page.getByRole('heading', { name: t('alert.title.tuk') }).click();
 
   expect(await phone.isRinging()).toBe(false);
-  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(page.getByTestId('request-alert')).toBeVisible();
 });
 
 test.describe('a fare of 50', () => {
@@ -78,13 +76,13 @@ test('a cancelled request closes the alert with "No longer available"', async ({
   phone,
 }) => {
   const request = await passenger.sendRequest();
-  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(page.getByTestId('request-alert')).toBeVisible();
   await expect.poll(() => phone.isRinging()).toBe(true);
 
   await passenger.cancelRequest({ path: { id: request.id } });
 
   await expect(page.getByText('No longer available')).toBeVisible();
-  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(page.getByTestId('request-alert')).toBeHidden();
   expect(await phone.isRinging()).toBe(false);
 });
 
@@ -92,11 +90,11 @@ test('a second request waits until the first is skipped', async ({ page, passeng
   await passenger.sendRequest({ firstName: 'Fathima' });
   await passenger.sendRequest({ firstName: 'Nuwan' });
   await expect(page.getByText(t('alert.queued', { count: 1 }))).toBeVisible();
-  await expect(page.getByRole('alertdialog')).toContainText('Fathima');
+  await expect(page.getByTestId('request-alert')).toContainText('Fathima');
 
   await page.getByRole('button', { name: t('alert.skip') }).click();
 
-  await expect(page.getByRole('alertdialog')).toContainText('Nuwan');
+  await expect(page.getByTestId('request-alert')).toContainText('Nuwan');
 });
 
 test.describe('in Tamil, in the space that a keyboard leaves on a small phone', () => {

@@ -27,7 +27,7 @@ test.describe('a tuk request', () => {
 
   test('countdown and queue', async ({ capture, page, passenger, t }) => {
     await passenger.sendRequest({ note: 'Blue gate, two bags' });
-    await expect(page.getByRole('alertdialog')).toBeVisible();
+    await expect(page.getByTestId('request-alert')).toBeVisible();
     await capture('alert/tuk', { isMain: true });
 
     await passenger.sendRequest({ firstName: 'Nuwan' });
@@ -84,9 +84,9 @@ test.describe('a tuk request', () => {
       prepare: async () => {
         await page.clock.runFor(TOAST_DURATION_MS);
         const request = await passenger.sendRequest();
-        await expect(page.getByRole('alertdialog')).toBeVisible();
+        await expect(page.getByTestId('request-alert')).toBeVisible();
         await passenger.cancelRequest({ path: { id: request.id } });
-        await expect(page.getByRole('alertdialog')).toBeHidden();
+        await expect(page.getByTestId('request-alert')).toBeHidden();
         const values = { name: 'Fathima', dropoff: DEFAULT_DROPOFF.label };
         await expect(page.getByText(t('bids.events.requestClosed', values))).toBeVisible();
       },
@@ -104,7 +104,7 @@ test('a bike request', async ({ app, capture, createDriver, page, passenger, pho
 
   await phone.pushRequest({ ...request, medianFareLkr: 270 });
 
-  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(page.getByTestId('request-alert')).toBeVisible();
   await capture('alert/bike-with-estimates', { isMain: true });
 });
 
@@ -126,7 +126,7 @@ test('long values', async ({ app, capture, driver, page, passenger, phone }) => 
     suggestedFare: { minLkr: 8_000, maxLkr: 10_000, defaultLkr: 10_000 },
   });
 
-  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(page.getByTestId('request-alert')).toBeVisible();
   await capture('alert/long-values');
 });
 

@@ -64,7 +64,7 @@ test('permissions and GPS', async ({ app, capture, driver, page, phone, t }) => 
   await capture('home/phone-warning');
 
   await page.getByRole('switch').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByTestId('sheet')).toBeVisible();
   await capture('home/permission-explanation', { isMain: true });
   await page.getByRole('button', { name: t('common.close') }).click();
 

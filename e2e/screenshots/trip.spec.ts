@@ -36,7 +36,7 @@ test('to the pickup', async ({ app, capture, driver, page, t, tripScreen }) => {
   await capture('trip/to-pickup', { isMain: true });
 
   await tripScreen.pressButton(t('trip.arrive'));
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByTestId('sheet')).toBeVisible();
   await capture('trip/confirm-arrival');
 
   await tripScreen.pressButton(t('trip.confirmation.arrive.confirm'));
@@ -87,7 +87,7 @@ test('to the drop-off', async ({ app, capture, driver, page, phone, t, tripScree
   await capture('trip/reconnecting', { isMain: true });
 
   await tripScreen.slideToComplete();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByTestId('sheet')).toBeVisible();
   await capture('trip/confirm-completion');
 });
 

@@ -66,7 +66,7 @@ export class AccountScreens {
   async takePhoto(buttonKey: 'photo.add' | 'photo.change'): Promise<void> {
     await this.pressButton(buttonKey);
     await this.pressButton('photo.camera');
-    await expect(this.page.getByRole('dialog')).toBeHidden();
+    await expect(this.page.getByTestId('sheet')).toBeHidden();
   }
 
   openProfile(): Promise<void> {
@@ -82,6 +82,6 @@ export class AccountScreens {
   /** Presses a row, then the button of the same name in its confirmation. */
   async confirmAction(labelKey: ParseKeys): Promise<void> {
     await this.pressButton(labelKey);
-    await this.page.getByRole('dialog').getByLabel(this.t(labelKey), { exact: true }).click();
+    await this.page.getByTestId('sheet').getByLabel(this.t(labelKey), { exact: true }).click();
   }
 }

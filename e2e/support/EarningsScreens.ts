@@ -29,14 +29,14 @@ export class EarningsScreens {
     this.pill = page.getByRole('button', { name: t('earnings.pill.label', { amount: '' }) });
     this.completedRows = page.getByRole('button', { name: /Gross .*, commission .*, net/ });
     this.cancelledRows = page.getByRole('button', { name: /\. Cancelled/ });
-    this.bars = page.getByRole('figure', { name: t('earnings.chart.label') }).getByRole('img');
+    this.bars = page.getByRole('list', { name: t('earnings.chart.label') }).getByRole('img');
     this.retryButton = page.getByRole('button', { name: t('common.retry') });
     this.skeleton = page.getByRole('progressbar', { name: t('common.loading') });
   }
 
   /** Returns a figure together with its label. */
   getFigure(label: string | RegExp): Locator {
-    return this.page.getByRole('group').filter({ hasText: label });
+    return this.page.getByTestId('figure').filter({ hasText: label });
   }
 
   async startTrip({ pickup }: Trip): Promise<void> {

@@ -31,7 +31,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
 
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >

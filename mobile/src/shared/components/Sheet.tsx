@@ -63,7 +63,7 @@ function SheetDialog({
   }
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View testID="sheet" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -55,7 +55,6 @@ export function Toaster(): ReactNode {
       ]}
     >
       <Animated.View
-        role="status"
         entering={isAtTop ? FadeInUp : FadeInDown}
         exiting={FadeOut}
         style={styles.toast}

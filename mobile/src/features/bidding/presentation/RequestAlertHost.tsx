@@ -43,7 +43,6 @@ function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
 
   return (
     <View
-      role="alertdialog"
       testID="request-alert"
       aria-modal
       aria-label={t(`alert.title.${alert.request.vehicleType}`)}

@@ -16,7 +16,7 @@ export function BrandFigures({ figures }: BrandFiguresProps): ReactNode {
   return (
     <View style={styles.figures}>
       {figures.map(({ label, amountLkr }) => (
-        <View key={label} accessible role="group" style={styles.figure}>
+        <View key={label} accessible testID="figure" style={styles.figure}>
           <Text variant="caption" color="onBrandSecondary">
             {label}
           </Text>

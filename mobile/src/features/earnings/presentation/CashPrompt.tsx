@@ -50,7 +50,7 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
           {fare}
         </Text>
       </View>
-      <View role="status" aria-live="polite" style={styles.syncStatus}>
+      <View aria-live="polite" style={styles.syncStatus}>
         <Icon name={isUnsynced ? 'cloud-offline' : 'cloud-done'} size={16} color={syncColor} />
         <Text
           variant="captionStrong"

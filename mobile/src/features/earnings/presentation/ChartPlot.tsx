@@ -48,7 +48,7 @@ export function ChartPlot({ bars, selectedBar, describeBar }: ChartPlotProps): R
 
   return (
     <Animated.View
-      role="figure"
+      role="list"
       aria-label={t('earnings.chart.label')}
       style={[styles.plot, growthStyle]}
     >

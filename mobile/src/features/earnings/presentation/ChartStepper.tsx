@@ -29,7 +29,7 @@ export function ChartStepper({ title, value, onEarlier, onLater }: ChartStepperP
         label={t('earnings.chart.earlier')}
         onPress={onEarlier}
       />
-      <View accessible role="status" aria-live="polite" style={styles.texts}>
+      <View accessible aria-live="polite" style={styles.texts}>
         <Text variant="caption" color="onBrandSecondary" align="center" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>

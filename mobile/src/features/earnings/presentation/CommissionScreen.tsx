@@ -85,7 +85,7 @@ function BalanceCard({ balance }: { balance: CommissionBalance }): ReactNode {
 
   return (
     <Card variant="brand">
-      <View accessible role="group">
+      <View accessible testID="figure">
         <Text variant="small" color="onBrandSecondary">
           {t(`commission.${getBalanceStatus(balance.balanceLkr)}`)}
         </Text>

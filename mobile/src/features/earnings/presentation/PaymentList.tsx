@@ -49,7 +49,7 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const isVoided = voidedAt !== undefined;
 
   return (
-    <View accessible role="group">
+    <View accessible testID="figure">
       <ListRow
         icon={isVoided ? 'close-circle' : 'checkmark-circle'}
         iconColor={isVoided ? 'danger' : 'success'}

@@ -32,7 +32,7 @@ export function TotalsCard({ range, report, isPartial }: TotalsCardProps): React
 
   return (
     <Card variant="brand">
-      <View accessible role="group" style={styles.net}>
+      <View accessible testID="figure" style={styles.net}>
         <View style={styles.captions}>
           <Text variant="small" color="onBrandSecondary" style={styles.period}>
             {t('earnings.netOfPeriod', { period: dates })}

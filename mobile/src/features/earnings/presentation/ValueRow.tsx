@@ -38,7 +38,12 @@ interface ValueRowProps {
 /** `value` moves below `label` when both do not fit on one line. */
 export function ValueRow({ label, value, variant = 'item', style }: ValueRowProps): ReactNode {
   return (
-    <View accessible role={variant === 'heading' ? 'heading' : 'group'} style={[styles.row, style]}>
+    <View
+      accessible
+      role={variant === 'heading' ? 'heading' : undefined}
+      testID="figure"
+      style={[styles.row, style]}
+    >
       <Text {...VARIANTS[variant].label} style={styles.label}>
         {label}
       </Text>

@@ -39,7 +39,7 @@ test('pull to refresh loads the current totals', async () => {
 
   await pullToRefresh();
 
-  expect(screen.getByRole('group', { name: /^Net/ })).toHaveTextContent(/Rs\. 900$/);
+  expect(screen.getAllByTestId('figure')[0]).toHaveTextContent(/^Net.*Rs\. 900$/);
 });
 
 test('a failed refresh keeps the totals and says that they may be outdated', async () => {
@@ -49,7 +49,7 @@ test('a failed refresh keeps the totals and says that they may be outdated', asy
   await pullToRefresh();
 
   expect(screen.getByText(/Can’t update right now/)).toBeOnTheScreen();
-  expect(screen.getByRole('group', { name: /^Net/ })).toHaveTextContent(/Rs\. 450$/);
+  expect(screen.getAllByTestId('figure')[0]).toHaveTextContent(/^Net.*Rs\. 450$/);
 });
 
 test("Android's Back closes the trip summary", async () => {

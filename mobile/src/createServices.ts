@@ -19,6 +19,7 @@ import { createSyncQueue } from '@/features/sync/application/syncQueue';
 import { createQueueTransport } from '@/features/sync/data/queueTransport';
 import { createTrackingService } from '@/features/tracking/application/trackingService';
 import { createTripService } from '@/features/trip/application/tripService';
+import { createAppUpdateService } from '@/shell/appUpdateService';
 import { createConnectionService } from '@/shell/connectionService';
 import type { ConnectedServices } from '@/shell/services';
 import { startServices, type RunningServices } from '@/shell/startServices';
@@ -52,6 +53,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   const earnings = createEarningsService({ ...core, trip });
   const bidding = createBiddingService({ ...core, preferences, account, tracking });
   const availability = createAvailabilityService({ ...core, account, tracking, trip });
+  const appUpdate = createAppUpdateService({ ...core, account, trip, availability });
 
   const services: ConnectedServices = {
     ...core,
@@ -66,6 +68,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
     earnings,
     bidding,
     availability,
+    appUpdate,
   };
   return startServices({ ...services, connection: createConnectionService(services) });
 }

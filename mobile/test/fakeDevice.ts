@@ -36,7 +36,7 @@ export function createFakeDevice(network: Network, storedRows: Map<string, strin
   let isForeground = true;
 
   const device = {
-    configuration: { apiUrl: 'http://127.0.0.1', appVersion: '1.0.0' },
+    configuration: { apiUrl: 'http://127.0.0.1', appVersion: '1.1.0' },
     MapView: jest.fn(() => null),
     alertChannel: {
       register: jest.fn(async () => {}),

@@ -52,6 +52,7 @@ export function createConnectionService(services: ConnectedServices): Connection
     const [result] = await Promise.allSettled([fetchSnapshot()]);
     if (auth.store.getState() !== session) return false;
     if (startedAt < successStartedAt) return true;
+    services.appUpdate.recordResyncResult(result);
     const hasResyncFailed = result.status === 'rejected';
     if (!hasResyncFailed) successStartedAt = startedAt;
     failureCount = hasResyncFailed ? failureCount + 1 : 0;

@@ -19,6 +19,7 @@ import type { SyncQueue } from '@/features/sync/application/syncQueue';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 import type { TripService } from '@/features/trip/application/tripService';
 
+import type { AppUpdateService } from './appUpdateService';
 import type { ConnectionService } from './connectionService';
 
 /** They live outside React, so the background task shares them with the screens. */
@@ -42,6 +43,7 @@ export interface Services {
   earnings: EarningsService;
   bidding: BiddingService;
   availability: AvailabilityService;
+  appUpdate: AppUpdateService;
   connection: ConnectionService;
 }
 

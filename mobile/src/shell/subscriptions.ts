@@ -26,9 +26,10 @@ export function subscribeToDuty(services: Services): void {
 }
 
 export function subscribeToServer(services: Services): void {
-  const { api, realtime, auth, syncQueue, navigation, earnings, connection } = services;
+  const { api, realtime, syncQueue, navigation, earnings, connection } = services;
   realtime.events.on('serverEvent', (event) => applyServerEvent(services, event));
-  realtime.events.on('unauthorized', auth.expireSession);
+  // The resync's 401 ends the session, with the server's reason.
+  realtime.events.on('unauthorized', connection.requestResync);
   realtime.store.subscribe(({ status }) => {
     if (status !== 'connected') return;
     connection.requestResync();
@@ -36,7 +37,6 @@ export function subscribeToServer(services: Services): void {
     earnings.refetchStaleQueries();
   });
   api.events.on('errorResponse', ({ status }) => {
-    if (status === 401) auth.expireSession();
     // Each of these shows that the app's state is behind the server's.
     if (status === 403 || status === 409) void connection.resync();
   });

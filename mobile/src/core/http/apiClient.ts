@@ -8,6 +8,7 @@ import { ApiError, createNetworkError } from './apiError';
 import { createClient } from './generated/client';
 import { Sdk } from './generated/sdk.gen';
 import { parseErrorResponse } from './parseErrorResponse';
+import { withParsedResponses } from './withParsedResponses';
 
 /** A call on a new connection takes three round trips, of up to 5 s each on a slow link. */
 export const REQUEST_TIMEOUT_MS = 20_000;
@@ -31,6 +32,7 @@ export function createApiClient({ device }: { device: DeviceAdapters }): ApiClie
   const http = axios.create({
     baseURL: device.configuration.apiUrl.replace(/\/+$/, ''),
     adapter: device.network.httpAdapter,
+    headers: { 'X-App-Version': device.configuration.appVersion },
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
@@ -67,6 +69,7 @@ export function createApiClient({ device }: { device: DeviceAdapters }): ApiClie
     throw createNetworkError(error.message);
   });
 
-  const sdk = new Sdk({ client: createClient({ axios: http, throwOnError: true }) });
+  const client = withParsedResponses(createClient({ axios: http, throwOnError: true }));
+  const sdk = new Sdk({ client });
   return Object.assign(sdk, { setToken, hasToken: () => authorization !== undefined, events });
 }

@@ -1,7 +1,7 @@
 import type { Error as ErrorBody, ErrorCode } from './generated/types.gen';
 
-/** The server's codes, plus the failures that only the app can observe. */
-export type ApiErrorCode = ErrorCode | 'network_unavailable' | 'unexpected_response';
+/** The server's codes, `unknown` for a later release's, and the failures that only the app can observe. */
+export type ApiErrorCode = ErrorCode | 'unknown' | 'network_unavailable' | 'unexpected_response';
 
 type ApiErrorBody = Omit<ErrorBody, 'code'> & { code: ApiErrorCode };
 

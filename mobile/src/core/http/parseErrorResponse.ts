@@ -5,7 +5,7 @@ import { zError, zErrorCode } from './generated/zod.gen';
 
 // A newer server may send a code that this release does not know.
 const errorBodySchema = zError.extend({
-  code: z.enum([...zErrorCode.options, 'unexpected_response']).catch('unexpected_response'),
+  code: z.enum([...zErrorCode.options, 'unknown']).catch('unknown'),
 });
 
 /**

@@ -22,6 +22,7 @@ export type Scene =
   | 'underReview'
   | 'rejected'
   | 'approved'
+  | 'update'
   | 'locationPermission';
 
 interface SceneParts {
@@ -41,6 +42,7 @@ const SCENES: Record<Scene, SceneParts> = {
   underReview: { badge: { icon: 'hourglass', fill: 'primary', content: 'onPrimary' } },
   rejected: { badge: { icon: 'close', fill: 'danger', content: 'onDanger' } },
   approved: { badge: { icon: 'checkmark', fill: 'success', content: 'onSuccess' } },
+  update: { badge: { icon: 'download', fill: 'primary', content: 'onPrimary' } },
   locationPermission: { Shape: PinShape },
 };
 

@@ -6,6 +6,7 @@ import { useAuth } from '@/features/auth/application/authService';
 import { useConnection } from '../connectionService';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
 import { SplashScreen } from './SplashScreen';
+import { UpdateScreen } from './UpdateScreen';
 import { useAppStage } from './useAppStage';
 
 export function StageNavigator(): ReactElement {
@@ -14,6 +15,7 @@ export function StageNavigator(): ReactElement {
   const connection = useConnection();
 
   if (stage === 'loading') return <SplashScreen />;
+  if (stage === 'update') return <UpdateScreen />;
   if (stage === 'storage_failed') {
     return <LaunchErrorScreen reason="storage" onRetry={auth.restoreSession} />;
   }

@@ -19,8 +19,6 @@ import type { SignOutNotice, SignOutReason } from '../domain/signOutNotice';
 export const SESSION_TOKEN_KEY = 'sessionToken';
 
 const STORAGE_TIMEOUT_MS = 5_000;
-/** Includes the server's wait for the SMS gateway. */
-const SEND_CODE_TIMEOUT_MS = 20_000;
 
 type SessionState =
   | { status: 'restoring' }
@@ -97,10 +95,7 @@ export function createAuthService({ device, api, records, clock }: Dependencies)
   }
 
   async function sendCode(phone: string, language: Language): Promise<void> {
-    const { data } = await api.sendCode({
-      body: { phone, language },
-      timeout: SEND_CODE_TIMEOUT_MS,
-    });
+    const { data } = await api.sendCode({ body: { phone, language } });
     recordDelivery(phone, data.resendAfterSeconds);
   }
 

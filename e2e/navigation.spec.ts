@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { decodePolyline, getDistanceM } from '@/core/geo/geometry';
+
 import { expect, test } from './support/test';
 import { offsetLocation } from './support/TripScreen';
 
@@ -32,6 +34,30 @@ test('a wrong turn gets a new route', async ({ app, driver, page, phone, t, trip
     .toBeLessThan(0.1);
   await expect(page.getByText(t('navigation.offRoute.title'))).toBeHidden();
   expect((await phone.getLog('speech')).join()).toContain(t('navigation.speech.reroute'));
+});
+
+test.describe('a destination 110 m north on the A9', () => {
+  const origin = { lat: 7.3667, lng: 80.61695 };
+  const destination = { lat: 7.3677, lng: 80.617 };
+
+  test('is a U-turn away for a vehicle that heads south', async ({ driver }) => {
+    const { steps } = await driver.api.findRoute(origin, destination, 180);
+
+    expect(steps.map(({ maneuver }) => maneuver)).toEqual(['depart', 'u_turn', 'arrive']);
+  });
+
+  test('is reached from the other side of a closure', async ({ driver, operator }) => {
+    const location = { lat: 7.36717, lng: 80.61697 };
+    await operator.closeRoad({ location, radiusM: 20 });
+
+    const route = await driver.api.findRoute(origin, destination);
+
+    const distancesM = decodePolyline(route.polyline).map((vertex) =>
+      getDistanceM(vertex, location),
+    );
+    expect(route.distanceKm).toBeGreaterThan(0.3);
+    expect(Math.min(...distancesM)).toBeGreaterThan(20);
+  });
 });
 
 test.describe('with routing stopped', () => {

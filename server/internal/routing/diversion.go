@@ -14,6 +14,9 @@ const (
 	maxExclusionRadiusM = 200
 )
 
+// minExclusionRadiusM makes an exclusion at a junction cover all of its edges, not just the nearest.
+const minExclusionRadiusM = 1
+
 // findOpenLeg returns a leg that leads through no closure, or nil if there is none.
 func (r *ValhallaRouter) findOpenLeg(ctx context.Context, query Query, closures []api.RoadClosure) (*leg, error) {
 	openLeg, err := r.excludeUntilOpen(ctx, query, closures)
@@ -65,7 +68,7 @@ func buildExclusion(violation crossing, path []api.Location) valhallaExclusion {
 	return valhallaExclusion{
 		Lat:    violation.deepestLocation.Lat,
 		Lon:    violation.deepestLocation.Lng,
-		Radius: int(min(max(coreRadiusM-violation.centerDistanceM, 0), maxExclusionRadiusM)),
+		Radius: int(min(max(coreRadiusM-violation.centerDistanceM, minExclusionRadiusM), maxExclusionRadiusM)),
 	}
 }
 

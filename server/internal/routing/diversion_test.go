@@ -50,9 +50,10 @@ func TestExclusionLiesOnTheClosedRoad(t *testing.T) {
 	_, err := router.ComputeRoute(t.Context(), tukQuery, buildClosures(waypoint{50, 200}))
 	require.NoError(t, err)
 
-	var exclusions []struct{ Lat, Lon float64 }
+	var exclusions []struct{ Lat, Lon, Radius float64 }
 	require.NoError(t, json.Unmarshal(fake.requestBodies[1]["exclude_locations"], &exclusions))
 	require.Len(t, exclusions, 1)
+	assert.Positive(t, exclusions[0].Radius)
 	assert.Less(t, geo.MeasureDistanceM(locateWaypoint(waypoint{0, 200}), api.Location{Lat: exclusions[0].Lat, Lng: exclusions[0].Lon}), 1.0)
 }
 

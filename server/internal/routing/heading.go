@@ -18,6 +18,9 @@ const (
 	// GPS error can put the first metres on a side road.
 	departureLengthM = 25
 	minUTurnAngleDeg = 110
+	// A route that goes back at least minBacktrackM to a junction, and turns off there, needs a U-turn too.
+	minBacktrackM        = 5
+	minBacktrackAngleDeg = 135
 )
 
 // findLegForHeading compares driving on with turning round. Valhalla alone turns only at a dead end.
@@ -56,9 +59,16 @@ func startsAgainstHeading(path []api.Location, headingDeg float64) bool {
 	for index, location := range path {
 		line[index] = orb.Point{location.Lng, location.Lat}
 	}
-	target, _ := orbgeo.PointAtDistanceAlongLine(line, departureLengthM)
-	angleDeg := math.Abs(math.Remainder(orbgeo.Bearing(line[0], target)-headingDeg, 360))
-	return target != line[0] && angleDeg > minUTurnAngleDeg
+	measureAngleDeg := func(distanceM float64) float64 {
+		target, _ := orbgeo.PointAtDistanceAlongLine(line, distanceM)
+		if target == line[0] {
+			return 0
+		}
+		return math.Abs(math.Remainder(orbgeo.Bearing(line[0], target)-headingDeg, 360))
+	}
+	angleDeg := measureAngleDeg(departureLengthM)
+	isBacktrack := angleDeg > maxForkAngleDeg && measureAngleDeg(minBacktrackM) > minBacktrackAngleDeg
+	return angleDeg > minUTurnAngleDeg || isBacktrack
 }
 
 // insertUTurn puts a U-turn after a departure of length 0.

@@ -67,6 +67,16 @@ func TestOriginSnappedToASideRoadStillGetsItsUTurn(t *testing.T) {
 	assert.Contains(t, listTexts(computeNorthboundRoute(t, response, response)), "Make a U-turn")
 }
 
+func TestJunctionJustBehindTheVehicleNeedsAUTurn(t *testing.T) {
+	response := buildRouteResponse(waypoint{0, 0}, waypoint{0, -8}, waypoint{-200, 60})
+	assert.Contains(t, listTexts(computeNorthboundRoute(t, response, response)), "Make a U-turn")
+}
+
+func TestOriginSnappedIntoAForkNeedsNoUTurn(t *testing.T) {
+	response := buildRouteResponse(waypoint{4, 7}, waypoint{0, 0}, waypoint{0, 200})
+	assert.NotContains(t, listTexts(computeNorthboundRoute(t, response, response)), "Make a U-turn")
+}
+
 func TestRouteOfLengthZeroHasNoUTurn(t *testing.T) {
 	router, _ := startFakeValhalla(t, "equal_endpoints", "equal_endpoints")
 	query := tukQuery

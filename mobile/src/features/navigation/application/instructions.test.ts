@@ -1,7 +1,8 @@
 import { zManeuver } from '@/core/http/generated/zod.gen';
 import { i18n, LANGUAGES } from '@/core/i18n/i18n';
 
-import { describeEffect, describeStep } from './instructions';
+import { describeStep } from './instructions';
+import { describeEffect, type SpokenEffect } from './spokenEffects';
 
 const t = i18n.getFixedT('en');
 
@@ -21,6 +22,7 @@ function buildStep(maneuver, overrides = {}) {
 test.each([
   ['Turn left', buildStep('left')],
   ['Turn left onto A9', buildStep('left', { roadName: 'A9' })],
+  ['Turn left to stay on A9', buildStep('left', { roadName: 'A9', isSameRoad: true })],
   ['At the roundabout, take exit 2', buildStep('roundabout', { roundaboutExit: 2 })],
   ['Enter the roundabout', buildStep('roundabout')],
   ['Stop at the drop-off', buildStep('arrive', { roadName: 'A9' })],
@@ -37,16 +39,19 @@ test.each(LANGUAGES)('each maneuver has its own wording in %s', (language) => {
   expect(new Set(texts).size).toBe(maneuvers.length);
 });
 
-test('a close second turn is spoken with the first', () => {
+test.each([
+  [60, 'Then: Turn right.'],
+  [190, 'Then in 200 metres: Turn right.'],
+])('a second turn after %i m is spoken with the first', (distanceM, expected) => {
   const effect = {
     type: 'announce',
     phase: 'ahead',
     distanceM: 212,
-    step: buildStep('left'),
-    thenStep: buildStep('right'),
-  } as const;
+    step: buildStep('left', { distanceM }),
+    thenSteps: [buildStep('right')],
+  } satisfies SpokenEffect;
 
-  expect(describeEffect(t, effect, 'pickup')).toBe('In 200 metres: Turn left. Then: Turn right.');
+  expect(describeEffect(t, effect, 'pickup')).toBe(`In 200 metres: Turn left. ${expected}`);
 });
 
 test.each([

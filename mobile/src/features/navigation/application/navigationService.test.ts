@@ -170,6 +170,34 @@ describe('rerouting', () => {
     expect(getLegState(app).guidance.route).toEqual(DETOUR_ROUTE);
   });
 
+  test('rerouting that keeps failing is reported', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, rejectRouting);
+
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS, [-300, 200]);
+
+    expect(getLegState(app).hasFetchFailed).toBe(true);
+  });
+
+  test('rejoining the old route ends the failure', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, rejectRouting);
+
+    await driveThrough(app, ...WRONG_TURN_WAYPOINTS, [0, 300], [0, 400]);
+
+    expect(getLegState(app).hasFetchFailed).toBe(false);
+  });
+
+  test('a driver who leaves the pickup after arriving gets a new route back', async () => {
+    const app = await launchOnRoute();
+    await updateTrip(app, { state: 'arrived', waitStartedAt: getTimeAfter(0) });
+    app.server.setHandler(ROUTE_CALLS, () => replyWith(DETOUR_ROUTE));
+
+    await updateTrip(app, { waitStartedAt: undefined });
+
+    expect(getLegState(app).guidance.route).toEqual(DETOUR_ROUTE);
+  });
+
   test('a late reroute to the pickup does not replace the route to the drop-off', async () => {
     const app = await launchOnRoute();
     const sendReply = app.server.holdReply(ROUTE_CALLS);

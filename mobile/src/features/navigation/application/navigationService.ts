@@ -1,29 +1,23 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import type { DeviceAdapters } from '@/core/device/adapters';
 import type { ApiClient } from '@/core/http/apiClient';
+import type { RoadClosure } from '@/core/http/generated/types.gen';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
+import type { ServerClock } from '@/core/time/serverClock';
 import type { AccountService } from '@/features/account/application/accountService';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
-import { advanceNavigation } from '../domain/advanceNavigation';
-import type { NavigationEffect } from '../domain/effects';
-import { estimateMotion } from '../domain/motion';
-import { createNavigationState, type NavigationState } from '../domain/navigationState';
+import { listActiveClosures } from '../domain/closures';
 import type { Itinerary, Leg } from './itinerary';
+import { createLegGuide, type LegState } from './legGuide';
 import { createRouteLoader, type RouteQuery } from './routeLoader';
 import { createVoiceGuidance } from './voiceGuidance';
 
-/** The state of the active leg. */
-export interface LegState {
-  /** Null until there is an active leg, a route for it and a fix. */
-  guidance: NavigationState | null;
-  isFetchingRoute: boolean;
-  /** Stays true during a retry. */
-  hasFetchFailed: boolean;
-}
+/** One failed reroute is retried without giving up the guidance. */
+const MIN_REROUTE_FAILURE_COUNT = 2;
 
 /** Guides along the active leg. Fixes drive it, not timers, so it also runs with the screen off. */
 export interface NavigationService {
@@ -45,39 +39,51 @@ interface Dependencies {
   device: DeviceAdapters;
   api: ApiClient;
   records: RecordStorage;
+  clock: ServerClock;
   preferences: PreferencesService;
   account: AccountService;
   tracking: TrackingService;
 }
 
 export function createNavigationService(dependencies: Dependencies): NavigationService {
-  const { device, api, records, preferences, account, tracking } = dependencies;
-  const store = createStore<LegState>(() => ({
-    guidance: null,
-    isFetchingRoute: false,
-    hasFetchFailed: false,
-  }));
+  const { device, api, records, clock, preferences, account, tracking } = dependencies;
   const loader = createRouteLoader(records, api);
   const voice = createVoiceGuidance(device.speech, preferences);
+  const guide = createLegGuide({ clock, tracking, voice, getClosures, onReroute: fetchLeg });
+  const { store } = guide;
   let itinerary: Itinerary | null = null;
+
+  function getClosures(): RoadClosure[] {
+    return listActiveClosures(account.store.getState().roadClosures, clock.now());
+  }
 
   /** Returns null if the leg is over, or has no known origin yet. */
   function createQuery(leg: Leg): RouteQuery | null {
     if (!itinerary) return null;
-    const { fix } = tracking.store.getState();
-    const closureIds = account.store.getState().roadClosures.map(({ id }) => id);
+    const closureIds = getClosures().map(({ id }) => id);
     const target = { to: itinerary[leg], closureKey: closureIds.sort().join() };
-    if (fix && leg === itinerary.activeLeg) {
-      return { ...target, from: fix, headingDeg: estimateMotion(fix, fix).headingDeg };
-    }
-    return leg === 'dropoff' ? { ...target, from: itinerary.pickup, headingDeg: null } : null;
+    const origin = leg === itinerary.activeLeg ? guide.getOrigin() : null;
+    if (origin) return { ...target, ...origin };
+    const isUnderWay = leg === itinerary.activeLeg && loader.routeStore.getState()[leg];
+    return leg === 'dropoff' && !isUnderWay
+      ? { ...target, from: itinerary.pickup, headingDeg: null }
+      : null;
+  }
+
+  function fetchLeg(leg: Leg): void {
+    const query = createQuery(leg);
+    if (query) void loader.fetchLeg(leg, query);
   }
 
   function fetchNeededRoutes({ isBackoffIgnored = false } = {}): void {
     for (const leg of ['pickup', 'dropoff'] as const) {
       const query = createQuery(leg);
-      if (!query || !loader.needsFetch(leg, query.closureKey)) continue;
-      if (isBackoffIgnored || loader.isRetryDue(leg)) void loader.fetchLeg(leg, query);
+      if (!query) continue;
+      if (loader.needsFetch(leg, query.closureKey)) {
+        if (isBackoffIgnored || loader.isRetryDue(leg)) void loader.fetchLeg(leg, query);
+      } else if (!store.getState().guidance?.isOffRoute) {
+        loader.clearFailures(leg);
+      }
     }
   }
 
@@ -85,60 +91,54 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
     fetchNeededRoutes({ isBackoffIgnored: true });
   }
 
-  function performEffect(effect: NavigationEffect, leg: Leg): void {
-    void voice.speakEffect(effect, leg);
-    if (effect.type !== 'reroute') return;
-    const query = createQuery(leg);
-    const { from, headingDeg } = effect;
-    if (query) void loader.fetchLeg(leg, { ...query, from, headingDeg });
-  }
-
-  /** Applies the latest fix to the active leg's route. A new route starts a new state. */
-  function updateGuidance(): void {
-    const { fix } = tracking.store.getState();
-    const leg = itinerary?.activeLeg;
-    const route = leg && loader.routeStore.getState()[leg]?.route;
-    if (!fix || !route) return store.setState({ guidance: null });
-
-    const { guidance } = store.getState();
-    const previousState = guidance?.route === route ? guidance : createNavigationState(route);
-    const { state, effects } = advanceNavigation(previousState, fix);
-    store.setState({ guidance: state });
-    effects.forEach((effect) => performEffect(effect, leg));
+  function updateRoute(): void {
+    const route = loader.routeStore.getState()[itinerary?.activeLeg ?? 'pickup']?.route;
+    guide.setRoute(itinerary, route ?? null);
   }
 
   function updateFetchStatus(): void {
     const leg = itinerary?.activeLeg;
     const status = leg && loader.statusStore.getState()[leg];
+    const { guidance, isRouteClosed, hasNoWayRound: hadNoWayRound } = store.getState();
+    const isRouteUsable = guidance && !guidance.isOffRoute && !isRouteClosed;
+    const hasNoWayRound =
+      Boolean(status?.isUnreachable) && !isRouteUsable && getClosures().length > 0;
     store.setState({
       isFetchingRoute: status?.isFetching ?? false,
-      hasFetchFailed: (status?.failureCount ?? 0) > 0,
+      hasFetchFailed: (status?.failureCount ?? 0) >= (guidance ? MIN_REROUTE_FAILURE_COUNT : 1),
+      hasNoWayRound,
     });
+    if (leg && hasNoWayRound && !hadNoWayRound) voice.speakEffects([{ type: 'noWayRound' }], leg);
   }
 
   function setItinerary(nextItinerary: Itinerary | null): void {
     const isSameTrip = nextItinerary?.tripId === loader.routeStore.getState().tripId;
     if (isSameTrip && nextItinerary.activeLeg === itinerary?.activeLeg) return;
+    // A driver who has left the pickup needs the way back, not the way that led there.
+    if (itinerary?.activeLeg === null && nextItinerary?.activeLeg === 'pickup') {
+      loader.removeRoute('pickup');
+    }
     voice.stopSpeaking();
     itinerary = nextItinerary;
     loader.selectTrip(itinerary?.tripId ?? null);
-    updateGuidance();
+    updateRoute();
     updateFetchStatus();
     fetchNeededRoutes();
   }
 
-  loader.routeStore.subscribe((routes, previous) => {
-    const leg = itinerary?.activeLeg;
-    if (leg && routes[leg] !== previous[leg]) updateGuidance();
-  });
+  loader.routeStore.subscribe(updateRoute);
   loader.statusStore.subscribe(updateFetchStatus);
   tracking.store.subscribe(({ fix }, previous) => {
-    if (fix === previous.fix) return;
-    updateGuidance();
+    if (!fix || fix === previous.fix) return;
+    guide.applyFix(fix);
+    updateFetchStatus();
     fetchNeededRoutes();
   });
   account.store.subscribe(({ roadClosures }, previous) => {
-    if (roadClosures !== previous.roadClosures) fetchNeededRoutes();
+    if (roadClosures === previous.roadClosures) return;
+    guide.checkClosures();
+    updateFetchStatus();
+    fetchNeededRoutes();
   });
 
   return { store, reset: () => setItinerary(null), setItinerary, retryRoutes };

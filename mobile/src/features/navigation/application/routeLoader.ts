@@ -2,20 +2,20 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { fetchRoute } from '@/core/geo/fetchRoute';
 import type { ApiClient } from '@/core/http/apiClient';
+import { hasErrorCode } from '@/core/http/apiError';
 import type { Location } from '@/core/http/generated/types.gen';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 import { hasElapsed } from '@/core/time/hasElapsed';
 
 import { ROUTES_RECORD, type StoredRoutes } from '../data/routesRecord';
+import type { RouteOrigin } from '../domain/navigationState';
 import type { Leg } from './itinerary';
 
 const RETRY_DELAY_STEP_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface RouteQuery {
-  from: Location;
+export interface RouteQuery extends RouteOrigin {
   to: Location;
-  headingDeg: number | null;
   /** Identifies the road closures in force. A route fetched under another key is outdated. */
   closureKey: string;
 }
@@ -24,8 +24,12 @@ interface FetchStatus {
   isFetching: boolean;
   /** Consecutive failures. */
   failureCount: number;
+  /** The server's latest response said that no open road leads to the stop. */
+  isUnreachable: boolean;
   updatedAt: number;
 }
+
+const IDLE_STATUS = { isFetching: false, failureCount: 0, isUnreachable: false };
 
 /** Fetches and stores the routes of one trip. A failed fetch leaves the stored route in place. */
 export interface RouteLoader {
@@ -33,6 +37,9 @@ export interface RouteLoader {
   statusStore: StoreApi<Partial<Record<Leg, FetchStatus>>>;
   /** Removes the routes of any other trip, and discards their pending responses. */
   selectTrip: (tripId: string | null) => void;
+  removeRoute: (leg: Leg) => void;
+  /** Resets the leg's failures, for when its stored route has become valid again. */
+  clearFailures: (leg: Leg) => void;
   /** Fetches the leg's route, unless a fetch is pending. */
   fetchLeg: (leg: Leg, query: RouteQuery) => Promise<void>;
   /** Reports whether the leg's route is missing or outdated. */
@@ -51,25 +58,40 @@ export function createRouteLoader(records: RecordStorage, api: ApiClient): Route
     statusStore.setState({}, true);
   }
 
-  function setStatus(leg: Leg, isFetching: boolean, failureCount: number): void {
-    statusStore.setState({ [leg]: { isFetching, failureCount, updatedAt: Date.now() } });
+  function setStatus(leg: Leg, status: Omit<FetchStatus, 'updatedAt'>): void {
+    statusStore.setState({ [leg]: { ...status, updatedAt: Date.now() } });
+  }
+
+  function removeRoute(leg: Leg): void {
+    routeStore.setState({ [leg]: undefined });
+  }
+
+  function clearFailures(leg: Leg): void {
+    const status = statusStore.getState()[leg];
+    if (status?.failureCount && !status.isFetching) setStatus(leg, IDLE_STATUS);
   }
 
   async function fetchLeg(
     leg: Leg,
     { from, to, headingDeg, closureKey }: RouteQuery,
   ): Promise<void> {
-    const { isFetching = false, failureCount = 0 } = statusStore.getState()[leg] ?? {};
+    const status = statusStore.getState()[leg] ?? IDLE_STATUS;
     // At launch the trip loads before the token, and the 401 would sign the driver out.
-    if (isFetching || !api.hasToken()) return;
+    if (status.isFetching || !api.hasToken()) return;
 
     const { tripId } = routeStore.getState();
-    setStatus(leg, true, failureCount);
-    const route = await fetchRoute(api, from, to, headingDeg).catch(() => null);
+    setStatus(leg, { ...status, isFetching: true });
+    const [result] = await Promise.allSettled([fetchRoute(api, from, to, headingDeg)]);
     if (tripId !== routeStore.getState().tripId) return;
 
-    if (route) routeStore.setState({ [leg]: { route, closureKey } satisfies StoredRoutes[Leg] });
-    setStatus(leg, false, route ? 0 : failureCount + 1);
+    if (result.status === 'rejected') {
+      // A retry without signal says nothing new about the roads.
+      const isUnreachable = status.isUnreachable || hasErrorCode(result.reason, 'no_route');
+      setStatus(leg, { isFetching: false, failureCount: status.failureCount + 1, isUnreachable });
+      return;
+    }
+    setStatus(leg, IDLE_STATUS);
+    routeStore.setState({ [leg]: { route: result.value, closureKey } satisfies StoredRoutes[Leg] });
   }
 
   function needsFetch(leg: Leg, closureKey: string): boolean {
@@ -83,5 +105,14 @@ export function createRouteLoader(records: RecordStorage, api: ApiClient): Route
     return hasElapsed(status.updatedAt, delayMs);
   }
 
-  return { routeStore, statusStore, selectTrip, fetchLeg, needsFetch, isRetryDue };
+  return {
+    routeStore,
+    statusStore,
+    selectTrip,
+    removeRoute,
+    clearFailures,
+    fetchLeg,
+    needsFetch,
+    isRetryDue,
+  };
 }

@@ -5,14 +5,13 @@ import type { RoadClosure } from '@/core/http/generated/types.gen';
 import { useServerTime } from '@/core/time/useServerTime';
 import { useAccount } from '@/features/account/application/accountService';
 
+import { listActiveClosures } from '../domain/closures';
+
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
 
-/** Returns the unexpired closures. The stored list can outlive them while there is no signal. */
+/** Returns the unexpired closures. */
 export function useRoadClosures(): RoadClosure[] {
   const roadClosures = useStore(useAccount().store, (state) => state.roadClosures);
   const now = useServerTime(EXPIRY_CHECK_INTERVAL_MS);
-  return useMemo(
-    () => roadClosures.filter(({ expiresAt }) => Date.parse(expiresAt) > now),
-    [roadClosures, now],
-  );
+  return useMemo(() => listActiveClosures(roadClosures, now), [roadClosures, now]);
 }

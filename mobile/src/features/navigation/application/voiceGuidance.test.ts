@@ -7,11 +7,17 @@ import {
   ROUTE_CALLS,
   WRONG_TURN_WAYPOINTS,
 } from '@test/launchOnRoute';
-import { getTimeAfter, PICKUP } from '@test/records';
 
 import { i18n } from '@/core/i18n/i18n';
 
-import { createRoute, TWO_TURN_WAYPOINTS, type Waypoint } from '../domain/__fixtures__/drive';
+import {
+  createClosure,
+  createFixes,
+  createRoute,
+  TWO_TURN_ROUTE,
+  TWO_TURN_WAYPOINTS,
+  type Waypoint,
+} from '../domain/__fixtures__/drive';
 
 const FIRST_TURN_APPROACH: Waypoint[] = [
   [0, 0],
@@ -43,8 +49,10 @@ test('each instruction is spoken once with the screen off', async () => {
 
 test('a driver who wins at the pickup is told of the arrival', async () => {
   const emptyRoute = createRoute([0, 0, 'depart'], [0, 0, 'arrive']);
+  const { lat, lng } = emptyRoute.steps[0];
+  const trip = { pickup: { lat, lng, label: 'Stand' } };
 
-  const app = await launchOnRoute({ routeHandler: () => replyWith(emptyRoute) });
+  const app = await launchOnRoute({ routeHandler: () => replyWith(emptyRoute), trip });
 
   expect(listSpokenTexts(app)).toEqual(['You have arrived at the pickup.']);
 });
@@ -92,15 +100,7 @@ test('a refetched route does not repeat the last instruction', async () => {
   await driveThrough(app, ...FIRST_TURN_APPROACH);
   const expected = listSpokenTexts(app);
 
-  app.services.account.applyRoadClosures([
-    {
-      id: 'closure',
-      location: PICKUP,
-      radiusM: 50,
-      label: 'Flood',
-      expiresAt: getTimeAfter(60_000),
-    },
-  ]);
+  app.services.account.applyRoadClosures([createClosure([-900, 0], 50)]);
   await flushPromises();
 
   expect(listSpokenTexts(app)).toEqual(expected);
@@ -143,4 +143,54 @@ test('rejoining the old route without signal is spoken', async () => {
   await driveThrough(app, [0, 0], [0, 200], [200, 200], [200, 600], [280, 600]);
 
   expect(listSpokenTexts(app).at(-1)).toBe('Head east. In 400 metres: Turn left.');
+});
+
+test('a late batch of fixes does not speak the turn that it spans', async () => {
+  const app = await launchOnRoute();
+  await driveThrough(app, ...FIRST_TURN_APPROACH);
+  const expected = listSpokenTexts(app);
+  const batch = createFixes(5, [0, 400], [0, 600], [250, 600]).map((fix) => ({
+    ...fix,
+    at: Date.now() + fix.at,
+  }));
+
+  jest.setSystemTime(batch.at(-1).at);
+  await app.services.handleBackgroundFixes(batch);
+  await flushPromises();
+
+  expect(listSpokenTexts(app)).toEqual(expected);
+});
+
+test('the loss of GPS is spoken', async () => {
+  const app = await launchOnRoute();
+
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(listSpokenTexts(app).slice(1)).toEqual(['GPS signal lost.']);
+});
+
+test('a drop-off behind the waiting vehicle starts with a U-turn', async () => {
+  const backwardRoute = createRoute([600, 1200, 'depart'], [600, 0, 'arrive']);
+  const routes = [TWO_TURN_ROUTE, backwardRoute];
+  const app = await launchOnRoute({ routeHandler: () => replyWith(routes.shift()) });
+  await driveThrough(app, ...TWO_TURN_WAYPOINTS);
+
+  app.server.sendEvent('trip:update', app.server.updateTrip({ state: 'in_progress' }));
+  await flushPromises();
+
+  expect(listSpokenTexts(app).at(-1)).toBe('Make a U-turn.');
+});
+
+test('a pickup away from the road is not called an arrival', async () => {
+  const waypoints: Waypoint[] = [
+    [0, 0, 'depart'],
+    [400, 1200, 'arrive'],
+  ];
+  const app = await launchOnRoute({ routeHandler: () => replyWith(createRoute(...waypoints)) });
+
+  await driveThrough(app, ...waypoints);
+
+  expect(listSpokenTexts(app).at(-1)).toBe(
+    'This is the nearest point by road. The pickup is 200 metres away.',
+  );
 });

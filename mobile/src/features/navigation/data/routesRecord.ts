@@ -22,8 +22,10 @@ const stepSchema = storedLocationSchema.extend({
     'arrive',
   ]),
   roadName: z.string(),
+  isSameRoad: z.boolean().optional(),
   roundaboutExit: z.number().optional(),
   polylineIndex: z.number(),
+  exitPolylineIndex: z.number().optional(),
 });
 
 const routeSchema = z.looseObject({

@@ -16,6 +16,11 @@ export interface TripClosure {
   part: 'pickup' | 'route' | 'dropoff';
 }
 
+/** The stored list can outlive its closures while there is no signal. */
+export function listActiveClosures(closures: RoadClosure[], now: number): RoadClosure[] {
+  return closures.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
+}
+
 export function containsLocation(closure: RoadClosure, location: Location): boolean {
   return getDistanceM(closure.location, location) < closure.radiusM;
 }

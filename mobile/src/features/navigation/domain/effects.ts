@@ -1,17 +1,17 @@
-import type { Location, RouteStep } from '@/core/http/generated/types.gen';
+import type { RouteStep } from '@/core/http/generated/types.gen';
 
 import type { Motion } from './motion';
-import type { AnnouncementPhase, NavigationState, Tracker } from './navigationState';
+import {
+  getRouteOrigin,
+  isFollowingRoute,
+  type AnnouncementPhase,
+  type NavigationState,
+  type RouteOrigin,
+  type Tracker,
+} from './navigationState';
+import { THRESHOLDS } from './thresholds';
 
-const MIN_REROUTE_INTERVAL_S = 5;
-const AHEAD_LEAD_TIME_S = 30;
-const MIN_AHEAD_DISTANCE_M = 250;
-/** The interval between fixes with the screen off. */
-const MAX_FIX_INTERVAL_S = 5;
-/** The time that an instruction takes to say. */
-const SPEECH_DURATION_S = 3;
-/** How far the vehicle can be ahead of its matched position. */
-const POSITION_ERROR_M = 20;
+const { announcement, gps, offRoute } = THRESHOLDS;
 
 /** Speak the way to go and the next maneuver, on starting a route or returning to it. */
 export interface DepartEffect {
@@ -27,21 +27,16 @@ export interface AnnounceEffect {
   phase: AnnouncementPhase;
   step: RouteStep;
   distanceM: number;
-  thenStep: RouteStep | null;
+  thenSteps: RouteStep[];
 }
 
 /** Fetch a new route. It repeats while the vehicle is off route, which retries a failed fetch. */
-interface RerouteEffect {
+interface RerouteEffect extends RouteOrigin {
   type: 'reroute';
-  from: Location;
-  headingDeg: number | null;
 }
 
-interface ArriveEffect {
-  type: 'arrive';
-}
-
-export type NavigationEffect = DepartEffect | AnnounceEffect | RerouteEffect | ArriveEffect;
+export type NavigationEffect =
+  DepartEffect | AnnounceEffect | RerouteEffect | { type: 'arrive' } | { type: 'gpsLost' };
 
 export interface NavigationUpdate {
   state: NavigationState;
@@ -49,12 +44,20 @@ export interface NavigationUpdate {
 }
 
 /** Returns the effects that are due, with a state that records them so that none repeats. */
-export function emitDueEffects(state: NavigationState, motion: Motion): NavigationUpdate {
-  const { tracker, location, nextStep: step, nextStepDistanceM: distanceM } = state;
-  if (state.isOffRoute && tracker.secondsSinceRouteRequest >= MIN_REROUTE_INTERVAL_S) {
+export function emitDueEffects(
+  state: NavigationState,
+  motion: Motion,
+  now: number,
+): NavigationUpdate {
+  const { tracker } = state;
+  const fixAgeS = Math.max(0, now - tracker.pose.fix.at) / 1000;
+  if (fixAgeS > gps.maxEffectAgeS) {
+    return { state, effects: [] };
+  }
+  if (state.isOffRoute && tracker.secondsSinceRouteRequest >= offRoute.minRerouteIntervalS) {
     return emitEffect(
       state,
-      { type: 'reroute', from: location, headingDeg: motion.headingDeg },
+      { type: 'reroute', ...getRouteOrigin(state) },
       { secondsSinceRouteRequest: 0, isDepartureDue: true },
     );
   }
@@ -62,18 +65,36 @@ export function emitDueEffects(state: NavigationState, motion: Motion): Navigati
     return emitEffect(
       state,
       { type: 'arrive' },
-      { arrivalLocation: location, isDepartureDue: false },
+      { arrivalLocation: state.location, isDepartureDue: false },
     );
   }
-  const phase = findDuePhase(state, motion);
-  if (phase) {
+  // The vehicle has driven on since the fix was taken, possibly past the maneuver.
+  const distanceM = state.nextStepDistanceM - motion.speedMps * fixAgeS;
+  const isStepPassed = distanceM < -announcement.positionErrorM && state.uTurn.phase !== 'due';
+  if (state.hasArrived || tracker.deviation || isStepPassed) {
+    return { state, effects: [] };
+  }
+  return emitDueInstruction(state, motion, Math.max(0, distanceM));
+}
+
+function emitDueInstruction(
+  state: NavigationState,
+  motion: Motion,
+  distanceM: number,
+): NavigationUpdate {
+  const { tracker, nextStep: step, nextStepIndex: stepIndex, uTurn } = state;
+  const { lastAnnouncement } = tracker;
+  const phase = getPhase(step, distanceM, motion);
+  const spokenPhase = lastAnnouncement?.stepIndex === stepIndex ? lastAnnouncement.phase : null;
+  if (phase && phase !== spokenPhase && spokenPhase !== 'now') {
+    const thenSteps = phase === 'now' ? listStepsAfterTurn(state, motion) : state.thenSteps;
     return emitEffect(
       state,
-      { type: 'announce', phase, step, distanceM, thenStep: state.thenStep },
-      { lastAnnouncement: { stepIndex: state.nextStepIndex, phase }, isDepartureDue: false },
+      { type: 'announce', phase, step, distanceM, thenSteps },
+      { lastAnnouncement: { stepIndex, phase }, isDepartureDue: uTurn.phase === 'due' },
     );
   }
-  if (tracker.isDepartureDue && tracker.hasJoinedRoute && tracker.offRouteFixCount === 0) {
+  if (tracker.isDepartureDue && isFollowingRoute(state)) {
     return emitEffect(
       state,
       { type: 'depart', bearingDeg: state.headingDeg, step, distanceM },
@@ -81,6 +102,14 @@ export function emitDueEffects(state: NavigationState, motion: Motion): Navigati
     );
   }
   return { state, effects: [] };
+}
+
+function listStepsAfterTurn(state: NavigationState, { speedMps }: Motion): RouteStep[] {
+  const { geometry, nextStepIndex, thenSteps, uTurn } = state;
+  const [turn, following] = geometry.steps.slice(nextStepIndex, nextStepIndex + 2);
+  if (thenSteps.length > 0 || uTurn.phase === 'due' || !turn || !following) return thenSteps;
+  const isSoon = following.progressM - turn.endM <= speedMps * announcement.thenLeadTimeS;
+  return isSoon ? [following.step] : [];
 }
 
 function emitEffect(
@@ -91,29 +120,17 @@ function emitEffect(
   return { state: { ...state, tracker: { ...state.tracker, ...record } }, effects: [effect] };
 }
 
-function findDuePhase(state: NavigationState, motion: Motion): AnnouncementPhase | null {
-  const { lastAnnouncement, offRouteFixCount } = state.tracker;
-  if (state.hasArrived || offRouteFixCount > 0) {
-    return null;
-  }
-  const phase = getPhase(state, motion);
-  const spokenPhase =
-    lastAnnouncement?.stepIndex === state.nextStepIndex ? lastAnnouncement.phase : null;
-  return spokenPhase === 'now' || spokenPhase === phase ? null : phase;
-}
-
-function getPhase(
-  { nextStep, nextStepDistanceM }: NavigationState,
-  { speedMps, intervalS }: Motion,
-): AnnouncementPhase | null {
-  const speechDistanceM = speedMps * SPEECH_DURATION_S;
-  const nextFixDistanceM = speedMps * Math.min(intervalS || MAX_FIX_INTERVAL_S, MAX_FIX_INTERVAL_S);
-  const availableDistanceM = nextStepDistanceM - POSITION_ERROR_M;
+function getPhase(step: RouteStep, distanceM: number, motion: Motion): AnnouncementPhase | null {
+  const { speedMps, intervalS, uncertaintyM } = motion;
+  const { maxFixIntervalS, minAheadDistanceM, aheadLeadTimeS } = announcement;
+  const speechDistanceM = speedMps * announcement.speechDurationS;
+  const nextFixDistanceM = speedMps * Math.min(intervalS || maxFixIntervalS, maxFixIntervalS);
+  const availableDistanceM = distanceM - announcement.positionErrorM - uncertaintyM;
   // The instruction is due if waiting for one more fix would leave too little time to say it.
   if (availableDistanceM <= nextFixDistanceM + speechDistanceM) {
-    return nextStep.maneuver === 'arrive' ? null : 'now';
+    return step.maneuver === 'arrive' ? null : 'now';
   }
-  const aheadDistanceM = Math.max(MIN_AHEAD_DISTANCE_M, speedMps * AHEAD_LEAD_TIME_S);
+  const aheadDistanceM = Math.max(minAheadDistanceM, speedMps * aheadLeadTimeS) + uncertaintyM;
   const hasTimeToSpeakTwice = availableDistanceM > 2 * speechDistanceM;
-  return nextStepDistanceM <= aheadDistanceM && hasTimeToSpeakTwice ? 'ahead' : null;
+  return distanceM <= aheadDistanceM && hasTimeToSpeakTwice ? 'ahead' : null;
 }

@@ -12,7 +12,6 @@ import {
   TWO_TURN_WAYPOINTS,
   type Waypoint,
 } from './__fixtures__/drive';
-import { createNavigationState } from './navigationState';
 import { getRemainingPath } from './routeGeometry';
 
 /** Makes toBeCloseTo accept a difference of up to 5. */
@@ -22,7 +21,7 @@ describe('progress', () => {
   const { state } = driveRoute(TWO_TURN_ROUTE, createFixes(1, [0, 0], [0, 612], [300, 612]));
 
   it('starts with the first turn as the next step', () => {
-    const actual = createNavigationState(TWO_TURN_ROUTE);
+    const { state: actual } = driveRoute(TWO_TURN_ROUTE, [createParkedFix([0, 0], 0)]);
     expect(actual.nextStep.maneuver).toBe('right');
     expect(actual.nextStepDistanceM).toBeCloseTo(600, WITHIN_5);
   });
@@ -83,6 +82,17 @@ describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
     expect(actual.slice(1, 3)).toEqual(['ahead right then left', 'now right then left']);
   });
 
+  it('adds a second turn that is 25 s away only at the first', () => {
+    const route = createRoute(
+      [0, 0, 'depart'],
+      [0, 600, 'right'],
+      [200, 600, 'left'],
+      [200, 1200, 'arrive'],
+    );
+    const actual = describeEffects(driveRoute(route, createFixes(intervalS, [0, 0], [0, 600])));
+    expect(actual).toEqual(['depart', 'ahead right', 'now right then left']);
+  });
+
   it('announces a turn only at it when there is no time to speak twice', () => {
     const route = createRoute([0, 0, 'depart'], [0, 60, 'left'], [-600, 60, 'arrive']);
     const actual = driveRoute(route, createFixes(intervalS, [0, 0], [0, 60]));
@@ -101,12 +111,35 @@ describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
   });
 });
 
+describe('a roundabout', () => {
+  const waypoints: Waypoint[] = [
+    [0, 0, 'depart'],
+    [0, 300, 'roundabout'],
+    [-20, 320],
+    [0, 340],
+    [20, 320],
+    [300, 320, 'arrive'],
+  ];
+  const route = createRoute(...waypoints);
+  Object.assign(route.steps[1], { roundaboutExit: 3, exitPolylineIndex: 4 });
+
+  it('keeps its exit number until the exit', () => {
+    const { state } = driveRoute(route, createFixes(1, ...waypoints.slice(0, 5)));
+    expect(state.nextStep.roundaboutExit).toBe(3);
+  });
+
+  it('gives way to the next step after the exit', () => {
+    const { state } = driveRoute(route, createFixes(1, ...waypoints.slice(0, 5), [40, 320]));
+    expect(state.nextStep.maneuver).toBe('arrive');
+  });
+});
+
 describe('arrival', () => {
   const emptyRoute = createRoute([0, 0, 'depart'], [0, 0, 'arrive']);
 
-  it('shows a route of length 0 as arrived before any fix', () => {
+  it('shows a route of length 0 as arrived', () => {
     const expected = { hasArrived: true, remainingDistanceM: 0, remainingDurationMin: 0 };
-    expect(createNavigationState(emptyRoute)).toMatchObject(expected);
+    expect(driveRoute(emptyRoute, [createParkedFix([0, 0], 0)]).state).toMatchObject(expected);
   });
 
   it.each([0, 120])('tells a driver at a pickup %i m from the road so, once', (eastM) => {

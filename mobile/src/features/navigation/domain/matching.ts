@@ -1,24 +1,18 @@
 import { ruler, type Point } from '@/core/geo/geometry';
 
-import type { Motion } from './motion';
-import { getPointOnSegment, type RouteGeometry, type Segment } from './routeGeometry';
+import { getErrorM, type Motion } from './motion';
+import {
+  clamp,
+  getAngleDeg,
+  getPointOnSegment,
+  movePosition,
+  type RouteGeometry,
+  type RoutePosition,
+  type Segment,
+} from './routeGeometry';
+import { THRESHOLDS } from './thresholds';
 
-export const OFF_ROUTE_DISTANCE_M = 50;
-/** Progress only increases, so noise carries it ahead of a parked vehicle. */
-const PARKED_OFF_ROUTE_DISTANCE_M = 75;
-/** The search covers this much more than the vehicle can have driven, for GPS noise. */
-const SEARCH_MARGIN_M = 50;
-/** The cost, in metres of offset, of a position a whole search window from the expected one. */
-const PROGRESS_PENALTY_M = 30;
-/** The cost, in metres of offset, of a segment that runs against the vehicle's heading. */
-const HEADING_PENALTY_M = 40;
-
-export interface RoutePosition {
-  point: Point;
-  segmentIndex: number;
-  progressM: number;
-  bearingDeg: number;
-}
+const { matching, offRoute } = THRESHOLDS;
 
 export interface MatchQuery {
   point: Point;
@@ -28,31 +22,75 @@ export interface MatchQuery {
   reachM: number;
 }
 
+interface ProgressRange {
+  minM: number;
+  maxM: number;
+}
+
+/** Returns the most likely position within reach, or null if the point is off that part of the route. */
+export function matchToRoute({ segments }: RouteGeometry, query: MatchQuery): RoutePosition | null {
+  const { motion, lastPosition, reachM } = query;
+  const marginM = getErrorM(motion);
+  return findBestPosition(segments, query, {
+    minM: lastPosition.progressM - marginM,
+    maxM: lastPosition.progressM + reachM + matching.searchMarginM + marginM,
+  });
+}
+
+/** Finds a vehicle that follows the route behind `lastPosition`, which bad fixes carried ahead. */
+export function matchBehind({ segments }: RouteGeometry, query: MatchQuery): RoutePosition | null {
+  const { headingDeg } = query.motion;
+  const maxM = query.lastPosition.progressM;
+  const position = findBestPosition(segments, query, { minM: maxM - offRoute.maxRewindM, maxM });
+  if (!position || headingDeg === null) return null;
+  return getAngleDeg(headingDeg, position.bearingDeg) <= offRoute.maxRewindAngleDeg
+    ? position
+    : null;
+}
+
+/** An uncertain fix measures speed better than position, so it only corrects the predicted progress. */
+export function smoothPosition(
+  { segments }: RouteGeometry,
+  { motion, lastPosition }: MatchQuery,
+  measured: RoutePosition,
+): RoutePosition {
+  const { uncertaintyM, isMoving, intervalS, expectedTravelM } = motion;
+  if (uncertaintyM === 0) return measured;
+  const predictionErrorM = lastPosition.progressM + expectedTravelM - measured.progressM;
+  const remainingErrorM = predictionErrorM * Math.exp(-intervalS / matching.smoothingTimeS);
+  // Some providers report no speed while the vehicle moves, so a standstill is trusted less.
+  const maxErrorM = isMoving || intervalS === 0 ? getErrorM(motion) : uncertaintyM;
+  const progressM = measured.progressM + clamp(remainingErrorM, -maxErrorM, maxErrorM);
+  return movePosition(segments, measured, progressM);
+}
+
 /**
- * Returns the most likely position within reach ahead of the last one, or null if the point is off
- * that part of the route. Offset alone cannot tell a hairpin's legs apart, so a candidate also pays
- * for disagreeing with the vehicle's speed and heading.
+ * Offset alone cannot tell a hairpin's legs apart, so a candidate also pays for disagreeing with the
+ * vehicle's speed and heading. The less certain the fix, the less its offset counts.
  */
-export function matchToRoute(geometry: RouteGeometry, query: MatchQuery): RoutePosition | null {
-  const { point, motion, lastPosition } = query;
-  const windowM = query.reachM + SEARCH_MARGIN_M;
-  const range = { minM: lastPosition.progressM, maxM: lastPosition.progressM + windowM };
+function findBestPosition(
+  segments: Segment[],
+  { point, motion, lastPosition }: MatchQuery,
+  range: ProgressRange,
+): RoutePosition | null {
   const expectedProgressM = lastPosition.progressM + motion.expectedTravelM;
-  const maxOffsetM = motion.isMoving ? OFF_ROUTE_DISTANCE_M : PARKED_OFF_ROUTE_DISTANCE_M;
+  const nominalMaxOffsetM = motion.isMoving ? matching.maxOffsetM : matching.maxParkedOffsetM;
+  const maxOffsetM = nominalMaxOffsetM + matching.uncertaintyFactor * motion.uncertaintyM;
+  const windowM = range.maxM - range.minM;
 
   let bestPosition: RoutePosition | null = null;
   let bestCostM = Infinity;
-  for (let segmentIndex = lastPosition.segmentIndex; ; segmentIndex++) {
-    const segment = geometry.segments[segmentIndex];
+  for (let { segmentIndex } = movePosition(segments, lastPosition, range.minM); ; segmentIndex++) {
+    const segment = segments[segmentIndex];
     if (!segment || segment.startM > range.maxM) {
       return bestPosition;
     }
     const projection = projectOntoSegment(segment, point, range);
     const offsetM = ruler.distance(point, projection.point);
     const costM =
-      offsetM +
-      (PROGRESS_PENALTY_M * Math.abs(projection.progressM - expectedProgressM)) / windowM +
-      HEADING_PENALTY_M * getHeadingMismatch(motion.headingDeg, segment.bearingDeg);
+      (offsetM * nominalMaxOffsetM) / maxOffsetM +
+      (matching.progressPenaltyM * Math.abs(projection.progressM - expectedProgressM)) / windowM +
+      matching.headingPenaltyM * getHeadingMismatch(motion.headingDeg, segment.bearingDeg);
     if (offsetM <= maxOffsetM && costM < bestCostM) {
       bestPosition = { ...projection, segmentIndex, bearingDeg: segment.bearingDeg };
       bestCostM = costM;
@@ -63,11 +101,11 @@ export function matchToRoute(geometry: RouteGeometry, query: MatchQuery): RouteP
 function projectOntoSegment(
   segment: Segment,
   point: Point,
-  range: { minM: number; maxM: number },
+  range: ProgressRange,
 ): { point: Point; progressM: number } {
   const line = [segment.start, segment.end];
   const nearestM = segment.startM + ruler.pointOnLine(line, point).t * segment.lengthM;
-  const progressM = Math.min(Math.max(nearestM, range.minM), range.maxM);
+  const progressM = clamp(nearestM, range.minM, range.maxM);
   return { point: getPointOnSegment(segment, progressM), progressM };
 }
 

@@ -2,16 +2,7 @@ import { getDistanceM, toPoint } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import { getBearingDeg } from './routeGeometry';
-
-const MIN_MOVING_SPEED_MPS = 1;
-const MAX_SPEED_MPS = 25;
-/** Over a longer interval, the speeds at its two ends say little about the distance driven. */
-const MAX_STEADY_INTERVAL_S = 10;
-/** Allows for driving faster between two fixes than at either of them. */
-const TRAVEL_MARGIN_FACTOR = 1.5;
-/** How much farther than its speed explains a fix may move before it needs confirmation. */
-const JUMP_TOLERANCE_M = 35;
-const MIN_COURSE_DISPLACEMENT_M = 5;
+import { THRESHOLDS } from './thresholds';
 
 /** What two consecutive fixes say about the vehicle's movement. */
 export interface Motion {
@@ -24,36 +15,69 @@ export interface Motion {
   headingDeg: number | null;
   expectedTravelM: number;
   maxTravelM: number;
+  /** The later fix's error beyond the nominal accuracy. */
+  uncertaintyM: number;
 }
 
 export function estimateMotion(previousFix: LocationFix, fix: LocationFix): Motion {
+  const { minMovingSpeedMps, maxSpeedMps, maxSteadyIntervalS, travelMarginFactor } =
+    THRESHOLDS.motion;
   const intervalS = Math.abs(fix.at - previousFix.at) / 1000;
   const expectedTravelM = ((previousFix.speedMps + fix.speedMps) / 2) * intervalS;
   const displacementM = getDistanceM(previousFix, fix);
   const steadyTravelM = Math.max(expectedTravelM, displacementM);
-  const isMoving = fix.speedMps >= MIN_MOVING_SPEED_MPS;
+  const isMoving = fix.speedMps >= minMovingSpeedMps;
   return {
     intervalS,
-    speedMps: fix.speedMps || Math.min(displacementM / Math.max(intervalS, 1), MAX_SPEED_MPS),
+    speedMps: fix.speedMps || Math.min(displacementM / Math.max(intervalS, 1), maxSpeedMps),
     isMoving,
     headingDeg: isMoving ? (fix.headingDeg ?? estimateCourseDeg(previousFix, fix)) : null,
     expectedTravelM,
     maxTravelM:
-      intervalS > MAX_STEADY_INTERVAL_S
-        ? MAX_SPEED_MPS * intervalS
-        : TRAVEL_MARGIN_FACTOR * steadyTravelM,
+      intervalS > maxSteadyIntervalS ? maxSpeedMps * intervalS : travelMarginFactor * steadyTravelM,
+    uncertaintyM: getUncertaintyM(fix),
   };
 }
 
+/** Returns the margin that a distance limit needs for the fix's uncertainty. */
+export function getErrorM({ uncertaintyM }: Pick<Motion, 'uncertaintyM'>): number {
+  return THRESHOLDS.matching.uncertaintyFactor * uncertaintyM;
+}
+
+function getUncertaintyM(fix: LocationFix): number {
+  return Math.max(0, fix.accuracyM - THRESHOLDS.gps.nominalAccuracyM);
+}
+
 function estimateCourseDeg(previousFix: LocationFix, fix: LocationFix): number | null {
-  return getDistanceM(previousFix, fix) >= MIN_COURSE_DISPLACEMENT_M
+  const { minCourseSpeedMps, minCourseDisplacementM } = THRESHOLDS.motion;
+  return fix.speedMps >= minCourseSpeedMps &&
+    getDistanceM(previousFix, fix) >= minCourseDisplacementM
     ? getBearingDeg(toPoint(previousFix), toPoint(fix))
     : null;
 }
 
 /** Reports whether `fix` is farther from `previousFix` than the vehicle plausibly drove. */
-export function isJump(previousFix: LocationFix, fix: LocationFix): boolean {
-  const { intervalS, expectedTravelM, maxTravelM } = estimateMotion(previousFix, fix);
-  const plausibleTravelM = intervalS > MAX_STEADY_INTERVAL_S ? maxTravelM : expectedTravelM;
-  return getDistanceM(previousFix, fix) > plausibleTravelM + JUMP_TOLERANCE_M;
+export function isJump(previousFix: LocationFix, fix: LocationFix, motion: Motion): boolean {
+  const isSteady = motion.intervalS <= THRESHOLDS.motion.maxSteadyIntervalS;
+  const travelM = isSteady ? motion.expectedTravelM : motion.maxTravelM;
+  const toleranceM =
+    THRESHOLDS.gps.jumpToleranceM + getUncertaintyM(previousFix) + motion.uncertaintyM;
+  return getDistanceM(previousFix, fix) > travelM + toleranceM;
+}
+
+export function isDriving(fix: LocationFix): boolean {
+  return fix.headingDeg !== null && fix.speedMps >= THRESHOLDS.parkedHeading.minSpeedMps;
+}
+
+/** Returns the way that the vehicle points at `fix`, given the latest fix that `isDriving`. */
+export function estimateHeadingDeg(
+  fix: LocationFix,
+  drivingFix: LocationFix | null,
+): number | null {
+  const { maxDistanceM, maxAgeS } = THRESHOLDS.parkedHeading;
+  const isCurrent =
+    drivingFix &&
+    getDistanceM(drivingFix, fix) <= maxDistanceM &&
+    fix.at - drivingFix.at <= maxAgeS * 1000;
+  return isCurrent ? drivingFix.headingDeg : null;
 }

@@ -74,7 +74,7 @@ describe.each([1, 5])('rerouting at %i s per fix', (intervalS) => {
   });
 
   it('reroutes after a restart far from the stored route', () => {
-    const fixes = [0, 1, 2, 3, 4, 5].map((index) =>
+    const fixes = Array.from({ length: 10 }, (_, index) =>
       createParkedFix([-900, 600], index * intervalS),
     );
     expect(describeEffects(driveRoute(TWO_TURN_ROUTE, fixes))).toContain('reroute');

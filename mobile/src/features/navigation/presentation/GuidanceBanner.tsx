@@ -6,13 +6,17 @@ import { useFormatters } from '@/core/i18n/formatters';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { Icon } from '@/shared/components/Icon';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import { describeStep } from '../application/instructions';
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
+import { getRoadlessDistanceM } from '../domain/guidance';
+import type { NavigationState } from '../domain/navigationState';
 import { ManeuverIcon } from './ManeuverIcon';
 import { BANNER_ICON_SIZE, MapBanner } from './MapBanner';
-import { MissingRouteBanner } from './MissingRouteBanner';
+import { MissingRouteBanner, RouteFailureBanner } from './MissingRouteBanner';
+import { NoWayRoundBanner } from './NoWayRoundBanner';
 
 /** A shorter distance is within the GPS error, so it reads "Now". */
 const MIN_SHOWN_DISTANCE_M = 15;
@@ -20,15 +24,88 @@ const MIN_SHOWN_DISTANCE_M = 15;
 interface GuidanceBannerProps {
   leg: Leg;
   destination: Stop;
+  contactPhone?: string;
 }
 
-export function GuidanceBanner({ leg, destination }: GuidanceBannerProps): ReactNode {
+interface RouteBannerProps {
+  leg: Leg;
+  destination: Stop;
+  guidance: NavigationState;
+}
+
+/** Shows the first state that applies. */
+export function GuidanceBanner({ leg, destination, contactPhone }: GuidanceBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { guidance, closureWarning, hasNoWayRound, hasFetchFailed } = useLegState((state) => state);
+
+  if (hasNoWayRound) return <NoWayRoundBanner contactPhone={contactPhone} />;
+  if (!guidance) return <MissingRouteBanner destination={destination} />;
+  const props = { leg, destination, guidance };
+  if (guidance.hasArrived) return <ArrivalBanner {...props} />;
+  if (guidance.isOffRoute && hasFetchFailed) {
+    return (
+      <RouteFailureBanner destination={destination} detail={t('navigation.offRoute.message')} />
+    );
+  }
+  if (guidance.isOffRoute) return <OffRouteBanner />;
+  const isUTurnDue = guidance.uTurn.phase === 'due' || closureWarning?.kind === 'turnBack';
+  if (isUTurnDue && guidance.gpsSignal !== 'lost') return <UTurnBanner />;
+  return <ManeuverBanner {...props} />;
+}
+
+function ManeuverBanner({ leg, destination, guidance }: RouteBannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const guidance = useLegState((state) => state.guidance);
+  const { nextStep, nextStepDistanceM: distanceM } = guidance;
+  const { roadName: road, isSameRoad, maneuver } = nextStep;
+  const isGpsLost = guidance.gpsSignal === 'lost';
+  const distance =
+    distanceM < MIN_SHOWN_DISTANCE_M ? t('navigation.now') : formatDistance(distanceM);
+  const roadText = isSameRoad ? t('navigation.stayOn', { road }) : road;
 
-  if (!guidance) return <MissingRouteBanner destination={destination} />;
-  if (guidance.hasArrived) {
+  return (
+    <MapBanner
+      icon={
+        <ManeuverIcon
+          step={nextStep}
+          size={BANNER_ICON_SIZE}
+          color={isGpsLost ? 'brandMuted' : 'accent'}
+        />
+      }
+      title={isGpsLost ? t('navigation.gpsLost') : distance}
+      titleVariant={isGpsLost ? 'heading' : 'figureLarge'}
+      message={describeStep(t, { ...nextStep, roadName: '' }, leg)}
+      detail={maneuver === 'arrive' ? destination.label : roadText}
+    />
+  );
+}
+
+function UTurnBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const isShortScreen = useIsShortScreen();
+  const addedMin = useLegState((state) => state.diversion?.addedMin);
+  const title = t('navigation.maneuver.u_turn.unnamed');
+  useAnnouncement(title);
+
+  return (
+    <MapBanner
+      icon={<ManeuverIcon step={{ maneuver: 'u_turn' }} size={BANNER_ICON_SIZE} color="accent" />}
+      title={title}
+      titleVariant={isShortScreen ? 'heading' : 'title'}
+      detail={
+        addedMin ? t('navigation.diversion', { duration: formatDuration(addedMin) }) : undefined
+      }
+    />
+  );
+}
+
+function ArrivalBanner({ leg, destination, guidance }: RouteBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const distanceM = getRoadlessDistanceM(guidance, destination);
+
+  if (distanceM === null) {
     return (
       <MapBanner
         fill="pickup"
@@ -38,16 +115,12 @@ export function GuidanceBanner({ leg, destination }: GuidanceBannerProps): React
       />
     );
   }
-  if (guidance.isOffRoute) return <OffRouteBanner />;
-
-  const { nextStep, nextStepDistanceM: distanceM } = guidance;
   return (
     <MapBanner
-      icon={<ManeuverIcon step={nextStep} size={BANNER_ICON_SIZE} color="accent" />}
-      title={distanceM < MIN_SHOWN_DISTANCE_M ? t('navigation.now') : formatDistance(distanceM)}
-      titleVariant="figureLarge"
-      message={describeStep(t, { ...nextStep, roadName: '' }, leg)}
-      detail={nextStep.maneuver === 'arrive' ? destination.label : nextStep.roadName}
+      fill="pickup"
+      icon={<Icon name="walk" size={BANNER_ICON_SIZE} color="onStop" />}
+      title={t('navigation.roadEnd.title')}
+      message={t(`navigation.roadEnd.${leg}`, { distance: formatDistance(distanceM) })}
     />
   );
 }

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/core/theme/colors';
-import { createStyleHook } from '@/core/theme/createStyleHook';
-import { radii, spacing } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
+import { Button, type ButtonProps } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 
 export const BANNER_ICON_SIZE = 56;
 
 /** The text is large already, and any larger would leave no room for the map. */
 export const BANNER_MAX_FONT_SCALE = 1.1;
+const MAX_LINE_COUNT = 3;
 
 const CONTENT_COLORS = {
   brand: 'onBrand',
@@ -20,15 +21,15 @@ const CONTENT_COLORS = {
 interface MapBannerProps {
   icon: ReactNode;
   title: string;
-  titleVariant?: 'heading' | 'figureLarge';
+  titleVariant?: 'heading' | 'title' | 'figureLarge';
   message?: string;
-  /** The name of a road or stop, on one line. */
+  /** The name of a road or stop. */
   detail?: string;
   fill?: keyof typeof CONTENT_COLORS;
   actions?: ReactNode;
 }
 
-/** The card at the top of the map. */
+/** The content of the card at the top of the map. */
 export function MapBanner({
   icon,
   title,
@@ -38,7 +39,6 @@ export function MapBanner({
   fill = 'brand',
   actions,
 }: MapBannerProps): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[fill];
 
@@ -54,7 +54,7 @@ export function MapBanner({
             <Text
               variant="large"
               color={color}
-              numberOfLines={2}
+              numberOfLines={MAX_LINE_COUNT}
               maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
             >
               {message}
@@ -64,7 +64,7 @@ export function MapBanner({
             <Text
               variant="smallStrong"
               color={color}
-              numberOfLines={1}
+              numberOfLines={MAX_LINE_COUNT}
               maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
             >
               {detail}
@@ -77,17 +77,32 @@ export function MapBanner({
   );
 }
 
-const useStyles = createStyleHook(({ shadows }) => ({
+/** One of a banner's two actions. */
+export function BannerButton({
+  isPrimary = false,
+  ...props
+}: ButtonProps & { isPrimary?: boolean }): ReactNode {
+  return (
+    <Button
+      isCompact
+      variant={isPrimary ? 'accent' : 'outline'}
+      color={isPrimary ? undefined : 'onBrand'}
+      style={styles.button}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
   banner: {
     justifyContent: 'center',
     gap: spacing.md,
     minHeight: 100,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
-    boxShadow: shadows.floating,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.xs },
-}));
+  button: { flex: 1, paddingHorizontal: spacing.xs },
+});

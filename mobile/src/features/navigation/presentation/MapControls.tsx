@@ -17,32 +17,25 @@ interface MapControlsProps {
   cameraMode: CameraMode;
   onChangeCameraMode: (cameraMode: CameraMode) => void;
   sosButton: ReactNode;
+  /** The map's buttons wrap into a second column to stay within it. */
+  maxHeight: number;
 }
 
-/** Two controls on each side, since a column of more does not fit a short screen. */
+/** SOS stands alone, so that a thumb aiming for a map button cannot hit it. */
 export function MapControls({
   destination,
   cameraMode,
   onChangeCameraMode,
   sosButton,
+  maxHeight,
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
 
   return (
     <View style={styles.controls}>
-      <View style={styles.column}>
-        {destination && <MuteButton />}
-        {destination && (
-          <IconButton
-            variant="floating"
-            icon="map"
-            label={t('navigation.controls.openMaps')}
-            onPress={() => openUrl(createMapsUrl(destination))}
-          />
-        )}
-      </View>
-      <View style={styles.column}>
+      {sosButton}
+      <View style={[styles.column, { maxHeight }]}>
         {cameraMode !== 'follow' && (
           <IconButton
             variant="floating"
@@ -59,7 +52,15 @@ export function MapControls({
             onPress={() => onChangeCameraMode('overview')}
           />
         )}
-        {sosButton}
+        {destination && <MuteButton />}
+        {destination && (
+          <IconButton
+            variant="floating"
+            icon="map"
+            label={t('navigation.controls.openMaps')}
+            onPress={() => openUrl(createMapsUrl(destination))}
+          />
+        )}
       </View>
     </View>
   );
@@ -84,8 +85,14 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  column: { gap: spacing.sm },
+  column: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,25 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Stop } from '@/core/http/generated/types.gen';
-import { spacing } from '@/core/theme/theme';
 import { useTheme } from '@/core/theme/useTheme';
-import { useTracking } from '@/features/tracking/application/trackingService';
-import { Button } from '@/shared/components/Button';
+import { usePosition } from '@/features/tracking/application/trackingService';
 import { Icon } from '@/shared/components/Icon';
 import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
 
 import { createMapsUrl } from '../application/createMapsUrl';
 import { useLegState, useNavigationService } from '../application/navigationService';
-import { BANNER_ICON_SIZE, MapBanner } from './MapBanner';
+import { BANNER_ICON_SIZE, BannerButton, MapBanner } from './MapBanner';
 
 /** Takes the maneuver's place until there is both a position and a route. */
 export function MissingRouteBanner({ destination }: { destination: Stop }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const hasFix = useStore(useTracking().store, ({ fix }) => fix !== null);
+  const hasFix = usePosition((tracking) => tracking.getRecentFix() !== null);
   const hasFetchFailed = useLegState((state) => state.hasFetchFailed);
 
   if (hasFetchFailed) return <RouteFailureBanner destination={destination} />;
@@ -34,7 +31,12 @@ export function MissingRouteBanner({ destination }: { destination: Stop }): Reac
   );
 }
 
-function RouteFailureBanner({ destination }: { destination: Stop }): ReactNode {
+interface RouteFailureBannerProps {
+  destination: Stop;
+  detail?: string;
+}
+
+export function RouteFailureBanner({ destination, detail }: RouteFailureBannerProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { retryRoutes } = useNavigationService();
@@ -42,21 +44,15 @@ function RouteFailureBanner({ destination }: { destination: Stop }): ReactNode {
 
   const actions = (
     <>
-      <Button
-        isCompact
-        variant="accent"
+      <BannerButton
+        isPrimary
         label={t('navigation.failed.openMaps')}
         onPress={() => openUrl(createMapsUrl(destination))}
-        style={styles.action}
       />
-      <Button
-        isCompact
-        variant="outline"
-        color="onBrand"
+      <BannerButton
         label={t('navigation.failed.retry')}
         isLoading={isFetchingRoute}
         onPress={retryRoutes}
-        style={styles.action}
       />
     </>
   );
@@ -65,6 +61,7 @@ function RouteFailureBanner({ destination }: { destination: Stop }): ReactNode {
     <MapBanner
       icon={<Icon name="trail-sign" size={28} color="accent" />}
       title={t('navigation.failed.title')}
+      detail={detail}
       actions={actions}
     />
   );
@@ -72,5 +69,4 @@ function RouteFailureBanner({ destination }: { destination: Stop }): ReactNode {
 
 const styles = StyleSheet.create({
   spinner: { width: BANNER_ICON_SIZE },
-  action: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { useVehicleType } from '@/features/account/application/useVehicleType';
-import { useLocationFix } from '@/features/tracking/application/trackingService';
+import { useTracking } from '@/features/tracking/application/trackingService';
 import { MapView } from '@/shared/components/MapView';
 
 import type { Itinerary } from '../application/itinerary';
@@ -30,8 +31,8 @@ export function NavigationMap({
   layout,
   onGesture,
 }: NavigationMapProps): ReactNode {
-  const fix = useLocationFix();
-  const { guidance, hasFetchFailed } = useLegState((state) => state);
+  const fix = useStore(useTracking().store, (state) => state.accurateFix ?? state.fix);
+  const { guidance, roadEnd, hasFetchFailed, hasNoWayRound } = useLegState((state) => state);
   const roadRoute = useRoadRoute(guidance);
   const roadClosures = useRoadClosures();
   const vehicleType = useVehicleType();
@@ -39,20 +40,30 @@ export function NavigationMap({
   const isToDropoff = itinerary.activeLeg === 'dropoff';
   const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
   const vehicle = getMapVehicle(fix, guidance, vehicleType);
-  const route = hasFetchFailed && !roadRoute ? getStraightRoute(vehicle, destination) : roadRoute;
+  const isStraightLineShown = hasFetchFailed && !roadRoute && !hasNoWayRound;
+  const route = isStraightLineShown ? getStraightRoute(vehicle, destination) : roadRoute;
   // Without a new route, the driver needs to see the old one to find the way back to it.
   const hasRerouteFailed = guidance?.isOffRoute && hasFetchFailed;
   const mode = hasRerouteFailed && cameraMode === 'follow' ? 'overview' : cameraMode;
   const camera = getMapCamera(mode, { guidance, vehicle, route, destination });
+  // The dotted line spans what no road is known for: the last metres, or the way from off the route.
+  const dottedStart = hasRerouteFailed ? guidance.location : roadEnd;
+  const { lat, lng } = destination;
+  const dottedLeg = useMemo(
+    () => (dottedStart ? [dottedStart, { lat, lng }] : undefined),
+    [dottedStart, lat, lng],
+  );
 
   return (
     <MapView
       camera={camera}
-      padding={getMapPadding(camera, layout)}
+      padding={getMapPadding(camera, layout, guidance?.uTurn.phase === 'due')}
       vehicle={vehicle}
       route={route}
       pickup={isToDropoff ? undefined : itinerary.pickup}
       dropoff={itinerary.dropoff}
+      pickupLeg={isToDropoff ? undefined : dottedLeg}
+      dropoffLeg={isToDropoff ? dottedLeg : undefined}
       roadClosures={roadClosures}
       onGesture={onGesture}
     />

@@ -4,13 +4,14 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
-import { spacing } from '@/core/theme/theme';
+import { radii, spacing } from '@/core/theme/theme';
 import { BottomPanel } from '@/shared/components/BottomPanel';
 import { MapCredit } from '@/shared/components/MapCredit';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import type { Itinerary } from '../application/itinerary';
+import { ClosureStrip } from './ClosureStrip';
 import { GuidanceBanner } from './GuidanceBanner';
 import { MapControls } from './MapControls';
 import type { MapLayout } from './mapScene';
@@ -21,12 +22,16 @@ import { useCameraMode } from './useCameraMode';
 
 /** Room for the map controls. The panel scrolls rather than take any of it. */
 const MIN_UNCOVERED_HEIGHT = 148;
+/** The map credit with the spacing around it. */
+const CREDIT_HEIGHT = 36;
 
 interface NavigationViewProps {
   itinerary: Itinerary;
   /** Shown in place of the guidance banner. */
   banner?: ReactNode;
   sosButton: ReactNode;
+  /** The passenger's number, for a call when a closure leaves no way round. */
+  contactPhone?: string;
   /** The content of the bottom panel. */
   children: ReactNode;
 }
@@ -36,6 +41,7 @@ export function NavigationView({
   itinerary,
   banner,
   sosButton,
+  contactPhone,
   children,
 }: NavigationViewProps): ReactNode {
   const styles = useStyles();
@@ -67,7 +73,13 @@ export function NavigationView({
         onLayout={(event) => storeHeight('headerHeight', event)}
         style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
       >
-        {banner ?? (leg && <GuidanceBanner leg={leg} destination={itinerary[leg]} />)}
+        <View style={styles.card}>
+          {banner ??
+            (leg && (
+              <GuidanceBanner leg={leg} destination={itinerary[leg]} contactPhone={contactPhone} />
+            ))}
+          <ClosureStrip />
+        </View>
         <View style={styles.chips}>
           {!banner && leg && <ThenHint leg={leg} />}
           <StatusChips />
@@ -83,6 +95,7 @@ export function NavigationView({
           cameraMode={cameraMode}
           onChangeCameraMode={changeCameraMode}
           sosButton={sosButton}
+          maxHeight={Math.max(layout.uncoveredHeight, MIN_UNCOVERED_HEIGHT) - CREDIT_HEIGHT}
         />
         <MapCredit />
       </View>
@@ -93,10 +106,11 @@ export function NavigationView({
   );
 }
 
-const useStyles = createStyleHook(({ map }) => ({
+const useStyles = createStyleHook(({ map, shadows }) => ({
   container: { flex: 1 },
   statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: map.land, opacity: 0.8 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  card: { overflow: 'hidden', borderRadius: radii.sheet, boxShadow: shadows.floating },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

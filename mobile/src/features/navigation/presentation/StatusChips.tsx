@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { useDevice } from '@/core/device/deviceContext';
 import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { sizes } from '@/core/theme/theme';
-import { useServerTime } from '@/core/time/useServerTime';
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { Badge, type BadgeTone } from '@/shared/components/Badge';
 import type { IconName } from '@/shared/components/Icon';
@@ -14,9 +13,6 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { useLegState } from '../application/navigationService';
-
-const STALE_FIX_AGE_MS = 15_000;
-const STALE_CHECK_INTERVAL_MS = 5_000;
 
 /** In the order in which the driver has to restore them. */
 const LOCATION_REQUIREMENTS = [
@@ -49,9 +45,7 @@ function GpsChip(): ReactNode {
   const { t } = useTranslation();
   const { deviceSettings } = useDevice();
   const { store } = useTracking();
-  const now = useServerTime(STALE_CHECK_INTERVAL_MS);
-  const isFixStale = useStore(store, ({ fix }) => fix !== null && now - fix.at > STALE_FIX_AGE_MS);
-  const isFixInaccurate = useLegState(({ guidance }) => guidance?.isGpsWeak);
+  const isGpsWeak = useLegState(({ guidance }) => guidance?.gpsSignal === 'weak');
   const unmetRequirement = useStore(store, ({ deviceStatus }) =>
     LOCATION_REQUIREMENTS.find((requirement) => deviceStatus[requirement] === false),
   );
@@ -68,7 +62,7 @@ function GpsChip(): ReactNode {
       </Touchable>
     );
   }
-  if (!isFixStale && !isFixInaccurate) return null;
+  if (!isGpsWeak) return null;
   return <StatusChip tone="warning" icon="locate" label={t('navigation.status.weakGps')} />;
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFormatters } from '@/core/i18n/formatters';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 import { Text } from '@/shared/components/Text';
@@ -12,12 +13,18 @@ import { useLegState } from '../application/navigationService';
 import { ManeuverIcon } from './ManeuverIcon';
 import { BANNER_MAX_FONT_SCALE } from './MapBanner';
 
-/** Shows the maneuver that closely follows the one in the banner. */
+/** Shows the maneuver that closely follows the banner's, or the next one if the banner has none. */
 export function ThenHint({ leg }: { leg: Leg }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const step = useLegState(({ guidance }) =>
-    guidance && !guidance.isOffRoute && !guidance.hasArrived ? guidance.thenStep : null,
+  const { formatDistance } = useFormatters();
+  const step = useLegState(({ guidance, hasNoWayRound, closureWarning }) => {
+    if (!guidance || guidance.isOffRoute || guidance.hasArrived) return null;
+    if ((closureWarning?.distanceM ?? Infinity) < guidance.nextStepDistanceM) return null;
+    return hasNoWayRound ? guidance.nextStep : guidance.thenSteps[0];
+  });
+  const distanceM = useLegState(({ guidance, hasNoWayRound }) =>
+    hasNoWayRound ? guidance?.nextStepDistanceM : undefined,
   );
   if (!step) return null;
 
@@ -29,7 +36,7 @@ export function ThenHint({ leg }: { leg: Leg }): ReactNode {
       style={styles.hint}
     >
       <Text variant="smallStrong" color="onBrand" maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}>
-        {t('navigation.then')}
+        {distanceM === undefined ? t('navigation.then') : formatDistance(distanceM)}
       </Text>
       <ManeuverIcon step={step} size={22} color="accent" />
     </View>

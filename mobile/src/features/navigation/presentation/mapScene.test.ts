@@ -15,12 +15,10 @@ function getScene(roadRoute, fixes) {
   return { vehicle, camera: getMapCamera('follow', { guidance, vehicle, destination }) };
 }
 
-test('an inaccurate fix still moves the vehicle', () => {
-  const weakFix = { ...createParkedFix([0, 300], 60), accuracyM: 80 };
+test('before a U-turn the camera faces the way that the vehicle does', () => {
+  const { camera } = getScene(TWO_TURN_ROUTE, createFixes(1, [0, 0], [0, -30]));
 
-  const { vehicle } = getScene(TWO_TURN_ROUTE, [createParkedFix([0, 0], 0), weakFix]);
-
-  expect(weakFix).toMatchObject(vehicle.location);
+  expect(camera).toMatchObject({ headingDeg: 180 });
 });
 
 test('the camera turns at most 45 degrees ahead of the vehicle', () => {

@@ -2,7 +2,8 @@ import type { MapCamera, MapPadding, MapRoute, MapVehicle } from '@/core/device/
 import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location, VehicleType } from '@/core/http/generated/types.gen';
 
-import { getBearingAheadDeg, type NavigationState } from '../domain/navigationState';
+import { isFollowingRoute, type NavigationState } from '../domain/navigationState';
+import { getBearingAheadDeg } from '../domain/routeGeometry';
 
 export type CameraMode = 'follow' | 'overview' | 'free';
 
@@ -20,6 +21,8 @@ const LOOKAHEAD_DISTANCE_M = 30;
 const MAX_LOOKAHEAD_TURN_DEG = 45;
 /** The fraction of the uncovered height that stays below the followed vehicle. */
 const REAR_VIEW_FRACTION = 0.24;
+/** Before a U-turn the route lies behind the vehicle. */
+const U_TURN_REAR_VIEW_FRACTION = 0.45;
 const MIN_REAR_VIEW_DP = 48;
 /** The fit's own margin supplies the rest of a control's width. */
 const CONTROL_INSET_DP = 60;
@@ -31,8 +34,7 @@ export function getMapVehicle(
   type: VehicleType,
 ): MapVehicle | undefined {
   if (!fix) return undefined;
-  // Guidance ignores an inaccurate fix, but a rough position is better than a frozen one.
-  const { lat, lng } = guidance && !guidance.isGpsWeak ? guidance.location : fix;
+  const { lat, lng } = guidance?.location ?? fix;
   const headingDeg = guidance?.headingDeg ?? fix.headingDeg ?? 0;
   return { type, location: { lat, lng }, headingDeg, isOnDuty: true };
 }
@@ -46,9 +48,9 @@ export function getStraightRoute(
 
 /** Aims at the road ahead, so that the map does not swing with each kink of a hill lane. */
 function getCameraHeadingDeg(guidance: NavigationState): number {
-  const { headingDeg, isOffRoute } = guidance;
-  if (isOffRoute) return headingDeg;
-  const lookaheadDeg = getBearingAheadDeg(guidance, LOOKAHEAD_DISTANCE_M);
+  const { headingDeg, geometry, tracker } = guidance;
+  if (!isFollowingRoute(guidance)) return headingDeg;
+  const lookaheadDeg = getBearingAheadDeg(geometry, tracker.position, LOOKAHEAD_DISTANCE_M);
   const turnDeg = ((lookaheadDeg - headingDeg + 540) % 360) - 180;
   const limitedTurnDeg = Math.sign(turnDeg) * Math.min(Math.abs(turnDeg), MAX_LOOKAHEAD_TURN_DEG);
   return (headingDeg + limitedTurnDeg + 360) % 360;
@@ -74,7 +76,11 @@ export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCam
   return { mode: 'fit', locations: [...vehicleLocations, ...(route?.path ?? []), destination] };
 }
 
-export function getMapPadding(camera: MapCamera, layout: MapLayout): MapPadding {
+export function getMapPadding(
+  camera: MapCamera,
+  layout: MapLayout,
+  isUTurnDue = false,
+): MapPadding {
   const { headerHeight: top, uncoveredHeight, panelHeight: bottom } = layout;
   if (camera.mode === 'fit') {
     return {
@@ -85,6 +91,7 @@ export function getMapPadding(camera: MapCamera, layout: MapLayout): MapPadding 
     };
   }
   // The camera centres on the padded area, so more top padding moves the vehicle down.
-  const rearViewDp = Math.max(uncoveredHeight * REAR_VIEW_FRACTION, MIN_REAR_VIEW_DP);
+  const rearViewFraction = isUTurnDue ? U_TURN_REAR_VIEW_FRACTION : REAR_VIEW_FRACTION;
+  const rearViewDp = Math.max(uncoveredHeight * rearViewFraction, MIN_REAR_VIEW_DP);
   return { top: top + Math.max(0, uncoveredHeight - 2 * rearViewDp), bottom, left: 0, right: 0 };
 }

@@ -1,9 +1,11 @@
+import { rejectWith } from '@test/FakeServer';
 import { flushPromises } from '@test/launchApp';
 import {
   driveThrough,
   launchOnRoute,
   parkAt,
   PICKUP_WAYPOINT,
+  ROUTE_CALLS,
   WRONG_TURN_WAYPOINTS,
 } from '@test/launchOnRoute';
 import { renderApp } from '@test/renderApp';
@@ -12,6 +14,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { getDistanceM } from '@/core/geo/geometry';
+import { createClosure } from '@/features/navigation/domain/__fixtures__/drive';
 import { RECENTER_DELAY_MS } from '@/features/navigation/presentation/useCameraMode';
 import * as touchable from '@/shared/components/Touchable';
 import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
@@ -138,10 +141,34 @@ test('after a wrong turn without signal the camera frames the old route', async 
   const app = await renderTrip();
   await act(async () => app.server.setReachable(false));
 
-  await act(() => driveThrough(app, ...WRONG_TURN_WAYPOINTS));
+  await act(() => driveThrough(app, ...WRONG_TURN_WAYPOINTS, [-300, 200]));
 
   const { camera, route } = getMapProps(app);
   expect(camera).toEqual({ mode: 'fit', locations: expect.arrayContaining(route.path) });
+});
+
+test('rerouting that keeps failing shows a straight line and the maps button', async () => {
+  const app = await renderTrip();
+  app.server.setHandler(ROUTE_CALLS, () => rejectWith(503, 'routing_unavailable'));
+
+  await act(() => driveThrough(app, ...WRONG_TURN_WAYPOINTS, [-300, 200]));
+
+  const { pickupLeg, vehicle } = getMapProps(app);
+  expect(pickupLeg[0]).toEqual(vehicle.location);
+  expect(screen.getByRole('button', { name: 'Open maps' })).toBeOnTheScreen();
+  expect(screen.getByText('In a straight line to Grand Mosque')).toBeOnTheScreen();
+});
+
+test('a closure with no way round offers calls to the passenger and the office', async () => {
+  const app = await renderTrip();
+  app.server.setHandler(ROUTE_CALLS, () => rejectWith(422, 'no_route'));
+
+  await act(async () => app.services.account.applyRoadClosures([createClosure([0, 200], 50)]));
+  await advanceTime(0);
+
+  expect(screen.getByText('Closed in 150 m: Flood at the bridge')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call the passenger' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call the office' })).toBeOnTheScreen();
 });
 
 test('the camera follows again some time after a drag', async () => {
@@ -154,12 +181,13 @@ test('the camera follows again some time after a drag', async () => {
   expect(getMapProps(app).camera.mode).toBe('follow');
 });
 
-test('20 s without a fix shows the weak GPS chip', async () => {
-  await renderTrip();
+test('20 s without a fix replaces the distance to the turn', async () => {
+  const app = await renderTrip();
+  await act(() => parkAt(app, [0, 0]));
 
   await advanceTime(20_000);
 
-  expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
+  expect(screen.getByText('GPS signal lost')).toBeOnTheScreen();
 });
 
 test('the chip for switched-off GPS opens its setting', async () => {

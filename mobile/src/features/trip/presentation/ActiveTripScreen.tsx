@@ -27,7 +27,12 @@ function ActiveTripView({ trip }: { trip: Trip }): ReactNode {
   const winBanner = useIsWinShown(trip) ? <WinBanner trip={trip} /> : undefined;
 
   return (
-    <NavigationView itinerary={itinerary} banner={winBanner} sosButton={<SosButton />}>
+    <NavigationView
+      itinerary={itinerary}
+      banner={winBanner}
+      contactPhone={trip.contactPhone}
+      sosButton={<SosButton />}
+    >
       <TripPanel trip={trip} leg={itinerary.activeLeg} />
     </NavigationView>
   );

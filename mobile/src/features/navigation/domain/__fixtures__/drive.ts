@@ -4,9 +4,9 @@ import { ruler, toLocation, toPoint, TOWN_CENTER, type Point } from '@/core/geo/
 import type { LocationFix } from '@/core/geo/locationFix';
 import type { Maneuver, RoadClosure, Route } from '@/core/http/generated/types.gen';
 
-import { advanceNavigation } from '../advanceNavigation';
+import { advanceNavigation, startNavigation } from '../advanceNavigation';
 import type { NavigationEffect } from '../effects';
-import { createNavigationState, type NavigationState } from '../navigationState';
+import type { NavigationState } from '../navigationState';
 import { getBearingDeg } from '../routeGeometry';
 
 /** Metres east and north of the town centre, and the maneuver there, if any. */
@@ -82,14 +82,20 @@ export function offsetFix(fix: LocationFix, eastM: number, northM: number): Loca
   return { ...fix, ...toLocation(ruler.offset(toPoint(fix), eastM, northM)) };
 }
 
-export function driveRoute(route: Route, fixes: LocationFix[]): DriveResult {
-  let state = createNavigationState(route);
-  const effects = fixes.flatMap((fix) => {
-    const update = advanceNavigation(state, fix);
-    state = update.state;
-    return update.effects.map((effect) => ({ ...effect, timeS: fix.at / 1000 }));
-  });
-  return { state, effects };
+/** Starts navigation at the first fix, and applies each fix at the time that it was taken. */
+export function driveRoute(
+  route: Route,
+  [firstFix, ...laterFixes]: LocationFix[],
+  headingDeg: number | null = null,
+): DriveResult {
+  if (!firstFix) throw new Error('driveRoute needs at least one fix');
+  let update = startNavigation(route, { fix: firstFix, headingDeg }, firstFix.at);
+  const effects = update.effects.map((effect) => ({ ...effect, timeS: firstFix.at / 1000 }));
+  for (const fix of laterFixes) {
+    update = advanceNavigation(update.state, fix, fix.at);
+    effects.push(...update.effects.map((effect) => ({ ...effect, timeS: fix.at / 1000 })));
+  }
+  return { state: update.state, effects };
 }
 
 /** Returns texts such as "now left then right" and "reroute". */
@@ -98,8 +104,8 @@ export function describeEffects({ effects }: DriveResult): string[] {
     if (effect.type !== 'announce') {
       return effect.type;
     }
-    const thenText = effect.thenStep ? ` then ${effect.thenStep.maneuver}` : '';
-    return `${effect.phase} ${effect.step.maneuver}${thenText}`;
+    const maneuvers = [effect.step, ...effect.thenSteps].map(({ maneuver }) => maneuver);
+    return `${effect.phase} ${maneuvers.join(' then ')}`;
   });
 }
 

@@ -1,0 +1,68 @@
+import {
+  createFixes,
+  createParkedFix,
+  createRoute,
+  describeEffects,
+  driveRoute,
+  listRerouteTimesS,
+  TWO_TURN_ROUTE,
+  type Waypoint,
+} from './__fixtures__/drive';
+
+/** The server's route for a vehicle that heads south. */
+const U_TURN_ROUTE = createRoute(
+  [0, 0, 'depart'],
+  [0, 0, 'u_turn'],
+  [0, 600, 'right'],
+  [600, 600, 'arrive'],
+);
+
+describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
+  const drive = (route, ...waypoints: Waypoint[]) =>
+    driveRoute(route, createFixes(intervalS, ...waypoints));
+
+  it('is spoken once, and driving on to find a place for it is not off the route', () => {
+    expect(describeEffects(drive(U_TURN_ROUTE, [0, 0], [0, -190]))).toEqual(['now u_turn']);
+  });
+
+  it('stays the next step round a bend', () => {
+    const { state } = drive(U_TURN_ROUTE, [0, 0], [0, -60], [-60, -60], [-100, 20]);
+    expect(state.nextStep.maneuver).toBe('u_turn');
+  });
+
+  it('is over once the vehicle has turned, before it is back on the route', () => {
+    const { state } = drive(U_TURN_ROUTE, [0, 0], [0, -60], [-110, -60], [-60, -60]);
+    expect(state.nextStep.maneuver).toBe('right');
+  });
+
+  it('leads into the guidance of the route', () => {
+    const actual = describeEffects(drive(U_TURN_ROUTE, [0, 0], [0, -100], [0, 400]));
+    expect(actual).toEqual(['now u_turn', 'depart', 'ahead right']);
+  });
+
+  it('is replaced by a reroute if the driver ignores it', () => {
+    expect(listRerouteTimesS(drive(U_TURN_ROUTE, [0, 0], [0, -400]))).not.toEqual([]);
+  });
+
+  it('needs no server when the driver sets off the wrong way', () => {
+    expect(describeEffects(drive(TWO_TURN_ROUTE, [0, 0], [0, -150]))).toEqual(['now u_turn']);
+  });
+
+  it('is not called for by a hairpin at the start', () => {
+    const waypoints: Waypoint[] = [
+      [0, 0, 'depart'],
+      [0, 10],
+      [15, 10],
+      [15, -600, 'arrive'],
+    ];
+    expect(describeEffects(drive(createRoute(...waypoints), ...waypoints))).not.toContain(
+      'now u_turn',
+    );
+  });
+});
+
+test('a restart in the middle of the route does not repeat its U-turn', () => {
+  expect(describeEffects(driveRoute(U_TURN_ROUTE, [createParkedFix([0, 150], 0)]))).toEqual([
+    'depart',
+  ]);
+});

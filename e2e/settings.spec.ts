@@ -53,3 +53,32 @@ test('a saved emergency contact can be removed', async ({ account, page, t }) =>
 
   await expect(contactRow).toContainText(t('profile.add'));
 });
+
+test('saying requests aloud can be switched off', async ({ page, t }) => {
+  const setting = page.getByRole('switch', { name: t('alert.speech.setting') });
+  await expect(setting).toBeChecked();
+
+  await setting.click();
+
+  await expect(setting).not.toBeChecked();
+});
+
+test('a bid over an edited form keeps its text', async ({
+  account,
+  driver,
+  page,
+  passenger,
+  t,
+}) => {
+  await driver.goOnline();
+  await account.openSetting('fuel.title');
+  await account.getField('fuel.kmPerLitre').fill('27');
+  await passenger.sendRequest();
+
+  await page.getByRole('button', { name: t('alert.submit') }).click();
+  await expect(page.getByTestId('bid-card')).toBeVisible();
+
+  await account.openProfile();
+  await account.openSetting('fuel.title');
+  await expect(account.getField('fuel.kmPerLitre')).toHaveValue('27');
+});

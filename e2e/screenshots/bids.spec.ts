@@ -114,3 +114,47 @@ test('results', async ({ app, capture, createDriver, dev, driver, page, passenge
   await expect(page.getByText(t('bids.results.lost'))).toBeVisible();
   await capture('bids/results', { isMain: true });
 });
+
+test('a missed request on another tab', async ({
+  app,
+  capture,
+  dev,
+  driver,
+  page,
+  passenger,
+  t,
+}) => {
+  await app.open(driver);
+  await page.getByRole('tab', { name: t('tabs.profile') }).click();
+
+  await capture('bids/notice', {
+    prepare: async () => {
+      await dev.expireOpenRequests();
+      await driver.api.goOffline();
+      await passenger.sendRequest();
+      await driver.goOnline();
+      await expect(
+        page.getByRole('button', { name: t('bids.nearby.view'), exact: true }),
+      ).toBeVisible();
+    },
+  });
+});
+
+test('a return hire on the summary', async ({
+  app,
+  capture,
+  driver,
+  page,
+  passenger,
+  t,
+  tripScreen,
+}) => {
+  const { dropoff } = await driver.createTrip('in_progress');
+  await app.open(driver, { location: dropoff });
+  await passenger.sendRequest({ pickup: dropoff, dropoff: POST_OFFICE });
+
+  await tripScreen.slideToComplete();
+
+  await expect(page.getByText(t('bids.nearby.count', { count: 1 }))).toBeVisible();
+  await capture('bids/return-hire', { isMain: true });
+});

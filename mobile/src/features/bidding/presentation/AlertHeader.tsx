@@ -1,17 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';
-import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { spacing } from '@/core/theme/theme';
-import { Badge } from '@/shared/components/Badge';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
-import { useBidding } from '../application/biddingService';
 import type { RequestAlert } from '../domain/biddingState';
 import { CountdownRing } from './CountdownRing';
 
@@ -34,16 +30,13 @@ export function AlertHeader({ alert }: { alert: RequestAlert }): ReactNode {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={styles.header}
     >
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading" color="onBrand" maxFontSizeMultiplier={1.3}>
-            {t(shouldRing ? `alert.title.${request.vehicleType}` : 'alert.title.opened')}
-          </Text>
-          <PassengerLine request={request} />
-        </View>
-        <CountdownRing startedAt={startedAt} endsAt={endsAt} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" color="onBrand" maxFontSizeMultiplier={1.3}>
+          {t(shouldRing ? `alert.title.${request.vehicleType}` : 'alert.title.opened')}
+        </Text>
+        <PassengerLine request={request} />
       </View>
-      <StatusBadges />
+      <CountdownRing startedAt={startedAt} endsAt={endsAt} />
     </View>
   );
 }
@@ -52,7 +45,7 @@ function PassengerLine({ request }: { request: RideRequest }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View accessible style={styles.wrappingRow}>
+    <View accessible style={styles.passenger}>
       <Text {...DETAIL_TEXT_PROPS} style={styles.name}>
         {t('alert.passenger', { name: request.passengerFirstName })}
       </Text>
@@ -66,33 +59,17 @@ function PassengerLine({ request }: { request: RideRequest }): ReactNode {
   );
 }
 
-function StatusBadges(): ReactNode {
-  const { t } = useTranslation();
-  const count = useStore(useBidding().store, (state) => state.queuedRequests.length);
-  const isReconnecting = useIsReconnecting();
-
-  return (
-    <View aria-live="polite" style={styles.wrappingRow}>
-      {isReconnecting && (
-        <Badge
-          tone="warning"
-          icon="cloud-offline"
-          label={t('common.reconnecting')}
-          style={styles.badge}
-        />
-      )}
-      {count > 0 && (
-        <Badge tone="accent" label={t('alert.queued', { count })} style={styles.badge} />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   texts: { flex: 1 },
-  wrappingRow: {
+  passenger: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -100,5 +77,4 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: '100%' },
   verification: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  badge: { marginTop: spacing.xs },
 });

@@ -12,10 +12,14 @@ import { usePosition, useTracking } from '@/features/tracking/application/tracki
 import { MapCredit } from '@/shared/components/MapCredit';
 import { MapView } from '@/shared/components/MapView';
 
-/** The bottom edge lies under the bid panel, and the map's credit above that. */
-const PADDING = { top: 0, right: spacing.sm, bottom: radii.sheet + spacing.sm, left: spacing.sm };
-/** The least height at which the driver and both stops can be told apart. */
+import { AlertBadges } from './AlertBadges';
+
+/** The bottom edge lies under the bid panel. */
+const PADDING = { top: 0, right: spacing.xxl, bottom: radii.sheet + spacing.xs, left: spacing.xxl };
+/** The least height at which the driver and the pickup can be told apart. */
 const MIN_HEIGHT = 140;
+/** Fitting both legs into less height would draw the vehicle over the pickup. */
+const MIN_BOTH_LEGS_HEIGHT = 230;
 
 interface AlertMapProps {
   request: RideRequest;
@@ -26,9 +30,9 @@ interface AlertMapProps {
 /** Takes the height that the bid panel leaves. */
 export function AlertMap(props: AlertMapProps): ReactNode {
   const styles = useStyles();
-  const scene = useMapScene(props);
   const roadClosures = useRoadClosures();
   const [height, setHeight] = useState(0);
+  const scene = useMapScene(props, height >= MIN_BOTH_LEGS_HEIGHT);
   const isShown = Math.round(height) >= MIN_HEIGHT;
 
   return (
@@ -41,6 +45,7 @@ export function AlertMap(props: AlertMapProps): ReactNode {
       ]}
     >
       {isShown && <MapView {...scene} roadClosures={roadClosures} />}
+      {isShown && <AlertBadges />}
       {isShown && (
         <View style={styles.credit}>
           <MapCredit />
@@ -51,7 +56,10 @@ export function AlertMap(props: AlertMapProps): ReactNode {
 }
 
 /** Reads the position only when a route changes: following each fix would keep the camera moving. */
-function useMapScene({ request, pickupRoute }: AlertMapProps): MapViewProps {
+function useMapScene(
+  { request, pickupRoute }: AlertMapProps,
+  canFitBothLegs: boolean,
+): MapViewProps {
   const tracking = useTracking();
   const hasRecentFix = usePosition(({ getRecentFix }) => getRecentFix() !== null);
   const type = useVehicleType();
@@ -63,8 +71,9 @@ function useMapScene({ request, pickupRoute }: AlertMapProps): MapViewProps {
     const pickupLeg = fix
       ? [fix, ...decodePolyline(pickupRoute?.polyline ?? ''), pickup]
       : undefined;
+    const tripLocations = canFitBothLegs || !pickupLeg ? [pickup, ...path, dropoff] : [];
     return {
-      camera: { mode: 'fit', locations: [...(pickupLeg ?? [pickup]), ...path, dropoff] },
+      camera: { mode: 'fit', locations: [...(pickupLeg ?? []), ...tripLocations] },
       padding: PADDING,
       route: { path, isApproximate },
       pickup,
@@ -74,7 +83,7 @@ function useMapScene({ request, pickupRoute }: AlertMapProps): MapViewProps {
         ? { type, location: fix, headingDeg: fix.headingDeg ?? 0, isOnDuty: true }
         : undefined,
     };
-  }, [request, pickupRoute, hasRecentFix, tracking, type]);
+  }, [request, pickupRoute, canFitBothLegs, hasRecentFix, tracking, type]);
 }
 
 const useStyles = createStyleHook(({ map }) => ({

@@ -35,25 +35,25 @@ function ResultRow({ bid }: { bid: Bid }): ReactNode {
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.line}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
+      <View style={styles.bid}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {/* The label is erased if the winner deletes their account. */}
           {dropoffLabel || t('alert.leg.dropoff')}
         </Text>
+        <Text variant="small" color="textSecondary">
+          {t('bids.results.fare', { amount: formatMoney(fareLkr) })}
+        </Text>
+      </View>
+      <View style={styles.outcome}>
         <Text
           variant={hasWon ? 'smallStrong' : 'small'}
           color={hasWon ? 'success' : 'textSecondary'}
-          style={styles.text}
+          align="right"
         >
           {t(`bids.results.${outcome}`)}
         </Text>
-      </View>
-      <View style={styles.line}>
-        <Text variant="small" color="textSecondary" style={styles.text}>
-          {t('bids.results.fare', { amount: formatMoney(fareLkr) })}
-        </Text>
         {outcome === 'lost' && winningFareLkr !== undefined && (
-          <Text variant="smallStrong" style={styles.text}>
+          <Text variant="smallStrong" align="right">
             {t('bids.results.winningFare', { amount: formatMoney(winningFareLkr) })}
           </Text>
         )}
@@ -63,13 +63,7 @@ function ResultRow({ bid }: { bid: Bid }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  text: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  bid: { flex: 1 },
+  outcome: { maxWidth: '46%' },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,14 +14,11 @@ import { BidResults } from './BidResults';
 import { NoRequestsView } from './NoRequestsView';
 import { RequestCard } from './RequestCard';
 import { useBidsLayout, type BidsLayout } from './useBidsLayout';
+import { useFrozenWhileTouched } from './useFrozenWhileTouched';
 
 export function BidsScreen(): ReactNode {
   const { t } = useTranslation();
-  const layout = useBidsLayout();
-  // The rows keep their positions while a finger is on the list.
-  const [frozenLayout, setFrozenLayout] = useState<BidsLayout | null>(null);
-  const freezeLayout = (): void => setFrozenLayout((current) => current ?? layout);
-  const unfreezeLayout = (): void => setFrozenLayout(null);
+  const [layout, touchProps] = useFrozenWhileTouched(useBidsLayout());
 
   return (
     <Screen title={t('tabs.bids')} isScrollable={false}>
@@ -29,16 +26,11 @@ export function BidsScreen(): ReactNode {
         {(scrollProps) => (
           <ScrollView
             {...scrollProps}
+            {...touchProps}
             testID="bids-list"
-            onTouchStart={freezeLayout}
-            onTouchEnd={unfreezeLayout}
-            // Android cancels the touch when it becomes a drag.
-            onTouchCancel={unfreezeLayout}
-            onScrollBeginDrag={freezeLayout}
-            onScrollEndDrag={unfreezeLayout}
             contentContainerStyle={styles.content}
           >
-            <BidsSections {...(frozenLayout ?? layout)} />
+            <BidsSections {...layout} />
           </ScrollView>
         )}
       </ScrollFrame>

@@ -7,11 +7,13 @@ import { useFormatters } from '@/core/i18n/formatters';
 import { spacing } from '@/core/theme/theme';
 import { StopMarker, type StopKind } from '@/shared/components/StopMarker';
 import { Text } from '@/shared/components/Text';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import type { PickupLeg } from '../domain/requestPreview';
 
 /** Below this width at normal text size, the duration moves under the distance. */
 const MIN_INLINE_WIDTH = 380;
+const MAX_LARGE_LABEL_LENGTH = 24;
 
 interface RequestLegsProps {
   request: RideRequest;
@@ -70,6 +72,8 @@ function LegRow({
   const { width, fontScale } = useWindowDimensions();
   // Tamil and Sinhala units are about twice as wide as English ones.
   const isInline = i18n.language === 'en' && width / fontScale >= MIN_INLINE_WIDTH;
+  const isLarge = isInline && !isCompact;
+  const isShortScreen = useIsShortScreen();
 
   function describeDistance(): string {
     if (distanceKm === undefined) return '–';
@@ -92,17 +96,15 @@ function LegRow({
           </Text>
         )}
         <Text
-          variant={isInline && !isCompact ? 'largeStrong' : 'bodyStrong'}
-          numberOfLines={isInline && isCompact ? 1 : 2}
+          variant={isLarge && label.length <= MAX_LARGE_LABEL_LENGTH ? 'largeStrong' : 'bodyStrong'}
+          numberOfLines={isCompact || isShortScreen ? 2 : 4}
           maxFontSizeMultiplier={1.5}
         >
           {label}
         </Text>
       </View>
       <View style={isInline ? styles.row : styles.stackedFigures}>
-        <Text variant={isInline && !isCompact ? 'figure' : 'figureSmall'}>
-          {describeDistance()}
-        </Text>
+        <Text variant={isLarge ? 'figure' : 'figureSmall'}>{describeDistance()}</Text>
         <Text
           variant={isInline ? 'small' : 'caption'}
           color="textSecondary"

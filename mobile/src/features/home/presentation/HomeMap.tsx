@@ -23,7 +23,7 @@ import { OnlinePulse } from './OnlinePulse';
 
 const MAX_ZOOM = 15.5;
 /** What a small phone's map shows around its centre at `MAX_ZOOM`. */
-const VISIBLE_RADIUS_M = 400;
+const VISIBLE_RADIUS_M = 300;
 
 /** Zooms out until every pickup shows, in half levels so that the scale rarely changes. */
 function getZoom(center: Location, pickups: Location[]): number {

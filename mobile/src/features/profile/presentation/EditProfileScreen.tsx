@@ -53,6 +53,8 @@ function EditProfileForm({ driver }: { driver: Driver }): ReactNode {
   return (
     <FormScreen
       title={t('profile.edit')}
+      form={form}
+      draftName="profile"
       hasChanges={hasChanges}
       isSaving={upload.isPending}
       outcome={upload.isSuccess ? 'saved' : null}

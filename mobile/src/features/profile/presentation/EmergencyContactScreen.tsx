@@ -49,6 +49,8 @@ export function EmergencyContactScreen(): ReactNode {
   return (
     <FormScreen
       title={t('emergencyContact.title')}
+      form={form}
+      draftName="emergencyContact"
       hasChanges={hasChanges}
       outcome={outcome}
       footer={<Button label={t('common.save')} onPress={form.handleSubmit} />}

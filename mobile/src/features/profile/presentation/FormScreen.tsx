@@ -1,3 +1,4 @@
+import type { AnyFormApi } from '@tanstack/react-form';
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -5,13 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { showToast } from '@/core/toast/toastStore';
+import type { FormDrafts } from '@/features/settings/data/formDraftsRecord';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
 import { Screen } from '@/shared/components/Screen';
+
+import { useFormDraft } from '../application/useFormDraft';
 
 export type FormOutcome = 'saved' | 'removed';
 
 interface FormScreenProps {
   title: string;
+  form: AnyFormApi;
+  draftName: keyof FormDrafts;
   hasChanges: boolean;
   /** A save that was sent cannot be recalled, so the screen stays until its result is known. */
   isSaving?: boolean;
@@ -21,9 +27,11 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-/** Asks before any navigation discards unsaved changes. */
+/** Asks before Back discards unsaved changes, and keeps them as a draft if anything else closes it. */
 export function FormScreen({
   title,
+  form,
+  draftName,
   hasChanges,
   isSaving = false,
   outcome,
@@ -33,10 +41,14 @@ export function FormScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
+  const isUnsaved = hasChanges && !outcome;
+  const discardDraft = useFormDraft(draftName, form, isUnsaved);
 
-  usePreventRemove(hasChanges && !outcome, ({ data }) => {
+  usePreventRemove(isUnsaved, ({ data }) => {
     Keyboard.dismiss();
-    if (isSaving) showToast(t('profile.stillSaving'));
+    // `router.dismissTo` opens the Bids tab, which no question may delay.
+    if (data.action.type === 'POP_TO') navigation.dispatch(data.action);
+    else if (isSaving) showToast(t('profile.stillSaving'));
     else setPreventedAction(data.action);
   });
 
@@ -57,7 +69,10 @@ export function FormScreen({
           message={t('profile.discard.message')}
           confirmLabel={t('profile.discard.confirm')}
           cancelLabel={t('profile.discard.cancel')}
-          onConfirm={() => navigation.dispatch(preventedAction)}
+          onConfirm={() => {
+            discardDraft();
+            navigation.dispatch(preventedAction);
+          }}
           onClose={() => setPreventedAction(null)}
         />
       )}

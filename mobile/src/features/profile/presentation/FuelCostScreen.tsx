@@ -41,6 +41,8 @@ export function FuelCostScreen(): ReactNode {
   return (
     <FormScreen
       title={t('fuel.title')}
+      form={form}
+      draftName="fuelCost"
       hasChanges={!isDefaultValue}
       outcome={outcome}
       footer={<Button label={t('common.save')} onPress={form.handleSubmit} />}

@@ -7,6 +7,7 @@ import { i18n, selectLanguage } from '@/core/i18n/i18n';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
 
+import { FORM_DRAFTS_RECORD, type FormDrafts } from '../data/formDraftsRecord';
 import { DRIVER_PREFERENCES_RECORD, PHONE_PREFERENCES_RECORD } from '../data/preferencesRecords';
 
 type PhonePreferences = z.output<typeof PHONE_PREFERENCES_RECORD.schema>;
@@ -19,6 +20,7 @@ export type EmergencyContact = NonNullable<Preferences['emergencyContact']>;
 export interface PreferencesService {
   phoneStore: StoreApi<PhonePreferences>;
   driverStore: StoreApi<DriverPreferences>;
+  draftStore: StoreApi<FormDrafts>;
   getValues: () => Preferences;
   /** Returns the chosen language, or else the phone's. */
   getLanguage: () => Language;
@@ -43,6 +45,7 @@ interface Dependencies {
 export function createPreferencesService({ device, records }: Dependencies): PreferencesService {
   const phoneStore = records.phone.addRecord(PHONE_PREFERENCES_RECORD);
   const driverStore = records.driver.addRecord(DRIVER_PREFERENCES_RECORD);
+  const draftStore = records.session.addRecord(FORM_DRAFTS_RECORD);
 
   function getValues(): Preferences {
     return { ...phoneStore.getState(), ...driverStore.getState() };
@@ -66,5 +69,5 @@ export function createPreferencesService({ device, records }: Dependencies): Pre
   applyLanguage();
   phoneStore.subscribe(applyLanguage);
 
-  return { phoneStore, driverStore, getValues, getLanguage, update };
+  return { phoneStore, driverStore, draftStore, getValues, getLanguage, update };
 }

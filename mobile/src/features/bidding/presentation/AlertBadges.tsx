@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useIsReconnecting } from '@/core/realtime/realtimeClient';
+import { spacing } from '@/core/theme/theme';
+import { Badge } from '@/shared/components/Badge';
+
+import { useBidding } from '../application/biddingService';
+
+/** They float over the map, so that one that appears takes no height from the request. */
+export function AlertBadges(): ReactNode {
+  const { t } = useTranslation();
+  const count = useStore(useBidding().store, (state) => state.queuedRequests.length);
+  const isReconnecting = useIsReconnecting();
+
+  return (
+    <View aria-live="polite" style={styles.badges}>
+      {isReconnecting && (
+        <Badge tone="warning" icon="cloud-offline" label={t('common.reconnecting')} />
+      )}
+      {count > 0 && <Badge tone="accent" label={t('alert.queued', { count })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.xs,
+  },
+});

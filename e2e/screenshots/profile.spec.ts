@@ -54,6 +54,9 @@ test('choices', async ({ account, capture, page, t }) => {
 
   await account.openSetting('privacy.title');
   await capture('settings/privacy', { isMain: true });
+  await capture('settings/privacy-retention', {
+    prepare: () => page.getByText(t('privacy.sos.title')).scrollIntoViewIfNeeded(),
+  });
   await capture('settings/privacy-about', {
     prepare: () => page.getByText(t('privacy.mapCredit')).scrollIntoViewIfNeeded(),
   });

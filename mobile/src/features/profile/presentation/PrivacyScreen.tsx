@@ -22,6 +22,8 @@ const DATA_CATEGORIES = [
   { name: 'location', icon: 'location' },
   { name: 'track', icon: 'navigate' },
   { name: 'trips', icon: 'receipt' },
+  { name: 'passengers', icon: 'people' },
+  { name: 'sos', icon: 'alert-circle' },
   { name: 'integrity', icon: 'shield-checkmark' },
   { name: 'diagnostics', icon: 'bug' },
   { name: 'preferences', icon: 'phone-portrait' },

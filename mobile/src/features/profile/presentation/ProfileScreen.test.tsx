@@ -31,7 +31,8 @@ test('leaving Profile stops the preview', async () => {
 });
 
 test('the end of a preview does not silence a request that arrived during it', async () => {
-  const { device, server } = await startVolumePreview(60);
+  const { device, server, services } = await startVolumePreview(60);
+  await act(async () => services.preferences.update({ isRequestSpoken: false }));
   await act(async () => server.sendEvent('request:new', buildRequest()));
 
   await act(() => jest.advanceTimersByTimeAsync(5000));

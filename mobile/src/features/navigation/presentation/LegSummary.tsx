@@ -18,7 +18,7 @@ import { useLegState } from '../application/navigationService';
 const MAX_FIGURE_FONT_SCALE = 1.15;
 
 interface Summary {
-  /** Absent while the route is loading or the position is unknown. */
+  /** Absent while the route or the first fix is awaited. */
   title?: string;
   distance?: string;
   detail: string;
@@ -41,7 +41,9 @@ function useSummary({ leg, destination, drivingDetail, arrivedDetail }: LegSumma
   const { guidance, hasFetchFailed } = useLegState((state) => state);
   const stop = destination.label;
 
-  if (!fix) return { detail: drivingDetail ?? stop };
+  if (!fix) {
+    return { title: guidance ? t('navigation.gpsLost') : undefined, detail: drivingDetail ?? stop };
+  }
   if (guidance?.hasArrived) {
     return { title: t(`navigation.summary.arrived.${leg}`), detail: arrivedDetail };
   }

@@ -9,8 +9,6 @@ export const RETRY_INTERVAL_MS = 5_000;
 /** A run can come this much early, and must not be skipped. */
 const INTERVAL_TOLERANCE_MS = 1_000;
 const DISCONNECTED_RESYNC_INTERVAL_MS = 10_000;
-/** A native timer keeps the CPU awake, so it covers only the first two minutes of an outage. */
-const MAX_NATIVE_RETRY_COUNT = 24;
 
 /** Keeps the other services consistent with the server. */
 export interface ConnectionService {
@@ -33,7 +31,6 @@ export function createConnectionService(services: ConnectedServices): Connection
   let resyncStartedAt = -Infinity;
   /** The failure of a resync that started before this time no longer matters. */
   let successStartedAt = -Infinity;
-  let failureCount = 0;
 
   function isSignedIn(): boolean {
     return auth.store.getState().status === 'signed_in';
@@ -55,22 +52,14 @@ export function createConnectionService(services: ConnectedServices): Connection
     services.appUpdate.recordResyncResult(result);
     const hasResyncFailed = result.status === 'rejected';
     if (!hasResyncFailed) successStartedAt = startedAt;
-    failureCount = hasResyncFailed ? failureCount + 1 : 0;
     store.setState({ hasResyncFailed });
-    if (hasResyncFailed) scheduleBackgroundRetry();
     return !hasResyncFailed;
-  }
-
-  /** No location callback comes without a GPS fix, or after the driver has gone offline. */
-  function scheduleBackgroundRetry(): void {
-    if (device.appLifecycle.isForeground() || failureCount > MAX_NATIVE_RETRY_COUNT) return;
-    device.startNativeTimer(RETRY_INTERVAL_MS).then(retryPendingWork, diagnostics.reportError);
   }
 
   /** An open bid is polled even on a connected socket, whose silent loss takes 22 s to show. */
   function getResyncIntervalMs(): number {
-    if (failureCount > 0 || canBidWin(bidding.store.getState(), clock.now()))
-      return RETRY_INTERVAL_MS;
+    const hasOpenBid = canBidWin(bidding.store.getState(), clock.now());
+    if (hasOpenBid || store.getState().hasResyncFailed) return RETRY_INTERVAL_MS;
     return isConnected() ? Infinity : DISCONNECTED_RESYNC_INTERVAL_MS;
   }
 
@@ -94,7 +83,6 @@ export function createConnectionService(services: ConnectedServices): Connection
   }
 
   function reset(): void {
-    failureCount = 0;
     store.setState({ hasResyncFailed: false });
   }
 

@@ -1,6 +1,7 @@
 import type { LocationFix } from '@/core/geo/locationFix';
 
 import { applyDuty } from './applyDuty';
+import { scheduleBackgroundRetries } from './backgroundRetries';
 import { watchLocationService } from './locationServiceCheck';
 import { subscribeToLockScreen } from './lockScreenDisplay';
 import type { Services } from './services';
@@ -38,6 +39,7 @@ async function initializeServices(services: Services): Promise<void> {
   subscribeToLockScreen(services);
   subscribeToServer(services);
   subscribeToDevice(services);
+  scheduleBackgroundRetries(services);
 }
 
 /** Loads the stored state, connects the services to each other, and restores the session. */

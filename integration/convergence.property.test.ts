@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { APP_STATES } from './support/FakePhone';
+import { Interleaving } from './support/Interleaving';
+import { runScenario } from './support/testScenario';
+import { retryAssertions } from './support/waitUntil';
+
+const SEED = Number(process.env.PROPERTY_SEED ?? 1);
+const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 12);
+
+/** The relative frequency of each method of Interleaving. */
+const STEP_WEIGHTS = {
+  sendRequest: 6,
+  submitBid: 9,
+  withdrawBid: 1,
+  acceptBid: 3,
+  acceptRivalBid: 1,
+  cancelRequest: 2,
+  sendTripCommand: 5,
+  toggleAvailability: 1,
+  changeSettings: 1,
+  startOutage: 2,
+  endOutage: 5,
+  loseResponse: 2,
+  dropSocket: 1,
+  restartApp: 1,
+  advanceTime: 3,
+};
+
+const stepArbitrary = fc.record({
+  name: fc.oneof(
+    ...Object.entries(STEP_WEIGHTS).map(([name, weight]) => ({
+      arbitrary: fc.constant(name),
+      weight,
+    })),
+  ),
+  index: fc.nat(2),
+  /** False lets the next step race with the app's calls. */
+  isAwaited: fc.constantFrom(true, true, false),
+});
+
+function listSortedIds(records) {
+  return records.map(({ id }) => id).sort();
+}
+
+/** Gives a silently dropped socket the time to be noticed. */
+async function settleLink(scenario) {
+  await scenario.waitUntilIdle();
+  scenario.link.endOutage();
+  await scenario.advanceTime(40);
+  await scenario.waitUntilIdle();
+  // An offline driver's app does nothing in the background.
+  if (scenario.availability.status === 'offline') scenario.phone.setAppState('foreground');
+  await scenario.restoreSignal();
+}
+
+async function assertStatesMatch(scenario, { hasChosenOnline }) {
+  const { account, trip } = scenario.phone.services;
+  const snapshot = await scenario.getSnapshot();
+  const actual = {
+    phase: scenario.availability.phase,
+    baseFareLkr: account.store.getState().settings.baseFareLkr,
+    requestIds: scenario.bidding.isAcceptingRequests
+      ? listSortedIds(scenario.bidding.openRequests)
+      : [],
+    bidIds: scenario.bidding.activeBids.map(({ openBid, write }) => write ?? openBid.id).sort(),
+    trip: [trip.getActiveTrip()?.id, trip.getActiveTrip()?.state],
+  };
+  const expected = {
+    phase: snapshot.driver.online ? 'online' : 'offline',
+    baseFareLkr: snapshot.settings.baseFareLkr,
+    requestIds: listSortedIds(snapshot.openRequests),
+    bidIds: listSortedIds(snapshot.openBids),
+    trip: [snapshot.activeTrip?.id, snapshot.activeTrip?.state],
+  };
+  if (!hasChosenOnline) expected.phase = snapshot.activeTrip ? 'going_offline' : 'offline';
+  assert.deepEqual(actual, expected);
+  assert.equal(snapshot.driver.online, expected.phase !== 'offline');
+}
+
+/** Returns the message that the driver's bid on a request calls for, unless it is open, withdrawn or won. */
+function getExpectedMessages({ request, bids, trip }, driverId) {
+  const statuses = bids.filter((bid) => bid.driverId === driverId).map(({ status }) => status);
+  const name = request.passengerFirstName;
+  if (statuses.includes('expired')) return [`${name} didn’t answer in time.`];
+  if (!statuses.includes('lost')) return [];
+  return [trip ? `${name} chose another driver.` : `${name} cancelled the request.`];
+}
+
+async function assertOutcomesAnnouncedOnce({ phone, passenger, driver }, { requests }) {
+  const details = await Promise.all(
+    requests.map(async ({ id }) => (await passenger.getRequest({ path: { id } })).data),
+  );
+  const wonTrips = details.map(({ trip }) => trip).filter((trip) => trip?.driverId === driver.id);
+  const listMessages = (pattern) => phone.messages.filter((message) => pattern.test(message));
+  const countSounds = (sound) => phone.sounds.filter((played) => played === sound).length;
+  const unseenWinCount = listMessages(/accepted your bid, but/).length;
+  const actual = {
+    messages: listMessages(/didn’t answer|chose another|cancelled the request/).sort(),
+    winCount: countSounds('win') + unseenWinCount,
+    cancellationCount: countSounds('cancellation') + unseenWinCount,
+  };
+  const expected = {
+    messages: details.flatMap((detail) => getExpectedMessages(detail, driver.id)).sort(),
+    winCount: wonTrips.length,
+    cancellationCount: wonTrips.filter(({ state }) => state === 'cancelled').length,
+  };
+  assert.deepEqual(actual, expected);
+}
+
+async function runSteps(scenario, steps) {
+  const interleaving = new Interleaving(scenario);
+  for (const { name, index, isAwaited } of steps) {
+    await interleaving[name](index);
+    if (isAwaited) await scenario.waitUntilIdle();
+  }
+  await settleLink(scenario);
+
+  // An event may still be on its way.
+  await retryAssertions(async () => {
+    await assertStatesMatch(scenario, interleaving);
+    await assertOutcomesAnnouncedOnce(scenario, interleaving);
+  });
+}
+
+for (const appState of APP_STATES) {
+  test(`after any interleaving the app equals the server, and has announced each outcome once (${appState})`, () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, { minLength: 15, maxLength: 40, size: 'max' }),
+        (steps) => runScenario(appState, (scenario) => runSteps(scenario, steps)),
+      ),
+      // Scheduling is not reproducible, so shrinking would mislead.
+      { seed: SEED + APP_STATES.indexOf(appState), numRuns: RUN_COUNT, endOnFailure: true },
+    ));
+}

@@ -58,6 +58,22 @@ test('unsent hire', async ({ app, capture, dev, driver, page, phone, t, tripScre
   await capture('account/signed-out-unsent-hire', { isMain: true });
 });
 
+test('second phone', async ({ account, app, capture, driver, page, t }) => {
+  await driver.goOnline();
+  await app.openSignedOut();
+  await account.signIn(driver.profile.phone);
+  await expect(page.getByText(t('signIn.wasSetOffline'))).toBeVisible();
+  await capture('account/second-phone');
+
+  await expect(page.getByText(t('signIn.wasSetOffline'))).toBeHidden();
+  await account.openProfile();
+  await page.getByRole('button', { name: driver.profile.name }).click();
+  await capture('account/call-to-change', {
+    // The last button before Save calls the office.
+    prepare: async () => (await page.getByRole('button').all()).at(-2)!.scrollIntoViewIfNeeded(),
+  });
+});
+
 test('signing out', async ({ account, app, capture, driver, page }) => {
   await page.route('**/auth/sign-out', () => {});
   await app.open(driver);

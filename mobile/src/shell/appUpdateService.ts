@@ -19,7 +19,10 @@ export interface AppUpdateService {
 
 export const useAppUpdate = createServiceHook('appUpdate');
 
-type Dependencies = Pick<Services, 'device' | 'diagnostics' | 'account' | 'availability' | 'trip'>;
+type Dependencies = Pick<
+  Services,
+  'device' | 'diagnostics' | 'resyncTrigger' | 'account' | 'availability' | 'trip'
+>;
 
 function isVersionBelow(version: string, minimumVersion: string): boolean {
   const parts = version.split('.');
@@ -36,7 +39,7 @@ function isUnreadableObject(error: unknown): boolean {
 }
 
 export function createAppUpdateService(dependencies: Dependencies): AppUpdateService {
-  const { device, diagnostics, account, availability, trip } = dependencies;
+  const { device, diagnostics, resyncTrigger, account, availability, trip } = dependencies;
   const store = createStore<{ reason: UpdateReason | null }>(() => ({ reason: null }));
   let isSnapshotUnreadable = false;
 
@@ -74,7 +77,10 @@ export function createAppUpdateService(dependencies: Dependencies): AppUpdateSer
     store.setState({ reason: null });
   }
 
-  account.store.subscribe(enforceUpdate);
+  // A snapshot applies its settings before its trip, so a new minimum is enforced after a resync.
+  account.store.subscribe(() => {
+    if (getReason() !== store.getState().reason) resyncTrigger.requestResync();
+  });
   trip.store.subscribe(enforceUpdate);
 
   return { store, recordResyncResult, reset };

@@ -64,6 +64,17 @@ describe('an outdated app', () => {
     expect(app.server.listCalls(/offline$/)).toEqual([]);
   });
 
+  it('stays online for a trip that arrives in the same snapshot as the minimum', async () => {
+    const settings = { ...SETTINGS, minimumAppVersion: '2.0.0' };
+    const { services } = await launchApp({
+      serverState: { trip: buildTrip() },
+      prepare: ({ server }) =>
+        server.setHandler(/^GET \/me$/, () => replyWith({ ...server.buildSnapshot(), settings })),
+    });
+
+    expect(services.availability.store.getState().status).toBe('online');
+  });
+
   it('offers the update only after its queue is sent', async () => {
     const app = await launchWithMinimum('2.0.0', { trip: buildTrip({ state: 'in_progress' }) });
     app.server.setReachable(false);

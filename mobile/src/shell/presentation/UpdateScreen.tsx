@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useDevice } from '@/core/device/deviceContext';
 import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
-import { spacing } from '@/core/theme/theme';
+import { sizes, spacing } from '@/core/theme/theme';
 import { useAccount } from '@/features/account/application/accountService';
 import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { useDriver } from '@/features/account/application/useDriver';
@@ -17,6 +17,7 @@ import { Screen } from '@/shared/components/Screen';
 import { StatusView } from '@/shared/components/StatusView';
 import { Text } from '@/shared/components/Text';
 import { useOpenUrl } from '@/shared/hooks/useOpenUrl';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import { useAppUpdate, type UpdateReason } from '../appUpdateService';
 import { useConnection } from '../connectionService';
@@ -31,6 +32,8 @@ export function UpdateScreen(): ReactNode {
   const driver = useDriver();
   const { reason } = useStore(useAppUpdate().store);
   const hasUnsentTrip = useStore(useTrip().store, (state) => state.unsyncedTripIds.length > 0);
+  // A toast must not cover the SOS button.
+  useToastTopOffset(sizes.mainAction, true);
   if (!reason) return null;
 
   // A release that cannot read the server's responses would wait for its queue forever.

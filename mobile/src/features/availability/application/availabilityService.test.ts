@@ -162,3 +162,17 @@ test('a 403 refreshes the driver, which shows the block', async () => {
 
   expect(services.account.store.getState().driver.status).toBe('blocked');
 });
+
+test('lifting a block removes the rejection that it caused', async () => {
+  const { server, availability, getState } = await launchWithDriver(false);
+  server.setHandler(/online$/, () => {
+    server.sendEvent('driver:update', server.updateDriver({ status: 'blocked' }));
+    return rejectWith(403, 'driver_blocked');
+  });
+  await availability.goOnline();
+  await flushPromises();
+
+  server.sendEvent('driver:update', server.updateDriver({ status: 'approved' }));
+
+  expect(getState().offlineCause).toBeNull();
+});

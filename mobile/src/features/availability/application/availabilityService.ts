@@ -243,10 +243,15 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   choice.subscribe(deriveState);
   outages.store.subscribe(deriveState);
-  account.store.subscribe(({ driver }, previousState) => {
+  account.store.subscribe(({ driver, settings }, previousState) => {
     if (driver?.online && previousState.driver?.online === false) handleGoneOnline();
-    // A block, or its end, outdates the reason for which the last call failed.
-    if (driver?.status !== previousState.driver?.status) store.setState({ offlineCause: null });
+    // A new status or minimum version outdates the reason for which the last call failed.
+    if (
+      driver?.status !== previousState.driver?.status ||
+      settings?.minimumAppVersion !== previousState.settings?.minimumAppVersion
+    ) {
+      store.setState({ offlineCause: null });
+    }
     deriveState();
   });
   tracking.store.subscribe(enforceRequirements);

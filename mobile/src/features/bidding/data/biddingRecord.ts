@@ -8,8 +8,8 @@ const stopSchema = storedLocationSchema.extend({ label: z.string() });
 
 const requestSchema = z.looseObject({
   id: z.string(),
-  status: z.enum(['open', 'assigned', 'cancelled', 'expired']),
-  vehicleType: z.enum(['tuk', 'bike']),
+  status: z.enum(['open', 'assigned', 'cancelled', 'expired']).catch('expired'),
+  vehicleType: z.enum(['tuk', 'bike']).catch('tuk'),
   passengerFirstName: z.string(),
   passengerVerified: z.boolean(),
   passengerPhoneMasked: z.string(),
@@ -28,7 +28,7 @@ const bidBodySchema = z.looseObject({ id: z.string(), requestId: z.string(), far
 
 const bidSchema = bidBodySchema.extend({
   driverId: z.string(),
-  status: z.enum(['open', 'won', 'lost', 'withdrawn', 'expired']),
+  status: z.enum(['open', 'won', 'lost', 'withdrawn', 'expired']).catch('expired'),
   createdAt: z.string(),
 });
 

@@ -2,7 +2,7 @@ import { decodePolyline, ruler, toLocation, toPoint } from '@/core/geo/geometry'
 import type { RouteStep } from '@/core/http/generated/types.gen';
 
 import { expect, test } from '../support/screenshotTest';
-import { offsetLocation, ROUTE_URL_PATTERN, SHORT_TRIP } from '../support/TripScreen';
+import { ROUTE_URL_PATTERN, SHORT_TRIP } from '../support/TripScreen';
 
 /** The route to the pickup lacks these maneuvers, so each is inserted before its first turn. */
 const RARE_STEPS: Record<string, Partial<RouteStep>> = {
@@ -112,9 +112,9 @@ test('the arrival prompt', async ({ app, capture, driver, page, t }) => {
 });
 
 test('a closure ahead', async ({ app, capture, driver, operator, page, phone, t, tripScreen }) => {
-  const { pickup, dropoff, routePolyline } = await driver.createTrip('in_progress', SHORT_TRIP);
-  const location = toLocation(ruler.along(decodePolyline(routePolyline).map(toPoint), 150));
-  const wayBack = await driver.api.findRoute(pickup, offsetLocation(dropoff, 0, -2000), 0);
+  const pickup = { label: 'Main Street', lat: 7.3674, lng: 80.6171 };
+  const location = { lat: 7.3685, lng: 80.6172 };
+  await driver.createTrip('in_progress', { ...SHORT_TRIP, pickup });
   await app.open(driver);
   await tripScreen.waitForGuidance();
 
@@ -128,7 +128,9 @@ test('a closure ahead', async ({ app, capture, driver, operator, page, phone, t,
   await expect(page.getByText(t('navigation.noWayRound.title'))).toBeVisible({ timeout: 40_000 });
   await capture('navigation/no-way-round', { isMain: true });
 
-  await page.route(ROUTE_URL_PATTERN, (route) => route.fulfill({ json: wayBack }));
+  await page.route(ROUTE_URL_PATTERN, (route) =>
+    route.continue({ url: `${route.request().url()}&heading=0` }),
+  );
   const uTurn = t('navigation.maneuver.u_turn.unnamed');
   await expect(page.getByText(uTurn)).toBeVisible({ timeout: 40_000 });
   expect((await phone.getLog('speech')).join()).toContain(uTurn);

@@ -39,7 +39,8 @@ func (r *ValhallaRouter) findLegForHeading(ctx context.Context, query Query, clo
 
 func isUTurnWorthwhile(forward, backward *leg) bool {
 	savingM := (forward.lengthKm - backward.lengthKm) * 1000
-	isUTurnOnlyDeferred := countUTurns(forward) > countUTurns(backward)
+	isUTurnOnlyDeferred := maneuversByType[forward.maneuvers[1].Type] == api.ManeuverUTurn ||
+		countUTurns(forward) > countUTurns(backward)
 	return savingM > minUTurnSavingM || (savingM > 0 && isUTurnOnlyDeferred)
 }
 

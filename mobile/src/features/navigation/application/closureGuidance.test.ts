@@ -142,6 +142,17 @@ describe('no way round', () => {
     expect(getLegState(app)).toMatchObject({ hasNoWayRound: false, closureWarning: null });
   });
 
+  test('does not carry over to another closure', async () => {
+    const app = await launchOnRoute();
+    app.server.setHandler(ROUTE_CALLS, rejectRoute);
+    await setClosures(app, FLOOD);
+    app.server.setReachable(false);
+
+    await setClosures(app, createClosure([300, 600], 50));
+
+    expect(getLegState(app).hasNoWayRound).toBe(false);
+  });
+
   test('is not claimed when the request merely failed', async () => {
     const app = await launchWithoutSignal();
 

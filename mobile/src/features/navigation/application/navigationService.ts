@@ -57,11 +57,15 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
     return listActiveClosures(account.store.getState().roadClosures, clock.now());
   }
 
+  function getClosureKey(): string {
+    const closureIds = getClosures().map(({ id }) => id);
+    return closureIds.sort().join();
+  }
+
   /** Returns null if the leg is over, or has no known origin yet. */
   function createQuery(leg: Leg): RouteQuery | null {
     if (!itinerary) return null;
-    const closureIds = getClosures().map(({ id }) => id);
-    const target = { to: itinerary[leg], closureKey: closureIds.sort().join() };
+    const target = { to: itinerary[leg], closureKey: getClosureKey() };
     const origin = leg === itinerary.activeLeg ? guide.getOrigin() : null;
     if (origin) return { ...target, ...origin };
     const isUnderWay = leg === itinerary.activeLeg && loader.routeStore.getState()[leg];
@@ -102,7 +106,9 @@ export function createNavigationService(dependencies: Dependencies): NavigationS
     const { guidance, isRouteClosed, hasNoWayRound: hadNoWayRound } = store.getState();
     const isRouteUsable = guidance && !guidance.isOffRoute && !isRouteClosed;
     const hasNoWayRound =
-      Boolean(status?.isUnreachable) && !isRouteUsable && getClosures().length > 0;
+      status?.unreachableClosureKey === getClosureKey() &&
+      !isRouteUsable &&
+      getClosures().length > 0;
     store.setState({
       isFetchingRoute: status?.isFetching ?? false,
       hasFetchFailed: (status?.failureCount ?? 0) >= (guidance ? MIN_REROUTE_FAILURE_COUNT : 1),

@@ -24,12 +24,12 @@ interface FetchStatus {
   isFetching: boolean;
   /** Consecutive failures. */
   failureCount: number;
-  /** The server's latest response said that no open road leads to the stop. */
-  isUnreachable: boolean;
+  /** The closures under which the server found no open road to the stop. */
+  unreachableClosureKey: string | null;
   updatedAt: number;
 }
 
-const IDLE_STATUS = { isFetching: false, failureCount: 0, isUnreachable: false };
+const IDLE_STATUS = { isFetching: false, failureCount: 0, unreachableClosureKey: null };
 
 /** Fetches and stores the routes of one trip. A failed fetch leaves the stored route in place. */
 export interface RouteLoader {
@@ -86,8 +86,14 @@ export function createRouteLoader(records: RecordStorage, api: ApiClient): Route
 
     if (result.status === 'rejected') {
       // A retry without signal says nothing new about the roads.
-      const isUnreachable = status.isUnreachable || hasErrorCode(result.reason, 'no_route');
-      setStatus(leg, { isFetching: false, failureCount: status.failureCount + 1, isUnreachable });
+      const unreachableClosureKey = hasErrorCode(result.reason, 'no_route')
+        ? closureKey
+        : status.unreachableClosureKey;
+      setStatus(leg, {
+        isFetching: false,
+        failureCount: status.failureCount + 1,
+        unreachableClosureKey,
+      });
       return;
     }
     setStatus(leg, IDLE_STATUS);

@@ -78,10 +78,10 @@ export function getDiversionOrigin(
   const { fix, headingDeg } = tracker.pose;
   const fixAgeS = (now - fix.at) / 1000;
   if (fixAgeS > THRESHOLDS.gps.maxEffectAgeS) return null;
-  if (!isFollowingRoute(scene.guidance)) return scene.vehicle;
+  if (!isFollowingRoute(scene.guidance) || warning?.kind === 'inside') return scene.vehicle;
 
   const { entryMarginM, responseTimeS } = THRESHOLDS.closure;
-  const entryM = warning?.kind === 'inside' ? Infinity : (stretches[0]?.entryM ?? Infinity);
+  const entryM = stretches[0]?.entryM ?? Infinity;
   const originM = Math.min(
     progressM + fix.speedMps * (fixAgeS + responseTimeS),
     entryM - entryMarginM,

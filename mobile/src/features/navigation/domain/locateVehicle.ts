@@ -34,9 +34,13 @@ function findPosition(state: NavigationState, query: MatchQuery): RoutePosition 
   const { geometry, tracker, uTurn } = state;
   // After an app restart the vehicle can be anywhere on the route.
   const initialReachM = uTurn.phase === 'none' ? Infinity : THRESHOLDS.uTurn.maxDistanceM;
+  // Before a U-turn the heading would favour a later part of the route over the vehicle's own road.
+  const motion = uTurn.phase === 'due' ? { ...query.motion, headingDeg: null } : query.motion;
   const position =
-    matchToRoute(geometry, query) ??
-    (tracker.hasJoinedRoute ? null : matchToRoute(geometry, { ...query, reachM: initialReachM }));
+    matchToRoute(geometry, { ...query, motion }) ??
+    (tracker.hasJoinedRoute
+      ? null
+      : matchToRoute(geometry, { ...query, motion, reachM: initialReachM }));
   if (!position) return null;
   const isDrivingAway =
     uTurn.phase === 'due' && isOpposed(query.motion.headingDeg, position.bearingDeg);

@@ -56,13 +56,11 @@ function estimateCourseDeg(previousFix: LocationFix, fix: LocationFix): number |
     : null;
 }
 
-/** Reports whether `fix` is farther from `previousFix` than the vehicle plausibly drove. */
+/** Reports whether `fix` is farther from `previousFix` than their speeds explain. */
 export function isJump(previousFix: LocationFix, fix: LocationFix, motion: Motion): boolean {
-  const isSteady = motion.intervalS <= THRESHOLDS.motion.maxSteadyIntervalS;
-  const travelM = isSteady ? motion.expectedTravelM : motion.maxTravelM;
   const toleranceM =
     THRESHOLDS.gps.jumpToleranceM + getUncertaintyM(previousFix) + motion.uncertaintyM;
-  return getDistanceM(previousFix, fix) > travelM + toleranceM;
+  return getDistanceM(previousFix, fix) > motion.expectedTravelM + toleranceM;
 }
 
 export function isDriving(fix: LocationFix): boolean {

@@ -65,7 +65,7 @@ export function createNavigationState(route: Route, pose: Pose): NavigationState
     ...computeGuidance({ route, geometry, uTurn, nextStepIndex: 0 }, 0, 0),
     route,
     location: toLocation(position.point),
-    headingDeg: position.bearingDeg,
+    headingDeg: uTurn.phase === 'due' ? (position.bearingDeg + 180) % 360 : position.bearingDeg,
     gpsSignal: 'good',
     uTurn,
     isOffRoute: false,

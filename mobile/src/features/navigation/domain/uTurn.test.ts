@@ -61,6 +61,17 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
   });
 });
 
+test('a U-turn is due although the road after it runs almost the way of the vehicle', () => {
+  const route = createRoute(
+    [0, 0, 'depart'],
+    [0, 0, 'u_turn'],
+    [0, 45, 'sharp_right'],
+    [300, -400, 'arrive'],
+  );
+  const [fix] = createFixes(1, [0, 25], [0, 0]);
+  expect(driveRoute(route, [fix], 180).state.nextStep.maneuver).toBe('u_turn');
+});
+
 test('a restart in the middle of the route does not repeat its U-turn', () => {
   expect(describeEffects(driveRoute(U_TURN_ROUTE, [createParkedFix([0, 150], 0)]))).toEqual([
     'depart',

@@ -61,6 +61,7 @@ function ManeuverBanner({ leg, destination, guidance }: RouteBannerProps): React
   const isGpsLost = guidance.gpsSignal === 'lost';
   const distance =
     distanceM < MIN_SHOWN_DISTANCE_M ? t('navigation.now') : formatDistance(distanceM);
+  const instruction = describeStep(t, { ...nextStep, roadName: '' }, leg);
   const roadText = isSameRoad ? t('navigation.stayOn', { road }) : road;
 
   return (
@@ -74,7 +75,7 @@ function ManeuverBanner({ leg, destination, guidance }: RouteBannerProps): React
       }
       title={isGpsLost ? t('navigation.gpsLost') : distance}
       titleVariant={isGpsLost ? 'heading' : 'figureLarge'}
-      message={describeStep(t, { ...nextStep, roadName: '' }, leg)}
+      message={isGpsLost ? t('navigation.next', { instruction }) : instruction}
       detail={maneuver === 'arrive' ? destination.label : roadText}
     />
   );

@@ -38,7 +38,7 @@ function useSummary({ leg, destination, drivingDetail, arrivedDetail }: LegSumma
   const { formatDistance, formatDuration, formatTime } = useFormatters();
   const clock = useServerClock();
   const fix = useRecentFix();
-  const { guidance, hasFetchFailed } = useLegState((state) => state);
+  const { guidance, hasFetchFailed, hasNoWayRound } = useLegState((state) => state);
   const stop = destination.label;
 
   if (!fix) {
@@ -47,7 +47,7 @@ function useSummary({ leg, destination, drivingDetail, arrivedDetail }: LegSumma
   if (guidance?.hasArrived) {
     return { title: t(`navigation.summary.arrived.${leg}`), detail: arrivedDetail };
   }
-  if (hasFetchFailed && (!guidance || guidance.isOffRoute)) {
+  if (hasNoWayRound || (hasFetchFailed && (!guidance || guidance.isOffRoute))) {
     const distance = formatDistance(getDistanceM(fix, destination));
     return {
       title: t('navigation.summary.straightLine', { distance }),

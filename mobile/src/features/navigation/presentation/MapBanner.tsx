@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.xs },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

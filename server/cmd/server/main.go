@@ -25,7 +25,7 @@ import (
 
 // defaultMemoryLimitBytes keeps the process within 512 MB. Without a limit, the garbage collector
 // lets the heap grow to twice the size of a decoded photo.
-const defaultMemoryLimitBytes = 384 << 20
+const defaultMemoryLimitBytes = 432 << 20
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -2,12 +2,13 @@
 -- with an account's deletion, which updates the same rows in another order.
 
 -- name: DeleteExpiredPings :execrows
+-- A join on the primary key would scan the whole table for each batch.
 DELETE FROM pings
-WHERE (driver_id, recorded_at) IN (
-    SELECT expired.driver_id, expired.recorded_at FROM pings AS expired
+WHERE ctid = ANY (ARRAY(
+    SELECT ctid FROM pings AS expired
     WHERE expired.recorded_at < @cutoff
     ORDER BY expired.recorded_at LIMIT @row_limit FOR UPDATE SKIP LOCKED
-);
+));
 
 -- name: EraseExpiredRequests :one
 -- Deletes a request without a trip together with its bids, and anonymises any other.

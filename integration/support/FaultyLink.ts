@@ -110,6 +110,7 @@ export class FaultyLink {
     connection.phoneSocket.destroy();
     connection.serverSocket?.destroy();
     this.connections.delete(connection);
+    if (this.responseLoss?.connection === connection) this.startOutage();
   }
 
   private async acceptSocket(phoneSocket: Socket): Promise<void> {

@@ -4,7 +4,7 @@ import { DEFAULT_PICKUP } from '../../dev/app/api/passengerApi';
 import { createDriver, FARE_LKR, type Scenario } from './Scenario';
 
 const NEXT_ACTIONS = { to_pickup: 'arrive', arrived: 'start', in_progress: 'complete' } as const;
-const WAIT_SECONDS = [5, 30, 70];
+const WAIT_SECONDS = [5, 20, 70];
 
 function selectElement<Value>(values: Value[], index: number): Value | undefined {
   return values[index % values.length];
@@ -53,7 +53,7 @@ export class Interleaving {
   /** Changes the price if the request already has the driver's bid. */
   submitBid(index: number): void {
     const { isAcceptingRequests, openRequests } = this.scenario.bidding;
-    const request = selectElement(openRequests, index);
+    const request = selectElement(openRequests.toReversed(), index);
     if (!isAcceptingRequests || !request) return;
     this.scenario.phone.services.bidding.submitBid(request.id, FARE_LKR + index).catch(() => null);
   }
@@ -69,12 +69,17 @@ export class Interleaving {
     await this.scenario.sendCommands(NEXT_ACTIONS[state]);
   }
 
-  async toggleAvailability(): Promise<void> {
-    const { scenario } = this;
-    if (scenario.phone.services.trip.getActiveTrip()) return;
-    this.hasChosenOnline = scenario.availability.status === 'offline';
-    if (this.hasChosenOnline) await scenario.goOnline();
-    else scenario.phone.services.availability.goOffline();
+  async goOnline(): Promise<void> {
+    if (this.scenario.phone.services.trip.getActiveTrip()) return;
+    this.hasChosenOnline = true;
+    if (this.scenario.availability.status === 'offline') await this.scenario.goOnline();
+  }
+
+  goOffline(): void {
+    const { availability, trip } = this.scenario.phone.services;
+    if (trip.getActiveTrip()) return;
+    this.hasChosenOnline = false;
+    availability.goOffline();
   }
 
   restartApp(): Promise<void> {
@@ -94,6 +99,8 @@ export class Interleaving {
   }
 
   dropSocket(index: number): void {
+    // An unanswered handshake would make the test wait for its timeout.
+    if (!this.scenario.phone.isConnected()) return;
     this.scenario.link.dropWebSockets(index === 0 ? ['downlink'] : ['uplink', 'downlink']);
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { RideRequest, Snapshot, Trip, TripAction } from '@/core/http/generated/types.gen';
 import type { AvailabilityState } from '@/features/availability/domain/availabilityState';
@@ -80,8 +81,10 @@ export class Scenario {
     await this.phone.advanceClock(seconds);
   }
 
-  waitUntilIdle(): Promise<void> {
-    return waitUntil(() => this.phone.app.network.isIdle());
+  async waitUntilIdle(): Promise<void> {
+    // A call that has just been made reaches the network after a few promise callbacks.
+    await yieldToEventLoop();
+    await waitUntil(() => this.phone.app.network.isIdle());
   }
 
   /** Skips time only while no call is in flight, so that a slow machine causes no timeout. */

@@ -121,18 +121,31 @@ test('going offline without signal reaches the server after a restart', async ()
   expect(server.driver.online).toBe(false);
 });
 
-test.each(['connection_lost', 'blocked'])(
-  'a driver whom the server set offline as %s gets a sound and a notification',
-  async (offlineReason) => {
-    const { server, device, phone } = await launchWithDriver(true);
-    phone.setForeground(false);
+test('a driver who is blocked gets a sound and a notification', async () => {
+  const { server, device, phone } = await launchWithDriver(true);
+  phone.setForeground(false);
 
-    server.sendEvent('driver:update', server.updateDriver({ online: false, offlineReason }));
+  server.sendEvent(
+    'driver:update',
+    server.updateDriver({ online: false, offlineReason: 'blocked' }),
+  );
 
-    expect(device.soundPlayer.playEventSound).toHaveBeenCalledWith('offline');
-    expect(device.alertChannel.showNotice).toHaveBeenCalledTimes(1);
-  },
-);
+  expect(device.soundPlayer.playEventSound).toHaveBeenCalledWith('offline');
+  expect(device.alertChannel.showNotice).toHaveBeenCalledTimes(1);
+});
+
+test('a timeout that only the server noticed is undone', async () => {
+  const { server, phone } = await launchWithDriver(true);
+  phone.sendFix(buildFix(PICKUP));
+
+  server.sendEvent(
+    'driver:update',
+    server.updateDriver({ online: false, offlineReason: 'connection_lost' }),
+  );
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(server.driver.online).toBe(true);
+});
 
 test('switching the GPS off sets an idle driver offline', async () => {
   const { server, phone } = await launchWithDriver(true);

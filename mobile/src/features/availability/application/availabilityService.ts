@@ -245,6 +245,9 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   outages.store.subscribe(deriveState);
   account.store.subscribe(({ driver, settings }, previousState) => {
     if (driver?.online && previousState.driver?.online === false) handleGoneOnline();
+    if (driver?.offlineReason === 'connection_lost' && previousState.driver?.online) {
+      outages.recordPresenceTimeout();
+    }
     // A new status or minimum version outdates the reason for which the last call failed.
     if (
       driver?.status !== previousState.driver?.status ||

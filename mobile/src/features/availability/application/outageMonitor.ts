@@ -26,6 +26,8 @@ export interface OutageMonitor {
   /** Reports whether an outage is short enough for the app to go online again by itself. */
   canResume: () => boolean;
   recordContact: () => void;
+  /** Starts the outage that the server reports, if this process saw the driver online before it. */
+  recordPresenceTimeout: () => void;
   /** Call it when the server confirms that the driver is online. */
   endOutage: () => void;
 }
@@ -46,6 +48,20 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
   const { device, records, realtime, clock, isWaitingForRequests } = dependencies;
   const store = records.session.addRecord(OUTAGE_RECORD);
   let lastContactAt = device.monotonicClock.now();
+  let wasConfirmedOnline = false;
+
+  function startOutage(silenceMs: number): void {
+    if (store.getState().outage) return;
+    store.setState({ outage: { startedAt: clock.now() - silenceMs, isAnnounced: false } });
+  }
+
+  function getSilenceMs(): number {
+    return device.monotonicClock.now() - lastContactAt;
+  }
+
+  function recordPresenceTimeout(): void {
+    if (wasConfirmedOnline) startOutage(Math.max(getSilenceMs(), PRESENCE_TIMEOUT_MS));
+  }
 
   function recordContact(): void {
     lastContactAt = device.monotonicClock.now();
@@ -68,10 +84,8 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
 
   function checkOutage(): void {
     if (!isWaitingForRequests()) return discardOutage();
-    const silenceMs = device.monotonicClock.now() - lastContactAt;
-    if (!store.getState().outage && realtime.store.getState().status === 'reconnecting') {
-      store.setState({ outage: { startedAt: clock.now() - silenceMs, isAnnounced: false } });
-    }
+    const silenceMs = getSilenceMs();
+    if (realtime.store.getState().status === 'reconnecting') startOutage(silenceMs);
     const { outage, recovery } = store.getState();
     if (outage?.isAnnounced === false && silenceMs >= PRESENCE_TIMEOUT_MS) {
       warnOfOutage(outage.startedAt);
@@ -87,6 +101,7 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
   }
 
   function endOutage(): void {
+    wasConfirmedOnline = true;
     const { outage } = store.getState();
     if (!outage) return;
     const outageDurationMs = clock.now() - outage.startedAt;
@@ -103,5 +118,5 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
   realtime.events.on('packet', recordContact);
   realtime.store.subscribe(checkOutage);
 
-  return { store, checkOutage, canResume, recordContact, endOutage };
+  return { store, checkOutage, canResume, recordContact, recordPresenceTimeout, endOutage };
 }

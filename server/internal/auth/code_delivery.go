@@ -75,17 +75,20 @@ func (s *Service) deliverCode(ctx context.Context, reservation sendReservation, 
 // replaceCode returns the previous row, or an expired one if the number had none.
 func (s *Service) replaceCode(ctx context.Context, number, code string) (db.SignInCode, error) {
 	phoneHash := s.HashPhone(number)
-	previous, err := s.queries.GetCode(ctx, phoneHash)
-	if errors.Is(err, pgx.ErrNoRows) {
-		previous = db.SignInCode{PhoneHash: phoneHash, CodeHash: []byte{}}
-	} else if err != nil {
-		return db.SignInCode{}, fmt.Errorf("read code: %w", err)
-	}
-	return previous, s.queries.ReplaceCode(ctx, db.ReplaceCodeParams{
-		PhoneHash: phoneHash,
-		CodeHash:  s.hashCode(number, code),
-		ExpiresAt: s.Clock.Now().Add(codeLifetime),
+	var previous db.SignInCode
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) (err error) {
+		queries, now := s.queries.WithTx(tx), s.Clock.Now()
+		previous, err = queries.LockUnexpiredCode(ctx, db.LockUnexpiredCodeParams{PhoneHash: phoneHash, Now: now})
+		if errors.Is(err, pgx.ErrNoRows) {
+			previous = db.SignInCode{PhoneHash: phoneHash, CodeHash: []byte{}}
+		} else if err != nil {
+			return fmt.Errorf("read code: %w", err)
+		}
+		return queries.ReplaceCode(ctx, db.ReplaceCodeParams{
+			PhoneHash: phoneHash, CodeHash: s.hashCode(number, code), ExpiresAt: now.Add(codeLifetime),
+		})
 	})
+	return previous, err
 }
 
 // startSend calls the gateway in a goroutine that outlives ctx.

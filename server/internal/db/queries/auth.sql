@@ -27,9 +27,6 @@ INSERT INTO sign_in_codes (phone_hash, code_hash, expires_at) VALUES ($1, $2, $3
 ON CONFLICT (phone_hash) DO UPDATE
 SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, failed_attempt_count = 0;
 
--- name: GetCode :one
-SELECT * FROM sign_in_codes WHERE phone_hash = $1;
-
 -- name: RestoreCode :execrows
 UPDATE sign_in_codes SET code_hash = $2, failed_attempt_count = $3, expires_at = $4
 WHERE phone_hash = $1 AND failed_attempt_count = 0;

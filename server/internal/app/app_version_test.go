@@ -18,7 +18,7 @@ func TestOnlyAnAppAtTheMinimumVersionGoesOnline(t *testing.T) {
 	body := encodeJSON(t, api.GoOnlineBody{Location: driverLocation})
 
 	for version, expected := range map[string]int{"": http.StatusForbidden, "1.1.0": http.StatusForbidden, "1.2.0": http.StatusOK} {
-		request, err := http.NewRequestWithContext(t.Context(), "POST", server.url+"/online", strings.NewReader(body))
+		request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, server.url+"/online", strings.NewReader(body))
 		require.NoError(t, err)
 		request.Header.Set("Authorization", "Bearer "+driver.token)
 		request.Header.Set("X-App-Version", version)

@@ -20,13 +20,13 @@ export function AvailabilityHeading({ driver }: { driver: Driver }): ReactNode {
   const isReconnecting = useIsReconnecting();
   const isPhoneReady = useIsPhoneReady();
 
-  if (phase !== 'online') {
-    return <Heading title={t(`home.${phase}.title`)} message={t(`home.${phase}.message`)} />;
-  }
-  if (isReconnecting) {
+  if (isReconnecting && (phase === 'online' || phase === 'resuming')) {
     return (
       <Heading title={t('home.reconnecting.title')} message={t('home.reconnecting.message')} />
     );
+  }
+  if (phase !== 'online') {
+    return <Heading title={t(`home.${phase}.title`)} message={t(`home.${phase}.message`)} />;
   }
   if (recovery) {
     const message = describeOutage(recovery.outageDurationMs);

@@ -44,7 +44,7 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
     useBidding().store,
     useShallow((state) => listAvailableRequests(state).map(({ pickup }) => pickup)),
   );
-  const isOnDuty = useStore(useAvailability().store, ({ status }) => status === 'online');
+  const isOnDuty = useStore(useAvailability().store, ({ phase }) => phase === 'online');
   const isReconnecting = useIsReconnecting();
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(true);

@@ -1,3 +1,4 @@
+import { rejectWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildDriver, buildFix, buildRequest, moveNorth, PICKUP, SETTINGS } from '@test/records';
 import { renderApp } from '@test/renderApp';
@@ -46,6 +47,34 @@ it('lets the driver abandon the wait for a fix', async () => {
   await pressSwitch();
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+it('says that it is connecting while POST /online hangs', async () => {
+  const { server } = await openHome({ online: false });
+  server.holdReply(/online$/);
+
+  await pressSwitch();
+
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+});
+
+it('stops saying online after a minute without signal', async () => {
+  const { server, services } = await openHome({ online: true });
+  await act(async () => server.setReachable(false));
+
+  jest.setSystemTime(Date.now() + 60_000);
+  await act(services.connection.retryPendingWork);
+
+  expect(screen.getByRole('switch', { name: 'Waiting for signal' })).toBeChecked();
+});
+
+it('shows Reconnecting while the snapshot fails on a live socket', async () => {
+  const { server, services } = await openHome({ online: true });
+  server.setHandler(/^GET \/me$/, () => rejectWith(500, 'internal_error'));
+
+  await act(services.connection.resync);
+
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
 });
 
 it('stays online when a tap meant for a closing alert lands on the switch', async () => {

@@ -1,7 +1,18 @@
+import type { DevApi } from '../../dev/app/api/devApi';
 import { createPhoneNumber } from '../support/AccountScreens';
 import { expect, test } from '../support/screenshotTest';
+import { TestDriver } from '../support/TestDriver';
 
 const SETTINGS = { officePhone: '+94812300000', appUpdateUrl: 'https://example.com/akuhire.apk' };
+
+async function signInElsewhere({ api, profile }: TestDriver, dev: DevApi, apiUrl: string) {
+  const { phone } = profile;
+  // Waits for the server's resend interval.
+  await expect(() => api.sendCode({ body: { phone } })).toPass();
+  const { code } = await dev.getLastSms(phone);
+  const { token } = (await api.verifyCode({ body: { phone, code } })).data;
+  return new TestDriver(apiUrl, profile, token);
+}
 
 test.beforeEach(({ operator }) => operator.updateSettings({ body: SETTINGS }));
 
@@ -43,29 +54,42 @@ test('new number', async ({ account, app, capture, driver, operator, page, t }) 
   await capture('account/code-already-used');
 });
 
-test('unsent hire', async ({ app, capture, dev, driver, page, phone, t, tripScreen }) => {
+test('unsent hire', async ({ apiUrl, app, capture, dev, driver, page, phone, t, tripScreen }) => {
   const { dropoff } = await driver.createTrip('in_progress');
   driver.location = dropoff;
   await app.open(driver);
   await phone.setConditions({ isNetworkCut: true });
   await tripScreen.slideToComplete();
-  const body = { phone: driver.profile.phone };
-  await driver.api.sendCode({ body });
-  await driver.api.verifyCode({ body: { ...body, code: (await dev.getLastSms(body.phone)).code } });
+  await signInElsewhere(driver, dev, apiUrl);
   await phone.setConditions({ isNetworkCut: false });
 
   await expect(page.getByText(t('signedOut.unsentTrip.title'))).toBeVisible();
   await capture('account/signed-out-unsent-hire', { isMain: true });
 });
 
-test('second phone', async ({ account, app, capture, driver, page, t }) => {
-  await driver.goOnline();
+test('second phone', async ({ apiUrl, app, capture, dev, driver, page }) => {
+  const { phone } = driver.profile;
   await app.openSignedOut();
-  await account.signIn(driver.profile.phone);
-  await expect(page.getByText(t('signIn.wasSetOffline'))).toBeVisible();
-  await capture('account/second-phone');
 
-  await expect(page.getByText(t('signIn.wasSetOffline'))).toBeHidden();
+  // A toast keeps its language, so each variant signs in again.
+  await capture('account/second-phone', {
+    prepare: async () => {
+      const firstPhone = await signInElsewhere(driver, dev, apiUrl);
+      await firstPhone.goOnline();
+      await page.getByRole('textbox').fill(phone);
+      const codeField = page.locator('[autocomplete="one-time-code"]');
+      await expect(async () => {
+        await page.getByRole('textbox').press('Enter');
+        await expect(codeField).toBeAttached({ timeout: 1000 });
+      }).toPass();
+      await codeField.fill((await dev.getLastSms(phone)).code);
+      await expect(page.getByRole('switch')).toBeVisible();
+    },
+  });
+});
+
+test('details that the office changes', async ({ account, app, capture, driver, page }) => {
+  await app.open(driver);
   await account.openProfile();
   await page.getByRole('button', { name: driver.profile.name }).click();
   await capture('account/call-to-change', {

@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/core/geo/locationFix';
 
-import { applyDuty } from './applyDuty';
+import { applyDuty, applyTrackingMode } from './applyDuty';
 import { scheduleBackgroundRetries } from './backgroundRetries';
 import { watchLocationService } from './locationServiceCheck';
 import { subscribeToLockScreen } from './lockScreenDisplay';
@@ -51,6 +51,8 @@ export function startServices(services: Services): RunningServices {
   async function handleBackgroundFixes(fixes: LocationFix[]): Promise<void> {
     await initialization;
     await services.tracking.recordFixes(fixes);
+    // An unconfirmed bid expires without a change of any store.
+    applyTrackingMode(services);
     await sessionRestoration;
     await Promise.all([checkLocationService(), services.connection.retryPendingWork()]);
   }

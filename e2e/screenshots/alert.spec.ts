@@ -25,7 +25,7 @@ test.describe('a tuk request', () => {
     await page.clock.setFixedTime(startedAt);
   });
 
-  test('countdown and queue', async ({ capture, page, passenger, t }) => {
+  test('countdown and queue', async ({ apiUrl, capture, page, passenger, t }) => {
     await passenger.sendRequest({ note: 'Blue gate, two bags' });
     await expect(page.getByTestId('request-alert')).toBeVisible();
     await capture('alert/tuk', { isMain: true });
@@ -36,6 +36,8 @@ test.describe('a tuk request', () => {
     await expect(page.getByText(t('alert.queued', { count: 1 }))).toBeVisible();
     await capture('alert/queued');
 
+    // A snapshot would set the app's clock back to the server's.
+    await page.route(`${apiUrl}/me`, () => {});
     await page.clock.setFixedTime(startedAt + 26_000);
     await expect(page.getByRole('timer')).toHaveText('4');
     await capture('alert/last-seconds');

@@ -59,6 +59,9 @@ test('open requests', async ({ app, capture, driver, page, passenger, t }) => {
   await page.getByRole('button', { name: /^Bid .* to Nimal/ }).click();
   await expect(page.getByText(t('bids.status.waiting', { name: 'Nimal' }))).toBeVisible();
   await capture('bids/open-requests', { isMain: true });
+
+  await page.getByRole('button', { name: 'Two bags' }).click();
+  await capture('alert/opened-from-list');
 });
 
 test('one bid', async ({ apiUrl, app, capture, driver, page, t }) => {

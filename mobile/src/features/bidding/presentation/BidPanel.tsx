@@ -33,7 +33,7 @@ import { useFareField } from './useFareField';
 
 const MIN_DRIVING_SPEED_MPS = 15 / 3.6;
 /** The header, the map, both stops and the buttons. Controls that leave less scroll with the stops. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 420;
 
 interface BidPanelProps {
   preview: RequestPreview;

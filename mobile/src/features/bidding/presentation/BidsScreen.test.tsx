@@ -147,6 +147,16 @@ test.each([
   expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
 });
 
+test('the tab does not say "offline" while a bid can still win', async () => {
+  const { services, server } = await openBids(await launchWithOpenBid());
+  await act(async () => server.setReachable(false));
+
+  await act(async () => services.availability.goOffline());
+
+  expect(screen.getByText('Going offline…')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for Fathima')).toBeOnTheScreen();
+});
+
 describe('a missed request leads to the list', () => {
   it('from the trip summary', async () => {
     const app = await launchApp({ serverState: { trip: buildTrip({ state: 'in_progress' }) } });

@@ -11,21 +11,23 @@ import { Touchable } from '@/shared/components/Touchable';
 
 import { listFarePresets } from '../domain/fare';
 import type { FareField } from './useFareField';
+import { useMaxFontScale } from './useMaxFontScale';
 
 export function SuggestedRange({ request }: { request: RideRequest }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatNumber } = useFormatters();
+  const maxScale = useMaxFontScale();
   const { suggestedFare, medianFareLkr } = request;
   const range = { min: formatMoney(suggestedFare.minLkr), max: formatNumber(suggestedFare.maxLkr) };
 
   return (
     <View style={styles.captions}>
-      <Text variant="small" color="textSecondary">
+      <Text maxFontSizeMultiplier={maxScale} variant="small" color="textSecondary">
         {t('alert.suggested', range)}
       </Text>
       {medianFareLkr !== undefined && (
-        <Text variant="small" color="textSecondary">
+        <Text maxFontSizeMultiplier={maxScale} variant="small" color="textSecondary">
           {t('alert.median', { amount: formatMoney(medianFareLkr) })}
         </Text>
       )}

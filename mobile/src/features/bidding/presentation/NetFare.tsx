@@ -8,6 +8,7 @@ import { usePreference } from '@/features/settings/application/preferencesServic
 import { Text } from '@/shared/components/Text';
 
 import { useCommissionRate } from '../application/useCommissionRate';
+import { useMaxFontScale } from './useMaxFontScale';
 
 /** Stands for each amount while the typed fare is invalid, so that the layout does not move. */
 const UNKNOWN_AMOUNT = '–';
@@ -21,6 +22,7 @@ interface NetFareProps {
 export function NetFare({ fareLkr, drivenKm }: NetFareProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const maxScale = useMaxFontScale();
   const fuelCost = usePreference('fuelCost');
   const { netLkr } = splitFare(fareLkr ?? 0, useCommissionRate());
   const formatAmount = (amountLkr: number): string =>
@@ -30,6 +32,7 @@ export function NetFare({ fareLkr, drivenKm }: NetFareProps): ReactNode {
   return (
     <>
       <Text
+        maxFontSizeMultiplier={maxScale}
         variant="smallStrong"
         color={fareLkr === null ? 'textSecondary' : 'success'}
         align="center"
@@ -39,7 +42,12 @@ export function NetFare({ fareLkr, drivenKm }: NetFareProps): ReactNode {
           : t('alert.net', { amount })}
       </Text>
       {fuelCost && drivenKm !== null && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          maxFontSizeMultiplier={maxScale}
+          variant="caption"
+          color="textSecondary"
+          align="center"
+        >
           {t('alert.afterFuel', {
             amount: formatAmount(netLkr - estimateFuelCostLkr(drivenKm, fuelCost)),
           })}

@@ -16,8 +16,6 @@ import { StatusView } from '@/shared/components/StatusView';
 import { Text } from '@/shared/components/Text';
 import { SceneIllustration, type Scene } from '@/shared/illustrations/SceneIllustration';
 
-import { useBidding } from '../application/biddingService';
-
 interface Reason {
   scene: Scene;
   title: string;
@@ -25,7 +23,7 @@ interface Reason {
   action?: ButtonProps;
 }
 
-/** Says why no request is listed. `isCompact` suits a place between other sections. */
+/** Says why no request is listed. `isCompact` is for use between other sections. */
 export function NoRequestsView({ isCompact }: { isCompact: boolean }): ReactNode {
   const reason = useReason();
   if (!isCompact) return <StatusView {...reason} />;
@@ -50,11 +48,7 @@ export function NoRequestsView({ isCompact }: { isCompact: boolean }): ReactNode
 function useReason(): Reason {
   const { t } = useTranslation();
   const isBlocked = useStore(useAccount().store, ({ driver }) => driver?.status === 'blocked');
-  const isGoingOnline = useStore(
-    useAvailability().store,
-    ({ status }) => status === 'going_online',
-  );
-  const isOnline = useStore(useBidding().store, (state) => state.isAcceptingRequests);
+  const { status, phase } = useStore(useAvailability().store);
   const requirement = useStore(useTracking().store, ({ deviceStatus }) =>
     findUnmetRequirement(deviceStatus),
   );
@@ -72,8 +66,15 @@ function useReason(): Reason {
     const title = t(`home.unmet.${requirement}`);
     return { scene: 'error', title, message: t('bids.empty.requirement'), action };
   }
-  if (isGoingOnline) return { scene: 'noBids', ...getTexts('goingOnline') };
-  if (!isOnline) return { scene: 'noBids', ...getTexts('offline'), action };
+  if (status === 'going_online') return { scene: 'noBids', ...getTexts('goingOnline') };
+  if (phase === 'going_offline') {
+    return {
+      scene: 'noSignal',
+      title: t('home.going_offline.title'),
+      message: t('home.going_offline.message'),
+    };
+  }
+  if (status === 'offline') return { scene: 'noBids', ...getTexts('offline'), action };
   if (!isReconnecting) return { scene: 'noBids', ...getTexts('noRequests') };
   return { scene: 'noSignal', title: t('common.reconnecting'), message: t('bids.empty.noSignal') };
 }

@@ -24,7 +24,12 @@ export function OpenRequestsLink(): ReactNode {
 
   return (
     <Touchable disabled={isGuarded} onPress={openBidsTab} style={styles.link}>
-      <Text variant="largeStrong" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="largeStrong"
+        color="onAccent"
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
         {t('bids.nearby.count', { count })}
       </Text>
       <Icon name="chevron-forward" size={20} color="onAccent" />

@@ -4,7 +4,7 @@ import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '
 import { renderApp } from '@test/renderApp';
 import { advanceTime, pressButton } from '@test/userActions';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';

@@ -90,6 +90,39 @@ test.each([
   expect(services.account.store.getState().settings.baseFareLkr).toBe(120);
 });
 
+test("a restored backup's trip replaces one with a higher version", async () => {
+  const trip = buildTrip({ state: 'arrived', version: 5 });
+  const { services, server } = await launchApp({ serverState: { trip } });
+  server.trip = { ...trip, state: 'to_pickup', version: 1 };
+
+  await services.connection.resync();
+
+  expect(services.trip.getActiveTrip().state).toBe('to_pickup');
+});
+
+test('a slow snapshot leaves a trip that changed meanwhile', async () => {
+  const { services, server } = await launchApp({ serverState: { trip: buildTrip() } });
+  const reply = replyWith(server.buildSnapshot());
+  const sendReply = server.holdReply(/^GET \/me$/);
+  const resync = services.connection.resync();
+  server.sendEvent('trip:update', server.updateTrip({ state: 'arrived' }));
+
+  sendReply(reply);
+  await resync;
+
+  expect(services.trip.getActiveTrip().state).toBe('arrived');
+});
+
+test('an invalid event causes a resync', async () => {
+  const { services, server } = await launchApp();
+  server.updateDriver({ name: 'Nuwan Perera' });
+
+  server.sendEvent('driver:update', {});
+  await flushPromises();
+
+  expect(services.account.store.getState().driver.name).toBe('Nuwan Perera');
+});
+
 test('a failed snapshot is fetched again', async () => {
   const { services, server } = await launchApp({ serverState: { isReachable: false } });
 

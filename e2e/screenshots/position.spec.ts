@@ -6,21 +6,19 @@ const OFF_ROAD_PICKUP = { label: 'Upper Kasawatta', lat: 7.354149, lng: 80.62062
 const OLD_FIX_AGE_MS = 125_000;
 
 test('an old position on Home', async ({ apiUrl, app, capture, driver, page, phone, t }) => {
-  await page.clock.install();
   await app.open(driver);
   await page.getByRole('switch').click();
   await expect(page.getByText(t('home.online.title'))).toBeVisible();
   await phone.setConditions({ gpsSignal: 'none' });
-  // The app follows the server's time, so that must advance with the page's.
+  // The app takes the server's time when it returns to the foreground.
   await page.route(`${apiUrl}/me`, async (route) => {
     const response = await route.fetch();
     const serverTime = new Date(Date.now() + OLD_FIX_AGE_MS).toISOString();
     await route.fulfill({ response, json: { ...(await response.json()), serverTime } });
   });
 
-  const resync = page.waitForResponse(`${apiUrl}/me`);
-  await page.clock.fastForward(OLD_FIX_AGE_MS);
-  await resync;
+  await phone.setConditions({ isForeground: false });
+  await phone.setConditions({ isForeground: true });
 
   await expect(page.getByText(t('home.oldPosition.title'))).toBeVisible();
   await expect(page.getByText(t('home.online.title'))).toBeVisible();

@@ -48,6 +48,12 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
     expect(describeEffects(drive(TWO_TURN_ROUTE, [0, 0], [0, -150]))).toEqual(['now u_turn']);
   });
 
+  it('is also due when the wrong way bends at once', () => {
+    expect(describeEffects(drive(TWO_TURN_ROUTE, [0, 0], [0, -3], [150, -3]))).toContain(
+      'now u_turn',
+    );
+  });
+
   it('is not called for by a hairpin at the start', () => {
     const waypoints: Waypoint[] = [
       [0, 0, 'depart'],

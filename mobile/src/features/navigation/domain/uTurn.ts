@@ -5,7 +5,6 @@ import { getErrorM, type Motion } from './motion';
 import {
   getAngleDeg,
   getBearingAheadDeg,
-  getBearingDeg,
   getStartPosition,
   type MeasuredStep,
   type RouteGeometry,
@@ -104,12 +103,13 @@ function retracesTrail(trail: TrailPoint[], current: TrailPoint): boolean {
 /** Near a hairpin, a vehicle that follows the route can head against one of its bearings. */
 function leavesStartBackwards(headingDeg: number, input: UTurnInput): boolean {
   const { geometry, position, fix, motion } = input;
-  const startBearingDeg = getStartBearingDeg(geometry);
-  const isBehindStart =
-    ruler.distance(geometry.start, toPoint(fix)) > limits.lookaheadM + getErrorM(motion) &&
-    isOpposed(getBearingDeg(geometry.start, toPoint(fix)), startBearingDeg);
-  const isAgainstPosition = isOpposed(headingDeg, position.bearingDeg);
-  return isOpposed(headingDeg, startBearingDeg) && (isBehindStart || isAgainstPosition);
+  const hasLeftWithoutProgress =
+    position.progressM <= limits.lookaheadM &&
+    ruler.distance(position.point, toPoint(fix)) > matching.maxOffsetM + getErrorM(motion);
+  const bearingsDeg = [getStartBearingDeg(geometry), position.bearingDeg];
+  return (
+    hasLeftWithoutProgress || bearingsDeg.every((bearingDeg) => isOpposed(headingDeg, bearingDeg))
+  );
 }
 
 export function createUTurnStep({ start }: RouteGeometry): MeasuredStep {

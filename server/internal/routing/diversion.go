@@ -17,6 +17,8 @@ const (
 // minExclusionRadiusM makes an exclusion at a junction cover all of its edges, not just the nearest.
 const minExclusionRadiusM = 1
 
+const pinnedSearchCutoffM = 5
+
 // findOpenLeg returns a leg that leads through no closure, or nil if there is none.
 func (r *ValhallaRouter) findOpenLeg(ctx context.Context, query Query, closures []api.RoadClosure) (*leg, error) {
 	openLeg, err := r.excludeUntilOpen(ctx, query, closures)
@@ -53,8 +55,16 @@ func (r *ValhallaRouter) excludeUntilOpen(ctx context.Context, query Query, clos
 			break
 		}
 		request.ExcludeLocations = append(request.ExcludeLocations, exclusion)
+		pinLocation(&request.Locations[0], candidate.path[0])
+		pinLocation(&request.Locations[1], candidate.path[len(candidate.path)-1])
 	}
 	return onlyAccess, nil
+}
+
+// pinLocation keeps an endpoint on its road. If that is a dead end, Valhalla also tries the nearest
+// through road, and would "avoid" a closure by starting or ending there.
+func pinLocation(location *valhallaLocation, roadLocation api.Location) {
+	location.Lat, location.Lon, location.SearchCutoff = roadLocation.Lat, roadLocation.Lng, pinnedSearchCutoffM
 }
 
 // buildExclusion covers as many of the closure's roads as it can without reaching an end of path.
@@ -91,7 +101,7 @@ func (r *ValhallaRouter) findLegViaJunction(ctx context.Context, query Query, cl
 		if err != nil {
 			return nil, err
 		}
-		if first == nil || second == nil {
+		if first == nil || second == nil || !isJoinable(first, second) {
 			continue
 		}
 		if joined := joinLegs(first, second); len(findViolations(joined.path, closures)) == 0 {

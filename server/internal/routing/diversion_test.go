@@ -57,6 +57,17 @@ func TestExclusionLiesOnTheClosedRoad(t *testing.T) {
 	assert.Less(t, geo.MeasureDistanceM(locateWaypoint(waypoint{0, 200}), api.Location{Lat: exclusions[0].Lat, Lng: exclusions[0].Lon}), 1.0)
 }
 
+func TestDiversionKeepsTheDestinationOnItsRoad(t *testing.T) {
+	router, fake := serveResponses(t, directResponse, diversionResponse)
+	_, err := router.ComputeRoute(t.Context(), tukQuery, buildClosures(waypoint{0, 200}))
+	require.NoError(t, err)
+
+	var locations []map[string]float64
+	require.NoError(t, json.Unmarshal(fake.requestBodies[1]["locations"], &locations))
+	assert.InDelta(t, locateWaypoint(waypoint{0, 400}).Lat, locations[1]["lat"], 1e-6)
+	assert.Equal(t, 5.0, locations[1]["search_cutoff"])
+}
+
 func TestDestinationJustBehindAClosureIsReachedFromItsOtherSide(t *testing.T) {
 	route := computeRouteAround(t, waypoint{0, 300},
 		directResponse, noPathResponse, edgeResponse, toSouthResponse, fromSouthResponse, toNorthResponse, fromNorthResponse)

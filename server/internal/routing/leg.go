@@ -106,6 +106,10 @@ func decodeLeg(source valhallaLeg) (*leg, error) {
 	return &leg{path: path, maneuvers: source.Maneuvers, lengthKm: source.Summary.LengthKm, timeSeconds: source.Summary.TimeSeconds}, nil
 }
 
+func isJoinable(first, second *leg) bool {
+	return geo.MeasureDistanceM(first.path[len(first.path)-1], second.path[0]) < junctionWidthM
+}
+
 // joinLegs replaces the arrival of first and the departure of second with the turn between them.
 func joinLegs(first, second *leg) *leg {
 	arrivalIndex, junctionIndex := len(first.maneuvers)-1, len(first.path)-1

@@ -66,3 +66,18 @@ test('a trip that failed to load appears after a retry', async ({
 
   await expect(earnings.getFigure('Net')).toContainText('Rs. 342');
 });
+
+test("Back keeps the list's position", async ({ app, dev, driver, earnings, page, t }) => {
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 40 } });
+  await app.open(driver);
+  await earnings.openTab();
+  await earnings.scrollUntilVisible(page.getByText(t('earnings.endOfList')));
+  await page.mouse.click(160, 400);
+  await expect(page.getByText(t('tripDetail.number'))).toBeVisible();
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+
+  await expect(earnings.completedRows.last()).toBeVisible();
+  await expect(page.getByText(t('earnings.endOfList'))).toBeInViewport();
+  await expect(earnings.bars.first()).not.toBeInViewport();
+});

@@ -59,7 +59,7 @@ export function HoldButton({ label, hint, icon, onConfirm }: HoldButtonProps): R
           <Icon name={icon} size={22} color="onAccent" />
         </View>
         <View style={styles.texts}>
-          <Text variant="largeStrong" color="onBrand" maxFontSizeMultiplier={1.5}>
+          <Text variant="largeStrong" color="onBrand" maxFontSizeMultiplier={1.15}>
             {label}
           </Text>
           <Text variant="small" color="onBrand" maxFontSizeMultiplier={1.5}>

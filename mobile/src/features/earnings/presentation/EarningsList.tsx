@@ -19,6 +19,7 @@ import { groupRowsByDay, type EarningsListItem } from '../domain/groupRowsByDay'
 import { RetryBanner } from './RetryBanner';
 import { SkeletonGroup } from './SkeletonGroup';
 import { TripRow } from './TripRow';
+import { useReservedHeight } from './useReservedHeight';
 import { ValueRow } from './ValueRow';
 
 interface EarningsListProps extends EarningsResult {
@@ -31,6 +32,7 @@ export function EarningsList({ report, query, header }: EarningsListProps): Reac
   const { isRefreshing, onRefresh } = usePullToRefresh(() => invalidateEarnings(queryClient));
   const refreshControl = useRefreshControl(isRefreshing, onRefresh);
   const items = useMemo(() => groupRowsByDay(report), [report]);
+  const { minHeight, recordContentHeight } = useReservedHeight(items.length);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -57,7 +59,11 @@ export function EarningsList({ report, query, header }: EarningsListProps): Reac
           // The totals must stay in view when a new trip is inserted above the first row.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
+          onContentSizeChange={(width, height) => {
+            scrollProps.onContentSizeChange?.(width, height);
+            recordContentHeight(height);
+          }}
+          contentContainerStyle={[styles.content, { minHeight }]}
         />
       )}
     </ScrollFrame>

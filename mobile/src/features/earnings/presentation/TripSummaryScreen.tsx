@@ -23,7 +23,7 @@ import { TripNumberRow } from './TripNumberRow';
 import { TripStats } from './TripStats';
 import { ValueRow } from './ValueRow';
 
-/** Below this window height, only the compact layout fits without scrolling. */
+/** Below this window height, only the compact layout shows the figures without scrolling. */
 const MIN_REGULAR_HEIGHT = 780;
 
 /** `nextAction` appears above the button that closes the summary. */

@@ -97,7 +97,7 @@ function SentStatus({ alert }: { alert: SosAlert }): ReactNode {
       tone={acknowledgedAt ? 'success' : 'info'}
       icon={acknowledgedAt ? 'checkmark-done' : 'checkmark'}
       title={title}
-      message={sentences.join(' ')}
+      message={sentences.join('\n')}
     />
   );
 }

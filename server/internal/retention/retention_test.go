@@ -2,7 +2,6 @@ package retention_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -57,9 +56,9 @@ func (f *fixture) countRows(rowSet string) (rowCount int) {
 	return rowCount
 }
 
-func (f *fixture) eraseAfterDays(dayCount time.Duration) {
+func (f *fixture) eraseAfterDays(dayCount int) {
 	f.t.Helper()
-	f.clock.Advance(dayCount * 24 * time.Hour)
+	f.clock.Set(f.clock.Now().AddDate(0, 0, dayCount))
 	require.NoError(f.t, f.EraseExpiredData(f.t.Context()))
 }
 

@@ -59,7 +59,8 @@ export function BidPanel({ preview, isNew, hasPresets }: BidPanelProps): ReactNo
   const isGuarded = useTapGuard([isLimited, isDriving].join());
   const isShortScreen = useIsShortScreen();
   const { height: windowHeight } = useWindowDimensions();
-  const [areControlsPinned, setAreControlsPinned] = useState(true);
+  const [canPinControls, setCanPinControls] = useState(true);
+  const areControlsPinned = canPinControls && !isDriving;
   const scrollViewRef = useRef<ScrollView>(null);
   const inputRef = useRef<TextInput>(null);
   const fareOffsetRef = useRef(0);
@@ -83,7 +84,7 @@ export function BidPanel({ preview, isNew, hasPresets }: BidPanelProps): ReactNo
     fareOffsetRef.current = areControlsPinned ? 0 : layout.y;
     // Moving the controls remounts them, which would close the keyboard.
     if (inputRef.current?.isFocused()) return;
-    setAreControlsPinned(windowHeight - layout.height >= RESERVED_HEIGHT);
+    setCanPinControls(windowHeight - layout.height >= RESERVED_HEIGHT);
   }
 
   const fareControls = isDriving ? (

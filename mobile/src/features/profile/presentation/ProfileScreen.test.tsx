@@ -54,11 +54,11 @@ test('unsaved changes do not keep a won trip from opening', async () => {
 test('discarding changes continues to the screen that was requested', async () => {
   const { getPathname } = await renderApp(await launchApp(), '/settings/edit');
   await typeText('Full name', 'Nuwan Perera');
-  await act(async () => router.dismissTo('/bids'));
+  await act(async () => router.back());
 
   await pressControl('button', 'Discard');
 
-  expect(getPathname()).toBe('/bids');
+  expect(getPathname()).toBe('/');
 });
 
 test('a double tap on "Delete account" deletes nothing', async () => {
@@ -79,7 +79,7 @@ test('a profile that is being saved cannot be discarded', async () => {
   await pressControl('button', 'Save');
   await act(() => jest.advanceTimersByTimeAsync(100));
 
-  await act(async () => router.dismissTo('/bids'));
+  await act(async () => router.back());
 
   expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
   expect(getPathname()).toBe('/settings/edit');

@@ -4,13 +4,14 @@ import { buildBid, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '
 import { renderApp } from '@test/renderApp';
 import { advanceTime, pressButton } from '@test/userActions';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
 
 import { ALERT_DURATION_MS } from '../domain/requestReducers';
+import { AlertMap } from './AlertMap';
 import * as fareControlsModule from './FareControls';
 
 const PICKUP_ROUTE = { polyline: '', distanceKm: 1.9, durationMin: 5, steps: [] };
@@ -30,6 +31,17 @@ async function openApp(speedMps = 0) {
   const { getPathname } = await renderApp(app);
   return { ...app, getPathname };
 }
+
+it('shows Reconnecting when the signal is lost', async () => {
+  const app = await openApp();
+  await sendRequest(app);
+  const [mapFrame] = screen.UNSAFE_getByType(AlertMap).children;
+  fireEvent(mapFrame, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+  await act(async () => app.server.setReachable(false));
+
+  expect(within(screen.getByTestId('request-alert')).getByText('Reconnecting')).toBeOnTheScreen();
+});
 
 describe('the figures', () => {
   it('show the pickup distance as approximate until the road route arrives', async () => {

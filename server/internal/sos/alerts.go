@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,15 +18,13 @@ import (
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
 	"akuhire/server/internal/pagination"
+	"akuhire/server/internal/ratelimit"
 	"akuhire/server/internal/record"
 	"akuhire/server/internal/sms"
 )
 
-// Each alert costs an SMS, so a driver may raise alertLimit of them in alertLimitWindow.
-const (
-	alertLimit       = 10
-	alertLimitWindow = 10 * time.Minute
-)
+// maxAlertAge separates an alert that waited on the phone from one dated by a wrong clock.
+const maxAlertAge = 365 * 24 * time.Hour
 
 // Dependencies are the arguments of NewService.
 type Dependencies struct {
@@ -43,33 +40,30 @@ type Dependencies struct {
 type Service struct {
 	Dependencies
 	queries *db.Queries
+	// driverSlots makes checking the limits and storing an alert atomic for each driver.
+	driverSlots *ratelimit.ConcurrencyLimiter
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool)}
+	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool), driverSlots: ratelimit.NewConcurrencyLimiter(1)}
 }
 
 // CreateAlert stores an alert of an approved or blocked driver, for SendDueMessages to send.
 // Repeating an ID returns the stored alert.
 func (s *Service) CreateAlert(ctx context.Context, driverID uuid.UUID, body api.CreateSosAlertBody) (api.SosAlert, error) {
-	now := s.Clock.Now()
-	if err := s.checkAlertLimit(ctx, driverID, body.ID, now); err != nil {
+	params, err := s.buildAlertParams(ctx, driverID, body)
+	if err != nil {
 		return api.SosAlert{}, err
 	}
-	params := db.UpsertSosAlertParams{ID: body.ID, DriverID: driverID, RaisedAt: getEarliest(body.At, now), ReceivedAt: now}
-	if body.Location != nil {
-		params.Lat, params.Lng = &body.Location.Lat, &body.Location.Lng
-		params.LocatedAt = new(getEarliest(*cmp.Or(body.LocatedAt, &body.At), now))
-	} else {
-		lastKnown, err := s.queries.GetDriverLocation(ctx, driverID)
-		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-			return api.SosAlert{}, fmt.Errorf("get driver location: %w", err)
+	var row db.SosAlert
+	err = s.driverSlots.RunInSlot(ctx, driverID, func() (err error) {
+		if err := s.checkAlertLimits(ctx, driverID, body.ID, params.ReceivedAt); err != nil {
+			return err
 		}
-		params.Lat, params.Lng, params.LocatedAt = lastKnown.Lat, lastKnown.Lng, lastKnown.LocatedAt
-	}
-
-	row, err := s.queries.UpsertSosAlert(ctx, params)
+		row, err = s.queries.UpsertSosAlert(ctx, params)
+		return err
+	})
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return api.SosAlert{}, apperror.New(api.ErrorCodeDriverNotApproved, "driver has not passed the review")
@@ -81,23 +75,29 @@ func (s *Service) CreateAlert(ctx context.Context, driverID uuid.UUID, body api.
 	return s.publishAlert(row), nil
 }
 
-func getEarliest(times ...time.Time) time.Time {
-	return slices.MinFunc(times, time.Time.Compare)
+// buildAlertParams uses the last known location if body has none, or the 0,0 of a failed fix.
+func (s *Service) buildAlertParams(ctx context.Context, driverID uuid.UUID, body api.CreateSosAlertBody) (db.UpsertSosAlertParams, error) {
+	now := s.Clock.Now()
+	params := db.UpsertSosAlertParams{ID: body.ID, DriverID: driverID, RaisedAt: correctTime(body.At, now), ReceivedAt: now}
+	if body.Location != nil && *body.Location != (api.Location{}) {
+		params.Lat, params.Lng = &body.Location.Lat, &body.Location.Lng
+		params.LocatedAt = new(correctTime(*cmp.Or(body.LocatedAt, &body.At), now))
+		return params, nil
+	}
+	lastKnown, err := s.queries.GetDriverLocation(ctx, driverID)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return params, fmt.Errorf("get driver location: %w", err)
+	}
+	params.Lat, params.Lng, params.LocatedAt = lastKnown.Lat, lastKnown.Lng, lastKnown.LocatedAt
+	return params, nil
 }
 
-func (s *Service) checkAlertLimit(ctx context.Context, driverID, alertID uuid.UUID, now time.Time) error {
-	alertCount, err := s.queries.CountOtherSosAlerts(ctx, db.CountOtherSosAlertsParams{
-		ID: alertID, DriverID: driverID, Since: now.Add(-alertLimitWindow),
-	})
-	if err != nil {
-		return fmt.Errorf("count SOS alerts: %w", err)
+// correctTime replaces an impossible time with now, because a wrong clock must not reject an alert.
+func correctTime(value, now time.Time) time.Time {
+	if value.After(now) || value.Before(now.Add(-maxAlertAge)) {
+		return now
 	}
-	if alertCount < alertLimit {
-		return nil
-	}
-	limitErr := apperror.New(api.ErrorCodeRateLimited, "driver raised %d alerts within %s", alertCount, alertLimitWindow)
-	limitErr.RetryAfterSeconds = new(int(alertLimitWindow.Seconds()))
-	return limitErr
+	return value
 }
 
 // ListAlerts returns one page of all drivers' alerts, most recently received first.

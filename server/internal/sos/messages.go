@@ -15,9 +15,10 @@ import (
 const (
 	concurrentMessageCount = 10
 	// The delay after a failure grows by retryDelayStep up to maxRetryDelay.
-	retryDelayStep        = 2 * time.Second
-	maxRetryDelay         = time.Minute
-	unconfirmedRetryDelay = 20 * time.Second
+	retryDelayStep = 2 * time.Second
+	maxRetryDelay  = time.Minute
+	// An unconfirmed message may reach the on-call phone each time, so its delay is longer.
+	unconfirmedDelayFactor = 10
 	// A message states the time of a location that is older than this.
 	maxLocationAge = 2 * time.Minute
 	timeLayout     = "2 Jan 15:04"
@@ -50,7 +51,7 @@ func (s *Service) sendMessage(ctx context.Context, row db.ListSosAlertsWithDueSm
 	}
 	retryDelay := min(time.Duration(alert.SmsAttemptCount+1)*retryDelayStep, maxRetryDelay)
 	if isUnconfirmed {
-		retryDelay = max(retryDelay, unconfirmedRetryDelay)
+		retryDelay *= unconfirmedDelayFactor
 	}
 	return errors.Join(
 		fmt.Errorf("send SMS of SOS alert %s: %w", alert.ID, sendErr),

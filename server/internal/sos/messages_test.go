@@ -72,6 +72,22 @@ func TestRepeatedAlertSendsNoSecondMessage(t *testing.T) {
 	assert.NoError(t, f.SendDueMessages(t.Context()))
 }
 
+func TestUnconfirmedMessageIsSent19TimesInTheFirstHour(t *testing.T) {
+	f := newFixture(t)
+	f.createAlert(f.newBody())
+	f.sender.SetError(sms.ErrUnconfirmed)
+	attemptCount := 0
+
+	for range 180 {
+		if f.SendDueMessages(t.Context()) != nil {
+			attemptCount++
+		}
+		f.clock.Advance(20 * time.Second)
+	}
+
+	assert.Equal(t, 19, attemptCount)
+}
+
 func TestUnconfirmedMessageIsRepeatedUntilTheAcknowledgement(t *testing.T) {
 	f := newFixture(t)
 	alert := f.createAlert(f.newBody())

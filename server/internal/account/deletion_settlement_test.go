@@ -59,6 +59,15 @@ func TestFlagStatesTheRemainingDebt(t *testing.T) {
 	assert.Equal(t, []api.PreviousAccount{expected}, f.getPreviousAccountsOfNewRegistration())
 }
 
+func TestFlagStillStatesTheDebtAfterAChangeOfNumber(t *testing.T) {
+	f := newFixture(t)
+	expected := api.PreviousAccount{DriverID: f.deleteDebtor(), DeletedAt: f.clock.Now(), DebtLkr: 50}
+
+	actual := f.patchDriver(f.registerDriver(number).ID, phonePatch)
+
+	assert.Equal(t, []api.PreviousAccount{expected}, *actual.PreviousAccounts)
+}
+
 func TestFlagStatesABlock(t *testing.T) {
 	f := newFixture(t)
 	blocked, err := f.dispatch.BlockDriver(t.Context(), f.createApprovedDriver(), "Complaint")

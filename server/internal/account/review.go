@@ -65,7 +65,7 @@ func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.ListDriv
 		}
 		if row.Driver.WasDeletedWithBlockOrDebt {
 			flags = append(flags, api.ReviewFlagDeletedWithBlockOrDebt)
-			previousAccounts, err := s.listPreviousAccounts(ctx, row.Driver.Phone)
+			previousAccounts, err := s.listPreviousAccounts(ctx, row.Driver)
 			if err != nil {
 				return nil, err
 			}
@@ -76,9 +76,18 @@ func (s *Service) convertWithReviewFlags(ctx context.Context, rows []db.ListDriv
 	return drivers, nil
 }
 
-// listPreviousAccounts follows the hash of number, so the link to an anonymised record expires with it.
-func (s *Service) listPreviousAccounts(ctx context.Context, number string) ([]api.PreviousAccount, error) {
-	rows, err := s.queries.ListPreviousAccounts(ctx, s.Auth.HashPhone(number))
+// listPreviousAccounts looks up the hash of the number with which driver registered, so the link to
+// an anonymised record expires with that hash.
+func (s *Service) listPreviousAccounts(ctx context.Context, driver db.Driver) ([]api.PreviousAccount, error) {
+	changes, err := s.queries.ListDriverChanges(ctx, driver.ID)
+	if err != nil {
+		return nil, fmt.Errorf("list driver changes: %w", err)
+	}
+	registeredPhone := driver.Phone
+	if len(changes) > 0 {
+		registeredPhone = changes[len(changes)-1].PreviousPhone
+	}
+	rows, err := s.queries.ListPreviousAccounts(ctx, s.Auth.HashPhone(registeredPhone))
 	if err != nil {
 		return nil, fmt.Errorf("list previous accounts: %w", err)
 	}

@@ -1,10 +1,12 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -24,6 +26,8 @@ const (
 	serverLockKey         = 7100 // Arbitrary; unique among the database's advisory locks.
 	applicationNamePrefix = "akuhire server "
 	releaseChannel        = "server_lock_released"
+	// unknownPID stands for a holder of which a candidate saw only the remaining connections.
+	unknownPID = math.MaxUint32
 
 	heartbeatInterval = 500 * time.Millisecond
 	leaseDuration     = 3 * time.Second
@@ -61,7 +65,7 @@ func (c *Candidate) AcquireLease(ctx context.Context) (*Lease, error) {
 	if err != nil {
 		return nil, err
 	}
-	lease, err := c.takeOver(ctx, connection, applicationName)
+	lease, err := c.acquireLock(ctx, connection, applicationName)
 	if err != nil {
 		_ = connection.Close(ctx)
 		return nil, fmt.Errorf("acquire server lock: %w", err)
@@ -78,11 +82,11 @@ func (c *Candidate) AcquireLease(ctx context.Context) (*Lease, error) {
 	return lease, nil
 }
 
-func (c *Candidate) takeOver(ctx context.Context, connection *pgx.Conn, applicationName string) (*Lease, error) {
+func (c *Candidate) acquireLock(ctx context.Context, connection *pgx.Conn, applicationName string) (*Lease, error) {
 	if err := pollUntil(ctx, connection, lockPollInterval, c.tryLock); err != nil {
 		return nil, err
 	}
-	if err := pollUntil(ctx, connection, fencePollInterval, terminateEarlierConnections); err != nil {
+	if err := pollUntil(ctx, connection, fencePollInterval, c.terminateEarlierConnections); err != nil {
 		return nil, err
 	}
 	return startLease(connection, applicationName)
@@ -112,12 +116,15 @@ func (c *Candidate) tryLock(ctx context.Context, connection *pgx.Conn) (isLocked
 }
 
 // terminateEarlierConnections reports whether all connections of earlier leases are gone.
-func terminateEarlierConnections(ctx context.Context, connection *pgx.Conn) (areGone bool, err error) {
+func (c *Candidate) terminateEarlierConnections(ctx context.Context, connection *pgx.Conn) (areGone bool, err error) {
 	err = connection.QueryRow(ctx, `
 		SELECT count(pg_terminate_backend(pid)) = 0 FROM pg_stat_activity
 		WHERE datname = current_database()
 			AND starts_with(application_name, $1)
 			AND application_name <> current_setting('application_name')`, applicationNamePrefix).Scan(&areGone)
+	if !areGone {
+		c.holderPID = cmp.Or(c.holderPID, unknownPID)
+	}
 	return areGone, err
 }
 

@@ -72,6 +72,17 @@ func TestSilentHolderIsEvictedOnlyAfterItsLease(t *testing.T) {
 	require.Error(t, holder.Ping(t.Context()))
 }
 
+func TestNewProcessWaitsForAHolderThatLostOnlyItsLockConnection(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.NewDatabase(t)
+	executeSQL(t, databaseURL, "SET application_name = 'akuhire server earlier'")
+	lockLostAt := time.Now()
+
+	acquireLease(t, databaseURL)
+
+	require.Greater(t, time.Since(lockLostAt), leaseDuration)
+}
+
 func TestLeaseEndsWithItsConnection(t *testing.T) {
 	t.Parallel()
 	databaseURL := postgrestest.NewDatabase(t)

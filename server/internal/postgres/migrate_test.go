@@ -86,7 +86,7 @@ func TestCompatibleNewerSchemaIsLeftUnchanged(t *testing.T) {
 	require.Equal(t, latestVersion+1, readVersion(t, pool))
 }
 
-func TestIncompatibleNewerSchemaIsRefused(t *testing.T) {
+func TestIncompatibleNewerSchemaIsRejected(t *testing.T) {
 	_, databaseURL := newDatabaseAtVersion(t, latestVersion)
 	executeSQL(t, databaseURL, "UPDATE schema_migrations SET version = 901; UPDATE schema_compatibility SET required_version = 900")
 	const expected = "schema version 901, which needs a release with migration 900"

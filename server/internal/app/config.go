@@ -10,7 +10,6 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"akuhire/server/internal/phone"
-
 	"akuhire/server/internal/sms"
 )
 

@@ -5,6 +5,7 @@ import (
 	"io"
 	"net"
 	"net/http"
+	"os"
 	"runtime"
 	"strings"
 	"testing"
@@ -12,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
+	"akuhire/server/internal/photo"
 )
 
 const stalledUploadCount = 10
@@ -49,6 +51,20 @@ func TestStalledUploadsHoldNoFormTextInMemory(t *testing.T) {
 
 	require.Less(t, readLiveHeapBytes()-initialBytes, int64(textBytes))
 	runtime.KeepAlive(form)
+}
+
+// A named file would keep the photo after a crash. Loopback buffers cannot hold a form of this size,
+// so the server has opened its files when stallUploads returns.
+func TestStalledUploadsHaveNoNamedFile(t *testing.T) {
+	server, temporaryDirectory := startServer(t), t.TempDir()
+	driver := server.registerDriver(t, driverPhone)
+	t.Setenv("TMPDIR", temporaryDirectory)
+
+	server.stallUploads(t, driver, newForm(t, nil, make([]byte, photo.MaxBytes)))
+
+	files, err := os.ReadDir(temporaryDirectory)
+	require.NoError(t, err)
+	require.Empty(t, files)
 }
 
 func TestStalledUploadsDelayNoOtherUpload(t *testing.T) {

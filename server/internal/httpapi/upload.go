@@ -38,8 +38,11 @@ func (s *server) serveSpooledUpload(w http.ResponseWriter, r *http.Request, next
 	if err != nil {
 		return fmt.Errorf("create upload file: %w", err)
 	}
-	defer os.Remove(file.Name())
 	defer file.Close()
+	// An unlinked file leaves no photo behind after a crash.
+	if err := os.Remove(file.Name()); err != nil {
+		return fmt.Errorf("unlink upload file: %w", err)
+	}
 
 	if state.uploadBytes, err = io.Copy(file, http.MaxBytesReader(w, r.Body, maxFormBytes)); err != nil {
 		return describeUploadError(err, errIncompleteBody)

@@ -31,7 +31,7 @@ var firstPageCursor = Cursor{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, 
 type Page struct {
 	// Before is the exclusive upper bound of the sort key.
 	Before Cursor
-	// RowLimit is the page size plus one. The extra row tells Trim that another page exists.
+	// RowLimit is the page size plus one. The extra row tells TrimRows that another page exists.
 	RowLimit int32
 }
 

@@ -59,8 +59,8 @@ func (s *Service) GetDriverSettings() api.Settings {
 	return settings
 }
 
-// UpdateSettings changes the settings that patch sets and broadcasts the result. An empty officePhone
-// removes the number.
+// UpdateSettings changes the settings that patch sets and broadcasts the result. An empty text
+// removes its setting.
 func (s *Service) UpdateSettings(ctx context.Context, patch api.SettingsPatch) (api.Settings, error) {
 	params, err := parsePatch(patch)
 	if err != nil {

@@ -17,9 +17,12 @@ const (
 	// maxJitterM is how far apart two fixes of a parked vehicle can be.
 	maxJitterM = 50
 	// minDrivingStepM spaces the fixes of a moving vehicle: wider cuts bends, narrower adds noise.
-	minDrivingStepM    = 15
-	minDrivingSpeedMps = 2.5
-	pingInterval       = 5 * time.Second
+	minDrivingStepM = 15
+	// drivingStepCount is how many fixes isDriving compares on each side.
+	drivingStepCount = 3
+	pingInterval     = 5 * time.Second
+	// minPingInterval bounds the fixes in a speedWindow, whose cost grows with their square.
+	minPingInterval = 500 * time.Millisecond
 	// maxPingInterval separates normal tracking from a gap.
 	maxPingInterval = 15 * time.Second
 )
@@ -55,7 +58,7 @@ func FilterTrack(pings []api.Ping, plannedPolyline string, startedAt, endedAt ti
 	}
 	route := newPlannedRoute(plannedPath)
 
-	fixes := dropOutliers(selectAccurateFixes(pings))
+	fixes := dropOutliers(selectUsableFixes(pings))
 	if len(fixes) < 2 {
 		return Track{DistanceKm: MeasurePathM(plannedPath) / 1000, Polyline: plannedPolyline, IsPlanned: true}, nil
 	}
@@ -68,13 +71,15 @@ func FilterTrack(pings []api.Ping, plannedPolyline string, startedAt, endedAt ti
 	return Track{DistanceKm: MeasurePathM(path) / 1000, Polyline: EncodePolyline(path)}, nil
 }
 
-func selectAccurateFixes(pings []api.Ping) []fix {
+func selectUsableFixes(pings []api.Ping) []fix {
 	var fixes []fix
 	for _, ping := range pings {
-		location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
-		if IsValidLocation(location) && IsAccurate(ping) && (ping.AccuracyM == nil || *ping.AccuracyM <= maxTrackAccuracyM) {
-			fixes = append(fixes, fix{location: location, at: ping.At, speedMps: *cmp.Or(ping.Speed, new(0.0))})
+		isTooSoon := len(fixes) > 0 && ping.At.Sub(fixes[len(fixes)-1].at) < minPingInterval
+		if isTooSoon || !IsAccurate(ping) || (ping.AccuracyM != nil && *ping.AccuracyM > maxTrackAccuracyM) {
+			continue
 		}
+		location := api.Location{Lat: ping.Lat, Lng: ping.Lng}
+		fixes = append(fixes, fix{location: location, at: ping.At, speedMps: *cmp.Or(ping.Speed, new(0.0))})
 	}
 	return fixes
 }
@@ -137,8 +142,11 @@ func dropJitter(fixes []fix) []fix {
 	return kept
 }
 
-// isDriving also judges by the last two steps, because some phones report no speed.
+// isDriving reports whether the fixes around index spread beyond jitter. It ignores the reported
+// speed, which some phones omit and others repeat while parked.
 func isDriving(fixes []fix, index int) bool {
-	current, earlier := fixes[index], fixes[max(index-2, 0)]
-	return current.speedMps >= minDrivingSpeedMps || MeasureDistanceM(earlier.location, current.location) > maxJitterM
+	neighbors := fixes[max(index-drivingStepCount, 0):min(index+drivingStepCount+1, len(fixes))]
+	return slices.ContainsFunc(neighbors, func(neighbor fix) bool {
+		return MeasureDistanceM(neighbor.location, fixes[index].location) > maxJitterM
+	})
 }

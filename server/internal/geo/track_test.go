@@ -101,6 +101,14 @@ func TestFilterTrackIgnoresInaccuratePings(t *testing.T) {
 	assert.True(t, filterTrack(t, pings, plannedPath, startedAt.Add(time.Hour)).IsPlanned)
 }
 
+func TestFilterTrackCountsPingsWithinHalfASecondAsOne(t *testing.T) {
+	pings := createPings(slices.Repeat(plannedPath[:1], 500))
+	for index := range pings {
+		pings[index].At = startedAt.Add(time.Duration(index) * time.Millisecond)
+	}
+	assert.True(t, filterTrack(t, pings, plannedPath, startedAt.Add(time.Second)).IsPlanned)
+}
+
 func TestFilterTrackIgnoresASpikeAtAPossibleSpeed(t *testing.T) {
 	locations := samplePath(plannedPath...)
 	locations[10] = getLocation(120, 400)

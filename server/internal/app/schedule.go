@@ -24,6 +24,7 @@ func (a *App) listJobs() []job {
 		{"send_sos_messages", time.Second, a.SOS.SendDueMessages},
 		{"expire_blocks", 5 * time.Second, a.Dispatch.ExpireBlocks},
 		{"expire_presence", 5 * time.Second, a.Dispatch.ExpirePresence},
+		{"resolve_road_locations", 5 * time.Second, a.Dispatch.ResolveRoadLocations},
 		{"refresh_median_fares", 5 * time.Minute, a.Dispatch.RefreshMedianFares},
 		{"erase_expired_data", time.Hour, a.retention.EraseExpiredData},
 		{"delete_expired_codes", time.Hour, a.Auth.DeleteExpiredCodes},

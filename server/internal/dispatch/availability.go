@@ -77,7 +77,6 @@ func (s *Service) RunWithDriverOffline(
 		return err
 	}
 	return s.RunAccountTransaction(ctx, driverID, func(queries *db.Queries) error {
-		// A registration locks the account before the driver, so the opposite order would deadlock.
 		if _, err := queries.LockAccount(ctx, driverID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
 			return fmt.Errorf("lock account: %w", err)
 		}

@@ -48,6 +48,16 @@ func TestFifthCancellationBlocksFor24Hours(t *testing.T) {
 	assert.Equal(t, actual, f.getLastEvent(actual.ID, events.DriverUpdate))
 }
 
+func TestCancellationThatBlocksOffersNoOpenRequest(t *testing.T) {
+	f := newFixture(t)
+	trip := f.winTrip(f.cancelTrips(f.addOnlineDriver(), 4).ID)
+	f.createRequest()
+
+	f.applyAction(trip, api.TripActionCancel)
+
+	assert.Empty(t, f.publisher.ListPayloads(trip.DriverID, events.OpenRequestsUpdate))
+}
+
 func TestCancellationStopsCountingAfter24Hours(t *testing.T) {
 	f := newFixture(t)
 	driver := f.cancelTrips(f.addOnlineDriver(), 4)

@@ -15,24 +15,21 @@ type DetailsChange func(queries *db.Queries, driver db.Driver) (isChanged bool, 
 
 // RunDetailsChange applies change and publishes the driver. It is rolled back during a trip.
 func (s *Service) RunDetailsChange(ctx context.Context, driverID uuid.UUID, change DetailsChange) error {
-	return s.connectionLimiter.RunInSlot(ctx, driverID, func() error {
-		return s.runTransaction(ctx, func(tx *transaction) error {
-			// A registration locks the account before the driver, so the opposite order would deadlock.
-			if _, err := tx.queries.LockAccount(ctx, driverID); err != nil {
-				return wrapLookupError(err, "driver", driverID)
-			}
-			previous, err := tx.queries.LockDriver(ctx, driverID)
-			if err != nil {
-				return wrapLookupError(err, "driver", driverID)
-			}
-			if isChanged, err := change(tx.queries, previous); err != nil || !isChanged {
-				return err
-			}
-			if err := s.takeDispatchLock(ctx, tx, sharedLock); err != nil {
-				return err
-			}
-			return tx.finishDetailsChange(ctx, previous)
-		})
+	return s.runQueuedTransaction(ctx, driverID, func(tx *transaction) error {
+		if _, err := tx.queries.LockAccount(ctx, driverID); err != nil {
+			return wrapLookupError(err, "driver", driverID)
+		}
+		previous, err := tx.queries.LockDriver(ctx, driverID)
+		if err != nil {
+			return wrapLookupError(err, "driver", driverID)
+		}
+		if isChanged, err := change(tx.queries, previous); err != nil || !isChanged {
+			return err
+		}
+		if err := s.takeDispatchLock(ctx, tx, sharedLock); err != nil {
+			return err
+		}
+		return tx.finishDetailsChange(ctx, previous)
 	})
 }
 

@@ -1,7 +1,6 @@
 package dispatch
 
 import (
-	"cmp"
 	"context"
 	"math"
 	"time"
@@ -35,22 +34,17 @@ func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (ro
 
 	s.Logger.WarnContext(ctx, "routing failed; using the straight line",
 		"ride_request_id", body.ID, "code", apperror.GetCode(err))
+	roadLocation, err := s.findRoadLocation(routingCtx, pickup, body.VehicleType)
+	if err != nil {
+		// ResolveRoadLocations tries again once the request has a trip.
+		roadLocation = pickup
+	}
 	distanceKm := estimateRoadKm(pickup, dropoff)
 	return api.Route{
-		Polyline:    geo.EncodePolyline([]api.Location{s.findRoadLocation(routingCtx, pickup, body.VehicleType), dropoff}),
+		Polyline:    geo.EncodePolyline([]api.Location{roadLocation, dropoff}),
 		DistanceKm:  distanceKm,
 		DurationMin: estimateDurationMin(distanceKm),
 	}, true
-}
-
-// findRoadLocation returns the point nearest to location by road, or location if there is none. A
-// pickup has such a point also when no route leads from it to the drop-off.
-func (s *Service) findRoadLocation(ctx context.Context, location api.Location, vehicleType api.VehicleType) api.Location {
-	route, err := s.Routing.ComputeRoute(ctx, routing.Query{From: location, To: location, VehicleType: vehicleType})
-	if err != nil {
-		return location
-	}
-	return *cmp.Or(geo.DecodeFirstLocation(route.Polyline), &location)
 }
 
 // estimatePickupEtaMin uses no route, so that a bid never waits for the routing engine.

@@ -27,13 +27,6 @@ func (f *fixture) assertAnotherDriverCompletesATrip() {
 	assert.Equal(f.t, api.TripStateCompleted, f.applyAction(trip, api.TripActionComplete).State)
 }
 
-func (f *fixture) prepareGoOnline(driverID uuid.UUID) func() error {
-	return func() error {
-		_, err := f.service.GoOnline(f.t.Context(), driverID, api.GoOnlineBody{Location: pickup})
-		return err
-	}
-}
-
 func TestCallThatWaitsForItsDriverDelaysNoOtherDriver(t *testing.T) {
 	t.Parallel()
 	for name, prepareCall := range map[string]func(*fixture, uuid.UUID) func() error{
@@ -78,9 +71,11 @@ func TestGoingOnlineDuringASlowPingBatchDelaysNoOtherDriver(t *testing.T) {
 
 func TestRetriesOfALockedDriverDoNotExhaustThePool(t *testing.T) {
 	f := newFixture(t)
-	driverID := f.addOnlineDriver()
-	calls := []func() error{f.preparePing(driverID, f.newPing(nil, pickup)), f.prepareGoOnline(driverID)}
-	lock := f.lockDriverRows(driverID)
+	trip := f.addStartedTrip()
+	calls := []func() error{
+		f.preparePing(trip.DriverID, f.newPing(nil, pickup)), f.prepareGoOnline(trip.DriverID), f.prepareOperatorCompletion(trip),
+	}
+	lock := f.lockDriverRows(trip.DriverID)
 	defer lock.ReleaseRows()
 
 	lock.StartBlockedCalls(slices.Repeat(calls, int(f.pool.Config().MaxConns))...)

@@ -132,3 +132,25 @@ func TestOperatorCompletionChangesTheBalanceVersion(t *testing.T) {
 
 	assert.Greater(t, *f.getSnapshot(trip.DriverID).BalanceVersion, previousVersion)
 }
+
+func TestOperatorCompletionDuringADeletionStoresNoTrack(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addStartedTrip()
+	f.recordPings(trip.DriverID, f.newDrivePings(trip, 0, 500)...)
+	f.applyAction(trip, api.TripActionCancel)
+	lock := f.lockDriverRows(trip.DriverID)
+	lock.StartBlockedCalls(f.prepareOperatorCompletion(trip))
+
+	require.NoError(t, db.New(f.pool).AnonymiseTrips(t.Context(), trip.DriverID))
+	lock.ReleaseRows()
+
+	assert.Empty(t, f.reloadTrip(trip).RoutePolyline)
+}
+
+func TestCancellationStillCountsAfterTheOperatorCompletesItsTrip(t *testing.T) {
+	f := newFixture(t)
+
+	trip := f.completeTripForOperator(f.applyAction(f.addStartedTrip(), api.TripActionCancel))
+
+	assert.Len(t, f.getDriver(trip.DriverID).CancellationTimes, 1)
+}

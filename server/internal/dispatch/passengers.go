@@ -8,10 +8,8 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
-	"akuhire/server/internal/events"
 	"akuhire/server/internal/pagination"
 	"akuhire/server/internal/phone"
-	"akuhire/server/internal/record"
 )
 
 // SetPassengerVerification decides whether a passenger can create requests, and updates the badge
@@ -46,7 +44,7 @@ func (tx *transaction) updatePassengerBadges(ctx context.Context, number string,
 		return fmt.Errorf("update verification of active trips: %w", err)
 	}
 	for _, trip := range trips {
-		tx.queueEvent(trip.DriverID, events.TripUpdate, record.ConvertTrip(trip))
+		tx.queueTripUpdate(trip)
 	}
 	return nil
 }

@@ -6,8 +6,11 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
+	"akuhire/server/internal/events"
 	"akuhire/server/internal/geo"
 	"akuhire/server/internal/routing"
 	"akuhire/server/internal/routing/routingtest"
@@ -69,6 +72,58 @@ func TestNoShowIsAcceptedAtTheRoadLocation(t *testing.T) {
 	command.Location = &roadEnd
 
 	assert.NoError(t, f.tryCommand(trip, command))
+}
+
+// addTripWithoutRouting returns an arrived trip whose request was created during a routing outage.
+func (f *fixture) addTripWithoutRouting() api.Trip {
+	f.router.SetError(apperror.New(api.ErrorCodeRoutingUnavailable, "the routing engine is unavailable"))
+	return f.addArrivedTrip()
+}
+
+func (f *fixture) resolveRoadLocations(router routing.Router) {
+	f.startService(router, f.publisher)
+	require.NoError(f.t, f.service.ResolveRoadLocations(f.t.Context()))
+}
+
+func TestStartIsAcceptedAtARoadLocationFoundAfterAnOutage(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTripWithoutRouting()
+
+	f.resolveRoadLocations(fakeRoadEndRouter{})
+
+	assert.NoError(t, f.tryCommand(trip, f.newCommandAt(roadEnd, trip, api.TripActionStart)))
+}
+
+func TestRoadLocationFoundAfterAnOutageReachesDriverAndPassenger(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTripWithoutRouting()
+
+	f.resolveRoadLocations(fakeRoadEndRouter{})
+
+	actual := f.getLastEvent(trip.DriverID, events.TripUpdate).(api.Trip).PickupRoadLocation
+	assert.Less(t, geo.MeasureDistanceM(roadEnd, *actual), 1.0)
+	assert.Equal(t, actual, f.getRequestDetail(trip.RequestID).Request.PickupRoadLocation)
+}
+
+func TestRoadLocationIsSavedOnce(t *testing.T) {
+	f := newFixture(t)
+	trip := f.addTripWithoutRouting()
+
+	f.resolveRoadLocations(f.router)
+	f.resolveRoadLocations(fakeRoadEndRouter{})
+	f.resolveRoadLocations(fakeRoadEndRouter{})
+
+	assert.Equal(t, trip.Version+1, f.reloadTrip(trip).Version)
+}
+
+func TestPickupWithoutARoadNearbyLeavesTheTripUnchanged(t *testing.T) {
+	f := newFixture(t)
+	expected := f.addTripWithoutRouting()
+	f.router.SetError(apperror.New(api.ErrorCodeNoRoadNearby, "no road within 500 m of an endpoint"))
+
+	f.resolveRoadLocations(f.router)
+
+	assert.Equal(t, expected, f.reloadTrip(expected))
 }
 
 func TestPingsOfAWaitingDriverLeaveTheTripUnchanged(t *testing.T) {

@@ -10,7 +10,7 @@ import (
 )
 
 // A phone without signal does not learn that the passenger or the operator cancelled, and queues the
-// driver's commands. These rules record the ride if it took place.
+// driver's commands. These rules record the trip if it took place.
 
 func isCancelledByDriver(trip *db.Trip) bool {
 	return trip.State == api.TripStateCancelled && *trip.CancelledBy == api.CancelledByDriver
@@ -21,13 +21,13 @@ func isStartedAfterCancellation(trip *db.Trip) bool {
 }
 
 // isCompletionVoided reports whether the cancellation of a started trip prevails over its
-// completion: the driver's own always does, and the operator's if it came during the ride.
+// completion: the driver's own always does, and the operator's if it came between start and completion.
 func isCompletionVoided(completedAt time.Time, trip *db.Trip) bool {
 	if trip.State != api.TripStateCancelled {
 		return false
 	}
-	isCancelledDuringRide := !isStartedAfterCancellation(trip) && !completedAt.Before(*trip.EndedAt)
-	return isCancelledByDriver(trip) || isCancelledDuringRide
+	isCancelledInProgress := !isStartedAfterCancellation(trip) && !completedAt.Before(*trip.EndedAt)
+	return isCancelledByDriver(trip) || isCancelledInProgress
 }
 
 // resumeCancelledTrip makes trip active again for a start that was given before its cancellation.
@@ -56,7 +56,7 @@ func (tx *transaction) reversePresenceExpiry(ctx context.Context, driver *db.Dri
 
 // removeCancellation reverses cancelTrip. The caller sets the new state and saves trip.
 func (tx *transaction) removeCancellation(ctx context.Context, trip *db.Trip) error {
-	trip.CancelledBy, trip.EndedAt = nil, nil
+	trip.CancelledBy, trip.CancelReason, trip.EndedAt = nil, nil, nil
 	trip.CommissionLkr, trip.NetLkr = pricing.SplitFare(trip.FareLkr, trip.CommissionBasisPoints)
 	return tx.setRequestStatus(ctx, trip.RequestID, api.RequestStatusAssigned)
 }

@@ -43,19 +43,37 @@ func TestQueuedArrivalAloneLeavesTheTripCancelled(t *testing.T) {
 	assert.Equal(t, api.TripStateCancelled, f.applyCommand(trip, arrival).State)
 }
 
-func TestStartTimedAfterTheCancellationLeavesTheTripCancelled(t *testing.T) {
-	f := newFixture(t)
+// startAfterCancellation returns a trip whose start was given 1 s after the passenger's cancellation.
+func (f *fixture) startAfterCancellation() api.Trip {
 	trip := f.addArrivedTrip()
 	f.cancelRequest(trip.RequestID)
 	f.clock.Advance(time.Second)
-
-	assert.Equal(t, api.TripStateCancelled, f.applyAction(trip, api.TripActionStart).State)
-	assert.Equal(t, api.RequestStatusCancelled, f.getRequestStatus(trip.RequestID))
+	return f.applyAction(trip, api.TripActionStart)
 }
 
-// syncRideAfterCancellation returns a trip that was driven for 1 km without signal, from 2 s after
+func TestStartTimedAfterTheCancellationLeavesTheTripCancelled(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.startAfterCancellation()
+
+	assert.Equal(t, api.TripStateCancelled, actual.State)
+	assert.Equal(t, api.RequestStatusCancelled, f.getRequestStatus(actual.RequestID))
+}
+
+func TestTripDrivenAfterTheCancellationIsChargedDuringAnotherTrip(t *testing.T) {
+	f := newFixture(t)
+	trip := f.startAfterCancellation()
+	activeTrip := f.winTrip(trip.DriverID)
+
+	f.applyAction(trip, api.TripActionComplete)
+
+	assert.Equal(t, 50, f.getCommissionLkr(trip.DriverID))
+	assert.Equal(t, &activeTrip, f.getSnapshot(trip.DriverID).ActiveTrip)
+}
+
+// syncTripAfterCancellation returns a trip that was driven for 1 km without signal, from 2 s after
 // the passenger's cancellation.
-func (f *fixture) syncRideAfterCancellation() api.Trip {
+func (f *fixture) syncTripAfterCancellation() api.Trip {
 	trip := f.addArrivedTrip()
 	f.cancelRequest(trip.RequestID)
 	f.clock.Advance(2 * time.Second)
@@ -69,20 +87,20 @@ func (f *fixture) syncRideAfterCancellation() api.Trip {
 	return f.applyCommand(trip, completion)
 }
 
-func TestRideAfterTheCancellationIsRecordedWithItsTrack(t *testing.T) {
+func TestTripDrivenAfterTheCancellationIsRecordedWithItsTrack(t *testing.T) {
 	f := newFixture(t)
 
-	actual := f.syncRideAfterCancellation()
+	actual := f.syncTripAfterCancellation()
 
 	assert.Equal(t, api.TripStateCompleted, actual.State)
 	assert.InDelta(t, 1, actual.DistanceKm, 0.01)
 	assert.Equal(t, api.RequestStatusAssigned, f.getRequestStatus(actual.RequestID))
 }
 
-func TestRideAfterTheCancellationReversesThePresenceExpiry(t *testing.T) {
+func TestTripDrivenAfterTheCancellationReversesThePresenceExpiry(t *testing.T) {
 	f := newFixture(t)
 
-	assert.True(t, f.getDriver(f.syncRideAfterCancellation().DriverID).Online)
+	assert.True(t, f.getDriver(f.syncTripAfterCancellation().DriverID).Online)
 }
 
 func TestQueuedStartDoesNotPrevailOverTheDriversOwnCancellation(t *testing.T) {
@@ -130,4 +148,22 @@ func TestQueuedStartReversesThePresenceExpiry(t *testing.T) {
 	f.applyCommand(trip, start)
 
 	assert.True(t, f.getDriver(trip.DriverID).Online)
+}
+
+func TestQueuedStartLeavesOfflineADriverWhoChoseToGoOffline(t *testing.T) {
+	f := newFixture(t)
+	trip, start := f.cancelAfterQueuedStart()
+	f.goOffline(trip.DriverID)
+
+	f.applyCommand(trip, start)
+
+	assert.False(t, f.getDriver(trip.DriverID).Online)
+}
+
+func TestBlockedDriversQueuedStartResumesTheTrip(t *testing.T) {
+	f := newFixture(t)
+	trip, start := f.cancelAfterQueuedStart()
+	f.blockDriver(trip.DriverID)
+
+	assert.Equal(t, api.TripStateInProgress, f.applyCommand(trip, start).State)
 }

@@ -51,6 +51,27 @@ func (f *fixture) prepareCommand(trip api.Trip, action api.TripAction) func() er
 	return func() error { return f.tryCommand(trip, f.newCommand(trip, action)) }
 }
 
+func (f *fixture) prepareOperatorCompletion(trip api.Trip) func() error {
+	return func() error {
+		_, err := f.service.CompleteTripForOperator(f.t.Context(), trip.ID)
+		return err
+	}
+}
+
+func (f *fixture) prepareRequest(body api.CreateRequestBody) func() error {
+	return func() error {
+		_, err := f.service.CreateRequest(f.t.Context(), body)
+		return err
+	}
+}
+
+func (f *fixture) prepareGoOnline(driverID uuid.UUID) func() error {
+	return func() error {
+		_, err := f.service.GoOnline(f.t.Context(), driverID, api.GoOnlineBody{Location: pickup})
+		return err
+	}
+}
+
 func (f *fixture) preparePing(driverID uuid.UUID, ping api.Ping) func() error {
 	return func() error { return f.service.RecordPings(f.t.Context(), driverID, []api.Ping{ping}) }
 }
@@ -97,11 +118,7 @@ func TestConcurrentRequestsWithOneIDAreSentOnce(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
 	for range raceRoundCount {
-		body := newRequestBody()
-		createRequest := func() error {
-			_, err := f.service.CreateRequest(t.Context(), body)
-			return err
-		}
+		createRequest := f.prepareRequest(newRequestBody())
 
 		assert.Equal(t, []api.ErrorCode{success, success}, runConcurrently(t, createRequest, createRequest))
 	}
@@ -132,5 +149,38 @@ func TestConcurrentCancellationsCountOnlyIfTheDriversCommitsFirst(t *testing.T) 
 
 		isCounted := len(f.getDriver(trip.DriverID).CancellationTimes) == 1
 		assert.Equal(t, *f.reloadTrip(trip).CancelledBy == api.CancelledByDriver, isCounted)
+	}
+}
+
+func TestOperatorAndDriverCompletingACancelledTripChargeOnce(t *testing.T) {
+	f := newFixture(t)
+	for range raceRoundCount {
+		trip := f.startAfterCancellation()
+
+		runConcurrently(t, f.prepareOperatorCompletion(trip), f.prepareCommand(trip, api.TripActionComplete))
+
+		assert.Equal(t, 50, f.getCommissionLkr(trip.DriverID))
+	}
+}
+
+func TestTransactionsOfEveryKindRunTogetherWithoutADeadlock(t *testing.T) {
+	f := newFixture(t)
+	for range raceRoundCount {
+		completed, cancelled := f.addStartedTrip(), f.addTrip()
+		bid := f.bidOnNewRequest(f.addOnlineDriver())
+
+		runConcurrently(t,
+			f.prepareRequest(newRequestBody()),
+			f.prepareGoOnline(bid.DriverID),
+			f.prepareBid(bid.DriverID, newReplacementBody(bid)),
+			f.prepareAcceptance(bid),
+			f.prepareCommand(completed, api.TripActionComplete),
+			f.prepareOperatorCompletion(completed),
+			f.preparePing(completed.DriverID, f.newPing(&completed.ID, pickup)),
+			f.prepareCommand(cancelled, api.TripActionCancel),
+			func() error { return f.service.CancelRequest(t.Context(), cancelled.RequestID) },
+		)
+
+		assert.Equal(t, api.TripStateCompleted, f.reloadTrip(completed).State)
 	}
 }

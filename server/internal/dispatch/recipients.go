@@ -15,10 +15,7 @@ import (
 	"akuhire/server/internal/record"
 )
 
-const (
-	dispatchRadiusM   = 3000
-	recipientsLockKey = 7110 // Arbitrary; unique among the database's advisory locks.
-)
+const dispatchRadiusM = 3000
 
 // recipients maps each driver who is sent a request to the straight-line distance to its pickup, in km.
 type recipients map[uuid.UUID]float64
@@ -47,7 +44,7 @@ func (tx *transaction) selectRecipients(ctx context.Context, request db.Request)
 		distanceM := measureRequestDistanceM(api.Location{Lat: driver.Lat, Lng: driver.Lng}, request)
 		if distanceM <= dispatchRadiusM {
 			selected[driver.ID] = convertToKm(distanceM)
-			params.DriverIds = append(params.DriverIds, driver.ID)
+			params.DriverIds = append(params.DriverIds, driver.ID.String())
 		}
 	}
 	if err := tx.queries.InsertRecipients(ctx, params); err != nil {

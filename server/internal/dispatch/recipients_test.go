@@ -127,16 +127,8 @@ func TestDriverWhoGoesOnlineDuringARequestsCreationIsARecipient(t *testing.T) {
 	f := newFixture(t)
 	for range raceRoundCount {
 		driverID, body := f.insertDriver(api.DriverStatusApproved), newRequestBody()
-		goOnline := func() error {
-			_, err := f.service.GoOnline(t.Context(), driverID, api.GoOnlineBody{Location: pickup})
-			return err
-		}
-		createRequest := func() error {
-			_, err := f.service.CreateRequest(t.Context(), body)
-			return err
-		}
 
-		runConcurrently(t, goOnline, createRequest)
+		runConcurrently(t, f.prepareGoOnline(driverID), f.prepareRequest(body))
 
 		assert.Contains(t, f.listOpenRequestIDs(driverID), body.ID)
 	}

@@ -1,13 +1,16 @@
 package dispatch_test
 
 import (
+	"encoding/json"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"akuhire/server/api"
+	"akuhire/server/internal/geo"
 )
 
 func TestSnapshotBeforeRegistrationHasNoDriver(t *testing.T) {
@@ -67,4 +70,19 @@ func TestSnapshotOmitsATripCancelledWhileDisconnected(t *testing.T) {
 	f.cancelRequest(trip.RequestID)
 
 	assert.Nil(t, f.getSnapshot(trip.DriverID).ActiveTrip)
+}
+
+func TestSnapshotWithABidOnA100KmRouteIsSmall(t *testing.T) {
+	f := newFixture(t)
+	for index := range 5000 {
+		f.router.Road = append(f.router.Road, geo.OffsetLocation(locateFromPickup(float64(20*index)), 90, float64(20*(index%2))))
+	}
+	body := newRequestBody()
+	body.Dropoff.Lat = locateFromPickup(100_000).Lat
+	bid := f.createBid(f.addOnlineDriver(), f.createRequestFrom(body).ID)
+
+	response, err := json.Marshal(f.getSnapshot(bid.DriverID))
+
+	require.NoError(t, err)
+	assert.Less(t, len(response), 8000)
 }

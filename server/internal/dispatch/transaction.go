@@ -22,8 +22,10 @@ import (
 //   - A driver's rows in drivers and driver_locations are locked before the dispatch lock. Under
 //     it, write those rows, or insert a reference to them, only for the driver that is locked.
 //   - Work that grows with a driver's history, or calls another service, runs outside the lock.
+//
+// The lock order is: account, driver, dispatch lock, recipients lock.
 
-// lockMode is the statement that takes the dispatch lock.
+// lockMode is the statement that takes an advisory lock.
 type lockMode string
 
 const (
@@ -31,10 +33,13 @@ const (
 	sharedLock    lockMode = "SELECT pg_advisory_xact_lock_shared($1)"
 )
 
+// The keys are arbitrary, and unique among the database's advisory locks.
 const (
-	lockKey            = 7101 // Arbitrary; unique among the database's advisory locks.
-	transactionTimeout = 20 * time.Second
+	dispatchLockKey   = 7101
+	recipientsLockKey = 7110
 )
+
+const transactionTimeout = 20 * time.Second
 
 // transaction is an open database transaction.
 type transaction struct {
@@ -71,29 +76,31 @@ type driverOperation func(*transaction, *db.Driver) error
 
 // runDriverTransaction locks a driver, then takes the dispatch lock and runs operation.
 func (s *Service) runDriverTransaction(ctx context.Context, driverID uuid.UUID, mode lockMode, operation driverOperation) error {
-	return s.connectionLimiter.RunInSlot(ctx, driverID, func() error {
-		return s.runTransaction(ctx, func(tx *transaction) error {
-			driver, err := tx.queries.LockDriver(ctx, driverID)
-			if errors.Is(err, pgx.ErrNoRows) {
-				return errDriverNotFound
-			}
-			if err != nil {
-				return fmt.Errorf("lock driver %s: %w", driverID, err)
-			}
-			if err := s.takeDispatchLock(ctx, tx, mode); err != nil {
-				return err
-			}
-			return operation(tx, &driver)
-		})
+	return s.runQueuedTransaction(ctx, driverID, func(tx *transaction) error {
+		driver, err := tx.queries.LockDriver(ctx, driverID)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return errDriverNotFound
+		}
+		if err != nil {
+			return fmt.Errorf("lock driver %s: %w", driverID, err)
+		}
+		if err := s.takeDispatchLock(ctx, tx, mode); err != nil {
+			return err
+		}
+		return operation(tx, &driver)
 	})
 }
 
 // RunAccountTransaction runs a change to one account's data without the dispatch lock, so operation
 // may be slow.
 func (s *Service) RunAccountTransaction(ctx context.Context, accountID uuid.UUID, operation func(*db.Queries) error) error {
-	return s.connectionLimiter.RunInSlot(ctx, accountID, func() error {
-		return s.runTransaction(ctx, func(tx *transaction) error { return operation(tx.queries) })
-	})
+	return s.runQueuedTransaction(ctx, accountID, func(tx *transaction) error { return operation(tx.queries) })
+}
+
+// runQueuedTransaction waits in memory for the driver's earlier writes. Every transaction that locks
+// a driver's row starts here.
+func (s *Service) runQueuedTransaction(ctx context.Context, driverID uuid.UUID, operation func(*transaction) error) error {
+	return s.connectionLimiter.RunInSlot(ctx, driverID, func() error { return s.runTransaction(ctx, operation) })
 }
 
 // runTransaction runs operation, commits, then publishes the queued events.
@@ -121,7 +128,7 @@ func (s *Service) runTransaction(ctx context.Context, operation func(*transactio
 }
 
 func (s *Service) takeDispatchLock(ctx context.Context, tx *transaction, mode lockMode) error {
-	if _, err := tx.databaseTx.Exec(ctx, string(mode), lockKey); err != nil {
+	if _, err := tx.databaseTx.Exec(ctx, string(mode), dispatchLockKey); err != nil {
 		return fmt.Errorf("take dispatch lock: %w", err)
 	}
 	tx.now = s.Clock.Now()

@@ -12,7 +12,6 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/db"
-	"akuhire/server/internal/events"
 	"akuhire/server/internal/record"
 )
 
@@ -35,11 +34,12 @@ func (s *Service) cancelTripForDriver(ctx context.Context, driverID uuid.UUID, c
 				return err
 			}
 		}
-		trip.CancelReason = command.Reason
-		if err := tx.cancelTrip(ctx, trip, api.CancelledByDriver, cancelledAt); err != nil {
+		// Counting comes first, so that a driver whom it blocks is offered no open request.
+		if err := tx.countCancellation(ctx, driver, cancelledAt); err != nil {
 			return err
 		}
-		return tx.countCancellation(ctx, driver, cancelledAt)
+		trip.CancelReason = command.Reason
+		return tx.cancelTrip(ctx, trip, api.CancelledByDriver, cancelledAt)
 	})
 }
 
@@ -65,7 +65,7 @@ func (tx *transaction) cancelTripForPassenger(ctx context.Context, requestID uui
 	case err != nil:
 		return fmt.Errorf("get request trip: %w", err)
 	case trip.State == api.TripStateCancelled:
-		tx.repeatTripUpdate(trip)
+		tx.queueTripUpdate(trip)
 		return nil
 	case trip.StartedAt != nil:
 		return newTripTransitionError(api.TripActionCancel, trip.State)
@@ -82,7 +82,7 @@ func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, er
 		case err != nil:
 			return wrapLookupError(err, "trip", tripID)
 		case trip.State == api.TripStateCancelled:
-			tx.repeatTripUpdate(trip)
+			tx.queueTripUpdate(trip)
 			return nil
 		case trip.State == api.TripStateCompleted:
 			return newTripTransitionError(api.TripActionCancel, trip.State)
@@ -93,12 +93,6 @@ func (s *Service) CloseTrip(ctx context.Context, tripID uuid.UUID) (api.Trip, er
 		return api.Trip{}, err
 	}
 	return record.ConvertTrip(trip), nil
-}
-
-// repeatTripUpdate answers a retry. The first event is lost if the database connection fails during
-// the commit.
-func (tx *transaction) repeatTripUpdate(trip db.Trip) {
-	tx.queueEvent(trip.DriverID, events.TripUpdate, record.ConvertTrip(trip))
 }
 
 // cancelTrip cancels and saves trip and its request.

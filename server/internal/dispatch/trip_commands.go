@@ -21,7 +21,7 @@ func (s *Service) ApplyTripCommand(ctx context.Context, driverID uuid.UUID, comm
 	case api.TripActionStart:
 		return s.startTrip(ctx, driverID, command)
 	case api.TripActionComplete:
-		return s.completeTrip(ctx, driverID, command)
+		return s.completeTripForDriver(ctx, driverID, command)
 	case api.TripActionCancel:
 		return s.cancelTripForDriver(ctx, driverID, command)
 	default:

@@ -38,26 +38,33 @@ func (s *Service) updateTrip(
 // saveTrip stores a row under its next version.
 func (tx *transaction) saveTrip(ctx context.Context, trip *db.Trip) error {
 	saved, err := tx.queries.UpdateTrip(ctx, db.UpdateTripParams{
-		ID:               trip.ID,
-		State:            trip.State,
-		CommissionLkr:    trip.CommissionLkr,
-		NetLkr:           trip.NetLkr,
-		DistanceKm:       trip.DistanceKm,
-		PickupDistanceKm: trip.PickupDistanceKm,
-		DurationMin:      trip.DurationMin,
-		RoutePolyline:    trip.RoutePolyline,
-		CancelReason:     trip.CancelReason,
-		CancelledBy:      trip.CancelledBy,
-		ArrivedAt:        trip.ArrivedAt,
-		WaitStartedAt:    trip.WaitStartedAt,
-		LeftPickupAt:     trip.LeftPickupAt,
-		StartedAt:        trip.StartedAt,
-		EndedAt:          trip.EndedAt,
+		ID:                    trip.ID,
+		State:                 trip.State,
+		CommissionLkr:         trip.CommissionLkr,
+		NetLkr:                trip.NetLkr,
+		DistanceKm:            trip.DistanceKm,
+		PickupDistanceKm:      trip.PickupDistanceKm,
+		DurationMin:           trip.DurationMin,
+		RoutePolyline:         trip.RoutePolyline,
+		CancelReason:          trip.CancelReason,
+		CancelledBy:           trip.CancelledBy,
+		ArrivedAt:             trip.ArrivedAt,
+		WaitStartedAt:         trip.WaitStartedAt,
+		LeftPickupAt:          trip.LeftPickupAt,
+		StartedAt:             trip.StartedAt,
+		EndedAt:               trip.EndedAt,
+		IsCompletedByOperator: trip.IsCompletedByOperator,
 	})
 	if err != nil {
 		return fmt.Errorf("update trip: %w", err)
 	}
 	*trip = saved
-	tx.queueEvent(saved.DriverID, events.TripUpdate, record.ConvertTrip(saved))
+	tx.queueTripUpdate(saved)
 	return nil
+}
+
+// queueTripUpdate also answers a passenger's or operator's retry, because the first event is lost if
+// the database connection fails during the commit.
+func (tx *transaction) queueTripUpdate(trip db.Trip) {
+	tx.queueEvent(trip.DriverID, events.TripUpdate, record.ConvertTrip(trip))
 }

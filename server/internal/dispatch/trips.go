@@ -37,12 +37,12 @@ func (s *Service) ListTripPings(ctx context.Context, tripID uuid.UUID) (api.Trac
 	if _, err := s.queries.GetTrip(ctx, tripID); err != nil {
 		return api.Track{}, wrapLookupError(err, "trip", tripID)
 	}
-	pings, err := s.listPings(ctx, tripID)
+	pings, err := listPings(ctx, s.queries, tripID)
 	return api.Track{Pings: pings}, err
 }
 
-func (s *Service) listPings(ctx context.Context, tripID uuid.UUID) ([]api.Ping, error) {
-	rows, err := s.queries.ListTripPings(ctx, tripID)
+func listPings(ctx context.Context, queries *db.Queries, tripID uuid.UUID) ([]api.Ping, error) {
+	rows, err := queries.ListTripPings(ctx, tripID)
 	if err != nil {
 		return nil, fmt.Errorf("list trip pings: %w", err)
 	}

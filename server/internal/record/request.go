@@ -21,7 +21,7 @@ func ConvertRideRequest(row db.Request) api.RideRequest {
 		Dropoff:              api.Stop{Lat: row.DropoffLat, Lng: row.DropoffLng, Label: row.DropoffLabel},
 		DistanceKm:           row.DistanceKm,
 		DurationMin:          row.DurationMin,
-		Polyline:             row.Polyline,
+		Polyline:             geo.SimplifyPolyline(row.Polyline),
 		IsApproximate:        row.IsApproximate,
 		SuggestedFare:        api.SuggestedFare{MinLkr: row.MinFareLkr, MaxLkr: row.MaxFareLkr, DefaultLkr: row.DefaultFareLkr},
 		MedianFareLkr:        row.MedianFareLkr,

@@ -28,6 +28,3 @@ WHERE trips.id = @id;
 -- name: LockDriverRecord :exec
 -- Unlike LockDriver, it also locks a deleted driver.
 SELECT FROM drivers WHERE id = @id FOR NO KEY UPDATE;
-
--- name: SetCompletedByOperator :exec
-UPDATE trips SET is_completed_by_operator = true WHERE id = @id;

@@ -20,6 +20,9 @@ RETURNING *;
 -- name: SetRequestStatus :exec
 UPDATE requests SET status = @status WHERE id = @id;
 
+-- name: SetRequestPolyline :exec
+UPDATE requests SET polyline = @polyline WHERE id = @id;
+
 -- name: ListOverdueRequestIDs :many
 SELECT id FROM requests WHERE status = 'open' AND expires_at <= @now ORDER BY expires_at;
 
@@ -51,8 +54,9 @@ SELECT unnest(@request_ids::uuid[]), @driver_id, false
 ON CONFLICT DO NOTHING;
 
 -- name: InsertRecipients :exec
+-- driver_ids is text, because pgx encodes each uuid.UUID through its slow driver.Valuer fallback.
 INSERT INTO request_recipients (request_id, driver_id)
-SELECT @request_id, unnest(@driver_ids::uuid[]);
+SELECT @request_id, unnest(@driver_ids::text[])::uuid;
 
 -- name: MarkRecipientsUndelivered :exec
 UPDATE request_recipients SET is_delivered = false

@@ -10,6 +10,11 @@ SELECT * FROM trips WHERE driver_id = @driver_id AND ended_at IS NULL;
 -- name: HasActiveTrip :one
 SELECT EXISTS (SELECT 1 FROM trips WHERE driver_id = @driver_id AND ended_at IS NULL);
 
+-- name: ListUnstartedApproximateTrips :many
+SELECT * FROM trips
+WHERE ended_at IS NULL AND started_at IS NULL
+    AND (SELECT is_approximate FROM requests WHERE requests.id = trips.request_id);
+
 -- name: InsertTrip :one
 INSERT INTO trips (
     request_id, vehicle_type, passenger_first_name, contact_phone, is_passenger_verified, note,
@@ -44,6 +49,7 @@ UPDATE trips SET
     left_pickup_at = @left_pickup_at,
     started_at = @started_at,
     ended_at = @ended_at,
+    is_completed_by_operator = @is_completed_by_operator,
     version = version + 1
 WHERE id = @id
 RETURNING *;

@@ -1585,6 +1585,7 @@ components:
         ]
       properties:
         id: { type: string, format: uuid }
+        tripNumber: { type: integer }
         requestId: { type: string, format: uuid }
         driverId: { type: string, format: uuid }
         state: { $ref: '#/components/schemas/TripState' }
@@ -1714,7 +1715,7 @@ components:
         location: { $ref: '#/components/schemas/TimedLocation' }
         receivedAt: { type: string, format: date-time }
         smsSentAt:
-          { type: string, format: date-time, description: When the gateway accepted the SMS. }
+          { type: string, format: date-time, description: When the SMS stopped being retried. }
         acknowledgedAt: { type: string, format: date-time }
     SosAlertPage:
       type: object

@@ -127,6 +127,7 @@ func convertTrip(row db.Trip) api.EarningsTrip {
 	trip := record.ConvertTrip(row)
 	return api.EarningsTrip{
 		ID:             trip.ID,
+		TripNumber:     &trip.TripNumber,
 		RequestID:      trip.RequestID,
 		DriverID:       trip.DriverID,
 		State:          trip.State,

@@ -29,6 +29,9 @@ test.describe('a tuk request', () => {
     await passenger.sendRequest({ note: 'Blue gate, two bags' });
     await expect(page.getByTestId('request-alert')).toBeVisible();
     await capture('alert/tuk', { isMain: true });
+    await capture('alert/tuk-360x640', {
+      prepare: () => page.setViewportSize({ width: 360, height: 640 }),
+    });
 
     await passenger.sendRequest({ firstName: 'Nuwan' });
     await page.clock.setFixedTime(startedAt + 6_000);

@@ -9,6 +9,7 @@ const HOSPITAL = {
   lng: 80.6185,
 };
 const COLLEGE = { label: 'Azhar College', lat: 7.3581, lng: 80.6176 };
+const TOAST_DURATION_MS = 5_000;
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -68,6 +69,9 @@ test('one bid', async ({ apiUrl, app, capture, driver, page, t }) => {
   await driver.createOpenBid();
   await app.open(driver);
   await openBidsTab(page);
+  await expect(page.getByText(t('bids.status.waiting', { name: 'Fathima' }))).toBeVisible();
+  await capture('bids/one');
+
   await page.getByRole('button', { name: t('bids.change.action') }).click();
   await page.getByRole('button', { name: 'Lower the fare' }).click();
   await capture('bids/change-price', { isMain: true });
@@ -116,6 +120,35 @@ test('results', async ({ app, capture, createDriver, dev, driver, page, passenge
 
   await expect(page.getByText(t('bids.results.lost'))).toBeVisible();
   await capture('bids/results', { isMain: true });
+});
+
+test('outcome toasts', async ({ app, capture, createDriver, dev, driver, page, passenger, t }) => {
+  async function bidOnNewRequest() {
+    await page.clock.runFor(TOAST_DURATION_MS);
+    const request = await passenger.sendRequest();
+    await page.getByRole('button', { name: t('alert.submit') }).click();
+    await expect(page.getByTestId('request-alert')).toBeHidden();
+    return request;
+  }
+  await driver.goOnline();
+  await app.open(driver);
+
+  await capture('bids/lost-toast', {
+    prepare: async () => {
+      const request = await bidOnNewRequest();
+      const rival = await createDriver();
+      await rival.goOnline();
+      await passenger.acceptBid({ path: { id: (await rival.createBid(request.id, 300)).id } });
+      await expect(page.getByText(t('bids.events.lost', { name: 'Fathima' }))).toBeVisible();
+    },
+  });
+  await capture('bids/expired-toast', {
+    prepare: async () => {
+      await bidOnNewRequest();
+      await dev.expireOpenRequests();
+      await expect(page.getByText(t('bids.events.expired', { name: 'Fathima' }))).toBeVisible();
+    },
+  });
 });
 
 test('a missed request on another tab', async ({

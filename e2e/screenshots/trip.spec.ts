@@ -45,6 +45,14 @@ test('to the pickup', async ({ app, capture, driver, page, t, tripScreen }) => {
   await capture('trip/too-far-to-start', { isMain: true });
 });
 
+test('a bike, with long names', async ({ app, capture, createDriver, tripScreen }) => {
+  const driver = await createDriver({ vehicleType: 'bike' });
+  await driver.createTrip('to_pickup', { ...LONG_VALUES, note: 'Blue gate, two bags' });
+  await app.open(driver);
+  await tripScreen.waitForGuidance();
+  await capture('trip/bike-to-pickup-long-values', { isMain: true });
+});
+
 test('waiting at the pickup', async ({ app, capture, dev, driver, page, t, tripScreen }) => {
   await dev.addCancellations({ path: { id: driver.id }, body: { count: 2 } });
   const trip = await driver.createTrip('arrived');
@@ -89,6 +97,45 @@ test('to the drop-off', async ({ app, capture, driver, page, phone, t, tripScree
   await tripScreen.slideToComplete();
   await expect(page.getByTestId('sheet')).toBeVisible();
   await capture('trip/confirm-completion');
+});
+
+test('at the drop-off', async ({ app, capture, driver, page, t }) => {
+  const trip = await driver.createTrip('in_progress');
+  await app.open(driver, { location: decodePolyline(trip.routePolyline).at(-1) });
+  await expect(page.getByText(t('navigation.summary.prompt.dropoff'))).toBeVisible();
+  await capture('trip/at-dropoff');
+});
+
+test('minutes without GPS', async ({ app, capture, driver, page, phone, t, tripScreen }) => {
+  await driver.createTrip();
+  await page.clock.install();
+  await app.open(driver);
+  await tripScreen.waitForGuidance();
+  await phone.setConditions({ gpsSignal: 'none', isNetworkCut: true });
+  await page.clock.fastForward('02:05');
+  await expect(page.getByText(t('navigation.gpsLost'))).toHaveCount(2);
+  await capture('trip/old-position', { isMain: true });
+});
+
+test('a cancellation that arrives mid-ride', async ({
+  app,
+  capture,
+  driver,
+  page,
+  passenger,
+  phone,
+  t,
+  tripScreen,
+}) => {
+  const trip = await driver.createTrip('arrived');
+  await app.open(driver);
+  await phone.setConditions({ isNetworkCut: true });
+  await passenger.cancelRequest({ path: { id: trip.requestId } });
+  await tripScreen.pressButton(t('trip.start'));
+  await expect(page.getByText(t('trip.slideToComplete'))).toBeVisible();
+  await phone.setConditions({ isNetworkCut: false });
+  await expect(page.getByText(t('trip.cancelled.passengerOnBoard'))).toBeVisible();
+  await capture('trip/cancelled-mid-ride', { isMain: true });
 });
 
 test('cancellations', async ({ app, capture, dev, driver, page, passenger, t, tripScreen }) => {

@@ -13,6 +13,7 @@ import { usePreference } from '@/features/settings/application/preferencesServic
 import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { ModalUnderlay } from '@/shared/components/ModalUnderlay';
 import { Toaster } from '@/shared/components/Toaster';
+import { LayerIndexContext } from '@/shared/hooks/useHardwareBack';
 
 import { CrashScreen } from './CrashScreen';
 import { SplashScreen } from './SplashScreen';
@@ -50,8 +51,12 @@ function ScreenLayers(): ReactElement {
           <StageNavigator />
         </ModalUnderlay>
       </PortalProvider>
-      <RequestAlertHost />
-      <SosSheet />
+      <LayerIndexContext value={1}>
+        <RequestAlertHost />
+      </LayerIndexContext>
+      <LayerIndexContext value={2}>
+        <SosSheet />
+      </LayerIndexContext>
       <Toaster />
     </>
   );

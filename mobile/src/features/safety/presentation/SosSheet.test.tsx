@@ -1,8 +1,9 @@
 import { flushPromises, launchApp } from '@test/launchApp';
-import { buildDriver, buildTrip } from '@test/records';
+import { buildDriver, buildRequest, buildTrip } from '@test/records';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/userActions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 async function openSheet(serverState = {}) {
   const app = await launchApp({ serverState });
@@ -70,4 +71,34 @@ test.each([
   expect(screen.getByRole('button', { name: 'Alert the office' })).toBeOnTheScreen();
   await pressControl('button', 'Close');
   expect(screen.getByRole('button', { name: 'SOS, emergency help' })).toBeOnTheScreen();
+});
+
+describe('Back closes the sheet rather than', () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+
+  function pressBack() {
+    const [, listener] = addListener.mock.lastCall;
+    return act(async () => void listener());
+  }
+
+  test('a request that opened under it', async () => {
+    const { server } = await openSheet();
+    await act(async () => server.createRequest(buildRequest()));
+
+    await pressBack();
+
+    expect(screen.queryByTestId('sheet')).toBeNull();
+    expect(screen.getByTestId('request-alert')).toBeOnTheScreen();
+  });
+
+  test('a summary that opened under it', async () => {
+    const { server } = await openSheet({ trip: buildTrip() });
+    await act(async () =>
+      server.sendEvent('trip:update', server.updateTrip({ state: 'completed' })),
+    );
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
 });

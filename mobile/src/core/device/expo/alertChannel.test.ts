@@ -22,7 +22,11 @@ jest.mock('@notifee/react-native', () => {
   return jest.requireActual('@notifee/react-native');
 });
 
-const mockAlarmModule = { enableLockScreenDisplay: jest.fn(), disableLockScreenDisplay: jest.fn() };
+const mockAlarmModule = {
+  enableLockScreenDisplay: jest.fn(),
+  disableLockScreenDisplay: jest.fn(),
+  getElapsedRealtime: () => 0,
+};
 jest.mock('../../../../modules/alarm/alarmModule', () => ({
   getAlarmModule: () => mockAlarmModule,
 }));
@@ -146,6 +150,15 @@ it('returns to the lock screen when the screen closes', async () => {
   await alertChannel.setLockScreenDisplay(0);
 
   expect(mockAlarmModule.disableLockScreenDisplay).toHaveBeenCalled();
+});
+
+it("returns to the lock screen although the phone's clock was set back", async () => {
+  await alertChannel.dismiss();
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  await alertChannel.setLockScreenDisplay(0);
+
+  expect(mockAlarmModule.enableLockScreenDisplay).not.toHaveBeenCalled();
 });
 
 it.each([

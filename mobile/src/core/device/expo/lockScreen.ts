@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { getAlarmModule } from '../../../../modules/alarm/alarmModule';
 
+/** Times since the boot, so that setting the phone's clock back extends neither. */
 const deadlines = { alert: 0, screen: 0 };
 
 /**
@@ -13,7 +14,7 @@ export async function setLockScreenDuration(
   durationMs: number,
 ): Promise<void> {
   if (Platform.OS !== 'android') return;
-  const now = Date.now();
+  const now = getAlarmModule().getElapsedRealtime();
   deadlines[reason] = now + durationMs;
   const timeoutMs = Math.max(...Object.values(deadlines)) - now;
   if (timeoutMs > 0) await getAlarmModule().enableLockScreenDisplay(timeoutMs);

@@ -33,9 +33,9 @@ function isVersionBelow(version: string, minimumVersion: string): boolean {
   return difference !== undefined && difference < 0;
 }
 
-/** A body that is no object at all comes from a carrier's page or a broken connection. */
-function isUnreadableObject(error: unknown): boolean {
-  return error instanceof ZodError && error.issues.every(({ path }) => path.length > 0);
+/** An object without `serverTime` is no snapshot: it comes from a carrier or a captive portal. */
+function isUnreadableSnapshotError(error: unknown): boolean {
+  return error instanceof ZodError && error.issues.every(({ path }) => path[0] !== 'serverTime');
 }
 
 export function createAppUpdateService(dependencies: Dependencies): AppUpdateService {
@@ -65,7 +65,7 @@ export function createAppUpdateService(dependencies: Dependencies): AppUpdateSer
   function recordResyncResult(result: PromiseSettledResult<unknown>): void {
     if (result.status === 'fulfilled') {
       isSnapshotUnreadable = false;
-    } else if (isUnreadableObject(result.reason) && !isSnapshotUnreadable) {
+    } else if (isUnreadableSnapshotError(result.reason) && !isSnapshotUnreadable) {
       isSnapshotUnreadable = true;
       diagnostics.reportError(result.reason);
     }

@@ -33,6 +33,7 @@ export interface DeviceAdapters {
 export type Unsubscribe = () => void;
 
 export interface AppConfiguration {
+  /** Without a trailing slash. */
   apiUrl: string;
   appVersion: string;
 }

@@ -14,8 +14,8 @@ import { withParsedResponses } from './withParsedResponses';
 export const REQUEST_TIMEOUT_MS = 20_000;
 
 /**
- * The generated calls, made with the session token. A call rejects with a ZodError if the body of
- * its response is invalid, and with an ApiError for every other failure.
+ * The generated calls, made with the session token. A call rejects with a ZodError if its response
+ * is a JSON object that fails the schema, and with an ApiError for every other failure.
  */
 export interface ApiClient extends Sdk {
   setToken: (token: string | null) => void;
@@ -28,9 +28,14 @@ export interface ApiClient extends Sdk {
 
 export const useApi = createServiceHook('api');
 
+/** A carrier's top-up page and truncated JSON both have status 200, and axios leaves them as text. */
+function hasExpectedBodyType({ status, data, config }: AxiosResponse): boolean {
+  return config.responseType ? typeof data === 'object' && data !== null : status === 204;
+}
+
 export function createApiClient({ device }: { device: DeviceAdapters }): ApiClient {
   const http = axios.create({
-    baseURL: device.configuration.apiUrl.replace(/\/+$/, ''),
+    baseURL: device.configuration.apiUrl,
     adapter: device.network.httpAdapter,
     headers: { 'X-App-Version': device.configuration.appVersion },
     timeout: REQUEST_TIMEOUT_MS,
@@ -49,9 +54,8 @@ export function createApiClient({ device }: { device: DeviceAdapters }): ApiClie
       events.emit('errorResponse', error);
       throw error;
     }
-    // A carrier's top-up page answers with 200, and a call without a body has no schema to fail.
-    if (!config.responseType && status !== 204) {
-      const message = `Expected status=204, but received status=${status}.`;
+    if (!hasExpectedBodyType(response)) {
+      const message = `A response with status=${status} had a body of type ${typeof data}.`;
       throw new ApiError(0, { code: 'unexpected_response', message });
     }
     return response;

@@ -36,7 +36,7 @@ export function isPermanentError(error: unknown): error is ApiError {
   return error instanceof ApiError && PERMANENT_ERROR_STATUSES.includes(error.status);
 }
 
-/** Reports whether the server refused the call. After any other failure it may have taken effect. */
+/** Reports whether the server rejected the call. After any other failure it may have taken effect. */
 export function isRejection(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }

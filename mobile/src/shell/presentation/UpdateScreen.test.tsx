@@ -117,9 +117,13 @@ describe('a snapshot with an unknown driver status', () => {
   });
 });
 
-test("a carrier's page in place of the snapshot asks for no update", async () => {
+test.each([
+  ["a carrier's page", '<html>Top up your balance</html>'],
+  ["a captive portal's JSON", '{"captive":true}'],
+  ['a truncated body', '{"driver":{"id":"1111'],
+])('%s in place of the snapshot asks for no update', async (_, body) => {
   const { services, server } = await launchApp();
-  server.setHandler(/^GET \/me$/, () => replyWith('<html>Top up your balance</html>'));
+  server.setHandler(/^GET \/me$/, () => replyWith(body));
 
   await services.connection.resync();
 

@@ -8,7 +8,7 @@ import { useAuth } from '@/features/auth/application/authService';
 
 /** Returns the source of the vehicle photo, which the server serves only with the session token. */
 export function useSavedPhoto({ photoUrl }: Driver): ImageSource {
-  const uri = useDevice().configuration.apiUrl.replace(/\/$/, '') + photoUrl;
+  const uri = useDevice().configuration.apiUrl + photoUrl;
   const token = useStore(useAuth().store, (session) =>
     session.status === 'signed_in' ? session.token : '',
   );

@@ -110,9 +110,11 @@ export function createSosService(dependencies: Dependencies): SosService {
     };
   }
 
-  store.subscribe(({ pendingAlert }, previousState) => {
-    if (!pendingAlert || pendingAlert === previousState.pendingAlert) return;
-    retryUntilSent(pendingAlert).catch(diagnostics.reportError);
+  store.subscribe(({ pendingAlert, sentAlert }, previousState) => {
+    if (pendingAlert === previousState.pendingAlert) return;
+    if (pendingAlert) retryUntilSent(pendingAlert).catch(diagnostics.reportError);
+    // Only the end of the session removes a pending alert without a confirmation.
+    else if (!sentAlert) showToast(i18n.t('sos.unconfirmed'), 'error');
   });
 
   return {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
@@ -37,6 +38,8 @@ function PriceForm({ request, currentFareLkr, onSubmit }: PriceFormProps): React
   const { pickupLeg } = useRequestPreview(request);
   const field = useFareField(currentFareLkr);
   const { fareLkr } = field;
+  // Above a keyboard, a small phone has room for only the field and the button.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function handleSubmit(): void {
     field.finishEditing();
@@ -45,14 +48,16 @@ function PriceForm({ request, currentFareLkr, onSubmit }: PriceFormProps): React
 
   return (
     <>
-      <Text color="textSecondary">
-        {t('bids.change.message', {
-          name: request.passengerFirstName,
-          amount: formatMoney(currentFareLkr),
-        })}
-      </Text>
+      {!isKeyboardVisible && (
+        <Text color="textSecondary">
+          {t('bids.change.message', {
+            name: request.passengerFirstName,
+            amount: formatMoney(currentFareLkr),
+          })}
+        </Text>
+      )}
       <FareControls request={request} pickupLeg={pickupLeg} field={field} />
-      <FarePresets request={request} field={field} />
+      {!isKeyboardVisible && <FarePresets request={request} field={field} />}
       <Button
         variant="accent"
         label={

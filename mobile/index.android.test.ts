@@ -1,11 +1,11 @@
 import { native } from '@test/entry/fakeNativeModules';
 
-import { completeHire } from '@test/entry/completeHire';
+import { completeTrip } from '@test/entry/completeTrip';
 
-test('the production entry completes a hire on Android', async () => {
+test('the production entry completes a trip on Android', async () => {
   const { Alarm, notifee } = native;
 
-  await completeHire();
+  await completeTrip();
 
   const android = { fullScreenAction: { launchActivity: 'default' } };
   expect(notifee.displayNotification.mock.calls).toMatchObject([

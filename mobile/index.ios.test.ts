@@ -1,11 +1,11 @@
 import { native } from '@test/entry/fakeNativeModules';
 
-import { completeHire } from '@test/entry/completeHire';
+import { completeTrip } from '@test/entry/completeTrip';
 
-test('the production entry completes a hire on iOS, without audio in the background', async () => {
+test('the production entry completes a trip on iOS, without audio in the background', async () => {
   const { notifee } = native;
 
-  await completeHire();
+  await completeTrip();
 
   expect(notifee.displayNotification.mock.calls).toMatchObject([
     [{ title: 'New hire from Fathima', ios: { sound: 'horn.wav' } }],

@@ -84,7 +84,7 @@ function createNotifeeModule() {
 }
 
 /**
- * Replaces the native side of each library whose behaviour a hire depends on, for a signed-in
+ * Replaces the native side of each library whose behaviour a trip depends on, for a signed-in
  * driver who has granted everything. jest-expo stubs the rest.
  */
 function installNativeModules() {

@@ -3,6 +3,7 @@ import { AppRegistry, AppState } from 'react-native';
 
 import { FakeServer } from '../FakeServer';
 import { buildDriver } from '../records';
+import { advanceTime } from '../userActions';
 import { native } from './fakeNativeModules';
 
 const mockServer = new FakeServer();
@@ -26,10 +27,6 @@ jest.mock('@/routes', () => ({
 
 // On a cold cache, the test itself transforms the whole app.
 jest.setTimeout(300_000);
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Runs index.tsx for an approved driver who is offline, and renders what it registers. */
 export async function launchEntry() {

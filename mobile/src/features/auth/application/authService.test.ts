@@ -1,5 +1,5 @@
 import { rejectWith, replyWith } from '@test/FakeServer';
-import { flushPromises, launchApp } from '@test/launchApp';
+import { flushPromises, launchApp, signIn } from '@test/launchApp';
 import { buildFix, buildTrip, PICKUP } from '@test/records';
 
 import { SESSION_TOKEN_KEY } from './authService';
@@ -14,22 +14,20 @@ function breakSecureStorage(getItem) {
 }
 
 test('a verified code stores the token', async () => {
-  const { services, server, storedRows } = await launchApp({ isSignedIn: false });
-  server.setHandler(/verify$/, () => replyWith({ token: 'new token', isNewDriver: false }));
+  const app = await launchApp({ isSignedIn: false });
 
-  await services.auth.verifyCode('+94771234567', '123456');
+  await signIn(app);
 
-  expect(storedRows.get(SESSION_TOKEN_KEY)).toBe('new token');
+  expect(app.storedRows.get(SESSION_TOKEN_KEY)).toBe('new token');
 });
 
 test('a verified code removes the stored delivery', async () => {
-  const { services, server, storedRows } = await launchApp({ isSignedIn: false });
-  server.setHandler(/verify$/, () => replyWith({ token: 'new token', isNewDriver: false }));
-  services.auth.recordDelivery('+94771234567', 60);
+  const app = await launchApp({ isSignedIn: false });
+  app.services.auth.recordDelivery('+94771234567', 60);
 
-  await services.auth.verifyCode('+94771234567', '123456');
+  await signIn(app);
 
-  expect(storedRows.get('sign-in')).not.toContain('+94771234567');
+  expect(app.storedRows.get('sign-in')).not.toContain('+94771234567');
 });
 
 test.each(Object.entries(STORAGE_FAULTS))(

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
-import { useTrip } from '@/features/trip/application/tripService';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+
+import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
 
 interface CashPromptProps {
   trip: Trip;
@@ -24,7 +24,7 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const fare = useFormatters().formatMoney(trip.fareLkr);
-  const isUnsynced = useStore(useTrip().store, (state) => state.unsyncedTripIds.includes(trip.id));
+  const isUnsynced = useIsTripUnsynced(trip.id);
   const syncColor = isUnsynced ? 'accent' : 'onBrandSecondary';
   const syncedKey = trip.isCompletedByOperator
     ? 'tripDetail.completedByOperator'

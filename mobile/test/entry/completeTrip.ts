@@ -6,8 +6,9 @@ import { locateWaypoint, TWO_TURN_ROUTE } from '@/features/navigation/domain/__f
 
 import { replyWith } from '../FakeServer';
 import { buildBid, buildRequest, buildTrip, moveNorth } from '../records';
+import { advanceTime } from '../userActions';
 import { native } from './fakeNativeModules';
-import { advanceTime, launchEntry } from './launchEntry';
+import { launchEntry } from './launchEntry';
 
 const START = toLocation(locateWaypoint([0, 0]));
 const pickup = { ...toLocation(locateWaypoint([600, 1200])), label: 'Grand Mosque' };
@@ -29,10 +30,10 @@ function loadMap() {
 }
 
 /**
- * Takes the production entry from going online to going offline after one hire. The request, the
+ * Takes the production entry from going online to going offline after one trip. The request, the
  * win and the drive to the drop-off happen in the background.
  */
-export async function completeHire() {
+export async function completeTrip() {
   const { server, setAppState, moveTo, sendEvent } = await launchEntry();
   server.setHandler(/^GET \/route$/, () => replyWith(TWO_TURN_ROUTE));
   await moveTo(START);

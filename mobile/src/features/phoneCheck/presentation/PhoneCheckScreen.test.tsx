@@ -46,7 +46,8 @@ it('plays the ringtone and shows the notification in a test', async () => {
 });
 
 it('does not silence a request that arrives during a test', async () => {
-  const { device, server } = await openPhoneCheck();
+  const { device, server, services } = await openPhoneCheck();
+  await act(async () => services.preferences.update({ isRequestSpoken: false }));
   await pressControl('button', 'Play a test alert');
 
   await act(async () => server.sendEvent('request:new', buildRequest()));

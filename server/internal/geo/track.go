@@ -19,7 +19,7 @@ const (
 	// minDrivingStepM spaces the fixes of a moving vehicle: wider cuts bends, narrower adds noise.
 	minDrivingStepM = 15
 	// drivingStepCount is how many fixes isDriving compares on each side.
-	drivingStepCount = 3
+	drivingStepCount = 2
 	pingInterval     = 5 * time.Second
 	// minPingInterval bounds the fixes in a speedWindow, whose cost grows with their square.
 	minPingInterval = 500 * time.Millisecond

@@ -11,6 +11,7 @@ import (
 	"akuhire/server/api"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
+	"akuhire/server/internal/postgres/postgrestest"
 )
 
 func TestGoOnlineStoresTheStatusAndLocation(t *testing.T) {
@@ -113,6 +114,24 @@ func TestRunWithDriverOfflineIsRejectedDuringATrip(t *testing.T) {
 	err := f.service.RunWithDriverOffline(t.Context(), f.addTrip().DriverID, failOperation)
 
 	assertCode(t, api.ErrorCodeTripActive, err)
+}
+
+func TestRunWithDriverOfflineIsRejectedIfTheDriverGoesOnlineMeanwhile(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	f.insertAccount(driverID)
+	lock := postgrestest.LockRows(t, f.pool, "SELECT FROM accounts FOR UPDATE")
+	var actual error
+	lock.StartBlockedCalls(func() error {
+		actual = f.service.RunWithDriverOffline(t.Context(), driverID, failOperation)
+		return nil
+	})
+
+	_, err := f.pool.Exec(t.Context(), "UPDATE drivers SET is_online = true")
+	require.NoError(t, err)
+	lock.ReleaseRows()
+
+	assertCode(t, api.ErrorCodeInvalidTransition, actual)
 }
 
 func TestRunWithDriverOfflineRunsTheOperationOfAnUnregisteredAccount(t *testing.T) {

@@ -158,6 +158,15 @@ func TestCreateBidRejectsTheIDOfAnotherDriversBid(t *testing.T) {
 	assertCode(t, api.ErrorCodeIDConflict, f.tryBid(rivalID, newRepeatedBidBody(bid)))
 }
 
+func TestCreateBidRejectsTheIDOfABidOnAnotherRequest(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+	body := newBidBody(f.createRequest().ID)
+	body.ID = bid.ID
+
+	assertCode(t, api.ErrorCodeIDConflict, f.tryBid(bid.DriverID, body))
+}
+
 func TestWithdrawBidIsIdempotent(t *testing.T) {
 	f := newFixture(t)
 	bid := f.bidOnNewRequest(f.addOnlineDriver())

@@ -97,6 +97,13 @@ func (f *fixture) insertDriver(status api.DriverStatus) uuid.UUID {
 	return dbtest.InsertDriver(f.t, f.pool, dbtest.Driver{Status: status}).ID
 }
 
+// insertAccount adds the account's row, which insertDriver omits.
+func (f *fixture) insertAccount(driverID uuid.UUID) {
+	_, err := f.pool.Exec(f.t.Context(),
+		"INSERT INTO accounts (id, phone, created_at) SELECT id, phone, created_at FROM drivers WHERE id = $1", driverID)
+	require.NoError(f.t, err)
+}
+
 func (f *fixture) goOnline(driverID uuid.UUID, location api.Location) api.Driver {
 	driver, err := f.service.GoOnline(f.t.Context(), driverID, api.GoOnlineBody{Location: location})
 	require.NoError(f.t, err)

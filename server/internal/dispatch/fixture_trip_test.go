@@ -36,6 +36,12 @@ func (f *fixture) newCommand(trip api.Trip, action api.TripAction) api.TripComma
 	return api.TripCommand{TripID: trip.ID, Action: action, At: f.clock.Now(), Location: &pickup, Reason: new(api.CancelReasonOther)}
 }
 
+func (f *fixture) newCommandAt(location api.Location, trip api.Trip, action api.TripAction) api.TripCommand {
+	command := f.newCommand(trip, action)
+	command.Location = &location
+	return command
+}
+
 func (f *fixture) tryCommand(trip api.Trip, command api.TripCommand) error {
 	_, err := f.service.ApplyTripCommand(f.t.Context(), trip.DriverID, command)
 	return err

@@ -113,6 +113,14 @@ func TestOperatorCompletionChargesATripCancelledAtTheDropoff(t *testing.T) {
 	assert.Equal(t, started.CommissionLkr, f.getCommissionLkr(started.DriverID))
 }
 
+func TestOperatorCompletionEndsATripStartedAfterItsCancellationNow(t *testing.T) {
+	f := newFixture(t)
+	trip := f.startAfterCancellation()
+	f.clock.Advance(10 * time.Minute)
+
+	assert.Equal(t, new(f.clock.Now()), f.completeTripForOperator(trip).Timestamps.Completed)
+}
+
 func TestRepeatedCompletionByOperatorAndDriverChargesOnce(t *testing.T) {
 	f := newFixture(t)
 	expected := f.completeTripForOperator(f.addStartedTrip())

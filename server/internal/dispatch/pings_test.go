@@ -47,7 +47,8 @@ func TestInvalidPingsAreSkippedWithoutTheirBatch(t *testing.T) {
 		f.newPing(&trip.ID, api.Location{Lat: 91, Lng: 80}),
 		f.newPing(&trip.ID, api.Location{Lat: 7, Lng: math.NaN()}),
 		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: time.Time{}},
-		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: f.clock.Now().AddDate(1, 0, 0)},
+		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: f.clock.Now().AddDate(0, 0, -91)},
+		api.Ping{TripID: &trip.ID, Lat: 7, Lng: 80, At: f.clock.Now().Add(16 * time.Minute)},
 		expected,
 	)
 

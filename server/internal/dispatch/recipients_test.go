@@ -24,6 +24,12 @@ func (f *fixture) createRequestAt(location api.Location) api.RideRequest {
 	return f.createRequestFrom(body)
 }
 
+func (f *fixture) createBikeRequest() api.RideRequest {
+	body := newRequestBody()
+	body.VehicleType = api.VehicleTypeBike
+	return f.createRequestFrom(body)
+}
+
 func TestSnapshotListsARequestThatWasMissed(t *testing.T) {
 	f := newFixture(t)
 	driverID := f.addOnlineDriver()
@@ -79,11 +85,20 @@ func TestDriverWhoGoesOnlineOutOfRangeIsNoRecipient(t *testing.T) {
 	assert.Empty(t, f.listOpenRequestIDs(f.addOnlineDriver()))
 }
 
+func TestRecipientWhoReturnsOnlineOutOfRangeIsSentTheRequestAgain(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.addOnlineDriver()
+	f.createRequest()
+	f.goOffline(driverID)
+
+	f.goOnline(driverID, locateFromPickup(3100))
+
+	assert.Len(t, f.getLastEvent(driverID, events.OpenRequestsUpdate).(api.OpenRequestList).OpenRequests, 1)
+}
+
 func TestDriverWhoGoesOnlineCannotBidForAnotherVehicleType(t *testing.T) {
 	f := newFixture(t)
-	body := newRequestBody()
-	body.VehicleType = api.VehicleTypeBike
-	request := f.createRequestFrom(body)
+	request := f.createBikeRequest()
 
 	driverID := f.addOnlineDriver()
 

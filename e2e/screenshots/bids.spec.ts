@@ -46,9 +46,10 @@ test('empty while online', async ({ app, capture, driver, page, phone, t }) => {
   await capture('bids/empty-no-signal');
 });
 
-test('open requests', async ({ app, capture, driver, page, passenger, t }) => {
+test('open requests', async ({ app, capture, dev, driver, page, passenger, t }) => {
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 7 } });
   await passenger.sendRequest({ firstName: 'Hafsa', dropoff: COLLEGE, note: 'Two bags' });
-  await passenger.sendRequest({ firstName: 'Kamal', pickup: COLLEGE, dropoff: HOSPITAL });
+  await passenger.sendRequest({ firstName: 'Kamal', pickup: COLLEGE, dropoff: POST_OFFICE });
   await passenger.sendRequest({ firstName: 'Nimal', pickup: POST_OFFICE });
   await driver.goOnline();
   await app.open(driver);
@@ -87,7 +88,7 @@ test('three bids', async ({ app, capture, driver, page, passenger, phone, t }) =
   await driver.createOpenBid();
   await driver.createOpenBid({ firstName: 'Nuwan', pickup: POST_OFFICE, fareLkr: 260 });
   await driver.createOpenBid({ firstName: 'Rizwan', dropoff: HOSPITAL, fareLkr: 10_000 });
-  await passenger.sendRequest({ firstName: 'Hafsa', dropoff: COLLEGE });
+  await passenger.sendRequest({ firstName: 'Hafsa', dropoff: HOSPITAL });
   await app.open(driver);
   await openBidsTab(page);
   await capture('bids/limit', {

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 function renderText(text: string, fontScale = 1) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
@@ -28,4 +28,16 @@ it('limits the line height together with the font size', () => {
 
   expect(actual).toHaveProp('allowFontScaling', false);
   expect(actual).toHaveStyle({ fontSize: 24, lineHeight: 33 });
+});
+
+it('applies the limit of its subtree when that is lower than its own', () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
+  render(
+    <MaxFontScaleContext value={1.25}>
+      <Text maxFontSizeMultiplier={1.5}>Fathima</Text>
+    </MaxFontScaleContext>,
+  );
+
+  expect(screen.getByText('Fathima')).toHaveStyle({ fontSize: 20 });
 });

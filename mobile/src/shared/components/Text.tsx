@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   useWindowDimensions,
@@ -13,6 +13,9 @@ import {
   type TextVariant,
 } from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/useTheme';
+
+/** The largest text scale in a subtree. One limit for all of its text preserves the hierarchy. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,7 +38,10 @@ export function Text({
   const plainText = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
-  const maxScale = maxFontSizeMultiplier ?? getMaxFontScale(variant, plainText);
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? getMaxFontScale(variant, plainText),
+    use(MaxFontScaleContext),
+  );
   // Android limits the font size to `maxScale` but not the line height, so both are scaled here.
   const isScaleLimited = allowFontScaling && fontScale > maxScale;
   const textStyle = getTextStyle(variant, plainText, isScaleLimited ? maxScale : 1);

@@ -82,10 +82,10 @@ export function DrivingActions({
         onPress={onSubmit}
         style={styles.largeButton}
       >
-        <Text variant="largeStrong" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text variant="largeStrong" color="onAccent">
           {write ? writeLabel : t('alert.submit')}
         </Text>
-        <Text variant="figureLarge" color="onAccent">
+        <Text variant="figureHero" color="onAccent" allowFontScaling={false}>
           {formatMoney(fareLkr)}
         </Text>
       </Touchable>

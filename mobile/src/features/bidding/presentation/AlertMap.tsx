@@ -14,12 +14,14 @@ import { MapView } from '@/shared/components/MapView';
 
 import { AlertBadges } from './AlertBadges';
 
-/** The bottom edge lies under the bid panel. */
-const PADDING = { top: 0, right: spacing.xxl, bottom: radii.sheet + spacing.xs, left: spacing.xxl };
+/** Keeps the markers between the badge and the credit. The bottom edge lies under the bid panel. */
+const TALL_PADDING = { top: spacing.lg, right: 40, bottom: radii.sheet + spacing.lg, left: 40 };
+/** Keeps the markers to the left of the badge and the credit. */
+const SHORT_PADDING = { top: 0, right: 140, bottom: radii.sheet, left: spacing.xxl };
 /** The least height at which the driver and the pickup can be told apart. */
 const MIN_HEIGHT = 140;
 /** Fitting both legs into less height would draw the vehicle over the pickup. */
-const MIN_BOTH_LEGS_HEIGHT = 230;
+const MIN_BOTH_LEGS_HEIGHT = 256;
 
 interface AlertMapProps {
   request: RideRequest;
@@ -74,7 +76,7 @@ function useMapScene(
     const tripLocations = canFitBothLegs || !pickupLeg ? [pickup, ...path, dropoff] : [];
     return {
       camera: { mode: 'fit', locations: [...(pickupLeg ?? []), ...tripLocations] },
-      padding: PADDING,
+      padding: canFitBothLegs ? TALL_PADDING : SHORT_PADDING,
       route: { path, isApproximate },
       pickup,
       dropoff,
@@ -94,5 +96,5 @@ const useStyles = createStyleHook(({ map }) => ({
     borderTopRightRadius: radii.sheet,
   },
   land: { backgroundColor: map.land },
-  credit: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + 2 },
+  credit: { position: 'absolute', right: spacing.md, bottom: radii.sheet + 2 },
 }));

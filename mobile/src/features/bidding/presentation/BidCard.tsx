@@ -46,14 +46,14 @@ export function BidCard({ row }: { row: BidRow }): ReactNode {
   return (
     <Card testID="bid-card" style={[styles.card, isUnconfirmed && styles.unconfirmed]}>
       <View accessible style={styles.summary}>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-          style={styles.stops}
-        >
-          {t('bids.stops', { pickup: request.pickup.label, dropoff: request.dropoff.label })}
-        </Text>
+        <View style={styles.stops}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {request.pickup.label}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {t('bids.destination', { dropoff: request.dropoff.label })}
+          </Text>
+        </View>
         <Text variant="figure">{formatMoney(getActiveFareLkr(row))}</Text>
       </View>
       <BidProgress activeBid={row} />
@@ -69,7 +69,7 @@ export function BidCard({ row }: { row: BidRow }): ReactNode {
           <Button
             {...buttonProps}
             variant="text"
-            color="danger"
+            color="textSecondary"
             label={t('bids.withdraw')}
             aria-label={t('bids.withdrawLabel', { name })}
             haptic="impact"
@@ -78,7 +78,7 @@ export function BidCard({ row }: { row: BidRow }): ReactNode {
           />
           <Button
             {...buttonProps}
-            variant="text"
+            variant="tonal"
             label={t('bids.change.action')}
             aria-label={t('bids.change.actionLabel', { name })}
             style={styles.changePrice}
@@ -102,8 +102,9 @@ const useStyles = createStyleHook(({ colors }) => ({
   card: { gap: spacing.sm, padding: spacing.md, borderWidth: 2, borderColor: colors.primary },
   unconfirmed: { borderColor: colors.warning },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stops: { flex: 1 },
+  // The row wraps between the two names before it wraps inside one.
+  stops: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   withdraw: { flexGrow: 1 },
-  changePrice: { flexGrow: 2, backgroundColor: colors.primaryTint },
+  changePrice: { flexGrow: 2, paddingHorizontal: spacing.sm },
 }));

@@ -22,7 +22,7 @@ export function BidLimitList(): ReactNode {
 
   return (
     <Card padding="none">
-      <Text variant="smallStrong" color="warning" maxFontSizeMultiplier={1.3} style={styles.notice}>
+      <Text variant="smallStrong" color="warning" style={styles.notice}>
         {t('errors.bid_limit_reached')}
       </Text>
       {activeBids.map((activeBid) => (

@@ -36,7 +36,7 @@ function ResultRow({ bid }: { bid: Bid }): ReactNode {
   return (
     <View accessible style={styles.row}>
       <View style={styles.bid}>
-        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {/* The label is erased if the winner deletes their account. */}
           {dropoffLabel || t('alert.leg.dropoff')}
         </Text>

@@ -6,7 +6,7 @@ import { spacing } from '@/core/theme/theme';
 import { Banner } from '@/shared/components/Banner';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollFrame } from '@/shared/components/ScrollFrame';
-import { Text } from '@/shared/components/Text';
+import { MaxFontScaleContext, Text } from '@/shared/components/Text';
 
 import { MAX_OPEN_BID_COUNT } from '../domain/biddingState';
 import { BidCard } from './BidCard';
@@ -15,6 +15,9 @@ import { NoRequestsView } from './NoRequestsView';
 import { RequestCard } from './RequestCard';
 import { useBidsLayout, type BidsLayout } from './useBidsLayout';
 import { useFrozenWhileTouched } from './useFrozenWhileTouched';
+
+/** At a larger scale, a bid and a request no longer fit on one screen. */
+const MAX_LIST_FONT_SCALE = 1.5;
 
 export function BidsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +33,9 @@ export function BidsScreen(): ReactNode {
             testID="bids-list"
             contentContainerStyle={styles.content}
           >
-            <BidsSections {...layout} />
+            <MaxFontScaleContext value={MAX_LIST_FONT_SCALE}>
+              <BidsSections {...layout} />
+            </MaxFontScaleContext>
           </ScrollView>
         )}
       </ScrollFrame>

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
 import { Button } from '@/shared/components/Button';
+import { DenseLayout } from '@/shared/components/DenseLayout';
 import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
 
@@ -27,7 +28,9 @@ export function ChangePriceSheet({
 
   return (
     <Sheet isOpen title={t('bids.change.title')} onClose={onClose}>
-      <PriceForm {...formProps} />
+      <DenseLayout>
+        <PriceForm {...formProps} />
+      </DenseLayout>
     </Sheet>
   );
 }

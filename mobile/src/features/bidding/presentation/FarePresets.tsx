@@ -11,23 +11,21 @@ import { Touchable } from '@/shared/components/Touchable';
 
 import { listFarePresets } from '../domain/fare';
 import type { FareField } from './useFareField';
-import { useMaxFontScale } from './useMaxFontScale';
 
 export function SuggestedRange({ request }: { request: RideRequest }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatNumber } = useFormatters();
-  const maxScale = useMaxFontScale();
   const { suggestedFare, medianFareLkr } = request;
   const range = { min: formatMoney(suggestedFare.minLkr), max: formatNumber(suggestedFare.maxLkr) };
 
   return (
     <View style={styles.captions}>
-      <Text maxFontSizeMultiplier={maxScale} variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary">
         {t('alert.suggested', range)}
       </Text>
       {medianFareLkr !== undefined && (
-        <Text maxFontSizeMultiplier={maxScale} variant="small" color="textSecondary">
+        <Text variant="small" color="textSecondary">
           {t('alert.median', { amount: formatMoney(medianFareLkr) })}
         </Text>
       )}
@@ -61,11 +59,7 @@ export function FarePresets({ request, field }: FarePresetsProps): ReactNode {
               onPress={() => field.setFare(fareLkr)}
               style={[styles.preset, isSelected && styles.selected]}
             >
-              <Text
-                variant="bodyStrong"
-                color={isSelected ? 'primary' : 'text'}
-                maxFontSizeMultiplier={1.3}
-              >
+              <Text variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>
                 {formatNumber(fareLkr)}
               </Text>
             </Touchable>

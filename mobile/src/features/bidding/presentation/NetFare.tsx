@@ -8,7 +8,6 @@ import { usePreference } from '@/features/settings/application/preferencesServic
 import { Text } from '@/shared/components/Text';
 
 import { useCommissionRate } from '../application/useCommissionRate';
-import { useMaxFontScale } from './useMaxFontScale';
 
 /** Stands for each amount while the typed fare is invalid, so that the layout does not move. */
 const UNKNOWN_AMOUNT = '–';
@@ -22,7 +21,6 @@ interface NetFareProps {
 export function NetFare({ fareLkr, drivenKm }: NetFareProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const maxScale = useMaxFontScale();
   const fuelCost = usePreference('fuelCost');
   const { netLkr } = splitFare(fareLkr ?? 0, useCommissionRate());
   const formatAmount = (amountLkr: number): string =>
@@ -32,22 +30,16 @@ export function NetFare({ fareLkr, drivenKm }: NetFareProps): ReactNode {
   return (
     <>
       <Text
-        maxFontSizeMultiplier={maxScale}
         variant="smallStrong"
         color={fareLkr === null ? 'textSecondary' : 'success'}
         align="center"
       >
-        {drivenKm
-          ? t('alert.netPerKm', { amount, amountPerKm: formatAmount(netLkr / drivenKm) })
+        {drivenKm && fareLkr !== null
+          ? t('alert.netPerKm', { amount, amountPerKm: formatMoney(netLkr / drivenKm) })
           : t('alert.net', { amount })}
       </Text>
       {fuelCost && drivenKm !== null && (
-        <Text
-          maxFontSizeMultiplier={maxScale}
-          variant="caption"
-          color="textSecondary"
-          align="center"
-        >
+        <Text variant="caption" color="textSecondary" align="center">
           {t('alert.afterFuel', {
             amount: formatAmount(netLkr - estimateFuelCostLkr(drivenKm, fuelCost)),
           })}

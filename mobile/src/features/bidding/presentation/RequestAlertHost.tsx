@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { createStyleHook } from '@/core/theme/createStyleHook';
+import { DenseLayout } from '@/shared/components/DenseLayout';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useModalLayer } from '@/shared/hooks/useModalLayer';
 
@@ -84,7 +85,9 @@ function AlertContent({ alert }: { alert: RequestAlert }): ReactNode {
           pickupRoute={preview.pickupLeg?.route}
           canCollapse={isCollapsed}
         />
-        <BidPanel preview={preview} isNew={alert.shouldRing} hasPresets={!isCollapsed} />
+        <DenseLayout>
+          <BidPanel preview={preview} isNew={alert.shouldRing} hasPresets={!isCollapsed} />
+        </DenseLayout>
       </View>
     </KeyboardAvoidingView>
   );

@@ -68,13 +68,7 @@ function RemainingTime({ request }: { request: RideRequest }): ReactNode {
   const time = useFormatters().formatCountdown(Date.parse(request.expiresAt) - useServerTime());
 
   return (
-    <Text
-      variant="small"
-      color="textSecondary"
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.3}
-      style={styles.time}
-    >
+    <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.time}>
       {t('bids.nearby.remaining', { time, name: request.passengerFirstName })}
     </Text>
   );

@@ -10,12 +10,10 @@ import { Text } from '@/shared/components/Text';
 import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import type { PickupLeg } from '../domain/requestPreview';
-import { useMaxFontScale } from './useMaxFontScale';
 
 /** Below this width at normal text size, the duration moves under the distance. */
 const MIN_INLINE_WIDTH = 380;
 const MAX_LARGE_LABEL_LENGTH = 24;
-const MAX_CARD_FONT_SCALE = 1.4;
 
 interface RequestLegsProps {
   request: RideRequest;
@@ -76,8 +74,6 @@ function LegRow({
   const isInline = i18n.language === 'en' && width / fontScale >= MIN_INLINE_WIDTH;
   const isLarge = isInline && !isCompact;
   const isShortScreen = useIsShortScreen();
-  const alertScale = useMaxFontScale();
-  const maxScale = isCompact ? MAX_CARD_FONT_SCALE : alertScale;
 
   function describeDistance(): string {
     if (distanceKm === undefined) return '–';
@@ -95,27 +91,23 @@ function LegRow({
       <StopMarker kind={kind} />
       <View style={styles.stop}>
         {!isCompact && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxScale}>
+          <Text variant="caption" color="textSecondary">
             {t(`alert.leg.${kind}`)}
           </Text>
         )}
         <Text
           variant={isLarge && label.length <= MAX_LARGE_LABEL_LENGTH ? 'largeStrong' : 'bodyStrong'}
           numberOfLines={isCompact || isShortScreen ? 2 : 4}
-          maxFontSizeMultiplier={maxScale}
         >
           {label}
         </Text>
       </View>
       <View style={isInline ? styles.row : styles.stackedFigures}>
-        <Text variant={isLarge ? 'figure' : 'figureSmall'} maxFontSizeMultiplier={maxScale}>
-          {describeDistance()}
-        </Text>
+        <Text variant={isLarge ? 'figure' : 'figureSmall'}>{describeDistance()}</Text>
         <Text
           variant={isInline ? 'small' : 'caption'}
           color="textSecondary"
           align="right"
-          maxFontSizeMultiplier={maxScale}
           style={styles.duration}
         >
           {describeDuration()}
@@ -130,5 +122,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stop: { flex: 1 },
   stackedFigures: { alignItems: 'flex-end' },
-  duration: { minWidth: 48 },
+  duration: { minWidth: 50 },
 });

@@ -6,8 +6,6 @@ import { useTheme } from '@/core/theme/useTheme';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 
-import { useMaxFontScale } from './useMaxFontScale';
-
 interface StatusLineProps {
   tone: 'warning' | 'danger';
   icon: IconName;
@@ -17,17 +15,11 @@ interface StatusLineProps {
 /** A warning for the alert, where a `Banner` would take too much of the height. */
 export function StatusLine({ tone, icon, message }: StatusLineProps): ReactNode {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
-  const maxScale = useMaxFontScale();
 
   return (
     <View accessible aria-live="polite" style={[styles.line, { backgroundColor }]}>
       <Icon name={icon} size={18} color={tone} />
-      <Text
-        variant="smallStrong"
-        color={tone}
-        maxFontSizeMultiplier={maxScale}
-        style={styles.message}
-      >
+      <Text variant="smallStrong" color={tone} style={styles.message}>
         {message}
       </Text>
     </View>

@@ -9,7 +9,6 @@ import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 
 import { useLegState } from '../application/navigationService';
-import { BANNER_MAX_FONT_SCALE } from './MapBanner';
 
 /** Names the most urgent closure, under whichever banner is shown. */
 export function ClosureStrip(): ReactNode {
@@ -24,13 +23,7 @@ export function ClosureStrip(): ReactNode {
   return (
     <View accessible role="alert" style={styles.strip}>
       <Icon name="warning" size={18} color="onStop" />
-      <Text
-        variant="bodyStrong"
-        color="onStop"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
-        style={styles.text}
-      >
+      <Text variant="bodyStrong" color="onStop" numberOfLines={3} style={styles.text}>
         {kind === 'ahead'
           ? t('navigation.closure.ahead', { label, distance: formatDistance(distanceM) })
           : t(`navigation.closure.${kind}`, { label })}

@@ -14,8 +14,8 @@ import { Text } from '@/shared/components/Text';
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
 
-/** Keeps each word whole beside the panel's buttons at 320 dp. */
-const MAX_FIGURE_FONT_SCALE = 1.15;
+/** A longer second line moves below the buttons, where it has the panel's full width. */
+const MAX_INLINE_DETAIL_LENGTH = 44;
 
 interface Summary {
   /** Absent while the route or the first fix is awaited. */
@@ -31,6 +31,7 @@ interface LegSummaryProps {
   drivingDetail?: string;
   /** The second line at the stop. */
   arrivedDetail: string;
+  buttons: ReactNode;
 }
 
 function useSummary({ leg, destination, drivingDetail, arrivedDetail }: LegSummaryProps): Summary {
@@ -63,39 +64,42 @@ function useSummary({ leg, destination, drivingDetail, arrivedDetail }: LegSumma
   };
 }
 
-/** The remaining time and distance. It takes the width that its row leaves. */
+/** The remaining time and distance, beside `buttons`. */
 export function LegSummary(props: LegSummaryProps): ReactNode {
   const { title, distance, detail } = useSummary(props);
+  const isDetailInline = detail.length <= MAX_INLINE_DETAIL_LENGTH;
+  const detailText = (
+    <Text variant="small" color="textSecondary">
+      {detail}
+    </Text>
+  );
 
   return (
-    <View style={styles.lines}>
-      <View accessible style={styles.figures}>
-        {title ? (
-          <Text variant="heading" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
-            {title}
-          </Text>
-        ) : (
-          <Skeleton width={130} height={27} />
-        )}
-        {distance !== undefined && (
-          <Text
-            variant="bodyStrong"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
-          >
-            {distance}
-          </Text>
-        )}
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        <View style={styles.lines}>
+          <View accessible style={styles.figures}>
+            {title ? <Text variant="heading">{title}</Text> : <Skeleton width={120} height={27} />}
+            {distance !== undefined && (
+              <Text variant="bodyStrong" color="textSecondary">
+                {distance}
+              </Text>
+            )}
+          </View>
+          {isDetailInline && detailText}
+        </View>
+        {props.buttons}
       </View>
-      <Text variant="small" color="textSecondary" numberOfLines={3}>
-        {detail}
-      </Text>
+      {!isDetailInline && detailText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, gap: 2 },
+  summary: { gap: spacing.xs },
+  // The buttons stay at the top, where a panel that scrolls still shows them.
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  lines: { flex: 1, alignSelf: 'center', gap: 2 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

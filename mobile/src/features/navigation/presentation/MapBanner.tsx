@@ -8,9 +8,6 @@ import { Button, type ButtonProps } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 
 export const BANNER_ICON_SIZE = 56;
-
-/** The text is large already, and any larger would leave no room for the map. */
-export const BANNER_MAX_FONT_SCALE = 1.1;
 const MAX_LINE_COUNT = 3;
 
 const CONTENT_COLORS = {
@@ -47,26 +44,16 @@ export function MapBanner({
       <View accessible style={styles.content}>
         {icon}
         <View style={styles.texts}>
-          <Text variant={titleVariant} color={color} maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}>
+          <Text variant={titleVariant} color={color}>
             {title}
           </Text>
           {message !== undefined && (
-            <Text
-              variant="large"
-              color={color}
-              numberOfLines={MAX_LINE_COUNT}
-              maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
-            >
+            <Text variant="large" color={color} numberOfLines={MAX_LINE_COUNT}>
               {message}
             </Text>
           )}
           {Boolean(detail) && (
-            <Text
-              variant="smallStrong"
-              color={color}
-              numberOfLines={MAX_LINE_COUNT}
-              maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}
-            >
+            <Text variant="smallStrong" color={color} numberOfLines={MAX_LINE_COUNT}>
               {detail}
             </Text>
           )}

@@ -7,6 +7,7 @@ import { createStyleHook } from '@/core/theme/createStyleHook';
 import { radii, spacing } from '@/core/theme/theme';
 import { BottomPanel } from '@/shared/components/BottomPanel';
 import { MapCredit } from '@/shared/components/MapCredit';
+import { MaxFontScaleContext } from '@/shared/components/Text';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
@@ -24,6 +25,8 @@ import { useCameraMode } from './useCameraMode';
 const MIN_UNCOVERED_HEIGHT = 148;
 /** The map credit with the spacing around it. */
 const CREDIT_HEIGHT = 36;
+/** The banner's text is large already, and any larger would leave no room for the map. */
+const MAX_HEADER_FONT_SCALE = 1.1;
 
 interface NavigationViewProps {
   itinerary: Itinerary;
@@ -73,17 +76,23 @@ export function NavigationView({
         onLayout={(event) => storeHeight('headerHeight', event)}
         style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
       >
-        <View style={styles.card}>
-          {banner ??
-            (leg && (
-              <GuidanceBanner leg={leg} destination={itinerary[leg]} contactPhone={contactPhone} />
-            ))}
-          <ClosureStrip />
-        </View>
-        <View style={styles.chips}>
-          {!banner && leg && <ThenHint leg={leg} />}
-          <StatusChips />
-        </View>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          <View style={styles.card}>
+            {banner ??
+              (leg && (
+                <GuidanceBanner
+                  leg={leg}
+                  destination={itinerary[leg]}
+                  contactPhone={contactPhone}
+                />
+              ))}
+            <ClosureStrip />
+          </View>
+          <View style={styles.chips}>
+            {!banner && leg && <ThenHint leg={leg} />}
+            <StatusChips />
+          </View>
+        </MaxFontScaleContext>
       </View>
       <View
         testID="uncovered-map"

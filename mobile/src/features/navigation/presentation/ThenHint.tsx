@@ -11,7 +11,6 @@ import { describeStep } from '../application/instructions';
 import type { Leg } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
 import { ManeuverIcon } from './ManeuverIcon';
-import { BANNER_MAX_FONT_SCALE } from './MapBanner';
 
 /** Shows the maneuver that closely follows the banner's, or the next one if the banner has none. */
 export function ThenHint({ leg }: { leg: Leg }): ReactNode {
@@ -20,6 +19,7 @@ export function ThenHint({ leg }: { leg: Leg }): ReactNode {
   const { formatDistance } = useFormatters();
   const step = useLegState(({ guidance, hasNoWayRound, closureWarning }) => {
     if (!guidance || guidance.isOffRoute || guidance.hasArrived) return null;
+    if (guidance.gpsSignal === 'lost') return null;
     if ((closureWarning?.distanceM ?? Infinity) < guidance.nextStepDistanceM) return null;
     return hasNoWayRound ? guidance.nextStep : guidance.thenSteps[0];
   });
@@ -35,7 +35,7 @@ export function ThenHint({ leg }: { leg: Leg }): ReactNode {
       aria-label={t('navigation.thenLabel', { instruction: describeStep(t, step, leg) })}
       style={styles.hint}
     >
-      <Text variant="smallStrong" color="onBrand" maxFontSizeMultiplier={BANNER_MAX_FONT_SCALE}>
+      <Text variant="smallStrong" color="onBrand">
         {distanceM === undefined ? t('navigation.then') : formatDistance(distanceM)}
       </Text>
       <ManeuverIcon step={step} size={22} color="accent" />

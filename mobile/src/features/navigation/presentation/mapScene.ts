@@ -24,9 +24,8 @@ const REAR_VIEW_FRACTION = 0.24;
 /** Before a U-turn the route lies behind the vehicle. */
 const U_TURN_REAR_VIEW_FRACTION = 0.45;
 const MIN_REAR_VIEW_DP = 48;
-/** The fit's own margin supplies the rest of a control's width. */
-const CONTROL_INSET_DP = 60;
-const CREDIT_INSET_DP = 16;
+const CONTROL_INSET_DP = 68;
+const CREDIT_INSET_DP = 24;
 
 export function getMapVehicle(
   fix: LocationFix | null,

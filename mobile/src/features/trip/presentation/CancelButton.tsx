@@ -6,9 +6,6 @@ import { radii, spacing } from '@/core/theme/theme';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 
-/** Leaves room for the summary beside the button at 320 dp. */
-const MAX_PILL_FONT_SCALE = 1.15;
-
 interface CancelButtonProps {
   /** A `pill` is beside the summary, and a `footer` below the main action. */
   variant: 'pill' | 'footer';
@@ -29,11 +26,7 @@ export function CancelButton({ variant, isGuarded, onPress }: CancelButtonProps)
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
-      <Text
-        variant="smallStrong"
-        color="textSecondary"
-        maxFontSizeMultiplier={isPill ? MAX_PILL_FONT_SCALE : undefined}
-      >
+      <Text variant="smallStrong" color="textSecondary">
         {t(isPill ? 'common.cancel' : 'trip.cancel.open')}
       </Text>
     </Touchable>

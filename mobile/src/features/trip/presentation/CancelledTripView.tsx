@@ -45,14 +45,16 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
         }
       >
         <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
-        {isStartedUnaware && callOffice && (
+        {/* A hire that the office records does incur commission. */}
+        {isStartedUnaware && callOffice ? (
           <Banner
             tone="info"
             message={t('trip.cancelled.passengerOnBoard')}
             action={{ label: t('common.callOffice'), onPress: callOffice }}
           />
+        ) : (
+          <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
         )}
-        <Banner tone="success" message={t('trip.cancelled.noPenalty')} />
         <Card>
           <StopList pickupLabel={trip.pickup.label} dropoffLabel={trip.dropoff.label} />
         </Card>

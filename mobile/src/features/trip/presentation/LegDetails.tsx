@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Trip } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
-import { spacing } from '@/core/theme/theme';
 import { LegSummary } from '@/features/navigation/presentation/LegSummary';
 import { Banner } from '@/shared/components/Banner';
+import { DenseLayout } from '@/shared/components/DenseLayout';
 import { PassengerNote } from '@/shared/components/PassengerNote';
 
 import { CallButton } from './CallButton';
@@ -23,22 +22,24 @@ export function PickupLegDetails({ trip, cancelButton }: LegDetailsProps): React
   const name = trip.passengerFirstName;
 
   return (
-    <>
-      <View style={styles.header}>
-        <LegSummary
-          leg="pickup"
-          destination={trip.pickup}
-          drivingDetail={t('trip.passengerDetail', { name, detail: trip.pickup.label })}
-          arrivedDetail={t('trip.passengerDetail', { name, detail: t('trip.cashFare', { fare }) })}
-        />
-        <CallButton trip={trip} />
-        {cancelButton}
-      </View>
+    <DenseLayout>
+      <LegSummary
+        leg="pickup"
+        destination={trip.pickup}
+        drivingDetail={t('trip.passengerDetail', { name, detail: trip.pickup.label })}
+        arrivedDetail={t('trip.passengerDetail', { name, detail: t('trip.cashFare', { fare }) })}
+        buttons={
+          <>
+            <CallButton trip={trip} />
+            {cancelButton}
+          </>
+        }
+      />
       {trip.leftPickupAt !== undefined && (
         <Banner tone="warning" icon="time" message={t('trip.waiting.left')} />
       )}
       <PassengerNote note={trip.note} />
-    </>
+    </DenseLayout>
   );
 }
 
@@ -46,21 +47,14 @@ export function DropoffLegDetails({ trip, cancelButton }: LegDetailsProps): Reac
   const { t } = useTranslation();
 
   return (
-    <>
-      <View style={styles.header}>
-        <LegSummary
-          leg="dropoff"
-          destination={trip.dropoff}
-          arrivedDetail={t('navigation.summary.prompt.dropoff')}
-        />
-        {cancelButton}
-      </View>
+    <DenseLayout>
+      <LegSummary
+        leg="dropoff"
+        destination={trip.dropoff}
+        arrivedDetail={t('navigation.summary.prompt.dropoff')}
+        buttons={cancelButton}
+      />
       <CashRow fareLkr={trip.fareLkr} />
-    </>
+    </DenseLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  // The buttons stay at the top, where a panel that scrolls still shows them.
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-});

@@ -70,7 +70,7 @@ export function TripAction({ trip, isGuarded }: TripActionProps): ReactNode {
       )}
       {trip.state === 'arrived' && (
         <Button
-          variant="success"
+          variant={isAwayFromPickup ? 'tonal' : 'success'}
           label={t('trip.start')}
           haptic="impact"
           isGuarded={isGuarded}

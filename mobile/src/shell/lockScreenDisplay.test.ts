@@ -31,3 +31,11 @@ test('Home is not shown over the lock screen', async () => {
 
   expect(device.alertChannel.setLockScreenDisplay).toHaveBeenLastCalledWith(0);
 });
+
+test("the driver's own cancellation returns to the lock screen at once", async () => {
+  const { device, server } = await launchApp({ serverState: { trip: buildTrip() } });
+
+  server.sendEvent('trip:update', server.updateTrip({ state: 'cancelled', cancelledBy: 'driver' }));
+
+  expect(device.alertChannel.setLockScreenDisplay).toHaveBeenLastCalledWith(0);
+});

@@ -1,7 +1,7 @@
 import { createFakeStorage } from '@test/fakeDevice';
 import { z } from 'zod';
 
-import { createRecordStorage } from './recordStorage';
+import { createRecordStorage, removeDriverRows } from './recordStorage';
 
 const RECORD = {
   name: 'odometer',
@@ -61,4 +61,24 @@ test('a scope that is closed while it loads keeps its initial state', async () =
   await opening;
 
   expect(store.getState().distanceM).toBe(0);
+});
+
+test('a closed scope writes nothing', async () => {
+  const { scope, storage } = createScope({ version: 2, state: { distanceM: 5 } });
+  await scope.open();
+  scope.close();
+
+  scope.reset();
+
+  expect(storage.setItem).not.toHaveBeenCalled();
+});
+
+test("removing a driver's rows keeps those of the phone and of other drivers", async () => {
+  const expectedKeys = ['preferences', 'drivers/b/sos', 'syncQueue/v1/b/1'];
+  const keys = [...expectedKeys, 'drivers/a/sos', 'syncQueue/v1/a/1'];
+  const storage = createFakeStorage(new Map(keys.map((key) => [key, '{}'])));
+
+  await removeDriverRows(storage, 'a');
+
+  expect(await storage.getAllKeys()).toEqual(expectedKeys);
 });

@@ -25,7 +25,7 @@ jest.mock('@notifee/react-native', () => {
 const mockAlarmModule = {
   enableLockScreenDisplay: jest.fn(),
   disableLockScreenDisplay: jest.fn(),
-  getElapsedRealtime: () => 0,
+  getElapsedRealtime: () => performance.now(),
 };
 jest.mock('../../../../modules/alarm/alarmModule', () => ({
   getAlarmModule: () => mockAlarmModule,

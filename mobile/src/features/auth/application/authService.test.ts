@@ -108,3 +108,11 @@ test("sign-out removes the driver's data from the phone", async () => {
 
   expect([...storedRows.values()].join()).not.toContain('Mohamed Rifkan');
 });
+
+test('sign-out removes the stored token', async () => {
+  const { services, storedRows } = await launchApp();
+
+  await services.auth.signOut();
+
+  expect(storedRows.has(SESSION_TOKEN_KEY)).toBe(false);
+});

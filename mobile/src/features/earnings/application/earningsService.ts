@@ -76,7 +76,6 @@ export function createEarningsService(dependencies: Dependencies): EarningsServi
 
   function reset(): void {
     balanceVersion = undefined;
-    queryClient.removeQueries({ queryKey: EARNINGS_KEY });
   }
 
   trip.store.subscribe((state, previousState) => {

@@ -1,7 +1,7 @@
 import { buildCompletedTrip, buildEarningsPage, parseColomboTime } from '@test/earningsRecords';
 import { replyWith } from '@test/FakeServer';
-import { launchApp, type LaunchedApp } from '@test/launchApp';
-import { buildTrip } from '@test/records';
+import { launchApp, signIn, type LaunchedApp } from '@test/launchApp';
+import { buildDriver, buildTrip, OTHER_DRIVER_ID } from '@test/records';
 import { act, render, screen } from '@testing-library/react-native';
 
 import { ServicesProvider } from '@/shell/presentation/ServicesProvider';
@@ -83,6 +83,19 @@ test('the end of the session removes the stored earnings', async () => {
   await act(async () => app.services.auth.expireSession());
 
   expect(app.storedRows.get('today-earnings')).not.toContain('netLkr');
+});
+
+test("the next driver does not see the previous driver's total", async () => {
+  await renderPill(app);
+  screen.unmount();
+  app.services.auth.expireSession();
+  app.server.driver = buildDriver({ id: OTHER_DRIVER_ID });
+  app.server.holdReply(EARNINGS_ROUTE);
+
+  await signIn(app);
+  await renderPill(app);
+
+  expect(screen.queryByText('Rs. 450')).toBeNull();
 });
 
 test('the total returns to zero at midnight in Colombo, also without signal', async () => {

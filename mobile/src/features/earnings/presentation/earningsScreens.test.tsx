@@ -4,7 +4,7 @@ import { launchApp } from '@test/launchApp';
 import { buildTrip } from '@test/records';
 import { renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { BackHandler, Platform, RefreshControl } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import { getPeriod } from '../domain/period';
 
@@ -55,7 +55,6 @@ test('a failed refresh keeps the totals and says that they may be outdated', asy
 test("Android's Back closes the trip summary", async () => {
   const app = await launchApp({ serverState: { trip: buildTrip({ state: 'in_progress' }) } });
   const { getPathname } = await renderApp(app);
-  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await act(async () => app.services.trip.sendCommand('complete'));
   expect(getPathname()).toBe('/trip-summary');

@@ -5,11 +5,13 @@ import {
   parseColomboTime,
 } from '@test/earningsRecords';
 import { replyWith } from '@test/FakeServer';
-import { launchApp } from '@test/launchApp';
+import { getToastMessage, launchApp } from '@test/launchApp';
 import { buildTrip, getTimeAfter } from '@test/records';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
+
+import { i18n } from '@/core/i18n/i18n';
 
 import { getPeriod } from '../domain/period';
 
@@ -64,6 +66,12 @@ test('the current period has no next one', async () => {
   expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
 });
 
+test("an earlier day's page is not stored as today's", async () => {
+  const { services } = await openScreen('/earnings?date=2026-12-31');
+
+  expect(services.earnings.todayStore.getState().page).toBeNull();
+});
+
 test('an earlier day keeps its petrol price', async () => {
   await openScreen('/earnings?date=2026-12-31', ({ services }) =>
     services.preferences.update({
@@ -93,6 +101,20 @@ test('a payment whose event was missed arrives with the resync', async () => {
   await flushQueries();
 
   expect(screen.getByText('Rs. 80')).toBeOnTheScreen();
+});
+
+test('a voided payment is announced as voided', async () => {
+  const { server } = await launchApp();
+  const at = getTimeAfter(0);
+
+  server.sendEvent('payment:update', {
+    id: PAYMENT_ID,
+    amountLkr: 50,
+    createdAt: at,
+    voidedAt: at,
+  });
+
+  expect(getToastMessage()).toBe(i18n.t('commission.paymentVoided', { amount: 'Rs.\u00A050' }));
 });
 
 test('a voided payment shows its amount and the reason', async () => {

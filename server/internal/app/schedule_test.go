@@ -1,6 +1,8 @@
 package app_test
 
 import (
+	"context"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -10,8 +12,11 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/app"
+	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/clock/clocktest"
 	"akuhire/server/internal/db/dbtest"
+	"akuhire/server/internal/geo"
+	"akuhire/server/internal/routing"
 )
 
 func TestScheduleExpiresRequests(t *testing.T) {
@@ -69,6 +74,31 @@ func TestScheduleComputesMedianFares(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, new(260), actual.MedianFareLkr)
+}
+
+// fakeRecoveringRouter fails until isAvailable is set, and then starts every route at roadLocation.
+type fakeRecoveringRouter struct{ isAvailable atomic.Bool }
+
+var roadLocation = api.Location{Lat: 7.35255, Lng: 80.6201}
+
+func (r *fakeRecoveringRouter) ComputeRoute(context.Context, routing.Query, []api.RoadClosure) (api.Route, error) {
+	if !r.isAvailable.Load() {
+		return api.Route{}, apperror.New(api.ErrorCodeRoutingUnavailable, "the routing engine is unavailable")
+	}
+	return api.Route{Polyline: geo.EncodePolyline([]api.Location{roadLocation})}, nil
+}
+
+func TestScheduleFindsTheRoadLocationAfterARoutingOutage(t *testing.T) {
+	t.Parallel()
+	router := &fakeRecoveringRouter{}
+	server := startServer(t, func(dependencies *app.Dependencies) { dependencies.Router = router })
+	driver := server.createOnlineDriver(t, driverPhone)
+	driverSocket := server.connectSocket(t, driver.token)
+	server.createTrip(t, driver)
+
+	router.isAvailable.Store(true)
+
+	require.Equal(t, &roadLocation, waitForEvent[api.Trip](t, driverSocket, "trip:update").PickupRoadLocation)
 }
 
 func TestFailedJobIsLogged(t *testing.T) {

@@ -9,7 +9,7 @@ import (
 
 	"akuhire/server/api"
 	"akuhire/server/internal/db/dbtest"
-	"akuhire/server/internal/events/eventstest"
+	"akuhire/server/internal/sms/smstest"
 	"akuhire/server/internal/sos"
 )
 
@@ -114,14 +114,30 @@ func TestDeleteRemovesVoidReasons(t *testing.T) {
 	assert.NotContains(t, f.dumpDatabase(), "brother")
 }
 
+// deleteDriverWithSosAlert returns the service that has yet to send the alert's message.
+func (f *fixture) deleteDriverWithSosAlert(sender *smstest.FakeSender) *sos.Service {
+	f.t.Helper()
+	service := sos.NewService(sos.Dependencies{Pool: f.pool, Clock: f.clock, Publisher: f.publisher, Sender: sender})
+	body := api.CreateSosAlertBody{ID: uuid.New(), At: f.clock.Now(), Location: &api.Location{Lat: 7.312345, Lng: 80.654321}}
+	alert, err := service.CreateAlert(f.t.Context(), f.createApprovedDriver(), body)
+	require.NoError(f.t, err)
+	require.NoError(f.t, f.DeleteAccount(f.t.Context(), alert.DriverID))
+	return service
+}
+
 func TestDeleteRemovesSosLocations(t *testing.T) {
 	f := newFixture(t)
-	service := sos.NewService(sos.Dependencies{Pool: f.pool, Clock: f.clock, Publisher: eventstest.NewFakePublisher()})
-	body := api.CreateSosAlertBody{ID: uuid.New(), At: f.clock.Now(), Location: &api.Location{Lat: 7.312345, Lng: 80.654321}}
-	alert, err := service.CreateAlert(t.Context(), f.createApprovedDriver(), body)
-	require.NoError(t, err)
 
-	require.NoError(t, f.DeleteAccount(t.Context(), alert.DriverID))
+	f.deleteDriverWithSosAlert(&smstest.FakeSender{})
 
 	assert.NotRegexp(t, `7\.312345|80\.654321`, f.dumpDatabase())
+}
+
+func TestDeleteCancelsAnUnsentSosMessage(t *testing.T) {
+	f, sender := newFixture(t), &smstest.FakeSender{}
+
+	require.NoError(t, f.deleteDriverWithSosAlert(sender).SendDueMessages(t.Context()))
+
+	_, wasSent := sender.GetLastMessage("")
+	assert.False(t, wasSent)
 }

@@ -64,7 +64,7 @@ func TestDeleteLeavesPersonalDataInNoTableAndNoFile(t *testing.T) {
 	personalData := []string{
 		"Rifkan", "771234567", "QXZ", "speeding", trip.PassengerFirstName, trip.Pickup.Label, trip.Dropoff.Label,
 		fmt.Sprint(trip.Pickup.Lat), fmt.Sprint(trip.Pickup.Lng), fmt.Sprint(trip.Dropoff.Lat), fmt.Sprint(trip.Dropoff.Lng),
-		trip.RoutePolyline,
+		trip.RoutePolyline, "Blue gate",
 	}
 	dumpBefore := f.dumpDatabase()
 
@@ -172,6 +172,17 @@ func TestDeletionWithBlockFlagsNewRegistration(t *testing.T) {
 	require.NoError(t, f.DeleteAccount(t.Context(), blocked.ID))
 
 	assert.Equal(t, []api.ReviewFlag{api.ReviewFlagDeletedWithBlockOrDebt}, f.getFlagsOfNewRegistration())
+}
+
+func TestDeletionAfterATimedBlockFlagsNothing(t *testing.T) {
+	f := newFixture(t)
+	driverID := f.createApprovedDriver()
+	_, err := f.pool.Exec(t.Context(), "UPDATE drivers SET status = 'blocked', block_kind = 'cancellations', blocked_until = $1", f.clock.Now())
+	require.NoError(t, err)
+
+	require.NoError(t, f.DeleteAccount(t.Context(), driverID))
+
+	assert.Empty(t, f.getFlagsOfNewRegistration())
 }
 
 func TestDeletionWithPaidCommissionFlagsNothing(t *testing.T) {

@@ -142,6 +142,7 @@ func (f *fixture) createOpenBid(driverID uuid.UUID) api.Bid {
 	require.NoError(f.t, err)
 	request, err := f.dispatch.CreateRequest(ctx, api.CreateRequestBody{
 		ID: uuid.New(), Passenger: passenger, Pickup: dbtest.Pickup, Dropoff: dbtest.Dropoff, VehicleType: api.VehicleTypeTuk,
+		Note: new("Blue gate"),
 	})
 	require.NoError(f.t, err)
 	bid, err := f.dispatch.CreateBid(ctx, driverID, api.CreateBidBody{ID: uuid.New(), RequestID: request.ID, FareLkr: 500})

@@ -48,6 +48,17 @@ func TestOnlySignInAndProbesArePublic(t *testing.T) {
 	require.ElementsMatch(t, []string{"GET /healthz", "GET /reachability", "POST /auth/code", "POST /auth/verify"}, actual)
 }
 
+func TestOperatorAndPassengerPathsAcceptOnlyTheirOwnKey(t *testing.T) {
+	t.Parallel()
+	for pattern, operation := range getOperations() {
+		for pathPrefix, expected := range map[string]string{" /operator/": "operatorKey", " /passenger/": "passengerKey"} {
+			if strings.Contains(pattern, pathPrefix) {
+				require.Equal(t, []string{expected}, listSchemes(operation), pattern)
+			}
+		}
+	}
+}
+
 func TestSecuredOperationsRejectEveryOtherTokenBeforeReadingTheBody(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -167,6 +167,8 @@ func TestBadRideRequestChangesNothing(t *testing.T) {
 		body.Pickup = pickup
 		return body
 	}
+	withLongNote := newRequestBody()
+	withLongNote.Note = new(strings.Repeat("அ", 141))
 	const route = "POST /passenger/requests"
 
 	server.requireRejectedWithoutChange(t, passengerKey, []badInput{
@@ -174,7 +176,19 @@ func TestBadRideRequestChangesNothing(t *testing.T) {
 		{"NUL in a label", route, withPickup(api.Stop{Label: "Town\x00"}), 422, "invalid_value", "pickup.label"},
 		{"label of 121 characters", route, withPickup(api.Stop{Label: strings.Repeat("அ", 121)}), 422, "invalid_value", "pickup.label"},
 		{"longitude 181", route, withPickup(api.Stop{Lng: 181}), 422, "invalid_value", "pickup.lng"},
+		{"note of 141 characters", route, withLongNote, 422, "invalid_value", "note"},
 	})
+}
+
+func TestNoteMayHave140Characters(t *testing.T) {
+	t.Parallel()
+	server, body := startServer(t), newRequestBody()
+	body.Note = new(strings.Repeat("அ", 140))
+	server.callAPI(t, operatorKey, "PUT", "/operator/passenger-verification", object{"phone": passengerPhone, "isVerified": true})
+
+	actual := server.callAPI(t, passengerKey, "POST", "/passenger/requests", body)
+
+	require.Equal(t, body.Note, decodeBody[api.RideRequest](t, actual).Note)
 }
 
 func TestBadOperatorInputChangesNothing(t *testing.T) {

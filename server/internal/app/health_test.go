@@ -3,6 +3,7 @@ package app_test
 import (
 	"net/http"
 	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -41,6 +42,13 @@ func TestHealthRecoversWithThePhotoDirectory(t *testing.T) {
 	server.clock.Advance(time.Second)
 
 	require.Equal(t, http.StatusOK, server.sendRequest(t, "", "GET", "/healthz", nil).status)
+}
+
+func TestUnwritableTemporaryDirectoryIsUnhealthy(t *testing.T) {
+	server := startServer(t)
+	t.Setenv("TMPDIR", filepath.Join(t.TempDir(), "missing"))
+
+	server.requireUnhealthy(t, "the temporary directory is not writable")
 }
 
 func TestReadOnlyDatabaseIsUnhealthy(t *testing.T) {

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"crypto/rand"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -42,15 +41,12 @@ func (s *Service) SendCode(ctx context.Context, body api.SendCodeBody, clientAdd
 	return api.SentCode{ResendAfterSeconds: int(s.Limits.ResendInterval.Seconds())}, nil
 }
 
-// deliverCode stores the code first, because a gateway can deliver it long before it answers.
+// deliverCode stores the code first, because a gateway can deliver it long before it answers. It
+// also stores a withheld code, so that guesses get the same errors for every number.
 func (s *Service) deliverCode(ctx context.Context, reservation sendReservation, number string, language api.Language) error {
 	code, err := generateCode()
 	if err != nil {
 		return err
-	}
-	if reservation.isWithheld {
-		// No digits match this code, yet guesses get the same errors as for one that was sent.
-		code = rand.Text()
 	}
 	previous, err := s.replaceCode(ctx, number, code)
 	if err != nil {

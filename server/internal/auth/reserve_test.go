@@ -50,6 +50,13 @@ func TestUnknownNumberGetsNoMessageFromTheReserve(t *testing.T) {
 	assert.False(t, wasSent)
 }
 
+func TestGatewayFailureInTheReserveRevealsNoRegistration(t *testing.T) {
+	f, _ := newFixtureWithOnlyReserveLeft(t)
+	f.setGatewayResponse(func() error { return errGateway })
+
+	assert.NoError(t, f.requestCode(registeredNumber))
+}
+
 func TestReserveAnswersAlikeForRegisteredAndUnknownNumbers(t *testing.T) {
 	f, gatewayResults := newFixtureWithOnlyReserveLeft(t)
 	require.NoError(t, f.requestCode(number))

@@ -88,7 +88,8 @@ func TestEarningsRowDescribesItsTrip(t *testing.T) {
 	actual := f.getFirstPage(api.EarningsRangeToday).Trips
 
 	expected := api.EarningsTrip{
-		ID: row.ID, RequestID: row.RequestID, DriverID: f.driverID, State: api.TripStateCompleted,
+		ID: row.ID, TripNumber: new(1001),
+		RequestID: row.RequestID, DriverID: f.driverID, State: api.TripStateCompleted,
 		FareLkr: 500, CommissionRate: 0.1, CommissionLkr: 50, NetLkr: 450,
 		DropoffLabel: dbtest.Dropoff.Label, DistanceKm: 3, DurationMin: 10, EndedAt: f.clock.Now(),
 		Timestamps: api.TripTimestamps{Accepted: row.AcceptedAt, Arrived: row.ArrivedAt, Started: row.StartedAt, Completed: row.EndedAt},

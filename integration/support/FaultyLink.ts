@@ -8,6 +8,8 @@ const MAX_SEGMENT_BYTES = 1400;
 const TLS_RECORD_HEADER_BYTES = 22;
 /** Each direction of a resumed TLS 1.3 handshake. */
 const TLS_HANDSHAKE_BYTES = 700;
+/** A FIN and its acknowledgement in each direction. */
+const TEARDOWN_BYTES = 4 * SEGMENT_HEADER_BYTES;
 const FIRST_RETRANSMISSION_DELAY_MS = 1000;
 
 type Direction = 'uplink' | 'downlink';
@@ -129,6 +131,7 @@ export class FaultyLink {
     const port = Number(new URL(this.serverUrl).port);
     const serverSocket = connect({ port, host: '127.0.0.1', noDelay: true }).on('error', () => {});
     connection.serverSocket = serverSocket;
+    this.byteCount += TEARDOWN_BYTES;
     this.forwardData(connection, 'uplink', phoneSocket, serverSocket);
     this.forwardData(connection, 'downlink', serverSocket, phoneSocket);
   }

@@ -5,13 +5,15 @@ import { getAdapter, type AxiosAdapter } from 'axios';
 import type { Socket } from 'socket.io-client';
 
 import type { Network, Unsubscribe } from '@/core/device/adapters';
+import { withoutKeepAlive } from '@/core/device/expo/withoutKeepAlive';
 
-const sendHttpRequest = getAdapter('http');
+const sendHttpRequest = withoutKeepAlive(getAdapter('http'));
 
 /** One process's real HTTP and Socket.IO. It never reports a change, as when the mast is at fault. */
 export class PhoneNetwork implements Network {
   isClosed = false;
   socketCount = 0;
+  timeoutCount = 0;
   private readonly httpAgent = new Agent({ keepAlive: true });
   private pendingRequestCount = 0;
   private connectingSocket: Socket | null = null;
@@ -33,6 +35,7 @@ export class PhoneNetwork implements Network {
       return await sendHttpRequest({ ...config, httpAgent, signal, timeout: 0, proxy: false });
     } finally {
       this.pendingRequestCount -= 1;
+      if (controller.signal.aborted) this.timeoutCount += 1;
       this.phoneClock.clearTimeout(timeoutId);
     }
   };

@@ -7,7 +7,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
 }));
-jest.mock('axios', () => ({ getAdapter: (name) => `${name} adapter` }));
+jest.mock('axios', () => ({ getAdapter: (name) => () => `${name} response` }));
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
 const API_URL = 'https://api.invalid';
@@ -15,7 +15,15 @@ const CELLULAR = { type: 'cellular', isConnected: true, isInternetReachable: tru
 const DISCONNECTED = { type: 'none', isConnected: false, isInternetReachable: false };
 
 it('sends HTTP requests through XMLHttpRequest', () => {
-  expect(createNetwork(API_URL).httpAdapter).toBe('xhr adapter');
+  expect(createNetwork(API_URL).httpAdapter({ headers: new Map() })).toBe('xhr response');
+});
+
+it('keeps no HTTP connection for a later call', () => {
+  const headers = new Map();
+
+  createNetwork(API_URL).httpAdapter({ headers });
+
+  expect(headers.get('Connection')).toBe('close');
 });
 
 it("probes the app's own server for reachability", () => {

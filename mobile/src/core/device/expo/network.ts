@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 
 import type { Network, Unsubscribe } from '../adapters';
 import { openSocket } from './openSocket';
+import { withoutKeepAlive } from './withoutKeepAlive';
 
 /** The socket's heartbeat already detects a dead link, so frequent probes would waste data. */
 const REACHABLE_PROBE_INTERVAL_MS = 10 * 60_000;
@@ -31,5 +32,6 @@ export function createNetwork(apiUrl: string): Network {
     reachabilityLongTimeout: REACHABLE_PROBE_INTERVAL_MS,
   });
   // Unlike Expo's fetch, XMLHttpRequest uploads files by URI and times out without a timer.
-  return { httpAdapter: getAdapter('xhr'), openSocket, onChange: subscribeToChanges };
+  const httpAdapter = withoutKeepAlive(getAdapter('xhr'));
+  return { httpAdapter, openSocket, onChange: subscribeToChanges };
 }

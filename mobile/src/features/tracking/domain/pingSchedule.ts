@@ -38,7 +38,7 @@ function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 
-/** Rounds away the digits below the GPS's precision, which would only cost mobile data. */
+/** Omits default values and the digits below the GPS's precision, which would only cost mobile data. */
 export function createPing(mode: TrackingMode, fix: LocationFix): Ping {
   return {
     tripId: mode.kind === 'trip' ? mode.tripId : undefined,
@@ -46,7 +46,7 @@ export function createPing(mode: TrackingMode, fix: LocationFix): Ping {
     lng: roundToDecimals(fix.lng, 6),
     speed: roundToDecimals(fix.speedMps, 1),
     accuracyM: Math.round(fix.accuracyM),
-    isMocked: fix.isMocked,
+    isMocked: fix.isMocked || undefined,
     at: new Date(fix.at).toISOString(),
   };
 }

@@ -52,7 +52,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   const trip = createTripService({ ...core, syncQueue, tracking });
   const earnings = createEarningsService({ ...core, trip });
   const bidding = createBiddingService({ ...core, preferences, account, tracking });
-  const availability = createAvailabilityService({ ...core, account, tracking, trip });
+  const availability = createAvailabilityService({ ...core, auth, account, tracking, trip });
   const appUpdate = createAppUpdateService({ ...core, account, trip, availability });
 
   const services: ConnectedServices = {

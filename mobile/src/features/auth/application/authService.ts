@@ -45,6 +45,7 @@ export interface AuthService {
   signOut: () => Promise<void>;
   /** Signs out once `revokeToken` has succeeded. */
   revokeSession: (reason: SignOutReason, revokeToken: () => Promise<unknown>) => Promise<void>;
+  isRevokingSession: () => boolean;
   /** Signs out because the server rejected the token. */
   expireSession: (reason?: SignOutReason) => void;
 }
@@ -159,6 +160,7 @@ export function createAuthService({ device, api, records, clock }: Dependencies)
     verifyCode,
     signOut,
     revokeSession,
+    isRevokingSession: () => isRevokingSession,
     expireSession,
   };
 }

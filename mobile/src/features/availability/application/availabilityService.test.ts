@@ -1,6 +1,6 @@
 import { rejectWith, replyWith } from '@test/FakeServer';
-import { flushPromises, launchApp } from '@test/launchApp';
-import { buildDriver, buildFix, buildTrip, PICKUP } from '@test/records';
+import { flushPromises, launchApp, signIn } from '@test/launchApp';
+import { buildDriver, buildFix, buildTrip, OTHER_DRIVER_ID, PICKUP } from '@test/records';
 
 async function launchWithDriver(online, serverState = {}) {
   const app = await launchApp({ serverState: { driver: buildDriver({ online }), ...serverState } });
@@ -188,4 +188,33 @@ test('lifting a block removes the rejection that it caused', async () => {
   server.sendEvent('driver:update', server.updateDriver({ status: 'approved' }));
 
   expect(getState().offlineCause).toBeNull();
+});
+
+test("the driver's own sign-out is not announced as being set offline", async () => {
+  const { services, server, device } = await launchWithDriver(true);
+  server.setHandler(/sign-out$/, () => {
+    server.sendEvent('driver:update', server.updateDriver({ online: false }));
+    return replyWith();
+  });
+
+  await services.auth.signOut();
+
+  expect(device.soundPlayer.playEventSound).not.toHaveBeenCalled();
+});
+
+test('a POST /online that waited behind another call is not sent for the next driver', async () => {
+  const app = await launchWithDriver(true);
+  const sendReply = app.server.holdReply(/offline$/);
+  app.availability.goOffline();
+  await flushPromises();
+  void app.availability.goOnline();
+  await flushPromises();
+  app.services.auth.expireSession();
+  app.server.driver = buildDriver({ id: OTHER_DRIVER_ID, online: false });
+  await signIn(app);
+
+  sendReply(rejectWith(503, 'service_unavailable'));
+  await flushPromises();
+
+  expect(app.server.listCalls(/online$/)).toEqual([]);
 });

@@ -14,6 +14,7 @@ import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 import type { AccountService } from '@/features/account/application/accountService';
+import type { AuthService } from '@/features/auth/application/authService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 import type { TripService } from '@/features/trip/application/tripService';
 
@@ -56,20 +57,21 @@ interface Dependencies {
   realtime: RealtimeClient;
   resyncTrigger: ResyncTrigger;
   clock: ServerClock;
+  auth: AuthService;
   account: AccountService;
   tracking: TrackingService;
   trip: TripService;
 }
 
 export function createAvailabilityService(dependencies: Dependencies): AvailabilityService {
-  const { device, api, records, resyncTrigger, account, tracking, trip } = dependencies;
+  const { device, api, records, resyncTrigger, auth, account, tracking, trip } = dependencies;
   const store = createStore<AvailabilityState>(() => ({
     status: 'offline',
     phase: 'offline',
     offlineCause: null,
   }));
   const choice = records.session.addRecord(AVAILABILITY_RECORD);
-  const outages = createOutageMonitor({ ...dependencies, isWaitingForRequests });
+  const outages = createOutageMonitor({ ...dependencies, isWaitingForRequests, getPhase });
   // Keeps POST /online and POST /offline in the order in which the driver chose them.
   const runSerially = pLimit(1);
   let currentAttempt: OnlineAttempt | null = null;
@@ -96,16 +98,16 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     store.setState(
       status === 'offline' ? { status, phase } : { status, phase, offlineCause: null },
     );
-
-    const reason = account.store.getState().driver?.offlineReason;
-    if (!reason || !wasSetOffline(previousState)) return;
-    if (reason === 'connection_lost') store.setState({ offlineCause: { kind: reason } });
-    announceSetOffline(device, reason);
+    if (previousState.status === 'online' && phase === 'offline') reportSetOffline();
   }
 
-  function wasSetOffline(previousState: AvailabilityState): boolean {
-    const hasGoneOffline = previousState.status === 'online' && getPhase() === 'offline';
-    return hasGoneOffline && !choice.getState().hasChosenOffline;
+  /** Tells a driver who has just gone offline why, unless that was the driver's own choice. */
+  function reportSetOffline(): void {
+    const { driver } = account.store.getState();
+    if (!driver || choice.getState().hasChosenOffline || auth.isRevokingSession()) return;
+    const reason = driver.offlineReason ?? 'unexplained';
+    if (reason !== 'blocked') store.setState({ offlineCause: { kind: reason } });
+    announceSetOffline(device, reason);
   }
 
   function endAttempt(offlineCause: OfflineCause | null): void {
@@ -128,7 +130,9 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     if (attempt !== currentAttempt) return null;
     attempt.phase = 'sending';
     choice.setState({ hasChosenOffline: false });
-    await runSerially(() => postOnline(fix));
+    await runSerially(async () => {
+      if (attempt === currentAttempt) await postOnline(fix);
+    });
     return null;
   }
 
@@ -198,7 +202,6 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   /** Runs after the account service has applied the same snapshot. */
   function prepareForSnapshot(): ApplySnapshot {
-    const stateBeforeFetch = store.getState();
     const checkedAttempt = currentAttempt?.phase === 'checking' ? currentAttempt : null;
     return function applySnapshot() {
       const { driver } = account.store.getState();
@@ -207,11 +210,6 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
       if (checkedAttempt && checkedAttempt === currentAttempt) {
         endAttempt({ kind: 'call_failed', error: checkedAttempt.error });
         if (!driver?.online) announceSetOffline(device, 'unexplained');
-      }
-      const isExplained = driver?.offlineReason ?? store.getState().offlineCause;
-      if (!isExplained && wasSetOffline(stateBeforeFetch)) {
-        store.setState({ offlineCause: { kind: 'unexplained' } });
-        announceSetOffline(device, 'unexplained');
       }
       if (getPhase() === 'resuming') void syncStatus();
     };

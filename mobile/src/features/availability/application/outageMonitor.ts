@@ -9,6 +9,7 @@ import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 
 import { OUTAGE_RECORD } from '../data/outageRecord';
+import type { AvailabilityPhase } from '../domain/availabilityState';
 
 /** The server sets an idle driver offline after this time without a packet. */
 const PRESENCE_TIMEOUT_MS = 60_000;
@@ -38,6 +39,7 @@ interface Dependencies {
   realtime: RealtimeClient;
   clock: ServerClock;
   isWaitingForRequests: () => boolean;
+  getPhase: () => AvailabilityPhase;
 }
 
 export function describeOutage(outageDurationMs: number): string {
@@ -45,7 +47,7 @@ export function describeOutage(outageDurationMs: number): string {
 }
 
 export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
-  const { device, records, realtime, clock, isWaitingForRequests } = dependencies;
+  const { device, records, realtime, clock, isWaitingForRequests, getPhase } = dependencies;
   const store = records.session.addRecord(OUTAGE_RECORD);
   let lastContactAt = device.monotonicClock.now();
   let wasConfirmedOnline = false;
@@ -60,7 +62,9 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
   }
 
   function recordPresenceTimeout(): void {
-    if (wasConfirmedOnline) startOutage(Math.max(getSilenceMs(), PRESENCE_TIMEOUT_MS));
+    if (!wasConfirmedOnline) return;
+    // A driver whose trip was cancelled in the outage has not waited, so the return is silent.
+    startOutage(isWaitingForRequests() ? Math.max(getSilenceMs(), PRESENCE_TIMEOUT_MS) : 0);
   }
 
   function recordContact(): void {
@@ -83,7 +87,7 @@ export function createOutageMonitor(dependencies: Dependencies): OutageMonitor {
   }
 
   function checkOutage(): void {
-    if (!isWaitingForRequests()) return discardOutage();
+    if (!isWaitingForRequests() && getPhase() !== 'resuming') return discardOutage();
     const silenceMs = getSilenceMs();
     if (realtime.store.getState().status === 'reconnecting') startOutage(silenceMs);
     const { outage, recovery } = store.getState();

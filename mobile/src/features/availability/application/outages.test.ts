@@ -1,4 +1,4 @@
-import { rejectWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildDriver, buildFix, buildTrip, PICKUP } from '@test/records';
 
@@ -34,6 +34,47 @@ test('a driver on a trip gets no warning', async () => {
   const { device } = await launchIntoOutage(120_000, { trip: buildTrip() });
 
   expect(device.soundPlayer.playEventSound).not.toHaveBeenCalled();
+});
+
+describe('a gap in which the passenger cancelled the trip', () => {
+  async function restoreAfterCancellation() {
+    const app = await launchIntoOutage(180_000, { trip: buildTrip() });
+    app.server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger' });
+    await restoreSignal(app);
+    return app;
+  }
+
+  it('ends with the driver online', async () => {
+    const { server } = await restoreAfterCancellation();
+
+    expect(server.driver.online).toBe(true);
+  });
+
+  it('plays no sound over that of the cancellation', async () => {
+    const { device } = await restoreAfterCancellation();
+
+    expect(device.soundPlayer.playEventSound.mock.calls).toEqual([['cancellation']]);
+  });
+});
+
+test('a return that meets a failover is repeated', async () => {
+  const app = await launchIntoOutage(120_000);
+  app.server.setHandler(/online$/, () => rejectWith(503, 'service_unavailable'));
+  await restoreSignal(app);
+  app.server.setHandler(/online$/, () => replyWith(app.server.updateDriver({ online: true })));
+
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(app.server.driver.online).toBe(true);
+});
+
+test('a driver who was blocked during a gap is not set online', async () => {
+  const app = await launchIntoOutage(120_000);
+  app.server.updateDriver({ status: 'blocked', offlineReason: 'blocked' });
+
+  await restoreSignal(app);
+
+  expect(app.server.listCalls(/online$/)).toEqual([]);
 });
 
 test('the location service keeps running through the return online', async () => {
@@ -85,6 +126,15 @@ test('a POST /online that arrives after the driver went offline is undone', asyn
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(server.driver.online).toBe(false);
+});
+
+test('a POST /offline that arrives after the driver went online is announced', async () => {
+  const { services, server, device } = await launchApp();
+
+  server.sendEvent('driver:update', server.updateDriver({ online: false }));
+
+  expect(services.availability.store.getState().offlineCause).toEqual({ kind: 'unexplained' });
+  expect(device.soundPlayer.playEventSound.mock.calls).toEqual([['offline']]);
 });
 
 test('the location service starts before the response to POST /online', async () => {

@@ -48,3 +48,34 @@ describe.each([
     expect(await app.services.connection.resync()).toBe(true);
   });
 });
+
+describe.each(['arrive', 'start'])('with the row of %s truncated before a completion', (action) => {
+  const ACTIONS = ['arrive', 'start', 'complete'];
+
+  async function restartWithoutSignal() {
+    const app = await launchApp({ serverState: { trip: buildTrip() } });
+    app.server.setReachable(false);
+    app.phone.sendFix(buildFix(PICKUP));
+    ACTIONS.forEach((name) => app.services.trip.sendCommand(name));
+    await flushPromises();
+    const [key, row] = [...app.storedRows].find(([, text]) => text.includes(`"${action}"`));
+    app.storedRows.set(key, row.slice(0, 20));
+    return app.restart();
+  }
+
+  test('the trip stays completed', async () => {
+    const { services } = await restartWithoutSignal();
+
+    expect(services.trip.store.getState().currentTrip.state).toBe('completed');
+  });
+
+  test('the server gets every command in order', async () => {
+    const { server } = await restartWithoutSignal();
+
+    server.setReachable(true);
+    await flushPromises();
+
+    const calls = server.listCalls(/^POST \/trips/);
+    expect(calls.map(({ route }) => route.split('/').at(-1))).toEqual(ACTIONS);
+  });
+});

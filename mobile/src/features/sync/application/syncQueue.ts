@@ -23,11 +23,15 @@ export interface SyncQueue {
   clear: () => Promise<void>;
   enqueuePing: (ping: Ping) => Promise<void>;
   enqueueCommand: (command: TripCommand) => Promise<void>;
+  /** Removes the trip's commands and appends `commands`. */
+  replaceCommands: (tripId: string, commands: TripCommand[]) => Promise<void>;
   /** Sends entries until the queue is empty or one cannot be delivered. */
   flush: () => Promise<void>;
   /** Lets `flush` repeat the upload in flight, whose connection may be dead. */
   abandonUpload: () => void;
   events: Emitter<{
+    /** The stored entries have been loaded, and none has been sent yet. */
+    opened: () => void;
     /** Carries the server's trip, just before the acknowledged command leaves the queue. */
     commandAccepted: (trip: Trip) => void;
     /** Emitted after the trip's commands have left the queue. */
@@ -62,6 +66,7 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
     if (ownerId !== driverId || queueStorage) return;
     queueStorage = driverStorage;
     store.setState({ entries });
+    events.emit('opened');
   }
 
   function reset(): void {
@@ -82,6 +87,13 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
 
   function removeEntries(isRemoved: (entry: QueueEntry) => boolean): Promise<void> {
     return updateEntries((entries) => entries.filter((entry) => !isRemoved(entry)));
+  }
+
+  function replaceCommands(tripId: string, commands: TripCommand[]): Promise<void> {
+    return updateEntries((entries) => {
+      const otherEntries = entries.filter((entry) => !isCommandOfTrip(entry, tripId));
+      return commands.reduce(appendCommand, otherEntries);
+    });
   }
 
   function acceptEntry(acceptedEntry: QueueEntry, trip: Trip | undefined): Promise<void> {
@@ -131,6 +143,7 @@ export function createSyncQueue({ device, diagnostics, sendItem }: Dependencies)
     enqueuePing: (ping) =>
       updateEntries((entries) => appendPing(entries, ping, currentUpload?.entry)),
     enqueueCommand: (command) => updateEntries((entries) => appendCommand(entries, command)),
+    replaceCommands,
     flush,
     abandonUpload,
     events,

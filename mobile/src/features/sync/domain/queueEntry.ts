@@ -50,3 +50,9 @@ export function appendPing(
 export function isCommandOfTrip(entry: QueueEntry, tripId: string): boolean {
   return entry.kind === 'command' && entry.command.tripId === tripId;
 }
+
+export function listTripCommands(entries: QueueEntry[], tripId: string): TripCommand[] {
+  return entries
+    .flatMap((entry) => (entry.kind === 'command' ? [entry.command] : []))
+    .filter((command) => command.tripId === tripId);
+}

@@ -58,7 +58,7 @@ describe('a start 2 s after a cancellation that the phone missed', () => {
     return app;
   }
 
-  test('stays a completed hire while its completion syncs', async () => {
+  test('stays a completed trip while its completion syncs', async () => {
     const { server, device, trip } = await startCancelledTrip();
     trip.sendCommand('complete');
     server.holdReply(/complete$/);

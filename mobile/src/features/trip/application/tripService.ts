@@ -12,10 +12,11 @@ import type { RecordStorage } from '@/core/storage/recordStorage';
 import type { ServerClock } from '@/core/time/serverClock';
 import { showToast } from '@/core/toast/toastStore';
 import type { SyncQueue } from '@/features/sync/application/syncQueue';
-import { isCommandOfTrip } from '@/features/sync/domain/queueEntry';
+import { listTripCommands } from '@/features/sync/domain/queueEntry';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
 import { TRIPS_RECORD } from '../data/tripsRecord';
+import { addImpliedCommands } from '../domain/addImpliedCommands';
 import { applyQueue } from '../domain/applyQueue';
 import { mergeTrip } from '../domain/mergeTrip';
 import {
@@ -85,7 +86,7 @@ export function createTripService(dependencies: Dependencies): TripService {
       trips.find(isTripActive) ?? trips.find(({ id }) => id === currentTripId) ?? null;
     const unsyncedTripIds = trips
       .map(({ id }) => id)
-      .filter((id) => entries.some((entry) => isCommandOfTrip(entry, id)));
+      .filter((id) => listTripCommands(entries, id).length > 0);
     // Each ping changes the queue. Unchanged trips keep their identity, so that no screen renders.
     store.setState((state) =>
       replaceEqualDeep(state, { ...state, trips, currentTrip, unsyncedTripIds }),
@@ -187,8 +188,18 @@ export function createTripService(dependencies: Dependencies): TripService {
     if (activeTrip) store.setState({ commandError: error });
   }
 
+  /** Without the command of an unreadable row, the server would reject the trip's later ones. */
+  function restoreSkippedCommands(): void {
+    const trip = storedTrips.getState().confirmedTrips.find(isTripActive);
+    if (!trip) return;
+    const commands = listTripCommands(syncQueue.store.getState().entries, trip.id);
+    const allCommands = addImpliedCommands(trip, commands);
+    if (allCommands.length > commands.length) void syncQueue.replaceCommands(trip.id, allCommands);
+  }
+
   storedTrips.subscribe(deriveState);
   syncQueue.store.subscribe(deriveState);
+  syncQueue.events.on('opened', restoreSkippedCommands);
   syncQueue.events.on('commandAccepted', applyTrip);
   syncQueue.events.on('commandRejected', showCommandError);
 

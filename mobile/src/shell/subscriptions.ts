@@ -4,7 +4,7 @@ import { RETRY_INTERVAL_MS } from './connectionService';
 import type { Services } from './services';
 import { endSession, openDriverStorage, startSession } from './session';
 
-const POLL_INTERVAL_MS = 5_000;
+const DEVICE_STATUS_INTERVAL_MS = 5_000;
 
 export function subscribeToSession(services: Services): void {
   const { diagnostics, auth, account } = services;
@@ -26,7 +26,7 @@ export function subscribeToDuty(services: Services): void {
 }
 
 export function subscribeToServer(services: Services): void {
-  const { api, realtime, syncQueue, navigation, earnings, connection } = services;
+  const { api, realtime, account, syncQueue, navigation, earnings, connection } = services;
   realtime.events.on('serverEvent', (event) => applyServerEvent(services, event));
   // The resync's 401 ends the session, with the server's reason.
   realtime.events.on('unauthorized', connection.requestResync);
@@ -39,6 +39,12 @@ export function subscribeToServer(services: Services): void {
   api.events.on('errorResponse', ({ status }) => {
     // Each of these shows that the app's state is behind the server's.
     if (status === 403 || status === 409) void connection.resync();
+  });
+  // No event closes the requests for the previous vehicle type.
+  account.store.subscribe(({ driver }, { driver: previousDriver }) => {
+    if (driver && previousDriver && driver.vehicleType !== previousDriver.vehicleType) {
+      connection.requestResync();
+    }
   });
   syncQueue.events.on('commandRejected', connection.requestResync);
   services.resyncTrigger.onRequest(connection.requestResync);
@@ -65,6 +71,6 @@ export function subscribeToDevice(services: Services): void {
   });
   // Android reports no event when GPS is switched off from the quick settings.
   refreshDeviceStatus();
-  setInterval(refreshDeviceStatus, POLL_INTERVAL_MS);
+  setInterval(refreshDeviceStatus, DEVICE_STATUS_INTERVAL_MS);
   setInterval(connection.retryPendingWork, RETRY_INTERVAL_MS);
 }

@@ -9,10 +9,9 @@ import {
   countAvailableRequests,
   findActiveBid,
   findById,
-  type ActiveBid,
   type BiddingState,
 } from '../domain/biddingState';
-import { detectBidChange } from '../domain/bidOutcome';
+import { listBidChanges, type BidChange } from '../domain/bidOutcome';
 
 /** Three bids and the request on screen can close at once. */
 const MAX_TOAST_LINE_COUNT = 4;
@@ -27,13 +26,12 @@ export function describeClosedRequest({ passengerFirstName, dropoff }: RideReque
   return i18n.t('bids.events.requestClosed', { name: passengerFirstName, dropoff: dropoff.label });
 }
 
-function describeBidChange(previous: ActiveBid, state: BiddingState): string | null {
-  const change = detectBidChange(previous, state);
+function describeBidChange({ request, kind }: BidChange, state: BiddingState): string | null {
   // The trip announces a win.
-  if (!change || change === 'won') return null;
-  const openBid = findActiveBid(state, previous.request.id)?.openBid;
-  return i18n.t(`bids.events.${change}`, {
-    name: previous.request.passengerFirstName,
+  if (kind === 'won') return null;
+  const openBid = findActiveBid(state, request.id)?.openBid;
+  return i18n.t(`bids.events.${kind}`, {
+    name: request.passengerFirstName,
     amount: openBid && getFormatters().formatMoney(openBid.fareLkr),
   });
 }
@@ -73,8 +71,8 @@ export function createAnnouncer(device: DeviceAdapters): Announcer {
   }
 
   function announceChanges(state: BiddingState, previousState: BiddingState): void {
-    for (const activeBid of previousState.activeBids) {
-      const message = describeBidChange(activeBid, state);
+    for (const change of listBidChanges(state, previousState)) {
+      const message = describeBidChange(change, state);
       if (message) showMessage(message);
     }
     const request = findInterruptedRequest(state, previousState);

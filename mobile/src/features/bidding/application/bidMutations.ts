@@ -1,14 +1,13 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import { isRejection } from '@/core/http/apiError';
 import type { Bid } from '@/core/http/generated/types.gen';
+import { useExclusiveMutation, type ExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { showToast } from '@/core/toast/toastStore';
 
 import { useBidding } from './biddingService';
 
 /** After any other failure, the bid itself shows that its result is being checked. */
-function reportRefusal(error: Error): void {
+function reportRejection(error: Error): void {
   if (isRejection(error)) showToast(describeError(error), 'error');
 }
 
@@ -16,17 +15,17 @@ function reportRefusal(error: Error): void {
 export function useSubmitBid(
   requestId: string,
   onCreate?: () => void,
-): UseMutationResult<Bid | null, Error, number> {
+): ExclusiveMutation<Bid | null, number> {
   const bidding = useBidding();
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (fareLkr: number) => bidding.submitBid(requestId, fareLkr),
     onSuccess: (bid) => bid && onCreate?.(),
-    onError: reportRefusal,
+    onError: reportRejection,
   });
 }
 
 /** Takes the bid's ID. */
-export function useWithdrawBid(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: useBidding().withdrawBid, onError: reportRefusal });
+export function useWithdrawBid(): ExclusiveMutation<void, string> {
+  return useExclusiveMutation({ mutationFn: useBidding().withdrawBid, onError: reportRejection });
 }

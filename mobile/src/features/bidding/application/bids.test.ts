@@ -110,7 +110,7 @@ describe('a change of price', () => {
     expect(listBidResults(getState(), Date.now())).toEqual([]);
   });
 
-  it('leaves the earlier bid open if it is refused', async () => {
+  it('leaves the earlier bid open if it is rejected', async () => {
     const { services, server, request, bid, getState } = await launchWithOpenBid();
     server.setHandler(CREATE_BID, () => rejectWith(429, 'rate_limited'));
 

@@ -7,6 +7,8 @@ import {
   reconnectAfter,
 } from '@test/launchBidding';
 
+import { dismissToast } from '@/core/toast/toastStore';
+
 import { canBidWin } from '../domain/biddingState';
 
 const submitBid = ({ services, request }) => services.bidding.submitBid(request.id, 300);
@@ -124,7 +126,7 @@ test('a retry with another fare changes the price of the bid that arrived', asyn
   expect(server.openBids).toMatchObject([{ fareLkr: 420 }]);
 });
 
-test('a refused retry leaves the first attempt unconfirmed', async () => {
+test('a rejected retry leaves the first attempt unconfirmed', async () => {
   const app = await failWrite('bid', 'response');
   app.server.isLosingReplies = false;
   app.server.setHandler(/./, () => rejectWith(429, 'rate_limited'));
@@ -155,4 +157,16 @@ test('a bid that timed out may still win until its request expires', async () =>
   const expiresAt = Date.parse(app.request.expiresAt);
   expect(canBidWin(app.getState(), expiresAt - 1)).toBe(true);
   expect(canBidWin(app.getState(), expiresAt)).toBe(false);
+});
+
+test('a bid that reaches the server after the snapshot that settled it is announced', async () => {
+  const app = await failWrite('bid', 'request');
+  const { body } = app.getState().activeBids[0].write;
+  await restoreSignal(app);
+  dismissToast();
+
+  await app.server.handleCall({ route: 'POST /bids', body, transport: 'http' });
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(getToastMessage()).toBe('Your bid of Rs.\u00a0300 reached Fathima.');
 });

@@ -102,3 +102,13 @@ test('requests offered before the response to going online are listed after it',
 
   expect(listRequests(app)).toEqual(openRequests);
 });
+
+test('a change of vehicle type closes the requests for the previous type', async () => {
+  const { server, getState } = await launchWithRequest();
+  server.openRequests = [];
+
+  server.sendEvent('driver:update', server.updateDriver({ vehicleType: 'bike' }));
+  await flushPromises();
+
+  expect(getState()).toMatchObject({ alert: null, openRequests: [] });
+});

@@ -1,4 +1,4 @@
-import type { Bid } from '@/core/http/generated/types.gen';
+import type { Bid, RideRequest } from '@/core/http/generated/types.gen';
 
 import { findActiveBid, findById, type ActiveBid, type BiddingState } from './biddingState';
 
@@ -11,6 +11,11 @@ export type BidOutcome =
 /** What a snapshot showed about a write whose response was lost, while the bid has no outcome. */
 export type WriteResult = 'delivered' | 'undelivered' | 'unchanged';
 
+export interface BidChange {
+  request: RideRequest;
+  kind: BidOutcome | WriteResult;
+}
+
 /** Returns null for an open bid. */
 export function getBidOutcome({ status, requestStatus, winningFareLkr }: Bid): BidOutcome | null {
   // Cancelling a trip also cancels its request, whoever won it.
@@ -21,11 +26,8 @@ export function getBidOutcome({ status, requestStatus, winningFareLkr }: Bid): B
   return status === 'open' ? null : status;
 }
 
-/** Returns what the driver must be told about `previous`, an active bid of the state before `state`. */
-export function detectBidChange(
-  previous: ActiveBid,
-  state: BiddingState,
-): BidOutcome | WriteResult | null {
+/** `previous` is an active bid of the state before `state`. */
+function detectBidChange(previous: ActiveBid, state: BiddingState): BidChange['kind'] | null {
   const current = findActiveBid(state, previous.request.id);
   const body = previous.write?.body;
   const wasUnconfirmed = previous.write?.isSending === false;
@@ -38,6 +40,19 @@ export function detectBidChange(
     findById(state.closedBids, previous.openBid?.id ?? body?.replacesBidId);
   if (closedBid) return getBidOutcome(closedBid);
   return wasUnconfirmed && body ? 'undelivered' : null;
+}
+
+/** Returns what the driver must be told about the bids. */
+export function listBidChanges(state: BiddingState, previousState: BiddingState): BidChange[] {
+  const changes = previousState.activeBids.flatMap((activeBid) => {
+    const kind = detectBidChange(activeBid, state);
+    return kind ? [{ request: activeBid.request, kind }] : [];
+  });
+  // A call that timed out can reach the server after a snapshot has reported it as undelivered.
+  const lateDeliveries = state.activeBids
+    .filter(({ request, openBid }) => openBid && !findActiveBid(previousState, request.id))
+    .map(({ request }): BidChange => ({ request, kind: 'delivered' }));
+  return [...changes, ...lateDeliveries];
 }
 
 /** Returns the last bid on each request that the driver is no longer bidding on, newest first. */

@@ -3,23 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { spacing } from '@/core/theme/theme';
 import { Badge } from '@/shared/components/Badge';
 
 import { useBidding } from '../application/biddingService';
 
-/** They float over the map, so that one that appears takes no height from the request. */
+/** A badge floats over the map, so that it takes no height from the request when it appears. */
 export function AlertBadges(): ReactNode {
   const { t } = useTranslation();
   const count = useStore(useBidding().store, (state) => state.queuedRequests.length);
-  const isReconnecting = useIsReconnecting();
 
   return (
     <View aria-live="polite" style={styles.badges}>
-      {isReconnecting && (
-        <Badge tone="warning" icon="cloud-offline" label={t('common.reconnecting')} />
-      )}
       {count > 0 && <Badge tone="accent" label={t('alert.queued', { count })} />}
     </View>
   );

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RideRequest } from '@/core/http/generated/types.gen';
+import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { spacing } from '@/core/theme/theme';
+import { Badge } from '@/shared/components/Badge';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
@@ -31,12 +33,37 @@ export function AlertHeader({ alert }: { alert: RequestAlert }): ReactNode {
       style={styles.header}
     >
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" color="onBrand" maxFontSizeMultiplier={1.3}>
-          {t(shouldRing ? `alert.title.${request.vehicleType}` : 'alert.title.opened')}
-        </Text>
+        <TitleLine
+          title={t(shouldRing ? `alert.title.${request.vehicleType}` : 'alert.title.opened')}
+        />
         <PassengerLine request={request} />
       </View>
       <CountdownRing startedAt={startedAt} endsAt={endsAt} />
+    </View>
+  );
+}
+
+/** "Reconnecting" is drawn over the hidden title, so that it moves no control. */
+function TitleLine({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  const isReconnecting = useIsReconnecting();
+
+  return (
+    <View>
+      <Text
+        role="heading"
+        variant="heading"
+        color="onBrand"
+        maxFontSizeMultiplier={1.3}
+        style={isReconnecting && styles.hidden}
+      >
+        {title}
+      </Text>
+      <View aria-live="polite" style={styles.overlay}>
+        {isReconnecting && (
+          <Badge tone="warning" icon="cloud-offline" label={t('common.reconnecting')} />
+        )}
+      </View>
     </View>
   );
 }
@@ -69,6 +96,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   texts: { flex: 1 },
+  hidden: { opacity: 0 },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
   passenger: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,3 +1,4 @@
+import { doubleTapButton } from '@test/doubleTapButton';
 import { launchApp } from '@test/launchApp';
 import { closeBid, launchWithOpenBid } from '@test/launchBidding';
 import { buildDriver, buildFix, buildRequest, buildTrip, moveNorth, PICKUP } from '@test/records';
@@ -40,6 +41,11 @@ function closeFirstRequest({ server }) {
 function offerRequest({ server }, overrides?) {
   const openRequests = (server.openRequests = [...server.openRequests, buildRequest(overrides)]);
   return act(async () => server.sendEvent('open-requests:update', { openRequests }));
+}
+
+function startGoingOnline({ services, server }) {
+  server.holdReply(/online$/);
+  void services.availability.goOnline();
 }
 
 describe('the open requests', () => {
@@ -116,6 +122,15 @@ test('a price change whose response was lost shows as being checked', async () =
   expect(screen.getByText('Checking whether Rs. 300 arrived…')).toBeOnTheScreen();
 });
 
+test('a double tap withdraws a bid once', async () => {
+  const { server } = await openBids(await launchWithOpenBid());
+
+  await doubleTapButton('Withdraw bid to Fathima');
+  await advanceTime(1);
+
+  expect(server.listCalls(/^DELETE \/bids/)).toHaveLength(1);
+});
+
 test('a lost bid is listed with the winning fare', async () => {
   const { server, bid } = await openBids(await launchWithOpenBid());
 
@@ -136,6 +151,7 @@ test.each([
     undefined,
   ],
   ['GPS is off', { online: false }, ({ phone }) => (phone.deviceStatus.locationServices = false)],
+  ['Going online…', { online: false }, startGoingOnline],
   ['Reconnecting', {}, ({ server }) => server.setReachable(false)],
 ] as const)('the empty state can read "%s"', async (expected, driver, change) => {
   const app = await openBids(await launchApp({ serverState: { driver: buildDriver(driver) } }));

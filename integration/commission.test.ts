@@ -49,7 +49,7 @@ testScenario(
   },
 );
 
-testScenario('an unsynced hire is owed once, before and after it syncs', async (scenario) => {
+testScenario('an unsynced trip is owed once, before and after it syncs', async (scenario) => {
   const getBalanceLkr = await openCommissionScreen(scenario);
   await scenario.winTrip();
   await scenario.loseSignal();

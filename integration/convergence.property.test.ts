@@ -21,7 +21,7 @@ function generateStep(names) {
   });
 }
 
-const HIRE_STEPS = [
+const TRIP_STEPS = [
   ['endOutage'],
   ['advanceTime'],
   ['goOnline'],
@@ -32,17 +32,24 @@ const HIRE_STEPS = [
   ['sendTripCommand'],
   ['sendTripCommand'],
 ];
-const FAULT_STEPS = ['startOutage', 'loseResponse', 'dropSocket', 'restartApp'];
+const FAULT_STEPS = ['startOutage', 'loseResponse', 'dropSocket', 'resetConnections', 'restartApp'];
+const OTHER_STEPS = [
+  'goOffline',
+  'deliverLateOffline',
+  'blockAndUnblock',
+  'changeSettings',
+  'requestResync',
+];
 
 const anyStepArbitrary = fc.oneof(
   generateStep(FAULT_STEPS),
-  generateStep([...new Set(HIRE_STEPS.flat()), 'goOffline', 'changeSettings']),
+  generateStep([...new Set(TRIP_STEPS.flat()), ...OTHER_STEPS]),
 );
 
-/** Three hires, with any other steps between two of theirs. Wholly random steps would rarely reach a trip. */
+/** Three trips, with any other steps between two of theirs. Wholly random steps would rarely reach a trip. */
 const stepsArbitrary = fc
   .tuple(
-    ...[...HIRE_STEPS, ...HIRE_STEPS, ...HIRE_STEPS].flatMap((names) => [
+    ...[...TRIP_STEPS, ...TRIP_STEPS, ...TRIP_STEPS].flatMap((names) => [
       generateStep(names),
       fc.oneof(fc.constant([]), fc.array(anyStepArbitrary, { maxLength: 2 })),
     ]),
@@ -88,6 +95,12 @@ async function assertStatesMatch(scenario, { hasChosenOnline }) {
   assert.equal(snapshot.driver.online, expected.phase !== 'offline');
 }
 
+function fetchRequestDetails({ passenger }, { requests }) {
+  return Promise.all(
+    requests.map(async ({ id }) => (await passenger.getRequest({ path: { id } })).data),
+  );
+}
+
 /** Returns the message that the driver's bid on a request calls for, unless it is open, withdrawn or won. */
 function getExpectedMessages({ request, bids, trip }, driverId) {
   const statuses = bids.filter((bid) => bid.driverId === driverId).map(({ status }) => status);
@@ -97,10 +110,7 @@ function getExpectedMessages({ request, bids, trip }, driverId) {
   return [trip ? `${name} chose another driver.` : `${name} cancelled the request.`];
 }
 
-async function assertOutcomesAnnouncedOnce({ phone, passenger, driver }, { requests }) {
-  const details = await Promise.all(
-    requests.map(async ({ id }) => (await passenger.getRequest({ path: { id } })).data),
-  );
+function assertOutcomesAnnouncedOnce({ phone, driver }, details) {
   const wonTrips = details.map(({ trip }) => trip).filter((trip) => trip?.driverId === driver.id);
   const listMessages = (pattern) => phone.messages.filter((message) => pattern.test(message));
   const countSounds = (sound) => phone.sounds.filter((played) => played === sound).length;
@@ -118,18 +128,56 @@ async function assertOutcomesAnnouncedOnce({ phone, passenger, driver }, { reque
   assert.deepEqual(actual, expected);
 }
 
+/** Returns the messages that are true of a request, and that the driver gets only in some interleavings. */
+function listOptionalMessages({ request, trip }, driverId) {
+  const { passengerFirstName: name, dropoff, status } = request;
+  const isWonThenCancelled = trip?.driverId === driverId && trip.state === 'cancelled';
+  return [
+    status !== 'open' && `No longer available: ${name}’s hire to ${dropoff.label}.`,
+    isWonThenCancelled && `${name} accepted your bid, but the hire was then cancelled.`,
+  ].filter(Boolean);
+}
+
+function assertOptionalMessagesTrue({ phone, driver }, details) {
+  const actual = phone.messages.filter((text) => /No longer|accepted your bid, but/.test(text));
+  const expected = details
+    .flatMap((detail) => listOptionalMessages(detail, driver.id))
+    .filter((message) => actual.includes(message));
+  assert.deepEqual(actual.sort(), expected.sort());
+}
+
+function assertRequestsRangOnce({ phone }) {
+  assert.deepEqual(phone.alertedRequestIds, [...new Set(phone.alertedRequestIds)]);
+}
+
+/** Fails if `runStep` takes a driver offline who did not choose that, and plays no sound. */
+async function assertOfflineAnnounced(scenario, interleaving, runStep) {
+  const { sounds } = scenario.phone;
+  const soundCount = sounds.length;
+  const wasOnline = scenario.availability.status === 'online';
+  await runStep();
+  if (wasOnline && interleaving.hasChosenOnline && scenario.availability.status === 'offline') {
+    assert.ok(sounds.slice(soundCount).includes('offline'), 'The driver went offline silently.');
+  }
+}
+
 async function runSteps(scenario, steps) {
   const interleaving = new Interleaving(scenario);
   for (const { name, index, isAwaited } of steps) {
-    await interleaving[name](index);
-    if (isAwaited) await scenario.waitUntilIdle();
+    await assertOfflineAnnounced(scenario, interleaving, async () => {
+      await interleaving[name](index);
+      if (isAwaited) await scenario.waitUntilIdle();
+    });
   }
-  await settleLink(scenario);
+  await assertOfflineAnnounced(scenario, interleaving, () => settleLink(scenario));
 
   // An event may still be on its way.
   await retryAssertions(async () => {
     await assertStatesMatch(scenario, interleaving);
-    await assertOutcomesAnnouncedOnce(scenario, interleaving);
+    const details = await fetchRequestDetails(scenario, interleaving);
+    assertOutcomesAnnouncedOnce(scenario, details);
+    assertOptionalMessagesTrue(scenario, details);
+    assertRequestsRangOnce(scenario);
   });
 }
 

@@ -18,7 +18,7 @@ async function startTrip(scenario) {
   return trip;
 }
 
-testScenario('a hire that is driven after an unseen cancellation is recorded', async (scenario) => {
+testScenario('a trip that is driven after an unseen cancellation is recorded', async (scenario) => {
   const trip = await scenario.winTrip();
   await scenario.loseSignal();
   await scenario.sendCommands('arrive');

@@ -12,7 +12,7 @@ function selectElement<Value>(values: Value[], index: number): Value | undefined
 
 /**
  * The steps of the property test. Each takes an index that selects its request or bid, and does
- * nothing if there is none. The server may refuse a step, and no step waits for the app's calls.
+ * nothing if there is none. The server may reject a step, and no step waits for the app's calls.
  */
 export class Interleaving {
   /** Each has a different passenger's name, which identifies it in the app's messages. */
@@ -80,6 +80,26 @@ export class Interleaving {
     if (trip.getActiveTrip()) return;
     this.hasChosenOnline = false;
     availability.goOffline();
+  }
+
+  /** A POST /offline that timed out earlier reaches the server. */
+  async deliverLateOffline(): Promise<void> {
+    await this.scenario.driver.api.goOffline().catch(() => null);
+  }
+
+  async blockAndUnblock(): Promise<void> {
+    const { operator, driver } = this.scenario;
+    const path = { id: driver.id };
+    await operator.blockDriver({ path, body: { reason: 'A complaint' } });
+    await operator.unblockDriver({ path });
+  }
+
+  requestResync(): void {
+    this.scenario.phone.services.connection.requestResync();
+  }
+
+  resetConnections(): void {
+    this.scenario.link.resetConnections();
   }
 
   restartApp(): Promise<void> {

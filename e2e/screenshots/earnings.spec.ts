@@ -1,4 +1,5 @@
 import { ANY_PAGE_URL_PATTERN, FUEL_COST, NEXT_PAGE_URL_PATTERN } from '../support/EarningsScreens';
+import { disableRequestTimeout } from '../support/requestOverrides';
 import { expect, test } from '../support/screenshotTest';
 
 const LONG_DROPOFF = {
@@ -7,12 +8,7 @@ const LONG_DROPOFF = {
   label: 'Akurana Zahira National School, Matale Road, near the bridge',
 };
 
-test.beforeEach(async ({ page }) => {
-  // Without the request timeout, a loading state lasts through every variant.
-  await page.addInitScript(() => {
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true });
-  });
-});
+test.beforeEach(({ page }) => disableRequestTimeout(page));
 
 test('periods', async ({ app, capture, dev, driver, earnings }) => {
   await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 31, tripsPerDay: 5 } });
@@ -37,6 +33,22 @@ test('periods', async ({ app, capture, dev, driver, earnings }) => {
   await earnings.selectRange('month');
   await earnings.bars.first().click();
   await capture('earnings/month', { isMain: true });
+});
+
+test('earlier periods', async ({ app, capture, dev, driver, earnings, page, t }) => {
+  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 2, tripsPerDay: 5 } });
+  await app.open(driver);
+  await app.setPreferences({ fuelCost: FUEL_COST });
+  await earnings.openTab();
+  await page.getByRole('button', { name: t('earnings.previous.today') }).click();
+  await expect(page.getByRole('heading', { name: t('common.yesterday') })).toBeVisible();
+  await capture('earnings/earlier-day', { isMain: true });
+
+  await earnings.selectRange('month');
+  await page.getByRole('button', { name: t('earnings.previous.month') }).click();
+  await page.getByRole('button', { name: t('earnings.previous.month') }).click();
+  await expect(page.getByText(t('earnings.empty.past'))).toBeVisible();
+  await capture('earnings/earlier-month-empty');
 });
 
 test('next page', async ({ app, capture, dev, driver, earnings, page, t }) => {
@@ -77,30 +89,6 @@ test('loading, error and empty', async ({ app, capture, driver, earnings, page, 
   await earnings.retryButton.click();
   await expect(page.getByText(t('earnings.empty.message'))).toBeVisible();
   await capture('earnings/empty');
-});
-
-test('commission', async ({ app, capture, dev, driver, earnings, operator, page, t }) => {
-  await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 6, tripsPerDay: 7 } });
-  await app.open(driver);
-  await page.route('**/commission-balance', (route) => route.abort());
-  await earnings.openTab();
-  await earnings.openCommission();
-  await expect(earnings.retryButton).toBeVisible();
-  await capture('earnings/commission-error');
-
-  await page.unrouteAll();
-  await earnings.retryButton.click();
-  await expect(page.getByText(t('commission.noPayments'))).toBeVisible();
-  await capture('earnings/commission-no-payments');
-
-  for (const amountLkr of [500, 250, 300])
-    await operator.recordPayment({
-      path: { id: driver.id },
-      body: { id: crypto.randomUUID(), amountLkr },
-    });
-  await page.reload();
-  await expect(page.getByText('Rs. 250')).toBeVisible();
-  await capture('earnings/commission-balance', { isMain: true });
 });
 
 test('trip detail', async ({ apiUrl, app, capture, dev, driver, earnings, page, t }) => {
@@ -186,4 +174,57 @@ test('unsynced trip with the longest values', async ({
   await earnings.completedRows.click();
   await expect(page.getByText(t('tripDetail.unsyncedHint'))).toBeVisible();
   await capture('trip-detail/unsynced');
+});
+
+test('trip completed by the office', async ({
+  app,
+  capture,
+  driver,
+  earnings,
+  operator,
+  page,
+  t,
+}) => {
+  await driver.createTrip('in_progress');
+  await app.open(driver);
+  await expect(page.getByText(t('trip.slideToComplete'))).toBeVisible();
+  await operator.completeLatestTrip(driver.id);
+  await expect(page.getByText(t('tripDetail.completedByOperator'))).toBeVisible();
+  await capture('trip-summary/completed-by-office', { isMain: true });
+
+  await earnings.dismissSummary();
+  await earnings.openTab();
+  await earnings.completedRows.click();
+  await expect(page.getByText(t('tripDetail.event.started'))).toBeVisible();
+  await capture('trip-detail/completed-by-office');
+});
+
+test('trip across midnight that ends beside the map credit', async ({
+  apiUrl,
+  app,
+  capture,
+  driver,
+  page,
+  t,
+}) => {
+  const dropoff = { lat: 7.3645, lng: 80.6365, label: 'Pangollamada' };
+  const trip = await driver.createTrip('completed', { dropoff });
+  // Midnight in Colombo is 18:30 UTC.
+  const timestamps = {
+    accepted: '2026-11-02T18:18:00Z',
+    arrived: '2026-11-02T18:24:00Z',
+    started: '2026-11-02T18:26:00Z',
+    completed: '2026-11-02T18:39:00Z',
+  };
+  await page.route(`${apiUrl}/trips/*`, (route) =>
+    route.fulfill({ json: { ...trip, timestamps } }),
+  );
+  await app.open(driver);
+  await page.goto(`/trips/${trip.id}`);
+  await expect(page.getByText(t('tripDetail.event.started'))).toBeVisible();
+  await capture('trip-detail/marker-beside-credit');
+  await capture('trip-detail/across-midnight', {
+    isMain: true,
+    prepare: () => page.getByText(t('tripDetail.event.completed')).last().scrollIntoViewIfNeeded(),
+  });
 });

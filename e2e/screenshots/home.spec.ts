@@ -89,6 +89,18 @@ test('open bids', async ({ app, capture, driver, page, t }) => {
   await capture('home/open-bids');
 });
 
+test('a bike with request pins', async ({ app, capture, createDriver, page, passenger, t }) => {
+  const driver = await createDriver({ vehicleType: 'bike' });
+  const pickup = { label: 'Upper Kasawatta', lat: 7.354149, lng: 80.620623 };
+  await passenger.sendRequest({ vehicleType: 'bike' });
+  await passenger.sendRequest({ vehicleType: 'bike', pickup });
+  await driver.goOnline();
+  await app.open(driver);
+  await page.clock.setFixedTime(Date.now());
+  await expect(page.getByText(t('bids.nearby.count', { count: 2 }))).toBeVisible();
+  await capture('home/bike-with-request-pins', { isMain: true });
+});
+
 test('blocks', async ({ app, capture, dev, driver, operator, page, t }) => {
   await dev.addCancellations({ path: { id: driver.id }, body: { count: 4 } });
   const trip = await driver.createTrip();

@@ -1,3 +1,4 @@
+import { offsetServerTime } from '../support/requestOverrides';
 import { expect, test } from '../support/screenshotTest';
 import { offsetLocation } from '../support/TripScreen';
 
@@ -5,17 +6,13 @@ import { offsetLocation } from '../support/TripScreen';
 const OFF_ROAD_PICKUP = { label: 'Upper Kasawatta', lat: 7.354149, lng: 80.620623 };
 const OLD_FIX_AGE_MS = 125_000;
 
-test('an old position on Home', async ({ apiUrl, app, capture, driver, page, phone, t }) => {
+test('an old position on Home', async ({ app, capture, driver, page, phone, t }) => {
   await app.open(driver);
   await page.getByRole('switch').click();
   await expect(page.getByText(t('home.online.title'))).toBeVisible();
   await phone.setConditions({ gpsSignal: 'none' });
   // The app takes the server's time when it returns to the foreground.
-  await page.route(`${apiUrl}/me`, async (route) => {
-    const response = await route.fetch();
-    const serverTime = new Date(Date.now() + OLD_FIX_AGE_MS).toISOString();
-    await route.fulfill({ response, json: { ...(await response.json()), serverTime } });
-  });
+  await offsetServerTime(page, OLD_FIX_AGE_MS);
 
   await phone.setConditions({ isForeground: false });
   await phone.setConditions({ isForeground: true });

@@ -45,9 +45,7 @@ export interface AvailabilityService extends SnapshotConsumer {
 export const useAvailability = createServiceHook('availability');
 
 interface OnlineAttempt {
-  phase: 'locating' | 'sending' | 'checking';
-  /** What the driver is shown if the check finds that the call did not arrive. */
-  error?: unknown;
+  phase: 'locating' | 'sending';
 }
 
 interface Dependencies {
@@ -75,6 +73,8 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   // Keeps POST /online and POST /offline in the order in which the driver chose them.
   const runSerially = pLimit(1);
   let currentAttempt: OnlineAttempt | null = null;
+  /** What the driver is shown if a snapshot finds that POST /online did not arrive. */
+  let undeliveredCause: OfflineCause = { kind: 'unexplained' };
 
   function isWaitingForRequests(): boolean {
     return store.getState().status === 'online' && !trip.getActiveTrip();
@@ -83,6 +83,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   function getPhase(): AvailabilityPhase {
     const { driver } = account.store.getState();
     if (currentAttempt) return currentAttempt.phase;
+    if (choice.getState().isOnlineUnconfirmed) return 'checking';
     if (choice.getState().hasChosenOffline) return driver?.online ? 'going_offline' : 'offline';
     if (driver?.online)
       return outages.store.getState().outage?.isAnnounced ? 'no_signal' : 'online';
@@ -113,7 +114,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   function endAttempt(offlineCause: OfflineCause | null): void {
     currentAttempt = null;
     store.setState({ offlineCause });
-    deriveState();
+    choice.setState({ isOnlineUnconfirmed: false });
   }
 
   async function postOnline({ lat, lng }: Location): Promise<void> {
@@ -129,7 +130,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     if (!fix) return { kind: 'no_fix' };
     if (attempt !== currentAttempt) return null;
     attempt.phase = 'sending';
-    choice.setState({ hasChosenOffline: false });
+    choice.setState({ hasChosenOffline: false, isOnlineUnconfirmed: true });
     await runSerially(async () => {
       if (attempt === currentAttempt) await postOnline(fix);
     });
@@ -147,8 +148,9 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
     } catch (error) {
       if (attempt !== currentAttempt) return;
       const mayHaveArrived = attempt.phase === 'sending' && !isRejection(error);
-      if (!mayHaveArrived) return endAttempt({ kind: 'call_failed', error });
-      currentAttempt = { phase: 'checking', error };
+      undeliveredCause = { kind: 'call_failed', error };
+      if (!mayHaveArrived) return endAttempt(undeliveredCause);
+      currentAttempt = null;
       deriveState();
       resyncTrigger.requestResync();
     }
@@ -187,7 +189,7 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
   function goOffline(): void {
     if (trip.getActiveTrip()) return;
     currentAttempt = null;
-    choice.setState({ hasChosenOffline: true });
+    choice.setState({ hasChosenOffline: true, isOnlineUnconfirmed: false });
     void syncStatus();
   }
 
@@ -202,13 +204,13 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   /** Runs after the account service has applied the same snapshot. */
   function prepareForSnapshot(): ApplySnapshot {
-    const checkedAttempt = currentAttempt?.phase === 'checking' ? currentAttempt : null;
+    const checkedChoice = getPhase() === 'checking' ? choice.getState() : null;
     return function applySnapshot() {
       const { driver } = account.store.getState();
       outages.recordContact();
       if (driver?.online) outages.endOutage();
-      if (checkedAttempt && checkedAttempt === currentAttempt) {
-        endAttempt({ kind: 'call_failed', error: checkedAttempt.error });
+      if (checkedChoice === choice.getState()) {
+        endAttempt(undeliveredCause);
         if (!driver?.online) announceSetOffline(device, 'unexplained');
       }
       if (getPhase() === 'resuming') void syncStatus();
@@ -217,8 +219,8 @@ export function createAvailabilityService(dependencies: Dependencies): Availabil
 
   /** The driver's event can arrive before the response to POST /online, or in its place. */
   function handleGoneOnline(): void {
-    if (currentAttempt?.phase !== 'locating') currentAttempt = null;
     outages.endOutage();
+    if (currentAttempt?.phase !== 'locating') endAttempt(null);
   }
 
   /** Goes offline when a permission is revoked, and clears the guidance once it is restored. */

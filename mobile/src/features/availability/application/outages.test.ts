@@ -157,3 +157,28 @@ test('a POST /online that never arrived is reported once the signal is back', as
   const expected = { phase: 'offline', offlineCause: { kind: 'call_failed' } };
   expect(app.services.availability.store.getState()).toMatchObject(expected);
 });
+
+describe('after a restart, a POST /online whose response was lost', () => {
+  async function restartUnconfirmed() {
+    const app = await launchApp({ serverState: { driver: buildDriver({ online: false }) } });
+    app.server.isLosingReplies = true;
+    await app.services.availability.goOnline();
+    await flushPromises();
+    return app.restart();
+  }
+
+  it('is still being checked', async () => {
+    const { services } = await restartUnconfirmed();
+
+    expect(services.availability.store.getState().phase).toBe('checking');
+  });
+
+  it('is confirmed by the next snapshot', async () => {
+    const app = await restartUnconfirmed();
+    app.server.isLosingReplies = false;
+
+    await restoreSignal(app);
+
+    expect(app.services.availability.store.getState().phase).toBe('online');
+  });
+});

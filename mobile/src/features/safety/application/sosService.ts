@@ -92,13 +92,14 @@ export function createSosService(dependencies: Dependencies): SosService {
 
   function applyAlert(alert: SosAlert): void {
     const { pendingAlert, sentAlert } = store.getState();
-    if (alert.id === pendingAlert?.id) {
-      store.setState({ pendingAlert: null, sentAlert: alert });
-    } else if (alert.id === sentAlert?.id && alert.acknowledgedAt && !sentAlert.acknowledgedAt) {
-      store.setState({ sentAlert: alert });
-      // A sound could endanger the driver.
-      if (!sheetStore.getState().isOpen) showToast(i18n.t('sos.seen'), 'success');
-    }
+    const isNewlySent = alert.id === pendingAlert?.id;
+    const isNewlySeen =
+      alert.id === sentAlert?.id && alert.acknowledgedAt && !sentAlert.acknowledgedAt;
+    if (!isNewlySent && !isNewlySeen) return;
+    store.setState({ pendingAlert: isNewlySent ? null : pendingAlert, sentAlert: alert });
+    if (sheetStore.getState().isOpen) return;
+    // A sound could endanger the driver.
+    showToast(i18n.t(alert.acknowledgedAt ? 'sos.seen' : 'sos.sent'), 'success');
   }
 
   function prepareForSnapshot(): ApplySnapshot {

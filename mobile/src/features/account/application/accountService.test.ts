@@ -1,4 +1,5 @@
 import { flushPromises, launchApp } from '@test/launchApp';
+import { launchWithRequest } from '@test/launchBidding';
 import { buildDriver } from '@test/records';
 
 const DRAFT = { name: 'Nuwan Perera', vehicleType: 'bike', plate: 'bcd 12', photoUri: '' };
@@ -42,4 +43,14 @@ test('a change after the session has ended is not stored', async () => {
   services.account.saveDraft(DRAFT);
 
   expect(isDraftStored()).toBe(false);
+});
+
+test('a new vehicle type ends the alert of a request for the previous one', async () => {
+  const { server, getState } = await launchWithRequest();
+  server.openRequests = [];
+
+  server.sendEvent('driver:update', server.updateDriver({ vehicleType: 'bike' }));
+  await flushPromises();
+
+  expect(getState()).toMatchObject({ alert: null, openRequests: [] });
 });

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import type { ApiClient } from '@/core/http/apiClient';
 import type { Driver, RoadClosure, Settings } from '@/core/http/generated/types.gen';
+import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
 import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
@@ -42,10 +43,12 @@ export const useAccount = createServiceHook('account');
 interface Dependencies {
   api: ApiClient;
   records: RecordStorage;
+  resyncTrigger: ResyncTrigger;
   auth: AuthService;
 }
 
-export function createAccountService({ api, records, auth }: Dependencies): AccountService {
+export function createAccountService(dependencies: Dependencies): AccountService {
+  const { api, records, resyncTrigger, auth } = dependencies;
   const store = records.session.addRecord(ACCOUNT_RECORD);
   const draftStore = records.session.addRecord(REGISTRATION_RECORD);
 
@@ -63,6 +66,10 @@ export function createAccountService({ api, records, auth }: Dependencies): Acco
       driver,
       isApprovalUnseen: driver.status === 'approved' && (wasUnderReview || isApprovalUnseen),
     });
+    // No event closes the open requests for the previous vehicle type.
+    if (knownDriver && knownDriver.vehicleType !== driver.vehicleType) {
+      resyncTrigger.requestResync();
+    }
   }
 
   function applyDriver(driver: Driver): void {

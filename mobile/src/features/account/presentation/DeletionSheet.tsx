@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isRejection } from '@/core/http/apiError';
 import { useExclusiveMutation } from '@/core/http/useExclusiveMutation';
 import { describeError } from '@/core/i18n/describeError';
 import { ConfirmationSheet } from '@/shared/components/ConfirmationSheet';
@@ -15,6 +16,8 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const deletion = useExclusiveMutation({ mutationFn: useAccount().deleteAccount });
   // The confirm button appears where the row that opens this sheet was.
   const isGuarded = useTapGuard('deletion');
+  const isUnconfirmed = deletion.error && !isRejection(deletion.error);
+  const errorMessage = deletion.error ? describeError(deletion.error) : undefined;
 
   return (
     <ConfirmationSheet
@@ -23,10 +26,10 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t('account.deletion.title')}
       message={t('account.deletion.message')}
       confirmLabel={t('account.deletion.action')}
-      cancelLabel={t('account.deletion.keep')}
+      cancelLabel={t(isUnconfirmed ? 'common.close' : 'account.deletion.keep')}
       isGuarded={isGuarded}
       isLoading={deletion.isPending}
-      error={deletion.error ? describeError(deletion.error) : undefined}
+      error={isUnconfirmed ? t('account.deletion.unconfirmed') : errorMessage}
       onConfirm={deletion.mutate}
       onClose={onClose}
     >

@@ -1,9 +1,11 @@
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildRequest, buildTrip } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/userActions';
+import { advanceTime, pressButton, pressControl, typeText } from '@test/userActions';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
 
 async function startVolumePreview(percent: number) {
   const app = await launchApp();
@@ -69,6 +71,19 @@ test('a double tap on "Delete account" deletes nothing', async () => {
   await pressControl('button', /Delete account/);
 
   expect(app.server.listCalls(/^DELETE/)).toEqual([]);
+});
+
+test('a deletion whose response was lost says that it may have taken effect', async () => {
+  const app = await launchApp();
+  await renderApp(app, '/profile');
+  await pressButton(/Delete account/);
+  await advanceTime(TAP_GUARD_MS);
+  app.server.isLosingReplies = true;
+
+  await pressButton(/Delete account/);
+
+  expect(screen.getByText(/may already be deleted/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Keep my account' })).toBeNull();
 });
 
 test('a profile that is being saved cannot be discarded', async () => {

@@ -3,6 +3,7 @@ import { expect, test } from '../support/screenshotTest';
 test('offline and online', async ({ app, capture, dev, driver, operator, page, phone, t }) => {
   await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 7 } });
   await app.open(driver);
+  await app.setPreferences({ lockTestResult: 'passed' });
   await expect(page.getByText(t('home.offline.title'))).toBeVisible();
   await capture('home/offline', { isMain: true });
 

@@ -14,6 +14,8 @@ export interface DateFormatters {
   formatMonth: (time: Instant) => string;
   /** "8 Jan" */
   formatDate: (time: Instant) => string;
+  /** "Fri 8 Jan" */
+  formatWeekdayDate: (time: Instant) => string;
   /** "Today", "Yesterday" or "Fri 8 Jan". */
   formatDayHeading: (time: Instant, now: Instant) => string;
   /** "Fri 8 Jan, 9:41 am" */
@@ -92,6 +94,7 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     formatWeekdayInitial,
     formatMonth,
     formatDate,
+    formatWeekdayDate,
     formatDayHeading,
     formatDateTime,
     formatRelativeTime,

@@ -43,7 +43,7 @@ describe('an outdated app', () => {
     const app = await launchWithMinimum('2.0.0');
     await renderApp(app);
 
-    await pressControl('button', 'Get the new version');
+    await pressControl('button', 'Get the update');
 
     expect(app.device.openUrl).toHaveBeenCalledWith(UPDATE_URL);
   });
@@ -87,7 +87,7 @@ describe('an outdated app', () => {
     await act(async () => app.server.setReachable(true));
     await act(flushPromises);
 
-    expect(screen.getByRole('button', { name: 'Get the new version' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Get the update' })).toBeOnTheScreen();
   });
 });
 
@@ -103,7 +103,7 @@ describe('a snapshot with an unknown driver status', () => {
   it('replaces Home with an explanation', async () => {
     await launchWithUnknownStatus();
 
-    expect(screen.getByText('This app can’t read your status')).toBeOnTheScreen();
+    expect(screen.getByText('AkuHire may need an update')).toBeOnTheScreen();
     expect(screen.queryByRole('switch')).toBeNull();
   });
 

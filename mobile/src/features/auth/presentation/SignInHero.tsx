@@ -9,7 +9,7 @@ import { HillsIllustration } from '@/shared/illustrations/HillsIllustration';
 
 const WORDMARK_HEIGHT = 96;
 /** The height of the hills below their sky, which the wordmark may cover, per unit of width. */
-const HILLS_HEIGHT_RATIO = 0.55;
+const HILLS_HEIGHT_RATIO = 0.6;
 
 /** Takes the height that the panel and the keyboard leave, and shows as much as fits in it. */
 export function SignInHero(): ReactNode {

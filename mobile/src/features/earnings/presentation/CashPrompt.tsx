@@ -75,7 +75,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   mark: { width: 92, height: 92, marginBottom: spacing.sm, padding: 10 },
-  compactMark: { width: 50, height: 50, padding: 5 },
+  // As high as the SOS button beside it, so that the text below clears both.
+  compactMark: { width: 52, height: 52, marginBottom: 2, padding: 5 },
   halo: {
     position: 'absolute',
     inset: 0,

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CommissionBalance } from '@/core/http/generated/types.gen';
 import { useFormatters } from '@/core/i18n/formatters';
+import { spacing } from '@/core/theme/theme';
 import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
@@ -66,7 +67,9 @@ export function CommissionScreen(): ReactNode {
               message={t('commission.uncounted', { amount: formatMoney(balance.uncountedLkr) })}
             />
           )}
-          <Banner tone="info" message={t('commission.explanation')} />
+          <Text variant="small" color="textSecondary" style={styles.explanation}>
+            {t('commission.explanation')}
+          </Text>
           <PaymentList payments={balance.payments} />
         </>
       )}
@@ -82,14 +85,15 @@ function getBalanceStatus(balanceLkr: number): 'owed' | 'settled' | 'credit' {
 function BalanceCard({ balance }: { balance: CommissionBalance }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const status = getBalanceStatus(balance.balanceLkr);
 
   return (
     <Card variant="brand">
       <View accessible testID="figure">
         <Text variant="small" color="onBrandSecondary">
-          {t(`commission.${getBalanceStatus(balance.balanceLkr)}`)}
+          {t(`commission.${status}`)}
         </Text>
-        <Text variant="figureLarge" color="onBrand">
+        <Text variant="figureLarge" color={status === 'owed' ? 'onBrand' : 'successOnBrand'}>
           {formatMoney(Math.abs(balance.balanceLkr))}
         </Text>
       </View>
@@ -103,3 +107,7 @@ function BalanceCard({ balance }: { balance: CommissionBalance }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: spacing.xs },
+});

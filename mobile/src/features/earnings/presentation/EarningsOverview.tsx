@@ -80,7 +80,7 @@ export function EarningsOverview({
           )}
         </View>
       )}
-      <EarningsTiles report={report} />
+      <EarningsTiles report={report} isCurrent={isCurrent} />
     </>
   );
 }

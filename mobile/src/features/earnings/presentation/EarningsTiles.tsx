@@ -15,15 +15,21 @@ import { useCommissionBalance } from '../application/useCommissionBalance';
 import { useNetAfterFuel } from '../application/useNetAfterFuel';
 import type { EarningsReport } from '../domain/earningsReport';
 
+interface EarningsTilesProps {
+  report: EarningsReport;
+  /** Under an earlier period, the present balance would read as that period's. */
+  isCurrent: boolean;
+}
+
 /** The after-fuel estimate and the commission balance, each leading to its screen. */
-export function EarningsTiles({ report }: { report: EarningsReport }): ReactNode {
+export function EarningsTiles({ report, isCurrent }: EarningsTilesProps): ReactNode {
   const { distances, rows } = report;
   const hasDriven = distances.some(({ drivenKm }) => drivenKm > 0);
   const isDistanceKnown = !rows.some((row) => row.isUnsynced);
   return (
     <View style={styles.tiles}>
       {hasDriven && isDistanceKnown && <FuelTile report={report} />}
-      <CommissionTile />
+      {isCurrent && <CommissionTile />}
     </View>
   );
 }

@@ -20,11 +20,11 @@ interface PeriodStepperProps {
 
 export function PeriodStepper({ range, period, onChange }: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatDayHeading, formatMonth } = useFormatters();
+  const { formatDateRange, formatMonth, formatWeekdayDate } = useFormatters();
   const dayStart = useDayStart();
   const { startTime, endTime } = period;
   const dates = {
-    today: formatDayHeading(startTime, dayStart),
+    today: formatWeekdayDate(startTime),
     week: formatDateRange(startTime, endTime - 1),
     month: formatMonth(startTime),
   }[range];

@@ -23,10 +23,9 @@ interface TotalsCardProps {
 
 export function TotalsCard({ range, report, isPartial }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { period, totals, buckets } = report;
   const bars = useMemo(() => buildChartBars(period, buckets), [period, buckets]);
-  const dates = formatDateRange(period.startTime, period.endTime - 1);
   const amount = formatMoney(totals.netLkr);
   const hasChart = !isPartial && totals.tripCount > 0;
 
@@ -34,8 +33,8 @@ export function TotalsCard({ range, report, isPartial }: TotalsCardProps): React
     <Card variant="brand">
       <View accessible testID="figure" style={styles.net}>
         <View style={styles.captions}>
-          <Text variant="small" color="onBrandSecondary" style={styles.period}>
-            {t('earnings.netOfPeriod', { period: dates })}
+          <Text variant="small" color="onBrandSecondary">
+            {t('earnings.net')}
           </Text>
           <Text variant="small" color="onBrandSecondary">
             {t('earnings.tripCount', { count: totals.tripCount })}
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  period: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { Badge } from '@/shared/components/Badge';
 import { Banner } from '@/shared/components/Banner';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import { useDayStart } from '../application/useDayStart';
 import { useTripDetail } from '../application/useTripDetail';
@@ -52,8 +53,14 @@ function LoadedTripScreen({ trip, isUnsynced }: { trip: Trip; isUnsynced: boolea
   const { t } = useTranslation();
   const { formatDayHeading, formatTime } = useFormatters();
   const dayStart = useDayStart();
+  const isShortScreen = useIsShortScreen();
   const endedAt = getEndedAt(trip);
   const isCompleted = trip.state === 'completed';
+  const stateBadge = isCompleted ? (
+    <Badge tone="success" label={t('earnings.completed')} />
+  ) : (
+    <Badge tone="danger" label={t('earnings.cancelled')} />
+  );
 
   return (
     <Screen
@@ -63,13 +70,8 @@ function LoadedTripScreen({ trip, isUnsynced }: { trip: Trip; isUnsynced: boolea
         passenger: trip.passengerFirstName,
       })}
       onBack={router.back}
-      headerTrailing={
-        isCompleted ? (
-          <Badge tone="success" label={t('earnings.completed')} />
-        ) : (
-          <Badge tone="danger" label={t('earnings.cancelled')} />
-        )
-      }
+      // On a small phone a Tamil date needs the whole width. The timeline also gives the state.
+      headerTrailing={!isShortScreen && stateBadge}
     >
       <View style={styles.cards}>
         {isUnsynced && (
@@ -84,10 +86,10 @@ function LoadedTripScreen({ trip, isUnsynced }: { trip: Trip; isUnsynced: boolea
         {trip.isCompletedByOperator && (
           <Banner tone="info" title={t('tripDetail.completedByOperator')} />
         )}
-        <TripNumberRow tripNumber={trip.tripNumber} />
         <TripRouteCard trip={trip} />
         {isCompleted && <TripStats trip={trip} variant="outlined" />}
         {isCompleted && <FareBreakdown trip={trip} />}
+        <TripNumberRow tripNumber={trip.tripNumber} />
         <TripTimeline timestamps={trip.timestamps} endedAt={endedAt} />
       </View>
     </Screen>

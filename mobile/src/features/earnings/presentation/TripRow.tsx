@@ -47,6 +47,7 @@ export function TripRow({ row, isFirstOfDay, isLastOfDay }: TripRowProps): React
             <Text
               variant="bodyStrong"
               color={isCancelled ? 'textSecondary' : 'text'}
+              numberOfLines={2}
               style={styles.dropoff}
             >
               {texts.dropoff}

@@ -9,7 +9,7 @@ test('the summary shows no distance until the server has measured it', async () 
   app.server.setReachable(false);
   app.services.trip.sendCommand('complete');
   await renderApp(app);
-  expect(screen.getByText('After sync')).toBeOnTheScreen();
+  expect(screen.getByText('Once sent')).toBeOnTheScreen();
   expect(screen.queryByText(/2\.9/)).toBeNull();
 
   app.server.updateTrip({ distanceKm: 0.27 });

@@ -4,27 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Driver } from '@/core/http/generated/types.gen';
-import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { spacing } from '@/core/theme/theme';
 import { useAvailability } from '@/features/availability/application/availabilityService';
 import { describeOutage } from '@/features/availability/application/outageMonitor';
 import { useIsPhoneReady } from '@/features/phoneCheck/application/useIsPhoneReady';
+import { usePreference } from '@/features/settings/application/preferencesService';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 
+import { useDisplayedPhase } from './useDisplayedPhase';
+
 export function AvailabilityHeading({ driver }: { driver: Driver }): ReactNode {
   const { t } = useTranslation();
-  const availability = useAvailability();
-  const phase = useStore(availability.store, (state) => state.phase);
-  const recovery = useStore(availability.outageStore, (state) => state.recovery);
-  const isReconnecting = useIsReconnecting();
+  const phase = useDisplayedPhase();
+  const recovery = useStore(useAvailability().outageStore, (state) => state.recovery);
   const isPhoneReady = useIsPhoneReady();
+  const hasPassedLockTest = usePreference('lockTestResult') === 'passed';
 
-  if (isReconnecting && (phase === 'online' || phase === 'resuming')) {
-    return (
-      <Heading title={t('home.reconnecting.title')} message={t('home.reconnecting.message')} />
-    );
-  }
   if (phase !== 'online') {
     return <Heading title={t(`home.${phase}.title`)} message={t(`home.${phase}.message`)} />;
   }
@@ -37,7 +33,8 @@ export function AvailabilityHeading({ driver }: { driver: Driver }): ReactNode {
   const vehicle = t(`vehicle.${driver.vehicleType}`);
   // No-break spaces and a word joiner keep the plate on one line.
   const plate = driver.plate.replaceAll(' ', '\u00A0').replace('-', '-\u2060');
-  const message = t('home.online.ready', { vehicle, plate });
+  const messageKey = hasPassedLockTest ? 'home.online.ready' : 'home.online.untested';
+  const message = t(messageKey, { vehicle, plate });
   return <Heading title={t('home.online.title')} icon="volume-high" message={message} />;
 }
 

@@ -8,10 +8,8 @@ import { useShallow } from 'zustand/shallow';
 import type { MapCamera } from '@/core/device/mapView';
 import { getDistanceM, TOWN_CENTER } from '@/core/geo/geometry';
 import type { Location } from '@/core/http/generated/types.gen';
-import { useIsReconnecting } from '@/core/realtime/realtimeClient';
 import { radii, spacing } from '@/core/theme/theme';
 import { useVehicleType } from '@/features/account/application/useVehicleType';
-import { useAvailability } from '@/features/availability/application/availabilityService';
 import { useBidding } from '@/features/bidding/application/biddingService';
 import { listAvailableRequests } from '@/features/bidding/domain/biddingState';
 import { useRoadClosures } from '@/features/navigation/application/useRoadClosures';
@@ -20,6 +18,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { MapView } from '@/shared/components/MapView';
 
 import { OnlinePulse } from './OnlinePulse';
+import { useDisplayedPhase } from './useDisplayedPhase';
 
 const MAX_ZOOM = 15.5;
 /** What a small phone's map shows around its centre at `MAX_ZOOM`. */
@@ -44,8 +43,7 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
     useBidding().store,
     useShallow((state) => listAvailableRequests(state).map(({ pickup }) => pickup)),
   );
-  const isOnDuty = useStore(useAvailability().store, ({ phase }) => phase === 'online');
-  const isReconnecting = useIsReconnecting();
+  const isOnDuty = useDisplayedPhase() === 'online';
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(true);
 
@@ -68,7 +66,7 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
         roadClosures={roadClosures}
         onGesture={() => setIsFollowing(false)}
       />
-      {isVehicleCentered && isOnDuty && !isReconnecting && (
+      {isVehicleCentered && isOnDuty && (
         <View style={[styles.paddedArea, padding]}>
           <OnlinePulse />
         </View>

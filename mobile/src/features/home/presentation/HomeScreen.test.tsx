@@ -58,7 +58,15 @@ it('says that it is connecting while POST /online hangs', async () => {
   expect(screen.getByText('Connecting')).toBeOnTheScreen();
 });
 
-it('stops saying online after a minute without signal', async () => {
+it('stops saying online as soon as the signal is lost', async () => {
+  const { server } = await openHome({ online: true });
+
+  await act(async () => server.setReachable(false));
+
+  expect(screen.getByRole('switch', { name: 'Waiting for signal' })).toBeChecked();
+});
+
+it('keeps the switch on after a minute without signal', async () => {
   const { server, services } = await openHome({ online: true });
   await act(async () => server.setReachable(false));
 

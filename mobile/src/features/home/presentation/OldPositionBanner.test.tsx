@@ -3,7 +3,7 @@ import { buildFix, PICKUP } from '@test/records';
 import { renderApp } from '@test/renderApp';
 import { act, screen } from 'expo-router/testing-library';
 
-const WARNING = 'Your position is old';
+const WARNING = 'Your location is out of date';
 
 it('warns from 2 minutes without a fix until the next one', async () => {
   const app = await launchApp();

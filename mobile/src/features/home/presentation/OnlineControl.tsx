@@ -9,12 +9,14 @@ import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
 import { OnlineSwitch } from './OnlineSwitch';
 import { PermissionSheet } from './PermissionSheet';
+import { useDisplayedPhase } from './useDisplayedPhase';
 
 /** The online switch, with the explanation that precedes the system's permission prompts. */
 export function OnlineControl({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const availability = useAvailability();
   const tracking = useTracking();
-  const { status, phase, offlineCause } = useStore(availability.store);
+  const { status, offlineCause } = useStore(availability.store);
+  const phase = useDisplayedPhase();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   // Neither a double tap nor a tap meant for an alert that has just closed may flip the switch.
   const alertRequestId = useStore(useBidding().store, ({ alert }) => alert?.request.id);
@@ -36,7 +38,7 @@ export function OnlineControl({ isBlocked }: { isBlocked: boolean }): ReactNode 
   return (
     <>
       <OnlineSwitch
-        phase={phase}
+        phase={phase === 'reconnecting' ? 'no_signal' : phase}
         isBlocked={isBlocked}
         isGuarded={isGuarded}
         onPress={handlePress}

@@ -22,7 +22,7 @@ const TRACK_COLORS = {
   blocked: { fill: 'track', content: 'textSecondary' },
 } as const;
 
-/** The switch stays on through an outage, but says "online" only while the server does. */
+/** The switch stays on through an outage, but does not say "online". */
 function getAppearance(phase: AvailabilityPhase): Exclude<keyof typeof TRACK_COLORS, 'blocked'> {
   if (phase === 'no_signal') return phase;
   return phase === 'resuming' ? 'going_online' : PHASE_STATUSES[phase];

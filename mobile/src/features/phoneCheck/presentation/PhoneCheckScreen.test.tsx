@@ -67,7 +67,7 @@ it("opens the page of a step for the phone's brand", async () => {
 describe('the lock test', () => {
   async function startLockTest() {
     const app = await openPhoneCheck();
-    await pressControl('button', 'Test with the phone locked');
+    await pressControl('button', 'Lock and test');
     return app;
   }
 

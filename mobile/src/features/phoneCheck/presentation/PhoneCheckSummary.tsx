@@ -1,49 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyleHook } from '@/core/theme/createStyleHook';
-import { radii, sizes, spacing } from '@/core/theme/theme';
+import { radii, spacing } from '@/core/theme/theme';
+import { useTheme } from '@/core/theme/useTheme';
 import { usePreference } from '@/features/settings/application/preferencesService';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 
+const STATUS_MARKS = {
+  failing: { icon: 'notifications-off', fill: 'dangerOnBrand' },
+  untested: { icon: 'notifications', fill: 'accent' },
+  passing: { icon: 'checkmark-sharp', fill: 'successOnBrand' },
+} as const;
+
 export function PhoneCheckSummary({ unmetCount }: { unmetCount: number }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const isReady = unmetCount === 0;
-  const readyState = usePreference('lockTestResult') === 'passed' ? 'passing' : 'untested';
+  const { colors } = useTheme();
+  const readyStatus = usePreference('lockTestResult') === 'passed' ? 'passing' : 'untested';
+  const status = unmetCount > 0 ? 'failing' : readyStatus;
+  const { icon, fill } = STATUS_MARKS[status];
 
   return (
     <Card accessible aria-live="polite" variant="brand" style={styles.card}>
-      <View style={[styles.iconCircle, !isReady && styles.failingCircle]}>
-        <Icon name={isReady ? 'notifications' : 'notifications-off'} size={28} color="onAccent" />
-      </View>
-      <View style={styles.texts}>
-        <Text variant="heading" color="onBrand">
-          {isReady
-            ? t(`phoneCheck.${readyState}.title`)
-            : t('phoneCheck.failing.title', { count: unmetCount })}
-        </Text>
-        <Text variant="small" color="onBrandSecondary">
-          {isReady ? t(`phoneCheck.${readyState}.message`) : t('phoneCheck.failing.message')}
+      <View style={styles.heading}>
+        <View style={[styles.mark, { backgroundColor: colors[fill] }]}>
+          <Icon name={icon} color="onAccent" />
+        </View>
+        <Text variant="heading" color="onBrand" style={styles.title}>
+          {t(`phoneCheck.${status}.title`, { count: unmetCount })}
         </Text>
       </View>
+      <Text variant="small" color="onBrandSecondary">
+        {t(`phoneCheck.${status}.message`)}
+      </Text>
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  iconCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.mainAction,
-    height: sizes.mainAction,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
-  failingCircle: { backgroundColor: colors.dangerOnBrand },
-  texts: { flex: 1, gap: spacing.xs },
-}));
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  mark: { padding: spacing.sm, borderRadius: radii.pill },
+  title: { flex: 1 },
+});

@@ -52,7 +52,7 @@ test('without signal the alert can go by SMS to the on-call number', async () =>
   server.isReachable = false;
   await activateWithScreenReader();
 
-  await pressControl('button', 'Send it by SMS');
+  await pressControl('button', 'Text the office');
 
   expect(screen.getByText('Waiting for signal')).toBeOnTheScreen();
   expect(device.openUrl).toHaveBeenCalledWith(

@@ -3,7 +3,7 @@ import { notifyDriver } from '@/core/device/notifyDriver';
 import type { RideRequest } from '@/core/http/generated/types.gen';
 import { getFormatters } from '@/core/i18n/formatters';
 import { i18n } from '@/core/i18n/i18n';
-import { showToast, toastStore } from '@/core/toast/toastStore';
+import { dismissToast, showToast, toastStore } from '@/core/toast/toastStore';
 
 import {
   countAvailableRequests,
@@ -16,9 +16,16 @@ import { listBidChanges, type BidChange } from '../domain/bidOutcome';
 /** Three bids and the request on screen can close at once. */
 const MAX_TOAST_LINE_COUNT = 4;
 
+interface ToastLine {
+  requestId: string;
+  message: string;
+}
+
 export interface Announcer {
-  /** Adds a line to this announcer's toast if it is showing, so that no outcome hides another. */
-  showMessage: (message: string) => void;
+  /** The toast has one line for each request, so that no outcome hides another. */
+  showMessage: (requestId: string, message: string) => void;
+  /** Dismisses the toast if it has a line about the request. */
+  dismissMessage: (requestId: string) => void;
   announceChanges: (state: BiddingState, previousState: BiddingState) => void;
 }
 
@@ -46,13 +53,25 @@ function findInterruptedRequest(
   return state.isAcceptingRequests && !findById(state.openRequests, request.id) ? request : null;
 }
 
-export function createAnnouncer(device: DeviceAdapters): Announcer {
-  let toastLines: string[] = [];
+function joinLines(lines: ToastLine[]): string {
+  return lines.map(({ message }) => message).join('\n');
+}
 
-  function showMessage(message: string): void {
-    const isShowing = toastStore.getState().toast?.message === toastLines.join('\n');
-    toastLines = [...(isShowing ? toastLines : []), message].slice(-MAX_TOAST_LINE_COUNT);
-    showToast(toastLines.join('\n'));
+export function createAnnouncer(device: DeviceAdapters): Announcer {
+  let toastLines: ToastLine[] = [];
+
+  function listVisibleLines(): ToastLine[] {
+    return toastStore.getState().toast?.message === joinLines(toastLines) ? toastLines : [];
+  }
+
+  function showMessage(requestId: string, message: string): void {
+    const otherLines = listVisibleLines().filter((line) => line.requestId !== requestId);
+    toastLines = [...otherLines, { requestId, message }].slice(-MAX_TOAST_LINE_COUNT);
+    showToast(joinLines(toastLines));
+  }
+
+  function dismissMessage(requestId: string): void {
+    if (listVisibleLines().some((line) => line.requestId === requestId)) dismissToast();
   }
 
   function announceMissedRequests(state: BiddingState, previousState: BiddingState): void {
@@ -73,12 +92,12 @@ export function createAnnouncer(device: DeviceAdapters): Announcer {
   function announceChanges(state: BiddingState, previousState: BiddingState): void {
     for (const change of listBidChanges(state, previousState)) {
       const message = describeBidChange(change, state);
-      if (message) showMessage(message);
+      if (message) showMessage(change.request.id, message);
     }
     const request = findInterruptedRequest(state, previousState);
-    if (request) showMessage(describeClosedRequest(request));
+    if (request) showMessage(request.id, describeClosedRequest(request));
     announceMissedRequests(state, previousState);
   }
 
-  return { showMessage, announceChanges };
+  return { showMessage, dismissMessage, announceChanges };
 }

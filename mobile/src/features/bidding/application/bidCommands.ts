@@ -39,6 +39,7 @@ export function createBidCommands(dependencies: Dependencies): BidCommands {
   ): Promise<Bid> {
     const earlierWrite = findActiveBid(getState(), request.id)?.write ?? null;
     const write = { body, isSending: true };
+    announcer.dismissMessage(request.id);
     updateState((state) => updateActiveBid(state, request, { write }));
     try {
       const { data: bid } = await callApi();
@@ -66,14 +67,14 @@ export function createBidCommands(dependencies: Dependencies): BidCommands {
       return await sendWrite(request, body, () => api.createBid({ body }));
     } catch (error) {
       if (hasErrorCode(error, 'bid_already_won')) {
-        announcer.showMessage(i18n.t('bids.events.wonBeforeChange'));
+        announcer.showMessage(request.id, i18n.t('bids.events.wonBeforeChange'));
         return null;
       }
       if (!hasErrorCode(error, 'request_closed')) throw error;
       // A closing alert and the outcome of a replaced bid each have their own message.
       const isExplained = getState().alert?.request.id === request.id || body.replacesBidId;
       updateState((state) => closeRequest(state, request.id));
-      if (!isExplained) announcer.showMessage(describeClosedRequest(request));
+      if (!isExplained) announcer.showMessage(request.id, describeClosedRequest(request));
       return null;
     }
   }
@@ -105,7 +106,7 @@ export function createBidCommands(dependencies: Dependencies): BidCommands {
       await sendWrite(request, null, () => api.withdrawBid({ path: { id: bidId } }));
     } catch (error) {
       if (!hasErrorCode(error, 'bid_already_won')) throw error;
-      announcer.showMessage(i18n.t('bids.events.wonBeforeWithdrawal'));
+      announcer.showMessage(request.id, i18n.t('bids.events.wonBeforeWithdrawal'));
     }
   }
 

@@ -108,6 +108,27 @@ test('an unconfirmed bid that has closed is announced by its outcome', async () 
   expect(getToastMessage()).toBe('Fathima cancelled the request.');
 });
 
+test.each([
+  ['price change', 'just before you changed it'],
+  ['withdrawal', 'just before you withdrew it'],
+])('a win in spite of a %s that never arrived is explained', async (name, expectedText) => {
+  const app = await failWrite(name, 'request');
+  closeBid(app.server, app.bid, { status: 'won' });
+
+  await restoreSignal(app);
+
+  expect(getToastMessage()).toMatch(expectedText);
+});
+
+test('a new bid removes the message that the previous one did not arrive', async () => {
+  const app = await failWrite('bid', 'request');
+  await restoreSignal(app);
+
+  await submitBid(app);
+
+  expect(getToastMessage()).toBeUndefined();
+});
+
 test('a retry sends the same bid ID', async () => {
   const app = await failWrite('bid', 'response');
 

@@ -8,8 +8,9 @@ const MAX_RESULT_AGE_MS = 24 * 60 * 60_000;
 export type BidOutcome =
   'won' | 'wonThenCancelled' | 'lost' | 'cancelled' | 'expired' | 'withdrawn';
 
-/** What a snapshot showed about a write whose response was lost, while the bid has no outcome. */
-export type WriteResult = 'delivered' | 'undelivered' | 'unchanged';
+/** What a snapshot or an event showed about a write that has had no response. */
+export type WriteResult =
+  'delivered' | 'undelivered' | 'unchanged' | 'wonBeforeChange' | 'wonBeforeWithdrawal';
 
 export interface BidChange {
   request: RideRequest;
@@ -38,8 +39,10 @@ function detectBidChange(previous: ActiveBid, state: BiddingState): BidChange['k
   const closedBid =
     findById(state.closedBids, body?.id) ??
     findById(state.closedBids, previous.openBid?.id ?? body?.replacesBidId);
-  if (closedBid) return getBidOutcome(closedBid);
-  return wasUnconfirmed && body ? 'undelivered' : null;
+  if (!closedBid) return wasUnconfirmed && body ? 'undelivered' : null;
+  const outcome = getBidOutcome(closedBid);
+  if (outcome !== 'won' || !previous.write || closedBid.id === body?.id) return outcome;
+  return body ? 'wonBeforeChange' : 'wonBeforeWithdrawal';
 }
 
 /** Returns what the driver must be told about the bids. */

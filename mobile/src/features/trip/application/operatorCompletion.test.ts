@@ -1,5 +1,5 @@
 import { getToastMessage, launchApp } from '@test/launchApp';
-import { buildTrip } from '@test/records';
+import { buildTrip, getTimeAfter } from '@test/records';
 
 const COMPLETION = { state: 'completed', cancelledBy: undefined, isCompletedByOperator: true };
 
@@ -37,4 +37,32 @@ test('the completion of a cancelled trip shows a toast with its number, without 
 
   expect(getToastMessage()).toContain('1042');
   expect(device.soundPlayer.playEventSound).not.toHaveBeenCalled();
+});
+
+describe('a trip that was cancelled after its start', () => {
+  async function launchOnCancelledTrip() {
+    const app = await launchOnTrip();
+    const trip = app.server.updateTrip({ state: 'cancelled', cancelledBy: 'operator' });
+    const timestamps = { ...trip.timestamps, started: getTimeAfter(0) };
+    app.server.sendEvent('trip:update', app.server.updateTrip({ timestamps }));
+    return app;
+  }
+
+  it('shows a completion whose event was missed', async () => {
+    const { services, server } = await launchOnCancelledTrip();
+    server.updateTrip(COMPLETION);
+    server.balanceVersion = 2;
+
+    await services.connection.resync();
+
+    expect(services.trip.store.getState().currentTrip?.state).toBe('completed');
+  });
+
+  it('is not fetched while the balance is unchanged', async () => {
+    const { services, server } = await launchOnCancelledTrip();
+
+    await services.connection.resync();
+
+    expect(server.listCalls(/^GET \/trips/)).toEqual([]);
+  });
 });

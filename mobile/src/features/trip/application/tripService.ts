@@ -23,6 +23,7 @@ import {
   checkCommand,
   clampCommandTime,
   isActionAllowed,
+  isCancelledAfterStart,
   isTripActive,
   needsPosition,
 } from '../domain/tripRules';
@@ -77,6 +78,7 @@ export function createTripService(dependencies: Dependencies): TripService {
     commandError: null,
     pendingCommand: null,
   }));
+  let checkedBalanceVersion: number | undefined;
 
   function deriveState(): void {
     const { confirmedTrips, currentTripId } = storedTrips.getState();
@@ -136,15 +138,18 @@ export function createTripService(dependencies: Dependencies): TripService {
     }
   }
 
-  /** Applies the snapshot's trip, then fetches the outcome of a trip that ended unseen. */
+  /** Applies the snapshot's trip, then fetches each trip that may have changed unseen. */
   function prepareForSnapshot(): ApplySnapshot {
     const tripsBeforeFetch = storedTrips.getState().confirmedTrips;
-    return async function applySnapshot({ activeTrip }) {
+    return async function applySnapshot({ activeTrip, balanceVersion }) {
       if (activeTrip) applyTrip(activeTrip, tripsBeforeFetch);
-      const endedTrip = storedTrips
-        .getState()
-        .confirmedTrips.find((trip) => isTripActive(trip) && trip.id !== activeTrip?.id);
-      if (endedTrip) await refetchTrip(endedTrip.id);
+      const hasBalanceChanged = balanceVersion !== checkedBalanceVersion;
+      for (const trip of storedTrips.getState().confirmedTrips) {
+        const hasEnded = isTripActive(trip) && trip.id !== activeTrip?.id;
+        const mayBeCompleted = hasBalanceChanged && isCancelledAfterStart(trip);
+        if (hasEnded || mayBeCompleted) await refetchTrip(trip.id);
+      }
+      checkedBalanceVersion = balanceVersion;
     };
   }
 

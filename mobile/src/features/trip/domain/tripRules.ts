@@ -25,6 +25,11 @@ export function isTripActive(trip: Trip): boolean {
   return ACTIVE_STATES.includes(trip.state);
 }
 
+/** The operator can still complete such a trip. */
+export function isCancelledAfterStart({ state, timestamps }: Trip): boolean {
+  return state === 'cancelled' && timestamps.started !== undefined;
+}
+
 export function isActionAllowed(trip: Trip, action: TripAction): boolean {
   return SOURCE_STATES[action].includes(trip.state);
 }

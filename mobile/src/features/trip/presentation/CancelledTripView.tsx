@@ -15,6 +15,7 @@ import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
 
 import { useTrip } from '../application/tripService';
+import { isCancelledAfterStart } from '../domain/tripRules';
 
 interface CancelledTripViewProps {
   trip: Trip;
@@ -25,8 +26,6 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
   const { t } = useTranslation();
   const { dismissEndedTrip } = useTrip();
   const callOffice = useCallOffice();
-  // A passenger cannot cancel after the start, so this start was given unaware of the cancellation.
-  const isStartedUnaware = cancelledBy === 'passenger' && trip.timestamps.started !== undefined;
   // A tap meant for the trip's main action must not dismiss the notice unread.
   const isGuarded = useTapGuard(trip.id);
   const message = t(`events.cancelled.${cancelledBy}`, { name: trip.passengerFirstName });
@@ -46,7 +45,7 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
       >
         <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
         {/* A hire that the office records does incur commission. */}
-        {isStartedUnaware && callOffice ? (
+        {isCancelledAfterStart(trip) && callOffice ? (
           <Banner
             tone="info"
             message={t('trip.cancelled.passengerOnBoard')}

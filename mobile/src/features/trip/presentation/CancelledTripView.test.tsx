@@ -1,0 +1,28 @@
+import { launchApp } from '@test/launchApp';
+import { buildTrip, getTimeAfter } from '@test/records';
+import { renderApp } from '@test/renderApp';
+import { screen } from 'expo-router/testing-library';
+
+async function renderCancelledTrip(cancelledBy, started?: string) {
+  const trip = buildTrip();
+  const app = await launchApp({ serverState: { trip } });
+  const changes = { state: 'cancelled', cancelledBy, timestamps: { ...trip.timestamps, started } };
+  app.server.sendEvent('trip:update', app.server.updateTrip(changes));
+  await renderApp(app, '/trip');
+}
+
+test.each(['passenger', 'operator'])(
+  'a started trip that the %s cancelled offers a call to the office',
+  async (cancelledBy) => {
+    await renderCancelledTrip(cancelledBy, getTimeAfter(0));
+
+    expect(screen.getByRole('button', { name: 'Call the office' })).toBeOnTheScreen();
+  },
+);
+
+test('a trip that was cancelled before its start offers no call', async () => {
+  await renderCancelledTrip('passenger');
+
+  expect(screen.getByText('Hire cancelled')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Call the office' })).toBeNull();
+});

@@ -94,3 +94,14 @@ func TestAcceptanceRacingReplacementHasOneOutcome(t *testing.T) {
 		raceOutcome{api.ErrorCodeBidClosed, success, api.BidStatusWithdrawn},
 	)
 }
+
+func TestPassengerSeesTheReplacementBeforeTheWithdrawnBid(t *testing.T) {
+	f := newFixture(t)
+	bid := f.bidOnNewRequest(f.addOnlineDriver())
+	body := newReplacementBody(bid)
+	f.clock.Advance(time.Second)
+
+	require.NoError(t, f.tryBid(bid.DriverID, body))
+
+	assert.Equal(t, body.ID, f.getRequestDetail(bid.RequestID).Bids[0].ID)
+}

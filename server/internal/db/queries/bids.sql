@@ -92,4 +92,4 @@ SELECT sqlc.embed(bids), drivers.name, drivers.plate
 FROM bids
 JOIN drivers ON drivers.id = bids.driver_id
 WHERE bids.request_id = @request_id
-ORDER BY bids.created_at, bids.id;
+ORDER BY bids.status = 'withdrawn', bids.created_at, bids.id;

@@ -210,3 +210,16 @@ test('the chip for switched-off GPS opens its setting', async () => {
 
   expect(app.device.deviceSettings.openSettings).toHaveBeenCalledWith('locationServices');
 });
+
+test('a block during a trip says that the trip can finish', async () => {
+  const { server } = await renderTrip();
+  const driver = server.updateDriver({
+    status: 'blocked',
+    online: false,
+    offlineReason: 'blocked',
+  });
+
+  await act(async () => server.sendEvent('driver:update', driver));
+
+  expect(screen.getByText('Your account is blocked. You can finish this hire.')).toBeOnTheScreen();
+});

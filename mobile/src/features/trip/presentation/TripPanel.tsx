@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/core/http/generated/types.gen';
+import { useDriver } from '@/features/account/application/useDriver';
 import type { Leg } from '@/features/navigation/application/itinerary';
 import { Banner } from '@/shared/components/Banner';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
@@ -30,6 +31,7 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const commandError = useStore(useTrip().store, (state) => state.commandError);
   const isLocating = useStore(useTrip().store, (state) => state.pendingCommand !== null);
+  const isBlocked = useDriver()?.status === 'blocked';
   const isGuarded = useTapGuard(`${trip.state} ${leg}`);
   const step = ACTIVE_STATES.indexOf(trip.state) + 1;
   const stepCount = ACTIVE_STATES.length;
@@ -56,6 +58,7 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
       <PanelScrollView key={commandError?.message}>
         {commandError && <CommandErrorBanner trip={trip} error={commandError} />}
         {isLocating && <Banner tone="info" icon="locate" message={t('trip.locating')} />}
+        {isBlocked && <Banner tone="warning" message={t('trip.blocked')} />}
         {leg === 'pickup' && <PickupLegDetails trip={trip} cancelButton={cancelButton} />}
         {leg === 'dropoff' && <DropoffLegDetails trip={trip} cancelButton={cancelButton} />}
         {!leg && <WaitingDetails trip={trip} />}

@@ -347,6 +347,10 @@ paths:
             in: query,
             schema: { type: number, format: double, minimum: 0, maximum: 360 },
           }
+        - name: allowClosedRoad
+          in: query
+          description: If closures leave no way round, returns the route through them, not `no_route`.
+          schema: { type: boolean }
       responses:
         '200':
           description: OK

@@ -27,7 +27,9 @@ func (s *Service) planRoute(ctx context.Context, body api.CreateRequestBody) (ro
 
 	routingCtx, cancel := context.WithTimeout(ctx, routingTimeout)
 	defer cancel()
-	route, err := s.Routing.ComputeRoute(routingCtx, routing.Query{From: pickup, To: dropoff, VehicleType: body.VehicleType})
+	// With the closed road as its polyline, the request's alert can warn of the closure.
+	query := routing.Query{From: pickup, To: dropoff, VehicleType: body.VehicleType, AllowClosedRoad: true}
+	route, err := s.Routing.ComputeRoute(routingCtx, query)
 	if err == nil {
 		return route, false
 	}

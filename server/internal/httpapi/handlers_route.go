@@ -22,7 +22,13 @@ func (s *server) GetRoute(ctx context.Context, request api.GetRouteRequestObject
 	if err != nil {
 		return nil, err
 	}
-	route, err := s.Routing.ComputeRoute(ctx, routing.Query{From: from, To: to, VehicleType: vehicleType, Heading: request.Params.Heading})
+	route, err := s.Routing.ComputeRoute(ctx, routing.Query{
+		From:            from,
+		To:              to,
+		VehicleType:     vehicleType,
+		Heading:         request.Params.Heading,
+		AllowClosedRoad: request.Params.AllowClosedRoad != nil && *request.Params.AllowClosedRoad,
+	})
 	return api.GetRoute200JSONResponse(route), err
 }
 

@@ -13,6 +13,8 @@ type Query struct {
 	VehicleType api.VehicleType
 	// Heading is the direction of travel at From, in degrees clockwise from north, if known.
 	Heading *float64
+	// AllowClosedRoad makes Service return the route through the closures if there is no way round.
+	AllowClosedRoad bool
 }
 
 // Router is a routing engine.

@@ -7,6 +7,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"akuhire/server/api"
+	"akuhire/server/internal/apperror"
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
@@ -47,6 +48,9 @@ func (s *Service) ComputeRoute(ctx context.Context, query Query) (api.Route, err
 		return api.Route{}, err
 	}
 	route, err := s.Router.ComputeRoute(ctx, query, closures)
+	if query.AllowClosedRoad && apperror.GetCode(err) == api.ErrorCodeNoRoute {
+		route, err = s.Router.ComputeRoute(ctx, query, nil)
+	}
 	if err != nil {
 		return api.Route{}, err
 	}

@@ -3,17 +3,24 @@ import type { Location, Route } from '@/core/http/generated/types.gen';
 
 import { formatCoordinates } from './formatCoordinates';
 
-/** With `headingDeg`, the route starts in the direction of travel instead of with a U-turn. */
+interface RouteOptions {
+  /** Lets the server choose between driving on and a U-turn. */
+  headingDeg?: number | null;
+  /** If closures leave no way round, the route leads through them. */
+  allowClosedRoad?: boolean;
+}
+
 export async function fetchRoute(
   api: ApiClient,
   from: Location,
   to: Location,
-  headingDeg: number | null = null,
+  { headingDeg = null, allowClosedRoad }: RouteOptions,
 ): Promise<Route> {
   const query = {
     from: formatCoordinates(from),
     to: formatCoordinates(to),
     heading: headingDeg === null ? undefined : Math.round(headingDeg),
+    allowClosedRoad,
   };
   return (await api.getRoute({ query })).data;
 }

@@ -7,6 +7,7 @@ import { i18n } from '@/core/i18n/i18n';
 import type { ServerClock } from '@/core/time/serverClock';
 import type { AccountService } from '@/features/account/application/accountService';
 import { describeDistance } from '@/features/navigation/application/instructions';
+import { listActiveClosures } from '@/features/navigation/domain/closures';
 import type { PreferencesService } from '@/features/settings/application/preferencesService';
 import type { TrackingService } from '@/features/tracking/application/trackingService';
 
@@ -41,9 +42,7 @@ export async function prepareRequestSpeech(
   const { pickupLeg, tripClosure } = createRequestPreview(request, {
     pickupRoute: getCachedPickupRoute(queryClient, request),
     hasRecentFix: tracking.getRecentFix() !== null,
-    roadClosures: account.store
-      .getState()
-      .roadClosures.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now()),
+    roadClosures: listActiveClosures(account.store.getState().roadClosures, clock.now()),
   });
   const sentences = [
     describePickup(t, request, pickupLeg),

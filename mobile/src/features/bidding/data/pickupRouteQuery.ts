@@ -35,7 +35,9 @@ export function getPickupRouteQuery(
       const origin = await getOrigin();
       const route = getCachedPickupRoute(client, request);
       if (route && getDistanceM(route.origin, origin) < MIN_REFETCH_DISTANCE_M) return route;
-      return { ...(await fetchRoute(api, origin, request.pickup)), origin };
+      // The alert can warn of a closure only if it has the road that the closure is on.
+      const options = { allowClosedRoad: true };
+      return { ...(await fetchRoute(api, origin, request.pickup, options)), origin };
     },
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: REFRESH_INTERVAL_MS,

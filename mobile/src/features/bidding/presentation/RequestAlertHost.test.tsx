@@ -54,6 +54,14 @@ describe('the figures', () => {
     expect(screen.getByText('1.9 km')).toBeOnTheScreen();
   });
 
+  it('use the road to a pickup that a closure cuts off', async () => {
+    const app = await openApp();
+
+    await sendRequest(app);
+
+    expect(app.server.listCalls(/^GET \/route/)[0].params.allowClosedRoad).toBe('true');
+  });
+
   it('count both legs in the rate and the fuel', async () => {
     const app = await openApp();
     app.server.setHandler(/^GET \/route/, () => replyWith(PICKUP_ROUTE));

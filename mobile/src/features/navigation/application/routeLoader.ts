@@ -81,7 +81,7 @@ export function createRouteLoader(records: RecordStorage, api: ApiClient): Route
 
     const { tripId } = routeStore.getState();
     setStatus(leg, { ...status, isFetching: true });
-    const [result] = await Promise.allSettled([fetchRoute(api, from, to, headingDeg)]);
+    const [result] = await Promise.allSettled([fetchRoute(api, from, to, { headingDeg })]);
     if (tripId !== routeStore.getState().tripId) return;
 
     if (result.status === 'rejected') {

@@ -11,8 +11,10 @@ const (
 	// closureMarginM covers the rounding of the polyline against which the phone checks closures.
 	closureMarginM = 2
 	// maxInwardFraction is how much nearer to a closure's centre than its endpoint a route may run,
-	// as a fraction of the radius. Roads bend, so the way out is seldom radial.
+	// as a fraction of the endpoint's distance from it. Roads bend, so the way out is seldom radial.
 	maxInwardFraction = 0.25
+	// centerToleranceM lets an endpoint at a closure's centre use the road in either direction.
+	centerToleranceM = 5
 )
 
 // crossing is a stretch of a path inside a closure.
@@ -30,18 +32,21 @@ type crossing struct {
 func findViolations(path []api.Location, closures []api.RoadClosure) []crossing {
 	var violations []crossing
 	for _, closure := range closures {
-		toleranceM := maxInwardFraction * float64(closure.RadiusM)
-		originDistanceM := geo.MeasureDistanceM(closure.Location, path[0])
-		destinationDistanceM := geo.MeasureDistanceM(closure.Location, path[len(path)-1])
 		for _, current := range findCrossings(path, closure) {
-			leadsOut := current.includesOrigin && current.centerDistanceM >= originDistanceM-toleranceM
-			leadsIn := current.includesDestination && current.centerDistanceM >= destinationDistanceM-toleranceM
+			leadsOut := current.includesOrigin && current.centerDistanceM >= measureCoreRadiusM(closure, path[0])
+			leadsIn := current.includesDestination && current.centerDistanceM >= measureCoreRadiusM(closure, path[len(path)-1])
 			if !leadsOut && !leadsIn {
 				violations = append(violations, current)
 			}
 		}
 	}
 	return violations
+}
+
+// measureCoreRadiusM returns how near to the closure's centre a route from or to endpoint may run.
+func measureCoreRadiusM(closure api.RoadClosure, endpoint api.Location) float64 {
+	distanceM := min(geo.MeasureDistanceM(closure.Location, endpoint), float64(closure.RadiusM))
+	return distanceM - max(maxInwardFraction*distanceM, centerToleranceM)
 }
 
 func findCrossings(path []api.Location, closure api.RoadClosure) []crossing {

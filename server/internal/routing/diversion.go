@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"akuhire/server/api"
-	"akuhire/server/internal/geo"
 )
 
 // Valhalla's default limits on exclude_locations and on a location's radius.
@@ -69,12 +68,7 @@ func pinLocation(location *valhallaLocation, roadLocation api.Location) {
 
 // buildExclusion covers as many of the closure's roads as it can without reaching an end of path.
 func buildExclusion(violation crossing, path []api.Location) valhallaExclusion {
-	center := violation.closure.Location
-	coreRadiusM := min(
-		float64(violation.closure.RadiusM),
-		geo.MeasureDistanceM(center, path[0]),
-		geo.MeasureDistanceM(center, path[len(path)-1]),
-	) * (1 - maxInwardFraction)
+	coreRadiusM := min(measureCoreRadiusM(violation.closure, path[0]), measureCoreRadiusM(violation.closure, path[len(path)-1]))
 	return valhallaExclusion{
 		Lat:    violation.deepestLocation.Lat,
 		Lon:    violation.deepestLocation.Lng,

@@ -81,6 +81,14 @@ func TestDriverWhoHasJustEnteredAClosureIsLedBackOut(t *testing.T) {
 	assert.InDelta(t, diversionKm, computeRouteAround(t, waypoint{0, 40}, directResponse, diversionResponse).DistanceKm, 0.001)
 }
 
+func TestDriverJustShortOfAClosuresCentreIsNotLedAcrossIt(t *testing.T) {
+	assert.InDelta(t, diversionKm, computeRouteAround(t, waypoint{0, 12}, directResponse, diversionResponse).DistanceKm, 0.001)
+}
+
+func TestDriverAtAClosuresCentreDrivesOn(t *testing.T) {
+	assert.InDelta(t, 0.4, computeRouteAround(t, waypoint{0, 3}, directResponse).DistanceKm, 0.001)
+}
+
 func TestDriverPastAClosuresCentreDrivesOn(t *testing.T) {
 	assert.InDelta(t, 0.4, computeRouteAround(t, waypoint{0, -40}, directResponse).DistanceKm, 0.001)
 }

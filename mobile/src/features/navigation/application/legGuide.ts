@@ -15,13 +15,8 @@ import {
 } from '../domain/closureWatch';
 import type { NavigationUpdate } from '../domain/effects';
 import { getRoadlessDistanceM } from '../domain/guidance';
-import { estimateHeadingDeg, isDriving } from '../domain/motion';
-import {
-  getRouteOrigin,
-  type NavigationState,
-  type Pose,
-  type RouteOrigin,
-} from '../domain/navigationState';
+import { estimateHeadingDeg, isDriving, type Pose } from '../domain/motion';
+import { getRouteOrigin, type NavigationState, type RouteOrigin } from '../domain/navigationState';
 import { THRESHOLDS } from '../domain/thresholds';
 import type { Itinerary, Leg } from './itinerary';
 import type { SpokenEffect } from './spokenEffects';
@@ -88,7 +83,7 @@ export function createLegGuide(dependencies: Dependencies): LegGuide {
     const { guidance } = store.getState();
     if (guidance) return guidance.tracker.pose;
     const fix = tracking.getRecentFix();
-    return fix && { fix, headingDeg: estimateHeadingDeg(fix, drivingFix) };
+    return fix && { fix, headingDeg: estimateHeadingDeg(fix, drivingFix), track: [] };
   }
 
   function locateVehicle(): RouteOrigin | null {

@@ -5,15 +5,10 @@ import { isAccurate } from '@/features/tracking/domain/positionRule';
 import { emitDueEffects, type NavigationUpdate } from './effects';
 import { computeGuidance } from './guidance';
 import { locateVehicle } from './locateVehicle';
-import { estimateMotion, isJump, type Motion } from './motion';
-import {
-  createNavigationState,
-  isFollowingRoute,
-  type NavigationState,
-  type Pose,
-} from './navigationState';
+import { advancePose, estimateMotion, isJump, type Motion, type Pose } from './motion';
+import { createNavigationState, isFollowingRoute, type NavigationState } from './navigationState';
 import { THRESHOLDS } from './thresholds';
-import { advanceUTurn, NO_U_TURN, type UTurn } from './uTurn';
+import { advanceUTurn, ROUTE_FOLLOWED, type UTurn } from './uTurn';
 
 const { gps } = THRESHOLDS;
 
@@ -74,8 +69,8 @@ function isOutOfOrder(previousFix: LocationFix, fix: LocationFix): boolean {
 function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): NavigationState {
   const located = locateVehicle(state, fix, motion);
   const { tracker } = located;
-  const uTurn = updateUTurn(located, fix, motion);
-  const pose = { fix, headingDeg: motion.headingDeg ?? tracker.pose.headingDeg };
+  const pose = advancePose(tracker.pose, fix, motion);
+  const uTurn = updateUTurn(located, pose, motion);
   return {
     ...located,
     ...computeGuidance({ ...located, uTurn }, tracker.position.progressM, motion.uncertaintyM),
@@ -92,10 +87,11 @@ function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): Nav
   };
 }
 
-function updateUTurn(state: NavigationState, fix: LocationFix, motion: Motion): UTurn {
+function updateUTurn(state: NavigationState, pose: Pose, motion: Motion): UTurn {
   const { geometry, tracker, uTurn } = state;
+  if (state.hasArrived) return ROUTE_FOLLOWED;
   // A lane that the map lacks can lead to the start from any direction.
-  const isApproachingStart = uTurn.phase === 'none' && !tracker.hasJoinedRoute;
-  if (state.hasArrived || isApproachingStart) return NO_U_TURN;
-  return advanceUTurn(uTurn, { geometry, position: tracker.position, fix, motion });
+  if (uTurn.phase === 'none' && !tracker.hasJoinedRoute) return uTurn;
+  const { position, isMatched } = tracker;
+  return advanceUTurn(uTurn, { geometry, position, isMatched, pose, motion });
 }

@@ -70,11 +70,11 @@ export function emitDueEffects(
   }
   // The vehicle has driven on since the fix was taken, possibly past the maneuver.
   const distanceM = state.nextStepDistanceM - motion.speedMps * fixAgeS;
-  const isStepPassed = distanceM < -announcement.positionErrorM && state.uTurn.phase !== 'due';
-  if (state.hasArrived || tracker.deviation || isStepPassed) {
-    return { state, effects: [] };
-  }
-  return emitDueInstruction(state, motion, Math.max(0, distanceM));
+  const isStepAhead = !tracker.deviation && distanceM >= -announcement.positionErrorM;
+  const isUTurnDue = state.uTurn.phase === 'due' && !state.isOffRoute;
+  return !state.hasArrived && (isStepAhead || isUTurnDue)
+    ? emitDueInstruction(state, motion, Math.max(0, distanceM))
+    : { state, effects: [] };
 }
 
 function emitDueInstruction(

@@ -7,7 +7,7 @@ import type { Motion } from './motion';
 import type { NavigationState, Tracker } from './navigationState';
 import type { RoutePosition } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
-import { isOpposed } from './uTurn';
+import { isOpposed, isWithinTurningDistance } from './uTurn';
 
 const { arrival, matching, offRoute } = THRESHOLDS;
 
@@ -80,7 +80,7 @@ function applyUnmatchedFix(
 ): NavigationState {
   const { geometry, tracker } = state;
   const startDistanceM = ruler.distance(toPoint(fix), geometry.start);
-  const isExpected = isExpectedOffRoad(state, fix, startDistanceM);
+  const isExpected = isExpectedOffRoad(state, fix, motion, startDistanceM);
   const deviation = isExpected ? null : extendDeviation(tracker.deviation, motion);
   return {
     ...state,
@@ -111,13 +111,14 @@ function extendDeviation(deviation: Tracker['deviation'], motion: Motion): Track
 function isExpectedOffRoad(
   { tracker, uTurn }: NavigationState,
   fix: LocationFix,
+  motion: Motion,
   startDistanceM: number,
 ): boolean {
   if (tracker.arrivalLocation) {
     return getDistanceM(tracker.arrivalLocation, fix) <= arrival.areaRadiusM;
   }
   if (uTurn.phase !== 'none') {
-    return startDistanceM <= THRESHOLDS.uTurn.maxDistanceM;
+    return isWithinTurningDistance(startDistanceM, motion);
   }
   const approachDistanceM = Math.min(tracker.minStartDistanceM, offRoute.maxStartDistanceM);
   return !tracker.hasJoinedRoute && startDistanceM <= approachDistanceM + matching.maxOffsetM;

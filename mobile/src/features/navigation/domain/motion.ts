@@ -3,6 +3,14 @@ import type { LocationFix } from '@/core/geo/locationFix';
 
 import { getBearingDeg } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
+import { extendTrack, type Track } from './track';
+
+/** A fix, the way that the vehicle points even if it stands still, and the way that it came. */
+export interface Pose {
+  fix: LocationFix;
+  headingDeg: number | null;
+  track: Track;
+}
 
 /** What two consecutive fixes say about the vehicle's movement. */
 export interface Motion {
@@ -37,6 +45,10 @@ export function estimateMotion(previousFix: LocationFix, fix: LocationFix): Moti
       intervalS > maxSteadyIntervalS ? maxSpeedMps * intervalS : travelMarginFactor * steadyTravelM,
     uncertaintyM: getUncertaintyM(fix),
   };
+}
+
+export function advancePose({ headingDeg, track }: Pose, fix: LocationFix, motion: Motion): Pose {
+  return { fix, headingDeg: motion.headingDeg ?? headingDeg, track: extendTrack(track, fix) };
 }
 
 /** Returns the margin that a distance limit needs for the fix's uncertainty. */

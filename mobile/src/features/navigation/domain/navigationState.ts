@@ -1,8 +1,8 @@
 import { toLocation } from '@/core/geo/geometry';
-import type { LocationFix } from '@/core/geo/locationFix';
 import type { Location, Route } from '@/core/http/generated/types.gen';
 
 import { computeGuidance, isAtRouteEnd, type Guidance } from './guidance';
+import type { Pose } from './motion';
 import {
   getStartPosition,
   measureRoute,
@@ -12,12 +12,6 @@ import {
 import { createUTurn, type UTurn } from './uTurn';
 
 export type AnnouncementPhase = 'ahead' | 'now';
-
-/** A fix, and the way that the vehicle points even if it stands still. */
-export interface Pose {
-  fix: LocationFix;
-  headingDeg: number | null;
-}
 
 /** What advanceNavigation remembers between fixes. Screens have no use for it. */
 export interface Tracker {
@@ -60,7 +54,7 @@ export interface NavigationState extends Guidance {
 export function createNavigationState(route: Route, pose: Pose): NavigationState {
   const geometry = measureRoute(route);
   const position = getStartPosition(geometry);
-  const uTurn = createUTurn(geometry, pose.fix, pose.headingDeg);
+  const uTurn = createUTurn(geometry, pose);
   return {
     ...computeGuidance({ route, geometry, uTurn, nextStepIndex: 0 }, 0, 0),
     route,

@@ -3,6 +3,8 @@ export const THRESHOLDS = {
   gps: {
     /** The other tolerances allow for this accuracy. A fix's excess over it is its uncertainty. */
     nominalAccuracyM: 20,
+    /** Nearly every fix is within this multiple of its reported accuracy. */
+    maxErrorFactor: 2,
     weakAccuracyM: 30,
     lostAfterS: 20,
     /** An older fix, as in a late batch, moves the vehicle but causes no speech or reroute. */
@@ -27,6 +29,8 @@ export const THRESHOLDS = {
   },
   /** A stopped vehicle still points the way it last drove. Walking with the phone is slower. */
   parkedHeading: { minSpeedMps: 2.5, maxDistanceM: 50, maxAgeS: 600 },
+  /** Two positions give a direction if they are a baseline apart. */
+  track: { minBaselineM: 30, pointsPerBaseline: 3, maxPointCount: 30 },
   matching: {
     maxOffsetM: 50,
     /** Progress only increases, so noise carries it ahead of a parked vehicle. */
@@ -63,6 +67,8 @@ export const THRESHOLDS = {
     /** A vehicle reverses its heading within this distance, and a hairpin does not. */
     trailSpacingM: 12,
     minRetraceAngleDeg: 125,
+    /** A route leads back to an earlier position if it misses it by this part of its distance. */
+    maxRetraceOffsetFraction: 0.6,
     /** How far from the start the driver may look for a place to turn without being off route. */
     maxDistanceM: 200,
   },

@@ -8,6 +8,7 @@ import {
   TWO_TURN_ROUTE,
   type Waypoint,
 } from './__fixtures__/drive';
+import { startNavigation } from './advanceNavigation';
 
 /** The server's route for a vehicle that heads south. */
 const U_TURN_ROUTE = createRoute(
@@ -16,6 +17,8 @@ const U_TURN_ROUTE = createRoute(
   [0, 600, 'right'],
   [600, 600, 'arrive'],
 );
+
+const removeVelocity = (fix) => ({ ...fix, speedMps: 0, headingDeg: null });
 
 describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
   const drive = (route, ...waypoints: Waypoint[]) =>
@@ -54,6 +57,26 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
     );
   });
 
+  it('is also due when the wrong way runs beside the route at first', () => {
+    const actual = drive(TWO_TURN_ROUTE, [0, 0], [0, -3], [40, -3], [40, 70], [150, 70]);
+    expect(describeEffects(actual)).toContain('now u_turn');
+  });
+
+  it('is not due after a missed turn near the start, which needs a new route', () => {
+    const route = createRoute([0, 0, 'depart'], [0, 45, 'left'], [-600, 45, 'arrive']);
+    expect(describeEffects(drive(route, [0, 0], [0, 200]))).not.toContain('now u_turn');
+  });
+
+  it('is due on the wrong way without speed and heading', () => {
+    const fixes = createFixes(intervalS, [0, 0], [0, -190]).map(removeVelocity);
+    expect(describeEffects(driveRoute(TWO_TURN_ROUTE, fixes))).toContain('now u_turn');
+  });
+
+  it('is over on the way back without speed and heading', () => {
+    const fixes = createFixes(intervalS, [0, 0], [0, -160], [0, -10]).map(removeVelocity);
+    expect(driveRoute(U_TURN_ROUTE, fixes).state.nextStep.maneuver).toBe('right');
+  });
+
   it('is not called for by a hairpin at the start', () => {
     const waypoints: Waypoint[] = [
       [0, 0, 'depart'],
@@ -65,6 +88,51 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
       'now u_turn',
     );
   });
+});
+
+describe('a new route in which the server planned no U-turn', () => {
+  const routeBack = createRoute([-200, 200, 'depart'], [0, 200, 'left'], [0, 600, 'arrive']);
+  const wrongTurn: Waypoint[] = [
+    [0, 0],
+    [0, 200],
+    [-200, 200],
+  ];
+
+  function getFirstManeuver(route, fixes) {
+    const { pose } = driveRoute(TWO_TURN_ROUTE, fixes).state.tracker;
+    return startNavigation(route, pose, pose.fix.at).state.nextStep.maneuver;
+  }
+
+  it('gets one if it leads back from a sharp bend', () => {
+    expect(getFirstManeuver(routeBack, createFixes(1, ...wrongTurn, [-198, 190]))).toBe('u_turn');
+  });
+
+  it('gets one if it leads back and the fixes have no heading', () => {
+    const fixes = createFixes(1, ...wrongTurn).map(removeVelocity);
+    expect(getFirstManeuver(routeBack, fixes)).toBe('u_turn');
+  });
+
+  it('gets none if the driver has already turned round', () => {
+    expect(getFirstManeuver(routeBack, createFixes(1, ...wrongTurn, [-185, 200]))).toBe('left');
+  });
+
+  it('gets none if the vehicle has driven on along it', () => {
+    const routeOnward = createRoute([-140, 200, 'depart'], [-600, 200, 'arrive']);
+    expect(getFirstManeuver(routeOnward, createFixes(1, ...wrongTurn))).toBe('arrive');
+  });
+
+  it('gets one if the parked vehicle points the other way', () => {
+    const actual = driveRoute(TWO_TURN_ROUTE, [createParkedFix([0, 0], 0)], 180);
+    expect(describeEffects(actual)).toEqual(['now u_turn']);
+  });
+});
+
+test('a U-turn is spoken at the fix that shows it, even if that fix is off the route', () => {
+  const actual = driveRoute(TWO_TURN_ROUTE, [
+    createParkedFix([0, 0], 0),
+    ...createFixes(5, [0, 0], [0, -80]).slice(1),
+  ]);
+  expect(describeEffects(actual)).toEqual(['depart', 'now u_turn']);
 });
 
 test('a U-turn is due although the road after it runs almost the way of the vehicle', () => {

@@ -89,7 +89,7 @@ export function driveRoute(
   headingDeg: number | null = null,
 ): DriveResult {
   if (!firstFix) throw new Error('driveRoute needs at least one fix');
-  let update = startNavigation(route, { fix: firstFix, headingDeg }, firstFix.at);
+  let update = startNavigation(route, { fix: firstFix, headingDeg, track: [] }, firstFix.at);
   const effects = update.effects.map((effect) => ({ ...effect, timeS: firstFix.at / 1000 }));
   for (const fix of laterFixes) {
     update = advanceNavigation(update.state, fix, fix.at);

@@ -31,10 +31,10 @@ type failover struct {
 }
 
 var failovers = []failover{
-	{name: "upgrade", isUpgrade: true, interrupt: signalWith(syscall.SIGTERM)},
-	{name: "rollback", interrupt: signalWith(syscall.SIGTERM)},
-	{name: "SIGKILL", interrupt: signalWith(syscall.SIGKILL)},
-	{name: "SIGSTOP", interrupt: signalWith(syscall.SIGSTOP)},
+	{name: "upgrade", isUpgrade: true, interrupt: newSignalInterrupt(syscall.SIGTERM)},
+	{name: "rollback", interrupt: newSignalInterrupt(syscall.SIGTERM)},
+	{name: "SIGKILL", interrupt: newSignalInterrupt(syscall.SIGKILL)},
+	{name: "SIGSTOP", interrupt: newSignalInterrupt(syscall.SIGSTOP)},
 	{name: "connections reset", interrupt: func(_ context.Context, s *system) (func(), error) {
 		return s.server.databaseProxy.cutConnections(), nil
 	}},
@@ -48,7 +48,7 @@ var failovers = []failover{
 	}},
 }
 
-func signalWith(signal syscall.Signal) func(context.Context, *system) (func(), error) {
+func newSignalInterrupt(signal syscall.Signal) func(context.Context, *system) (func(), error) {
 	return func(_ context.Context, s *system) (func(), error) {
 		process := s.server.Process
 		// SIGCONT fails only if the process has exited.
@@ -114,7 +114,8 @@ func (f *faultInjector) startStandby(ctx context.Context, isUpgrade bool) (stand
 }
 
 func (f *faultInjector) expectNotServing(ctx context.Context, server *server, description string) {
-	if server.isServing(ctx) {
+	// The port of an exited process may already belong to another program.
+	if !server.HasExited() && server.isServing(ctx) {
 		f.journal.unexpectedResults.addItems("two processes served at once: " + description)
 	}
 }

@@ -114,7 +114,11 @@ func (f *faultInjector) cutDatabase(ctx context.Context, outageDuration time.Dur
 	if err := harness.Sleep(ctx, outageDuration); err != nil {
 		return err
 	}
-	f.expectUnavailable("database cut", apiclient.DiscardResponse(f.server.newDirectClient(f.unusedToken).GetMe(ctx)))
+	// The server closes every connection when its lease ends, which can be during this call.
+	err := retryWhile(ctx, isNetworkFailure, func() error {
+		return apiclient.DiscardResponse(f.server.newDirectClient(f.unusedToken).GetMe(ctx))
+	})
+	f.expectUnavailable("database cut", err)
 	return nil
 }
 
@@ -156,14 +160,11 @@ func (f *faultInjector) callDuringStall(ctx context.Context, faultName string, u
 	f.journal.faults.addItems(faultName)
 	resume := upstream.stallConnections()
 	defer resume()
-	for {
-		// A concurrent database cut fails the call, or closes its connection, before its timeout.
-		err := call()
-		isInterrupted := apperror.GetCode(err) == api.ErrorCodeServiceUnavailable || err != nil && apiclient.GetStatus(err) == 0
-		if !isInterrupted || harness.Sleep(ctx, stepInterval) != nil {
-			return err
-		}
+	// A concurrent database cut fails the call, or closes its connection, before its timeout.
+	isInterrupted := func(err error) bool {
+		return apperror.GetCode(err) == api.ErrorCodeServiceUnavailable || isNetworkFailure(err)
 	}
+	return retryWhile(ctx, isInterrupted, call)
 }
 
 func (f *faultInjector) expectUnavailable(faultName string, err error) {

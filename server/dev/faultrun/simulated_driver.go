@@ -92,14 +92,12 @@ func (d *simulatedDriver) resyncState(ctx context.Context) error {
 	if snapshot.ActiveTrip != nil {
 		d.applyTrip(*snapshot.ActiveTrip)
 	}
-	if reason := snapshot.Driver.OfflineReason; reason != nil {
-		d.journal.unexpectedResults.addItems("driver was set offline: " + string(*reason))
-	}
 	if !snapshot.Driver.Online {
+		d.journal.unexpectedResults.addItems("driver was set offline: " + d.ID.String())
 		return d.GoOnline(ctx)
 	}
 	for _, request := range snapshot.OpenRequests {
-		d.considerRequest(ctx, request)
+		d.submitBidAtRandom(ctx, request)
 	}
 	return nil
 }
@@ -107,7 +105,7 @@ func (d *simulatedDriver) resyncState(ctx context.Context) error {
 func (d *simulatedDriver) applyEvent(ctx context.Context, event event) error {
 	switch event.name {
 	case events.RequestNew:
-		return decodePayload(event, func(request api.RideRequest) { d.considerRequest(ctx, request) })
+		return decodePayload(event, func(request api.RideRequest) { d.submitBidAtRandom(ctx, request) })
 	case events.TripUpdate:
 		return decodePayload(event, d.applyTrip)
 	case events.BidUpdate:
@@ -130,8 +128,8 @@ func decodePayload[Payload any](event event, apply func(Payload)) error {
 	return nil
 }
 
-// considerRequest does not retry, because the app never queues a bid.
-func (d *simulatedDriver) considerRequest(ctx context.Context, request api.RideRequest) {
+// submitBidAtRandom does not retry, because the app never queues a bid.
+func (d *simulatedDriver) submitBidAtRandom(ctx context.Context, request api.RideRequest) {
 	if d.hasWork() || d.generator.Float64() >= bidProbability {
 		return
 	}

@@ -25,8 +25,7 @@ type simulatedOperator struct {
 	journal   *journal
 }
 
-// followTrip makes the operator's calls for a trip that has just been accepted.
-func (o simulatedOperator) followTrip(ctx context.Context, trip api.Trip) (err error) {
+func (o simulatedOperator) handleAcceptedTrip(ctx context.Context, trip api.Trip) (err error) {
 	if o.generator.Float64() < operatorCompletionProbability {
 		err = o.completeTrip(ctx, trip.ID)
 	}

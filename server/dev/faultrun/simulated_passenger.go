@@ -60,7 +60,7 @@ func (p simulatedPassenger) requestTrip(ctx context.Context) error {
 	case len(trips) == 0 || p.generator.Float64() < passengerCancellationProbability:
 		return p.cancelRequest(ctx, request.ID)
 	default:
-		return p.operator.followTrip(ctx, trips[0])
+		return p.operator.handleAcceptedTrip(ctx, trips[0])
 	}
 }
 

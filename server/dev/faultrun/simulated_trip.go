@@ -70,7 +70,7 @@ func (d *simulatedDriver) advanceTrip() {
 		d.enqueueCommand(trip, api.TripActionArrive)
 	case startStep:
 		d.enqueueCommand(trip, api.TripActionStart)
-		d.considerSosAlert()
+		d.raiseSosAlertAtRandom()
 	case endStep:
 		d.enqueueCommand(trip, d.chooseLastAction())
 		d.trips = d.trips[1:]
@@ -85,8 +85,8 @@ func (d *simulatedDriver) chooseLastAction() api.TripAction {
 	return api.TripActionComplete
 }
 
-// considerSosAlert gives each alert its own position, by which its SMS can be found.
-func (d *simulatedDriver) considerSosAlert() {
+// raiseSosAlertAtRandom gives each alert its own position, by which its SMS can be found.
+func (d *simulatedDriver) raiseSosAlertAtRandom() {
 	if d.generator.Float64() < sosProbability && d.sosAlertCount < maxSosAlertCount {
 		d.sosAlertCount++
 		fix := d.generator.GeneratePing(nil)

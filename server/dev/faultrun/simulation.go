@@ -41,6 +41,9 @@ func simulateTrips(ctx context.Context, system *system, options Options) (*journ
 
 	var drivers []*simulatedDriver
 	for _, client := range clients[1:] {
+		if err := client.GoOnline(ctx); err != nil {
+			return nil, err
+		}
 		driver := newSimulatedDriver(client, generator.DeriveGenerator(), journal)
 		drivers = append(drivers, driver)
 		driverGroup.Go(func() { driver.runSteps(ctx) })
@@ -63,6 +66,10 @@ func simulateTrips(ctx context.Context, system *system, options Options) (*journ
 
 // waitUntilSettled ignores its timeout, because findViolations then reports what is still open.
 func waitUntilSettled(ctx context.Context, system *system, drivers []*simulatedDriver) error {
+	// After timeouts during the gateway's stall, an SOS message's next attempt can be later than settleTimeout.
+	if _, err := system.Pool.Exec(ctx, "UPDATE sos_alerts SET sms_due_at = sms_due_at - interval '1 minute'"); err != nil {
+		return err
+	}
 	err := harness.WaitUntil(ctx, settleTimeout, func() (bool, error) {
 		openRecords, err := queryViolations(ctx, system.Pool, invariant{query: openRecordsSQL})
 		isAnyBusy := slices.ContainsFunc(drivers, func(driver *simulatedDriver) bool { return driver.isBusy.Load() })
@@ -74,16 +81,24 @@ func waitUntilSettled(ctx context.Context, system *system, drivers []*simulatedD
 	return err
 }
 
+func isNetworkFailure(err error) bool {
+	return err != nil && apiclient.GetStatus(err) == 0
+}
+
 // isTransient reports whether err is a network failure or an outage, after which a client retries.
 func isTransient(err error) bool {
 	status := apiclient.GetStatus(err)
-	return err != nil && (status == 0 || status == http.StatusTooManyRequests || status >= http.StatusInternalServerError)
+	return isNetworkFailure(err) || status == http.StatusTooManyRequests || status >= http.StatusInternalServerError
 }
 
 // retryCall repeats call until it succeeds, is rejected or ctx is done.
 func retryCall(ctx context.Context, call func() error) error {
+	return retryWhile(ctx, isTransient, call)
+}
+
+func retryWhile(ctx context.Context, isRetryable func(error) bool, call func() error) error {
 	for {
-		if err := call(); !isTransient(err) {
+		if err := call(); !isRetryable(err) {
 			return err
 		}
 		if err := harness.Sleep(ctx, stepInterval); err != nil {

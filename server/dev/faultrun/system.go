@@ -50,7 +50,7 @@ func startSystem(ctx context.Context, environment *harness.Environment) (_ *syst
 }
 
 func (s *system) startUpstreams() (err error) {
-	valhalla := httptest.NewServer(FakeValhalla{})
+	valhalla := httptest.NewServer(fakeValhalla{})
 	s.cleanups = append(s.cleanups, valhalla.Close)
 	if s.valhallaProxy, err = s.addProxy(valhalla.Listener.Addr().String()); err != nil {
 		return err
@@ -113,9 +113,9 @@ func (s *server) newDirectClient(token string) *apiclient.ClientWithResponses {
 	return apiclient.NewAPIClient("http://"+s.Address, apiclient.Sender{Token: token})
 }
 
-// FakeValhalla answers every query with one recorded route, so that the run needs no road data.
-type FakeValhalla struct{}
+// fakeValhalla answers every query with one recorded route, so that the run needs no road data.
+type fakeValhalla struct{}
 
-func (FakeValhalla) ServeHTTP(w http.ResponseWriter, r *http.Request) {
+func (fakeValhalla) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	http.ServeFile(w, r, filepath.Join(harness.GetServerDirectory(), "internal/routing/testdata/town.json"))
 }

@@ -48,18 +48,13 @@ func (e *Environment) CreateDrivers(ctx context.Context, baseURL string, count i
 		if err != nil {
 			return err
 		}
-		drivers[index] = &Driver{Token: session.Token}
-		drivers[index].SetServer(baseURL, apiclient.LocalHTTPClient)
+		client := apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: session.Token})
+		drivers[index] = &Driver{Token: session.Token, API: client, baseURL: baseURL}
 		if err := e.Pool.QueryRow(ctx, insertDriverSQL, phone).Scan(&drivers[index].ID); err != nil {
 			return err
 		}
 		return db.New(e.Pool).InsertDriverLocation(ctx, drivers[index].ID)
 	})
-}
-
-// SetServer directs later calls and sockets to baseURL.
-func (d *Driver) SetServer(baseURL string, httpClient *http.Client) {
-	d.baseURL, d.API = baseURL, apiclient.NewAPIClient(baseURL, apiclient.Sender{Token: d.Token, HTTPClient: httpClient})
 }
 
 // OpenSocket connects with the driver's token.
@@ -87,7 +82,7 @@ func (d *Driver) IsConnected() bool {
 
 // GoOnline sets the driver online at the town centre, which is in range of every generated request.
 func (d *Driver) GoOnline(ctx context.Context) error {
-	return apiclient.DiscardResponse(d.API.GoOnline(ctx, api.GoOnlineBody{Location: townCentre}))
+	return apiclient.DiscardResponse(d.API.GoOnline(ctx, api.GoOnlineBody{Location: townCenter}))
 }
 
 // CreateBid submits a bid.
@@ -99,11 +94,6 @@ func (d *Driver) CreateBid(ctx context.Context, body api.CreateBidBody) error {
 func (d *Driver) FetchRoute(ctx context.Context, from, to api.Stop) error {
 	params := &api.GetRouteParams{From: fmt.Sprintf("%f,%f", from.Lat, from.Lng), To: fmt.Sprintf("%f,%f", to.Lat, to.Lng)}
 	return apiclient.DiscardResponse(d.API.GetRoute(ctx, params))
-}
-
-// FetchEarnings requests the first page of a period and discards it.
-func (d *Driver) FetchEarnings(ctx context.Context, period api.EarningsRange) error {
-	return apiclient.DiscardResponse(d.API.GetEarnings(ctx, &api.GetEarningsParams{Range: period}))
 }
 
 // SendPings uploads one batch.

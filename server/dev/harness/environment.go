@@ -21,6 +21,10 @@ import (
 // ApplicationName distinguishes the connections of Environment.Pool from the server's.
 const ApplicationName = "harness"
 
+// maxConnectionCount replaces pgx's default of one per core, with which parallel tests on a large
+// machine would exceed PostgreSQL's default of 100 connections.
+const maxConnectionCount = 4
+
 // GetServerDirectory returns the root of the Go module.
 func GetServerDirectory() string {
 	_, sourcePath, _, _ := runtime.Caller(0)
@@ -100,6 +104,7 @@ func openPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if err != nil {
 		return nil, err
 	}
+	config.MaxConns = maxConnectionCount
 	config.ConnConfig.RuntimeParams["application_name"] = ApplicationName
 	return pgxpool.NewWithConfig(ctx, config)
 }

@@ -18,7 +18,7 @@ const (
 )
 
 var (
-	townCentre = api.Location{Lat: 7.365, Lng: 80.617}
+	townCenter = api.Location{Lat: 7.365, Lng: 80.617}
 	pickups    = []api.Stop{
 		{Label: "Grand Mosque", Lat: 7.369782, Lng: 80.615203},
 		{Label: "Post Office", Lat: 7.364526, Lng: 80.618969},
@@ -68,7 +68,7 @@ func (g Generator) GenerateBid(requestID uuid.UUID) api.CreateBidBody {
 
 // GeneratePing returns a ping with the app's fields and precision. tripID is nil for an idle driver.
 func (g Generator) GeneratePing(tripID *uuid.UUID) api.Ping {
-	location := geo.OffsetLocation(townCentre, g.Float64()*360, g.Float64()*maxPingOffsetM)
+	location := geo.OffsetLocation(townCenter, g.Float64()*360, g.Float64()*maxPingOffsetM)
 	return api.Ping{
 		TripID:    tripID,
 		Lat:       math.Round(location.Lat*1e6) / 1e6,

@@ -37,8 +37,12 @@ type Server struct {
 }
 
 // StartServer starts a process on free ports and waits until it serves.
-func (e *Environment) StartServer(ctx context.Context, upstreams Upstreams) (*Server, error) {
-	server, err := e.StartStandby(ctx, e.BinaryPath, upstreams)
+func (e *Environment) StartServer(ctx context.Context, valhallaAddress string) (*Server, error) {
+	server, err := e.StartStandby(ctx, e.BinaryPath, Upstreams{
+		DatabaseURL:       e.Database.GetURL(),
+		ValhallaAddress:   valhallaAddress,
+		SMSGatewayAddress: e.SMSGateway.Listener.Addr().String(),
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -80,6 +84,11 @@ func (s *Server) Kill() {
 	// Kill fails only if the process has already exited.
 	_ = s.Process.Kill()
 	<-s.processCtx.Done()
+}
+
+// HasExited reports whether the process has ended.
+func (s *Server) HasExited() bool {
+	return s.processCtx.Err() != nil
 }
 
 func (s *Server) waitForLoggedAddress(ctx context.Context, message string) (string, error) {

@@ -25,7 +25,8 @@ const sharedConfig = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),
-  fakeTimers: { enableGlobally: true },
+  // Without `now`, each file would start at the real time, and tests would depend on the date.
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-09T11:30+05:30') },
 };
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';

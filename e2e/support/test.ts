@@ -1,11 +1,13 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from that pattern. */
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { test as baseTest, expect } from '@playwright/test';
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 
 import type { Language } from '@/core/http/generated/types.gen';
 import { catalogs } from '@/core/i18n/catalogs';
+import { getPeriod } from '@/features/earnings/domain/period';
 
 import { DevApi } from '../../dev/app/api/devApi';
 import type { DriverOptions } from '../../dev/app/api/generated/dev/types.gen';
@@ -32,6 +34,8 @@ export interface TestOptions {
 }
 
 interface TestFixtures {
+  /** Delays a test that could run across Colombo's midnight, when today's figures reset. */
+  midnightGuard: void;
   app: TestApp;
   phone: TestPhone;
   account: AccountScreens;
@@ -61,6 +65,15 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
   hasSystemBars: [false, { option: true }],
   isPanelHidden: [true, { option: true }],
   isMapBlank: [true, { option: true }],
+
+  midnightGuard: [
+    async ({}, provide, { timeout }) => {
+      const remainingMs = getPeriod('today', Date.now()).endTime - Date.now();
+      if (remainingMs < timeout) await sleep(remainingMs);
+      await provide();
+    },
+    { auto: true, timeout: 0 },
+  ],
 
   workerRouting: [
     async ({}, provide) => {

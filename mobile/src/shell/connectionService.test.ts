@@ -1,6 +1,9 @@
-import { replyWith } from '@test/FakeServer';
+import { rejectWith, replyWith } from '@test/FakeServer';
+import { FakeSocket } from '@test/FakeSocket';
 import { cancelAllTimers, flushPromises, launchApp } from '@test/launchApp';
 import { buildFix, buildRequest, buildTrip, PICKUP, SETTINGS } from '@test/records';
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Moves the app to Android's background, where no JavaScript timer fires, for `durationMs`. */
 async function freezeTimers({ phone }, durationMs) {
@@ -38,6 +41,19 @@ test('with frozen timers a background fix ends an overdue alert', async () => {
   expect(app.services.bidding.store.getState().alert).toBeNull();
 });
 
+test('with frozen timers and no fix, a native timer repeats going offline', async () => {
+  const app = await launchApp();
+  await freezeTimers(app, 0);
+  app.server.isReachable = false;
+  app.services.availability.goOffline();
+  await flushPromises();
+
+  app.server.isReachable = true;
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(app.server.driver.online).toBe(false);
+});
+
 test('in the foreground a ping goes over the socket', async () => {
   const { server, phone } = await launchApp();
 
@@ -55,6 +71,28 @@ test('a ping goes over HTTP while the socket is down', async () => {
   await flushPromises();
 
   expect(server.listCalls(/pings$/)).toMatchObject([{ transport: 'http' }]);
+});
+
+test('a change of network repeats the upload in flight at once', async () => {
+  const { server, phone } = await launchApp();
+  server.holdReply(/pings$/);
+  phone.sendFix(buildFix(PICKUP));
+  await flushPromises();
+
+  server.setReachable(true);
+  await flushPromises();
+
+  expect(server.listCalls(/pings$/)).toHaveLength(2);
+});
+
+test('a request arrives over HTTP within 10 s while no socket can connect', async () => {
+  jest.spyOn(FakeSocket.prototype, 'connect').mockReturnThis();
+  const { services, server } = await launchApp();
+
+  server.createRequest(buildRequest());
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(services.bidding.store.getState().openRequests).toHaveLength(1);
 });
 
 test('an idle driver on a live socket fetches no snapshot', async () => {
@@ -88,6 +126,38 @@ test.each([
   }
 
   expect(services.account.store.getState().settings.baseFareLkr).toBe(120);
+});
+
+describe('an overtaken snapshot', () => {
+  /** Returns the function that answers a resync, after a later one has succeeded. */
+  async function overtakeResync({ services, server }) {
+    const sendReply = server.holdReply(/^GET \/me$/);
+    void services.connection.resync();
+    await jest.advanceTimersByTimeAsync(1_000);
+    server.setHandler(/^GET \/me$/, () => replyWith(server.buildSnapshot()));
+    await services.connection.resync();
+    return sendReply;
+  }
+
+  it('does not list a request that has closed since', async () => {
+    const app = await launchApp();
+    const sendReply = await overtakeResync(app);
+
+    sendReply(replyWith({ ...app.server.buildSnapshot(), openRequests: [buildRequest()] }));
+    await flushPromises();
+
+    expect(app.services.bidding.store.getState().openRequests).toEqual([]);
+  });
+
+  it('does not count as a failed resync', async () => {
+    const app = await launchApp();
+    const sendReply = await overtakeResync(app);
+
+    sendReply(rejectWith(503, 'service_unavailable'));
+    await flushPromises();
+
+    expect(app.services.resyncTrigger.store.getState().hasResyncFailed).toBe(false);
+  });
 });
 
 test("a restored backup's trip replaces one with a higher version", async () => {

@@ -28,6 +28,7 @@ interface BadgeProps {
   icon?: IconName;
   /** Larger and with a shadow, for a status over the map. */
   isFloating?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export function Badge({
   tone = 'neutral',
   icon,
   isFloating = false,
+  maxFontScale = isFloating ? MAX_FLOATING_SCALE : undefined,
   style,
 }: BadgeProps): ReactNode {
   const { colors, shadows } = useTheme();
@@ -54,7 +56,7 @@ export function Badge({
       <Text
         variant={isFloating ? 'smallStrong' : 'captionStrong'}
         color={content}
-        maxFontSizeMultiplier={isFloating ? MAX_FLOATING_SCALE : undefined}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

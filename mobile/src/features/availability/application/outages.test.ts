@@ -30,6 +30,17 @@ test.each([
   expect(device.soundPlayer.playEventSound.mock.calls).toEqual(expected);
 });
 
+test.each([
+  [600_000, true],
+  [660_000, false],
+])('after a gap of %d ms the driver is online: %s', async (durationMs, expected) => {
+  const app = await launchIntoOutage(durationMs);
+
+  await restoreSignal(app);
+
+  expect(app.server.driver.online).toBe(expected);
+});
+
 test('a driver on a trip gets no warning', async () => {
   const { device } = await launchIntoOutage(120_000, { trip: buildTrip() });
 

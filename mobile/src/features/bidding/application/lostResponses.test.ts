@@ -85,6 +85,16 @@ test('a bid that the app was sending when it was killed is settled after the res
   expect(getToastMessage()).toBe('Your bid didn’t reach Fathima.');
 });
 
+test('a snapshot does not settle a bid that is still being sent', async () => {
+  const app = await launchWithRequest();
+  app.server.holdReply(/^POST \/bids/);
+  void submitBid(app);
+
+  await app.services.connection.resync();
+
+  expect(app.getState().activeBids).toMatchObject([{ write: { isSending: true } }]);
+});
+
 test('a snapshot from before the failure does not settle a bid', async () => {
   const app = await launchWithRequest();
   const sendReply = app.server.holdReply(/^POST \/bids/);

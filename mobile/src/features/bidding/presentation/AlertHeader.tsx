@@ -61,7 +61,12 @@ function TitleLine({ title }: { title: string }): ReactNode {
       </Text>
       <View aria-live="polite" style={styles.overlay}>
         {isReconnecting && (
-          <Badge tone="warning" icon="cloud-offline" label={t('common.reconnecting')} />
+          <Badge
+            tone="warning"
+            icon="cloud-offline"
+            label={t('common.reconnecting')}
+            maxFontScale={DETAIL_TEXT_PROPS.maxFontSizeMultiplier}
+          />
         )}
       </View>
     </View>

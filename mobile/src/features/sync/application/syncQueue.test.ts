@@ -71,6 +71,32 @@ test('only one upload is in flight', async () => {
   expect(sendItem).toHaveBeenCalledTimes(1);
 });
 
+test('a ping that is queued during an upload does not repeat the uploaded ones', async () => {
+  const { queue, sendItem } = await openQueue();
+  await queue.enqueuePing(buildPing('first', 'trip'));
+  sendItem.mockImplementationOnce(() => queue.enqueuePing(buildPing('second', 'trip')));
+
+  await queue.flush();
+
+  const sentPings = sendItem.mock.calls.flatMap(([item]) => item.pings);
+  expect(sentPings.map(({ at }) => at)).toEqual(['first', 'second']);
+});
+
+test('an acknowledgement that arrives after the session has ended is ignored', async () => {
+  const { queue, sendItem } = await openQueue();
+  const handleAccepted = jest.fn();
+  queue.events.on('commandAccepted', handleAccepted);
+  await queue.enqueueCommand(buildCommand('trip', 'start'));
+  sendItem.mockImplementationOnce(async () => {
+    queue.reset();
+    return { id: 'trip' };
+  });
+
+  await queue.flush();
+
+  expect(handleAccepted).not.toHaveBeenCalled();
+});
+
 test('an upload that never settles is repeated after its deadline', async () => {
   const { queue, sendItem, getEntries } = await openQueue();
   sendItem.mockReturnValueOnce(new Promise(() => {}));

@@ -24,7 +24,7 @@ export function appendCommand(entries: QueueEntry[], command: TripCommand): Queu
 
 /**
  * Appends a ping. An idle ping replaces the earlier idle pings. A trip ping joins the last entry,
- * unless that is `inFlightEntry`, whose acknowledgement would remove the new ping unsent.
+ * unless that is `inFlightEntry`, which would then be uploaded again.
  */
 export function appendPing(
   entries: QueueEntry[],

@@ -20,6 +20,14 @@ test.each([
   expect(listPings(server)).toHaveLength(expected);
 });
 
+test('the ping of a mocked fix says so', async () => {
+  const { services, server } = await launchApp();
+
+  await services.handleBackgroundFixes([buildFix(PICKUP, { isMocked: true })]);
+
+  expect(listPings(server)).toMatchObject([{ isMocked: true }]);
+});
+
 test('a batch of background fixes is uploaded in time order', async () => {
   const { services, server } = await launchApp({ serverState: { trip: buildTrip() } });
   const fixes = [0, -10_000, -5_000].map((ageMs) => buildFix(PICKUP, { at: Date.now() + ageMs }));

@@ -138,6 +138,15 @@ test('a cancellation that arrives mid-ride', async ({
   await capture('trip/cancelled-mid-ride', { isMain: true });
 });
 
+test('a block during a trip', async ({ app, capture, driver, operator, page, t, tripScreen }) => {
+  await driver.createTrip();
+  await app.open(driver);
+  await tripScreen.waitForGuidance();
+  await operator.blockDriver({ path: { id: driver.id }, body: { reason: 'Insurance expired' } });
+  await expect(page.getByText(t('trip.blocked'))).toBeVisible();
+  await capture('trip/blocked');
+});
+
 test('cancellations', async ({ app, capture, dev, driver, page, passenger, t, tripScreen }) => {
   await dev.addCancellations({ path: { id: driver.id }, body: { count: 4 } });
   const trip = await driver.createTrip();

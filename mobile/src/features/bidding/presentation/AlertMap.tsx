@@ -12,12 +12,12 @@ import { usePosition, useTracking } from '@/features/tracking/application/tracki
 import { MapCredit } from '@/shared/components/MapCredit';
 import { MapView } from '@/shared/components/MapView';
 
-import { AlertBadges } from './AlertBadges';
+import { QueueBadge } from './QueueBadge';
 
 /** Keeps the markers between the badge and the credit. The bottom edge lies under the bid panel. */
 const TALL_PADDING = { top: spacing.lg, right: 40, bottom: radii.sheet + spacing.lg, left: 40 };
 /** Keeps the markers to the left of the badge and the credit. */
-const SHORT_PADDING = { top: 0, right: 140, bottom: radii.sheet, left: spacing.xxl };
+const SHORT_PADDING = { top: 0, right: 140, bottom: radii.sheet + spacing.xs, left: spacing.xxl };
 /** The least height at which the driver and the pickup can be told apart. */
 const MIN_HEIGHT = 140;
 /** Fitting both legs into less height would draw the vehicle over the pickup. */
@@ -47,7 +47,7 @@ export function AlertMap(props: AlertMapProps): ReactNode {
       ]}
     >
       {isShown && <MapView {...scene} roadClosures={roadClosures} />}
-      {isShown && <AlertBadges />}
+      {isShown && <QueueBadge />}
       {isShown && (
         <View style={styles.credit}>
           <MapCredit />

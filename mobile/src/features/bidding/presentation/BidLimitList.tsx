@@ -52,7 +52,6 @@ function ActiveBidRow({ activeBid }: { activeBid: ActiveBid }): ReactNode {
       </View>
       <Button
         variant="text"
-        color="danger"
         label={t('bids.withdraw')}
         aria-label={t('bids.withdrawLabel', { name })}
         haptic="impact"

@@ -139,7 +139,7 @@ export function BidPanel({ preview, isNew, hasPresets }: BidPanelProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  compactPanel: { gap: spacing.sm, paddingTop: spacing.md },
+  compactPanel: { gap: spacing.sm, paddingTop: spacing.sm },
   guarded: { pointerEvents: 'none' },
   // The scroll bar lies in the panel's padding, where it covers no control.
   scrollFrame: { marginHorizontal: -spacing.lg },

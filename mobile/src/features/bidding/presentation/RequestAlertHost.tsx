@@ -51,8 +51,10 @@ function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
       style={styles.dialog}
     >
       <StatusBar style="light" />
-      {/* The key gives each queued request its own fare, countdown and tap guard. */}
-      <AlertContent key={alert.request.id} alert={alert} />
+      <DenseLayout>
+        {/* The key gives each queued request its own fare, countdown and tap guard. */}
+        <AlertContent key={alert.request.id} alert={alert} />
+      </DenseLayout>
     </View>
   );
 }
@@ -85,9 +87,7 @@ function AlertContent({ alert }: { alert: RequestAlert }): ReactNode {
           pickupRoute={preview.pickupLeg?.route}
           canCollapse={isCollapsed}
         />
-        <DenseLayout>
-          <BidPanel preview={preview} isNew={alert.shouldRing} hasPresets={!isCollapsed} />
-        </DenseLayout>
+        <BidPanel preview={preview} isNew={alert.shouldRing} hasPresets={!isCollapsed} />
       </View>
     </KeyboardAvoidingView>
   );

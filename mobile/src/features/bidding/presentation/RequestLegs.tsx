@@ -28,8 +28,10 @@ export function RequestLegs({
   pickupLeg,
   isCompact = false,
 }: RequestLegsProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <View style={styles.legs}>
+    <View style={{ gap: isShortScreen ? spacing.xs : spacing.sm }}>
       <LegRow
         kind="pickup"
         label={request.pickup.label}
@@ -118,7 +120,6 @@ function LegRow({
 }
 
 const styles = StyleSheet.create({
-  legs: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stop: { flex: 1 },
   stackedFigures: { alignItems: 'flex-end' },

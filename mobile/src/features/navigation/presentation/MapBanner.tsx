@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from '@/shared/components/Button';
 import { Text } from '@/shared/components/Text';
 
 export const BANNER_ICON_SIZE = 56;
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 const CONTENT_COLORS = {
   brand: 'onBrand',

@@ -20,6 +20,13 @@ test.each(['passenger', 'operator'])(
   },
 );
 
+test('a started trip, which the office may still record, does not waive commission', async () => {
+  await renderCancelledTrip('passenger', getTimeAfter(0));
+
+  expect(screen.getByText('Hire cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText(/owe no commission/)).toBeNull();
+});
+
 test('a trip that was cancelled before its start offers no call', async () => {
   await renderCancelledTrip('passenger');
 

@@ -58,10 +58,10 @@ export function TripPanel({ trip, leg }: TripPanelProps): ReactNode {
       <PanelScrollView key={commandError?.message}>
         {commandError && <CommandErrorBanner trip={trip} error={commandError} />}
         {isLocating && <Banner tone="info" icon="locate" message={t('trip.locating')} />}
-        {isBlocked && <Banner tone="warning" message={t('trip.blocked')} />}
         {leg === 'pickup' && <PickupLegDetails trip={trip} cancelButton={cancelButton} />}
         {leg === 'dropoff' && <DropoffLegDetails trip={trip} cancelButton={cancelButton} />}
         {!leg && <WaitingDetails trip={trip} />}
+        {isBlocked && <Banner tone="warning" message={t('trip.blocked')} />}
       </PanelScrollView>
       <TripAction trip={trip} isGuarded={isGuarded} />
       {!leg && cancelButton}

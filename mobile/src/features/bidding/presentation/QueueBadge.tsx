@@ -8,24 +8,18 @@ import { Badge } from '@/shared/components/Badge';
 
 import { useBidding } from '../application/biddingService';
 
-/** A badge floats over the map, so that it takes no height from the request when it appears. */
-export function AlertBadges(): ReactNode {
+/** Floats over the map, so that it takes no height from the request when it appears. */
+export function QueueBadge(): ReactNode {
   const { t } = useTranslation();
   const count = useStore(useBidding().store, (state) => state.queuedRequests.length);
 
   return (
-    <View aria-live="polite" style={styles.badges}>
+    <View aria-live="polite" style={styles.corner}>
       {count > 0 && <Badge tone="accent" label={t('alert.queued', { count })} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
-    gap: spacing.xs,
-  },
+  corner: { position: 'absolute', top: spacing.sm, right: spacing.md },
 });

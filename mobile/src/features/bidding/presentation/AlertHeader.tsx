@@ -54,7 +54,6 @@ function TitleLine({ title }: { title: string }): ReactNode {
         role="heading"
         variant="heading"
         color="onBrand"
-        maxFontSizeMultiplier={1.3}
         style={isReconnecting && styles.hidden}
       >
         {title}

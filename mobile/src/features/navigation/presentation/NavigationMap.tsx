@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useVehicleType } from '@/features/account/application/useVehicleType';
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { MapView } from '@/shared/components/MapView';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import type { Itinerary } from '../application/itinerary';
 import { useLegState } from '../application/navigationService';
@@ -36,6 +37,7 @@ export function NavigationMap({
   const roadRoute = useRoadRoute(guidance);
   const roadClosures = useRoadClosures();
   const vehicleType = useVehicleType();
+  const isShortScreen = useIsShortScreen();
 
   const isToDropoff = itinerary.activeLeg === 'dropoff';
   const destination = isToDropoff ? itinerary.dropoff : itinerary.pickup;
@@ -45,7 +47,7 @@ export function NavigationMap({
   // Without a new route, the driver needs to see the old one to find the way back to it.
   const hasRerouteFailed = guidance?.isOffRoute && hasFetchFailed;
   const mode = hasRerouteFailed && cameraMode === 'follow' ? 'overview' : cameraMode;
-  const camera = getMapCamera(mode, { guidance, vehicle, route, destination });
+  const camera = getMapCamera(mode, { guidance, vehicle, route, destination, isShortScreen });
   // The dotted line spans what no road is known for: the last metres, or the way from off the route.
   const dottedStart = hasRerouteFailed ? guidance.location : roadEnd;
   const { lat, lng } = destination;

@@ -8,11 +8,14 @@ import {
 } from '../domain/__fixtures__/drive';
 import { getMapCamera, getMapPadding, getMapVehicle } from './mapScene';
 
-function getScene(roadRoute, fixes) {
+function getScene(roadRoute, fixes, { isShortScreen = false } = {}) {
   const { state: guidance } = driveRoute(roadRoute, fixes);
   const destination = roadRoute.steps.at(-1);
   const vehicle = getMapVehicle(fixes.at(-1), guidance);
-  return { vehicle, camera: getMapCamera('follow', { guidance, vehicle, destination }) };
+  return {
+    vehicle,
+    camera: getMapCamera('follow', { guidance, vehicle, destination, isShortScreen }),
+  };
 }
 
 test('before a U-turn the camera faces the way that the vehicle does', () => {
@@ -27,6 +30,15 @@ test('the camera turns at most 45 degrees ahead of the vehicle', () => {
   const { camera } = getScene(hairpinRoute, [createParkedFix([0, 0], 0)]);
 
   expect(camera).toMatchObject({ headingDeg: 315 });
+});
+
+test('200 m before a turn, a short screen has not yet zoomed in', () => {
+  const route = createRoute([0, 0, 'depart'], [0, 200, 'right'], [400, 200, 'arrive']);
+  const fixes = [createParkedFix([0, 0], 0)];
+
+  const { camera } = getScene(route, fixes, { isShortScreen: true });
+
+  expect(camera.zoom).toBeLessThan(getScene(route, fixes).camera.zoom);
 });
 
 test('at the arrival the camera frames the vehicle and the stop', () => {

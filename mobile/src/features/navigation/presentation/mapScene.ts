@@ -17,6 +17,8 @@ export interface MapLayout {
 const CRUISE_ZOOM = 16.3;
 const TURN_ZOOM = 17;
 const TURN_ZOOM_DISTANCE_M = 300;
+/** Zooming in any earlier would move the turn under the banner. */
+const SHORT_SCREEN_TURN_ZOOM_DISTANCE_M = 120;
 const LOOKAHEAD_DISTANCE_M = 30;
 const MAX_LOOKAHEAD_TURN_DEG = 45;
 /** The fraction of the uncovered height that stays below the followed vehicle. */
@@ -60,14 +62,16 @@ interface CameraSubjects {
   vehicle: MapVehicle | undefined;
   route: MapRoute | undefined;
   destination: Location;
+  isShortScreen: boolean;
 }
 
 /** Follows the vehicle while there is a route to drive, and otherwise frames it with its stop. */
 export function getMapCamera(mode: CameraMode, subjects: CameraSubjects): MapCamera {
-  const { guidance, vehicle, route, destination } = subjects;
+  const { guidance, vehicle, route, destination, isShortScreen } = subjects;
   if (mode === 'free') return { mode };
   if (mode === 'follow' && vehicle && guidance && !guidance.hasArrived) {
-    const zoom = guidance.nextStepDistanceM <= TURN_ZOOM_DISTANCE_M ? TURN_ZOOM : CRUISE_ZOOM;
+    const zoomDistanceM = isShortScreen ? SHORT_SCREEN_TURN_ZOOM_DISTANCE_M : TURN_ZOOM_DISTANCE_M;
+    const zoom = guidance.nextStepDistanceM <= zoomDistanceM ? TURN_ZOOM : CRUISE_ZOOM;
     const headingDeg = getCameraHeadingDeg(guidance);
     return { mode, center: vehicle.location, headingDeg, zoom };
   }

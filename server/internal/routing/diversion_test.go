@@ -45,16 +45,29 @@ func TestClosureBesideTheRouteCostsNoSecondRequest(t *testing.T) {
 	assert.InDelta(t, 0.4, computeRouteAround(t, waypoint{70, 200}, directResponse).DistanceKm, 0.001)
 }
 
-func TestExclusionLiesOnTheClosedRoad(t *testing.T) {
+type exclusion struct{ Lat, Lon, Radius float64 }
+
+func captureExclusion(t *testing.T, center waypoint) exclusion {
+	t.Helper()
 	router, fake := serveResponses(t, directResponse, diversionResponse)
-	_, err := router.ComputeRoute(t.Context(), tukQuery, buildClosures(waypoint{50, 200}))
+	_, err := router.ComputeRoute(t.Context(), tukQuery, buildClosures(center))
 	require.NoError(t, err)
 
-	var exclusions []struct{ Lat, Lon, Radius float64 }
+	var exclusions []exclusion
 	require.NoError(t, json.Unmarshal(fake.requestBodies[1]["exclude_locations"], &exclusions))
 	require.Len(t, exclusions, 1)
-	assert.Positive(t, exclusions[0].Radius)
-	assert.Less(t, geo.MeasureDistanceM(locateWaypoint(waypoint{0, 200}), api.Location{Lat: exclusions[0].Lat, Lng: exclusions[0].Lon}), 1.0)
+	return exclusions[0]
+}
+
+func TestExclusionDoesNotReachAnOriginInsideTheClosure(t *testing.T) {
+	assert.Less(t, captureExclusion(t, waypoint{0, 40}).Radius, 40.0)
+}
+
+func TestExclusionLiesOnTheClosedRoad(t *testing.T) {
+	actual := captureExclusion(t, waypoint{50, 200})
+
+	assert.Positive(t, actual.Radius)
+	assert.Less(t, geo.MeasureDistanceM(locateWaypoint(waypoint{0, 200}), api.Location{Lat: actual.Lat, Lng: actual.Lon}), 1.0)
 }
 
 func TestDiversionKeepsTheDestinationOnItsRoad(t *testing.T) {

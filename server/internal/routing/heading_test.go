@@ -29,6 +29,17 @@ func computeNorthboundRoute(t *testing.T, responses ...string) api.Route {
 	return route
 }
 
+func TestSecondRequestHasTheOppositeHeading(t *testing.T) {
+	router, fake := serveResponses(t, backwardResponse, backwardResponse)
+	query := tukQuery
+	query.Heading = new(219.0)
+
+	_, err := router.ComputeRoute(t.Context(), query, nil)
+
+	require.NoError(t, err)
+	assert.Contains(t, string(fake.requestBodies[1]["locations"]), `"heading":39,`)
+}
+
 func TestRouteTurnsRoundWhenThatSavesOver300M(t *testing.T) {
 	route := computeNorthboundRoute(t, buildLoopResponse(310), backwardResponse)
 

@@ -102,6 +102,19 @@ func TestComputeRouteAppliesAClosureUntilItExpires(t *testing.T) {
 	assert.Empty(t, f.listAppliedClosures())
 }
 
+func TestComputeRouteIgnoresClosuresAfterNoRouteOnlyIfAllowed(t *testing.T) {
+	f := newFixture(t)
+	f.createClosure(f.buildClosureBody(30))
+	f.router.SetError(apperror.New(api.ErrorCodeNoRoute, "the only road is closed"))
+
+	for allowClosedRoad, expectedClosureCount := range map[bool]int{false: 1, true: 0} {
+		_, err := f.service.ComputeRoute(t.Context(), routing.Query{AllowClosedRoad: allowClosedRoad})
+
+		require.Error(t, err)
+		assert.Len(t, f.router.closures, expectedClosureCount)
+	}
+}
+
 func TestClosuresSurviveARestart(t *testing.T) {
 	f := newFixture(t)
 	expected := []api.RoadClosure{f.createClosure(f.buildClosureBody(30))}

@@ -50,6 +50,15 @@ describe('without signal', () => {
     expect(getSpeech(app)).toBe('This road is closed: Flood at the bridge. Turn back.');
   });
 
+  test('a driver in the second half of a closure is not told to turn back', async () => {
+    const app = await launchWithoutSignal();
+    await driveThrough(app, [0, 0], [0, 576]);
+
+    await setClosures(app, FLOOD);
+
+    expect(getLegState(app).closureWarning.kind).toBe('inside');
+  });
+
   test('a closure around the drop-off is spoken on the way to the pickup', async () => {
     const app = await launchWithoutSignal();
 

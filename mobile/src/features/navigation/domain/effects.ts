@@ -51,7 +51,9 @@ export function emitDueEffects(
 ): NavigationUpdate {
   const { tracker } = state;
   const fixAgeS = Math.max(0, now - tracker.pose.fix.at) / 1000;
-  if (fixAgeS > gps.maxEffectAgeS) {
+  const isUTurnDue = state.uTurn.phase === 'due' && !state.isOffRoute;
+  // The vehicle cannot pass a U-turn, so one is spoken for as long as it is shown.
+  if (fixAgeS > (isUTurnDue ? gps.lostAfterS : gps.maxEffectAgeS)) {
     return { state, effects: [] };
   }
   if (state.isOffRoute && tracker.secondsSinceRouteRequest >= offRoute.minRerouteIntervalS) {
@@ -71,7 +73,6 @@ export function emitDueEffects(
   // The vehicle has driven on since the fix was taken, possibly past the maneuver.
   const distanceM = state.nextStepDistanceM - motion.speedMps * fixAgeS;
   const isStepAhead = !tracker.deviation && distanceM >= -announcement.positionErrorM;
-  const isUTurnDue = state.uTurn.phase === 'due' && !state.isOffRoute;
   return !state.hasArrived && (isStepAhead || isUTurnDue)
     ? emitDueInstruction(state, motion, Math.max(0, distanceM))
     : { state, effects: [] };

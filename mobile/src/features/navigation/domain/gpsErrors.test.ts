@@ -116,6 +116,20 @@ describe.each([1, 5])('GPS errors at %i s per fix', (intervalS) => {
     expect(advanceNavigation(state, lateFix, lateFix.at + 9000).effects).toEqual([]);
   });
 
+  it('does not speak an arrival from a fix that is 11 s old', () => {
+    const { state: approaching } = driveRoute(TWO_TURN_ROUTE, fixes.slice(0, -5 / intervalS));
+    const lastFix = fixes.at(-1);
+
+    const actual = advanceNavigation(approaching, lastFix, lastFix.at + 11_000);
+
+    expect(actual).toMatchObject({ state: { hasArrived: true }, effects: [] });
+  });
+
+  it('takes progress back, without a reroute, after 15 s of fixes 280 m ahead', () => {
+    const shiftedFixes = fixes.map((each) => (each.at < 15_000 ? offsetFix(each, 0, 280) : each));
+    expect(listRerouteTimesS(driveRoute(TWO_TURN_ROUTE, shiftedFixes))).toEqual([]);
+  });
+
   it('ignores a fix that is older than the last one', () => {
     expect(advanceNavigation(state, { ...fix, at: fix.at - 10_000 }, fix.at).state).toBe(state);
   });

@@ -135,6 +135,11 @@ test('a U-turn is spoken at the fix that shows it, even if that fix is off the r
   expect(describeEffects(actual)).toEqual(['depart', 'now u_turn']);
 });
 
+test('a U-turn is spoken if its route arrives in a GPS gap', () => {
+  const pose = { fix: createParkedFix([0, 60], 0), headingDeg: 180, track: [] };
+  expect(describeEffects(startNavigation(U_TURN_ROUTE, pose, 13_000))).toEqual(['now u_turn']);
+});
+
 test('a U-turn is due although the road after it runs almost the way of the vehicle', () => {
   const route = createRoute(
     [0, 0, 'depart'],

@@ -128,7 +128,10 @@ function isWrongWay({ phase, followedM, trail }: UTurn, input: UTurnInput): bool
   const { geometry, position, motion } = input;
   const isOpposedTo = (bearingDeg: number): boolean => isOpposed(motion.headingDeg, bearingDeg);
   const targetBearingDeg = getTargetBearingDeg(input);
-  if (phase === 'returning') return isOpposedTo(targetBearingDeg) && !retracesTrail(trail, input);
+  if (phase === 'returning') {
+    const isAlongRoute = input.isMatched && !isOpposedTo(position.bearingDeg);
+    return isOpposedTo(targetBearingDeg) && !isAlongRoute && !retracesTrail(trail, input);
+  }
   return (
     (followedM <= limits.lookaheadM && leavesStartByAnotherRoad(input)) ||
     // Near a hairpin, a vehicle that follows the route can head against one of these bearings.

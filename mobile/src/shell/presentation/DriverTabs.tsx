@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useOfflineToast } from '@/features/availability/application/useOfflineToast';
 import { useBidding } from '@/features/bidding/application/biddingService';
 import { countAvailableRequests, countOpenBids } from '@/features/bidding/domain/biddingState';
 import { TabBar } from '@/shared/components/TabBar';
@@ -11,6 +12,7 @@ export function DriverTabs(): ReactElement {
     useBidding().store,
     (state) => countOpenBids(state) + countAvailableRequests(state),
   );
+  useOfflineToast();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

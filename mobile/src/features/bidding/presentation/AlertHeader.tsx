@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   hidden: { opacity: 0 },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'none' },
   passenger: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,8 +9,7 @@ import type { TestOptions } from './support/test';
 
 /** Each worker's server may open 12 of PostgreSQL's default 100 connections. */
 const MAX_WORKER_COUNT = 4;
-/** A worker runs a browser that draws the map in software. */
-const CORES_PER_WORKER = 2;
+const CORES_PER_WORKER = 1.5;
 
 export default defineConfig<TestOptions>({
   globalSetup: './support/globalSetup.ts',
@@ -49,6 +48,8 @@ export default defineConfig<TestOptions>({
       name: 'screenshots',
       testDir: 'screenshots',
       timeout: 240_000,
+      // Drawing the map in software takes about two cores.
+      workers: '50%',
       use: { hasSystemBars: true, isMapBlank: false },
     },
   ],

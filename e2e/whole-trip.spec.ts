@@ -13,7 +13,7 @@ for (const vehicleType of ['tuk', 'bike'] as const) {
   }) => {
     test.slow();
     const driver = await createDriver({ vehicleType });
-    await app.open(driver, { speedKmh: 60 });
+    await app.open(driver, { speedKmh: 80 });
     await page.getByRole('switch').click();
     await expect(page.getByText(t('home.online.title'))).toBeVisible();
 

@@ -7,10 +7,11 @@ import { openDriverStorage } from './session';
  */
 export function createSnapshotFetcher(services: ConnectedServices): () => Promise<void> {
   const { device, api, auth, clock, resyncTrigger, syncQueue } = services;
+  // A consumer may read the state that the earlier ones have applied.
   const consumers = [
     services.account,
-    services.bidding,
     services.trip,
+    services.bidding,
     services.availability,
     services.earnings,
     services.sos,

@@ -1,4 +1,5 @@
 import { flushPromises, getToastMessage, launchApp } from '@test/launchApp';
+import { launchWithRequest, reconnectAfter } from '@test/launchBidding';
 import { buildBid, buildRequest, buildTrip, getTimeAfter } from '@test/records';
 
 async function launchWithAlert(options?) {
@@ -151,4 +152,14 @@ test.each(Object.entries(ALERT_ENDINGS))('the ringtone stops on %s', async (_, e
   await flushPromises();
 
   expect(app.device.soundPlayer.stopRingtone).toHaveBeenCalled();
+});
+
+test('a win that a snapshot brings closes the alert without calling it unavailable', async () => {
+  const { server } = await launchWithRequest();
+
+  await reconnectAfter(server, () =>
+    Object.assign(server, { trip: buildTrip(), openRequests: [] }),
+  );
+
+  expect(getToastMessage()).toBeUndefined();
 });

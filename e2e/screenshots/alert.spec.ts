@@ -143,6 +143,7 @@ test('bid limit', async ({ app, capture, driver, page, passenger, t }) => {
   await passenger.sendRequest();
 
   await expect(page.getByText(t('errors.bid_limit_reached'))).toBeVisible();
+  await page.clock.runFor(TOAST_DURATION_MS);
   await capture('alert/bid-limit', { isMain: true });
 });
 

@@ -17,6 +17,8 @@ test.beforeEach(({ page }) => page.clock.install());
 async function openBidsTab(page: Page) {
   await page.clock.setFixedTime(Date.now());
   await page.getByRole('tab', { name: 'Bids' }).click();
+  // The app announces each bid that was created without it.
+  await page.clock.runFor(TOAST_DURATION_MS);
 }
 
 test('empty while offline', async ({ app, capture, driver, operator, page, phone, t }) => {

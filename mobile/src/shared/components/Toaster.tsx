@@ -14,6 +14,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export const TOAST_DURATION_MS = 5000;
+/** At a larger scale, a toast at the top would cover the alert's stops. */
+const MAX_TOP_FONT_SCALE = 1.3;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   info: 'information-circle',
@@ -60,7 +62,11 @@ export function Toaster(): ReactNode {
         style={styles.toast}
       >
         <Icon name={TONE_ICONS[toast.tone]} color="accent" />
-        <Text color="onToast" style={styles.message}>
+        <Text
+          color="onToast"
+          maxFontSizeMultiplier={isAtTop ? MAX_TOP_FONT_SCALE : undefined}
+          style={styles.message}
+        >
           {toast.message}
         </Text>
         {toast.action && (

@@ -34,7 +34,8 @@ test('update required', async ({ account, app, capture, driver, operator, phone,
 
 test('unreadable snapshot', async ({ account, app, capture, driver, page }) => {
   await app.open(driver);
-  await page.route('**/me', (route) => route.fulfill({ json: { driver: { status: 'later' } } }));
+  const json = { serverTime: new Date().toISOString(), driver: { status: 'later' } };
+  await page.route('**/me', (route) => route.fulfill({ json }));
   await app.restart();
 
   await expect(account.getHeading('update.unreadable.title')).toBeVisible();

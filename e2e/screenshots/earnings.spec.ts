@@ -127,7 +127,7 @@ test('trip detail', async ({ apiUrl, app, capture, dev, driver, earnings, page, 
   await capture('trip-detail/loading');
 });
 
-test('synced summary', async ({ app, capture, dev, driver, earnings, page, t }) => {
+test('synced summary', async ({ app, capture, dev, driver, earnings, operator, page, t }) => {
   await dev.addTripHistory({ path: { id: driver.id }, body: { dayCount: 1, tripsPerDay: 7 } });
   const trip = await driver.createTrip('in_progress');
   await dev.backdateTrip({ path: { id: trip.id }, body: { seconds: 9 * 60 } });
@@ -136,6 +136,16 @@ test('synced summary', async ({ app, capture, dev, driver, earnings, page, t }) 
   await expect(page.getByText(t('tripSummary.synced'))).toBeVisible();
   await expect(earnings.getFigure('8 hires')).toBeVisible();
   await capture('trip-summary/synced', { isMain: true });
+
+  const toast = page.getByText(/\b125\b/);
+  await capture('trip-summary/payment-toast', {
+    prepare: async () => {
+      await expect(toast).toBeHidden();
+      const body = { id: crypto.randomUUID(), amountLkr: 125 };
+      await operator.recordPayment({ path: { id: driver.id }, body });
+      await expect(toast).toBeVisible();
+    },
+  });
 });
 
 test('unsynced trip with the longest values', async ({
@@ -158,6 +168,7 @@ test('unsynced trip with the longest values', async ({
   await earnings.startTrip(trip);
   await phone.setConditions({ isNetworkCut: true });
   await earnings.completeTrip(trip);
+  await expect(page.getByText('Your bid of')).toBeHidden();
   await capture('trip-summary/waiting-to-sync', { isMain: true });
 
   await earnings.dismissSummary();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { radii, spacing } from '@/core/theme/theme';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import { useIsTripUnsynced } from '../application/useIsTripUnsynced';
 
@@ -29,10 +30,16 @@ export function CashPrompt({ trip, isCompact }: CashPromptProps): ReactNode {
   const syncedKey = trip.isCompletedByOperator
     ? 'tripDetail.completedByOperator'
     : 'tripSummary.synced';
+  const [height, setHeight] = useState(0);
+  // A toast must cover neither the fare nor the SOS button.
+  useToastTopOffset(height);
   useAnnouncement(t('tripSummary.announcement', { fare }));
 
   return (
-    <View style={styles.prompt}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.prompt}
+    >
       <Animated.View
         entering={ZoomIn.springify()}
         style={isCompact ? styles.compactMark : styles.mark}

@@ -42,6 +42,12 @@ export function PhoneCheckSummary({ unmetCount }: { unmetCount: number }): React
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  mark: { padding: spacing.sm, borderRadius: radii.pill },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 40,
+    height: 40,
+    borderRadius: radii.pill,
+  },
   title: { flex: 1 },
 });

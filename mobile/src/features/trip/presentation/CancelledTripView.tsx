@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/core/http/generated/types.gen';
+import { sizes } from '@/core/theme/theme';
 import { useCallOffice } from '@/features/account/application/useCallOffice';
 import { SosButton } from '@/features/safety/presentation/SosButton';
 import { Banner } from '@/shared/components/Banner';
@@ -13,6 +14,7 @@ import { StopList } from '@/shared/components/StopList';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useTapGuard } from '@/shared/hooks/useTapGuard';
+import { useToastTopOffset } from '@/shared/hooks/useToastTopOffset';
 
 import { useTrip } from '../application/tripService';
 import { isCancelledAfterStart } from '../domain/tripRules';
@@ -31,6 +33,8 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
   const message = t(`events.cancelled.${cancelledBy}`, { name: trip.passengerFirstName });
   useAnnouncement(message);
   useHardwareBack(dismissEndedTrip);
+  // A toast must not cover the SOS button.
+  useToastTopOffset(sizes.mainAction);
 
   return (
     <>

@@ -87,6 +87,7 @@ test('open bids', async ({ app, capture, driver, page, t }) => {
   await driver.createOpenBid({ firstName: 'Nuwan' });
   await app.open(driver);
   await expect(page.getByText(t('home.openBids.title', { count: 2 }))).toBeVisible();
+  await expect(page.getByText('Your bid of')).toBeHidden();
   await capture('home/open-bids');
 });
 

@@ -67,5 +67,6 @@ test('going offline with a bid and no signal', async ({ app, capture, driver, pa
   await phone.setConditions({ isNetworkCut: true });
   await page.getByRole('switch').click();
   await expect(page.getByText(t('home.openBids.canStillWin'))).toBeVisible();
+  await expect(page.getByText('Your bid of')).toBeHidden();
   await capture('home/going-offline', { isMain: true });
 });

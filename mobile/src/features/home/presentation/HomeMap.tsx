@@ -16,21 +16,22 @@ import { useRoadClosures } from '@/features/navigation/application/useRoadClosur
 import { useTracking } from '@/features/tracking/application/trackingService';
 import { IconButton } from '@/shared/components/IconButton';
 import { MapView } from '@/shared/components/MapView';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import { OnlinePulse } from './OnlinePulse';
 import { useDisplayedPhase } from './useDisplayedPhase';
 
 const MAX_ZOOM = 15.5;
-/** What a small phone's map shows around its centre at `MAX_ZOOM`. */
-const VISIBLE_RADIUS_M = 300;
+/** What the map shows around its centre at `MAX_ZOOM`, above a panel with large text. */
+const VISIBLE_RADIUS_M = { shortScreen: 210, tallScreen: 400 };
 
 /** Zooms out until every pickup shows, in half levels so that the scale rarely changes. */
-function getZoom(center: Location, pickups: Location[]): number {
+function getZoom(center: Location, pickups: Location[], visibleRadiusM: number): number {
   const radiusM = Math.max(
-    VISIBLE_RADIUS_M,
+    visibleRadiusM,
     ...pickups.map((pickup) => getDistanceM(center, pickup)),
   );
-  return MAX_ZOOM - Math.ceil(2 * Math.log2(radiusM / VISIBLE_RADIUS_M)) / 2;
+  return MAX_ZOOM - Math.ceil(2 * Math.log2(radiusM / visibleRadiusM)) / 2;
 }
 
 /** Fills its parent. `topPadding` is the height that the status bar and the top controls cover. */
@@ -44,13 +45,14 @@ export function HomeMap({ topPadding }: { topPadding: number }): ReactNode {
     useShallow((state) => listAvailableRequests(state).map(({ pickup }) => pickup)),
   );
   const isOnDuty = useDisplayedPhase() === 'online';
+  const visibleRadiusM = VISIBLE_RADIUS_M[useIsShortScreen() ? 'shortScreen' : 'tallScreen'];
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(true);
 
   const padding = { top: topPadding, right: 0, bottom: radii.sheet, left: 0 };
   const center = fix ?? TOWN_CENTER;
   const camera: MapCamera = isFollowing
-    ? { mode: 'follow', center, headingDeg: 0, zoom: getZoom(center, pickups) }
+    ? { mode: 'follow', center, headingDeg: 0, zoom: getZoom(center, pickups, visibleRadiusM) }
     : { mode: 'free' };
   const isVehicleCentered = isFocused && isFollowing && fix !== null;
 

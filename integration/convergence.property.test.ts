@@ -29,8 +29,8 @@ const TRIP_STEPS = [
   ['submitBid'],
   ['acceptBid', 'acceptBid', 'acceptRivalBid', 'cancelRequest', 'withdrawBid', 'submitBid'],
   ['sendTripCommand', 'sendTripCommand', 'cancelRequest'],
-  ['sendTripCommand'],
-  ['sendTripCommand'],
+  ['sendTripCommand', 'sendTripCommand', 'sendTripCommand', 'cancelTripAsDriver'],
+  ['sendTripCommand', 'sendTripCommand', 'sendTripCommand', 'cancelTripAsOperator'],
 ];
 const FAULT_STEPS = ['startOutage', 'loseResponse', 'dropSocket', 'resetConnections', 'restartApp'];
 const OTHER_STEPS = [
@@ -110,7 +110,7 @@ function getExpectedMessages({ request, bids, trip }, driverId) {
   return [trip ? `${name} chose another driver.` : `${name} cancelled the request.`];
 }
 
-function assertOutcomesAnnouncedOnce({ phone, driver }, details) {
+function assertOutcomesAnnouncedOnce({ phone, driver }, { driverCancelledTripIds }, details) {
   const wonTrips = details.map(({ trip }) => trip).filter((trip) => trip?.driverId === driver.id);
   const listMessages = (pattern) => phone.messages.filter((message) => pattern.test(message));
   const countSounds = (sound) => phone.sounds.filter((played) => played === sound).length;
@@ -123,7 +123,9 @@ function assertOutcomesAnnouncedOnce({ phone, driver }, details) {
   const expected = {
     messages: details.flatMap((detail) => getExpectedMessages(detail, driver.id)).sort(),
     winCount: wonTrips.length,
-    cancellationCount: wonTrips.filter(({ state }) => state === 'cancelled').length,
+    cancellationCount: wonTrips.filter(
+      ({ id, state }) => state === 'cancelled' && !driverCancelledTripIds.includes(id),
+    ).length,
   };
   assert.deepEqual(actual, expected);
 }
@@ -175,7 +177,7 @@ async function runSteps(scenario, steps) {
   await retryAssertions(async () => {
     await assertStatesMatch(scenario, interleaving);
     const details = await fetchRequestDetails(scenario, interleaving);
-    assertOutcomesAnnouncedOnce(scenario, details);
+    assertOutcomesAnnouncedOnce(scenario, interleaving, details);
     assertOptionalMessagesTrue(scenario, details);
     assertRequestsRangOnce(scenario);
   });

@@ -17,6 +17,8 @@ function selectElement<Value>(values: Value[], index: number): Value | undefined
 export class Interleaving {
   /** Each has a different passenger's name, which identifies it in the app's messages. */
   readonly requests: RideRequest[] = [];
+  /** The server may record another party's cancellation of these trips. */
+  readonly driverCancelledTripIds: string[] = [];
   hasChosenOnline = true;
 
   constructor(private readonly scenario: Scenario) {}
@@ -46,6 +48,13 @@ export class Interleaving {
     if (request) await this.scenario.cancelRequest(request.id).catch(() => null);
   }
 
+  async cancelTripAsOperator(): Promise<void> {
+    const { operator, driver } = this.scenario;
+    const [trip] = (await operator.listTrips({ query: { driverId: driver.id, limit: 1 } })).data
+      .trips;
+    if (trip) await operator.closeTrip({ path: { id: trip.id } }).catch(() => null);
+  }
+
   async changeSettings(index: number): Promise<void> {
     await this.scenario.operator.updateSettings({ body: { baseFareLkr: 100 + 10 * index } });
   }
@@ -67,6 +76,14 @@ export class Interleaving {
     const state = this.scenario.trips.currentTrip?.state;
     if (!state || state === 'completed' || state === 'cancelled') return;
     await this.scenario.sendCommands(NEXT_ACTIONS[state]);
+  }
+
+  cancelTripAsDriver(): void {
+    const { trip } = this.scenario.phone.services;
+    const activeTrip = trip.getActiveTrip();
+    if (!activeTrip) return;
+    this.driverCancelledTripIds.push(activeTrip.id);
+    trip.sendCommand('cancel', 'vehicle_problem');
   }
 
   async goOnline(): Promise<void> {

@@ -51,7 +51,7 @@ export function createServices(adapters: DeviceAdapters): RunningServices {
   const navigation = createNavigationService({ ...core, preferences, account, tracking });
   const trip = createTripService({ ...core, syncQueue, tracking });
   const earnings = createEarningsService({ ...core, trip });
-  const bidding = createBiddingService({ ...core, preferences, account, tracking });
+  const bidding = createBiddingService({ ...core, preferences, account, tracking, trip });
   const availability = createAvailabilityService({ ...core, auth, account, tracking, trip });
   const appUpdate = createAppUpdateService({ ...core, account, trip, availability });
 

@@ -7,10 +7,11 @@ import type { ResyncTrigger } from '@/core/resync/resyncTrigger';
 import type { ApplySnapshot, SnapshotConsumer } from '@/core/resync/snapshotConsumer';
 import { createServiceHook } from '@/core/services/servicesContext';
 import type { RecordStorage } from '@/core/storage/recordStorage';
+import type { TripService } from '@/features/trip/application/tripService';
 
 import { BIDDING_RECORD } from '../data/biddingRecord';
 import { INITIAL_BIDDING_STATE, type BiddingState } from '../domain/biddingState';
-import { mergeBid, settleBids } from '../domain/bidReducers';
+import { markCancelledWins, mergeBid, settleBids } from '../domain/bidReducers';
 import { mergeSnapshot } from '../domain/mergeSnapshot';
 import * as requestReducers from '../domain/requestReducers';
 import { createAlertSignaler } from './alertSignaler';
@@ -45,10 +46,11 @@ interface Dependencies extends SpeechDependencies {
   api: ApiClient;
   records: RecordStorage;
   resyncTrigger: ResyncTrigger;
+  trip: TripService;
 }
 
 export function createBiddingService(dependencies: Dependencies): BiddingService {
-  const { device, records, clock } = dependencies;
+  const { device, records, clock, trip } = dependencies;
   const store = createStore(() => INITIAL_BIDDING_STATE);
   const storedState = records.session.addRecord(BIDDING_RECORD);
   const signaler = createAlertSignaler(dependencies);
@@ -58,7 +60,8 @@ export function createBiddingService(dependencies: Dependencies): BiddingService
   /** Every change passes through here, so each sound and message follows from one transition. */
   function updateState(reduce: (state: BiddingState) => BiddingState): void {
     const previousState = store.getState();
-    const state = requestReducers.advanceRequests(settleBids(reduce(previousState)), clock.now());
+    const reducedState = markCancelledWins(reduce(previousState), trip.store.getState().trips);
+    const state = requestReducers.advanceRequests(settleBids(reducedState), clock.now());
     scheduleDeadline(state);
     if (shallow(state, previousState)) return;
     store.setState(state);

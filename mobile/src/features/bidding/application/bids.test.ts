@@ -11,7 +11,7 @@ import { buildBid, buildRequest, buildTrip } from '@test/records';
 import { dismissToast } from '@/core/toast/toastStore';
 
 import { listAvailableRequests } from '../domain/biddingState';
-import { listBidResults } from '../domain/bidOutcome';
+import { getBidOutcome, listBidResults } from '../domain/bidOutcome';
 
 const CREATE_BID = /^POST \/bids$/;
 
@@ -195,6 +195,35 @@ describe('an outcome', () => {
 
     expect(getState().activeBids).toEqual([]);
     expect(getToastMessage()).toBeUndefined();
+  });
+});
+
+describe('a missed win whose cancellation overtakes its snapshot', () => {
+  async function cancelDuringResync() {
+    const app = await launchWithOpenBid();
+    const { services, server, request, bid } = app;
+    closeBid(server, bid, { status: 'won', requestStatus: 'assigned' });
+    server.trip = buildTrip({ requestId: request.id });
+    const snapshot = server.buildSnapshot();
+    const sendSnapshot = server.holdReply(/^GET \/me$/);
+    const resync = services.connection.resync();
+    const trip = server.updateTrip({ state: 'cancelled', cancelledBy: 'passenger' });
+    server.sendEvent('trip:update', trip);
+    sendSnapshot(replyWith(snapshot));
+    await resync;
+    return app;
+  }
+
+  it('is announced', async () => {
+    await cancelDuringResync();
+
+    expect(getToastMessage()).toBe('Fathima accepted your bid, but the hire was then cancelled.');
+  });
+
+  it('is listed as cancelled', async () => {
+    const { getState } = await cancelDuringResync();
+
+    expect(listBidResults(getState(), Date.now()).map(getBidOutcome)).toEqual(['wonThenCancelled']);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Bid, RideRequest } from '@/core/http/generated/types.gen';
+import type { Bid, RideRequest, Trip } from '@/core/http/generated/types.gen';
 
 import {
   findActiveBid,
@@ -7,6 +7,7 @@ import {
   type BiddingState,
   type BidWrite,
 } from './biddingState';
+import { getBidOutcome } from './bidOutcome';
 import { closeRequest } from './requestReducers';
 
 const MAX_CLOSED_BID_COUNT = 20;
@@ -37,6 +38,18 @@ export function mergeBid(state: BiddingState, bid: Bid): BiddingState {
   const closedBids = [closedBid, ...state.closedBids].slice(0, MAX_CLOSED_BID_COUNT);
   const nextState = { ...state, closedBids };
   return bid.status === 'withdrawn' ? nextState : closeRequest(nextState, bid.requestId);
+}
+
+/** A trip's cancellation can overtake the snapshot or the response that carries its won bid. */
+export function markCancelledWins(state: BiddingState, trips: Trip[]): BiddingState {
+  const isOutdated = (bid: Bid): boolean =>
+    getBidOutcome(bid) === 'won' &&
+    trips.some((trip) => trip.requestId === bid.requestId && trip.state === 'cancelled');
+  if (!state.closedBids.some(isOutdated)) return state;
+  const closedBids = state.closedBids.map((bid): Bid =>
+    isOutdated(bid) ? { ...bid, requestStatus: 'cancelled' } : bid,
+  );
+  return { ...state, closedBids };
 }
 
 function isWriteSettled({ body }: BidWrite, openBid: Bid | null, closedBids: Bid[]): boolean {

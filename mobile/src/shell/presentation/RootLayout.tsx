@@ -3,11 +3,13 @@ import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { useDiagnostics } from '@/core/diagnostics/diagnostics';
 import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import { useAppFonts } from '@/core/theme/useAppFonts';
 import { RequestAlertHost } from '@/features/bidding/presentation/RequestAlertHost';
+import { useSos } from '@/features/safety/application/sosService';
 import { SosSheet } from '@/features/safety/presentation/SosSheet';
 import { usePreference } from '@/features/settings/application/preferencesService';
 import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
@@ -42,6 +44,7 @@ export function RootLayout(): ReactElement {
 /** From back to front: the screen, its sheets, the request alert, the SOS sheet and the toast. */
 function ScreenLayers(): ReactElement {
   const areFontsLoaded = useAppFonts();
+  const isSosSheetOpen = useStore(useSos().sheetStore, (state) => state.isOpen);
   if (!areFontsLoaded) return <SplashScreen />;
 
   return (
@@ -52,7 +55,7 @@ function ScreenLayers(): ReactElement {
         </ModalUnderlay>
       </PortalProvider>
       <LayerIndexContext value={1}>
-        <RequestAlertHost />
+        <RequestAlertHost isCovered={isSosSheetOpen} />
       </LayerIndexContext>
       <LayerIndexContext value={2}>
         <SosSheet />

@@ -23,13 +23,18 @@ import { MissedRequestsNotice } from './MissedRequestsNotice';
 /** With less height, as above a keyboard, the map and the fare presets give way to the fare field. */
 const MIN_FULL_LAYOUT_HEIGHT = 570;
 
-/** Shows the current request above every screen and sheet. */
-export function RequestAlertHost(): ReactNode {
-  const alert = useStore(useBidding().store, (state) => state.alert);
-  return alert ? <AlertDialog alert={alert} /> : <MissedRequestsNotice />;
+interface HostProps {
+  /** Hides the alert from screen readers while a higher layer is open. */
+  isCovered: boolean;
 }
 
-function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
+/** Shows the current request above every screen and its sheets. */
+export function RequestAlertHost({ isCovered }: HostProps): ReactNode {
+  const alert = useStore(useBidding().store, (state) => state.alert);
+  return alert ? <AlertDialog alert={alert} isCovered={isCovered} /> : <MissedRequestsNotice />;
+}
+
+function AlertDialog({ alert, isCovered }: HostProps & { alert: RequestAlert }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const bidding = useBidding();
@@ -45,7 +50,8 @@ function AlertDialog({ alert }: { alert: RequestAlert }): ReactNode {
   return (
     <View
       testID="request-alert"
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       aria-label={t(`alert.title.${alert.request.vehicleType}`)}
       onStartShouldSetResponderCapture={handleTouchCapture}
       style={styles.dialog}

@@ -73,6 +73,16 @@ test.each([
   expect(screen.getByRole('button', { name: 'SOS, emergency help' })).toBeOnTheScreen();
 });
 
+test('a screen reader cannot reach a request under the sheet', async () => {
+  const { server } = await openSheet();
+
+  await act(async () => server.createRequest(buildRequest()));
+
+  // Android ignores `aria-modal`, which the queries of this library honour.
+  const alert = screen.getByTestId('request-alert', { includeHiddenElements: true });
+  expect(alert).toHaveProp('aria-hidden', true);
+});
+
 describe('Back closes the sheet rather than', () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
 

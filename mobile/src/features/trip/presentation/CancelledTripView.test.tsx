@@ -1,7 +1,7 @@
 import { launchApp } from '@test/launchApp';
-import { buildTrip, getTimeAfter } from '@test/records';
+import { buildTrip, getTimeAfter, SETTINGS } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 async function renderCancelledTrip(cancelledBy, started?: string) {
   const trip = buildTrip();
@@ -9,6 +9,7 @@ async function renderCancelledTrip(cancelledBy, started?: string) {
   const changes = { state: 'cancelled', cancelledBy, timestamps: { ...trip.timestamps, started } };
   app.server.sendEvent('trip:update', app.server.updateTrip(changes));
   await renderApp(app, '/trip');
+  return app;
 }
 
 test.each(['passenger', 'operator'])(
@@ -24,6 +25,15 @@ test('a started trip, which the office may still record, does not waive commissi
   await renderCancelledTrip('passenger', getTimeAfter(0));
 
   expect(screen.getByText('Hire cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText(/owe no commission/)).toBeNull();
+});
+
+test('a started trip does not waive commission if the office has no number', async () => {
+  const { server } = await renderCancelledTrip('passenger', getTimeAfter(0));
+
+  await act(async () => server.sendEvent('settings:update', { ...SETTINGS, officePhone: '' }));
+
+  expect(screen.queryByRole('button', { name: 'Call the office' })).toBeNull();
   expect(screen.queryByText(/owe no commission/)).toBeNull();
 });
 

@@ -49,11 +49,11 @@ export function CancelledTripView({ trip, cancelledBy }: CancelledTripViewProps)
       >
         <StatusView scene="error" title={t('events.cancelled.title')} message={message} />
         {/* A hire that the office records does incur commission. */}
-        {isCancelledAfterStart(trip) && callOffice ? (
+        {isCancelledAfterStart(trip) ? (
           <Banner
             tone="info"
             message={t('trip.cancelled.passengerOnBoard')}
-            action={{ label: t('common.callOffice'), onPress: callOffice }}
+            action={callOffice ? { label: t('common.callOffice'), onPress: callOffice } : undefined}
           />
         ) : (
           <Banner tone="success" message={t('trip.cancelled.noPenalty')} />

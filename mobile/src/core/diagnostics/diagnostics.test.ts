@@ -23,7 +23,7 @@ test("a report omits the error's message", async () => {
   expect(JSON.stringify(body)).not.toMatch(/Fathima|771234567/);
 });
 
-test('a launch reports at most five errors', async () => {
+test('a launch reports at most five non-fatal errors', async () => {
   const { services, server } = await launchApp();
 
   for (let errorIndex = 0; errorIndex < 8; errorIndex++) {
@@ -32,4 +32,16 @@ test('a launch reports at most five errors', async () => {
   }
 
   expect(server.listCalls(UPLOAD_REPORT)).toHaveLength(5);
+});
+
+test('a fatal error is reported after five others', async () => {
+  const { services, server } = await launchApp();
+  for (let errorIndex = 0; errorIndex < 5; errorIndex++) {
+    services.diagnostics.reportError(new Error());
+  }
+
+  services.diagnostics.reportError(new Error(), true);
+  await services.diagnostics.uploadReports();
+
+  expect(server.listCalls(UPLOAD_REPORT).at(-1).body.isFatal).toBe(true);
 });

@@ -51,7 +51,7 @@ export function createDiagnostics({ device, api, records }: Dependencies): Diagn
 
   function reportError(cause: unknown, isFatal = false): void {
     reportCount += 1;
-    if (reportCount > MAX_REPORT_COUNT) return;
+    if (reportCount > MAX_REPORT_COUNT && !isFatal) return;
 
     const error = cause instanceof Error ? cause : new Error();
     const report: AppErrorReport = {

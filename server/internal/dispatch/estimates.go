@@ -16,7 +16,6 @@ const (
 	routingTimeout = time.Second
 	// roadDistanceFactor is the median ratio of road distance to straight line in Akurana.
 	roadDistanceFactor = 1.7
-	estimatedSpeedKmh  = 22
 )
 
 // planRoute returns the road route of a request, or an estimate from the straight line. Either starts
@@ -55,7 +54,7 @@ func estimatePickupEtaMin(driverLocation, pickup api.Location) int {
 }
 
 func estimateDurationMin(distanceKm float64) float64 {
-	return distanceKm / estimatedSpeedKmh * 60
+	return distanceKm / geo.TownSpeedKmPerHour * 60
 }
 
 func estimateRoadKm(from, to api.Location) float64 {

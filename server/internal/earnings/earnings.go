@@ -12,12 +12,10 @@ import (
 	"akuhire/server/internal/clock"
 	"akuhire/server/internal/db"
 	"akuhire/server/internal/events"
+	"akuhire/server/internal/geo"
 	"akuhire/server/internal/pagination"
 	"akuhire/server/internal/record"
 )
-
-// townSpeedKmPerHour estimates how far a driver got before a cancellation.
-const townSpeedKmPerHour = 22
 
 // Dependencies are the arguments of NewService.
 type Dependencies struct {
@@ -83,10 +81,11 @@ func getTotals(ctx context.Context, queries *db.Queries, driverID uuid.UUID, per
 
 func addDistances(ctx context.Context, queries *db.Queries, driverID uuid.UUID, earnings *api.Earnings) error {
 	rows, err := queries.ListDailyDistances(ctx, db.ListDailyDistancesParams{
-		DriverID:       driverID,
-		StartsAt:       earnings.StartsAt,
-		EndsAt:         earnings.EndsAt,
-		SpeedKmPerHour: townSpeedKmPerHour,
+		DriverID: driverID,
+		StartsAt: earnings.StartsAt,
+		EndsAt:   earnings.EndsAt,
+		// The speed estimates how far a driver got before a cancellation.
+		SpeedKmPerHour: geo.TownSpeedKmPerHour,
 	})
 	if err != nil {
 		return fmt.Errorf("list daily distances: %w", err)

@@ -15,6 +15,9 @@ import (
 	"akuhire/server/api"
 )
 
+// TownSpeedKmPerHour is the estimated average speed on Akurana's hill roads.
+const TownSpeedKmPerHour = 22
+
 // MeasureDistanceM returns the great-circle distance between two locations.
 func MeasureDistanceM(from, to api.Location) float64 {
 	distanceM := orbgeo.DistanceHaversine(convertToPoint(from), convertToPoint(to))

@@ -54,7 +54,7 @@ test('with frozen timers and no fix, a native timer repeats going offline', asyn
   expect(app.server.driver.online).toBe(false);
 });
 
-test('in the foreground a ping goes over the socket', async () => {
+test('a ping goes over a connected socket', async () => {
   const { server, phone } = await launchApp();
 
   phone.sendFix(buildFix(PICKUP));
@@ -205,9 +205,11 @@ test('a failed snapshot is fetched again', async () => {
 test("a carrier's page does not acknowledge a ping", async () => {
   const app = await launchApp({ serverState: { trip: buildTrip() } });
   app.server.setHandler(/pings$/, () => replyWith('<html>Top up your balance</html>'));
-  app.phone.setForeground(false);
+  app.server.socket.disconnect('transport close');
 
-  await app.services.handleBackgroundFixes([buildFix(PICKUP)]);
+  app.phone.sendFix(buildFix(PICKUP));
+  await flushPromises();
 
+  expect(app.server.listCalls(/pings$/)).toMatchObject([{ transport: 'http' }]);
   expect(app.services.syncQueue.store.getState().entries).toHaveLength(1);
 });

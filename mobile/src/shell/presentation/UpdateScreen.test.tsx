@@ -1,8 +1,8 @@
 import { replyWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
-import { buildTrip, SETTINGS } from '@test/records';
+import { buildBid, buildTrip, SETTINGS } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { advanceTime, pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
 
 const UPDATE_URL = 'https://example.com/akuhire.apk';
@@ -80,11 +80,42 @@ describe('an outdated app', () => {
     app.server.setReachable(false);
     await app.services.trip.sendCommand('complete');
     await renderApp(app);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
     await pressControl('button', 'Done');
     expect(screen.getByText('Sending your hire first')).toBeOnTheScreen();
 
     await act(async () => app.server.setReachable(true));
+    await act(flushPromises);
+
+    expect(screen.getByRole('button', { name: 'Get the update' })).toBeOnTheScreen();
+  });
+});
+
+describe('a win that arrives while an update is required', () => {
+  async function winOnUpdateScreen() {
+    const app = await launchWithMinimum('2.0.0');
+    const { getPathname } = await renderApp(app);
+    const trip = (app.server.trip = buildTrip());
+    await act(async () => app.server.sendEvent('bid:update', buildBid({ status: 'won', trip })));
+    return { ...app, getPathname };
+  }
+
+  it('opens the trip', async () => {
+    const { getPathname } = await winOnUpdateScreen();
+
+    expect(getPathname()).toBe('/trip');
+  });
+
+  it('plays its sound', async () => {
+    const { device } = await winOnUpdateScreen();
+
+    expect(device.soundPlayer.playEventSound).toHaveBeenLastCalledWith('win');
+  });
+
+  it('returns to the update when the trip ends', async () => {
+    const { services } = await winOnUpdateScreen();
+
+    await act(async () => services.trip.sendCommand('cancel', 'other'));
     await act(flushPromises);
 
     expect(screen.getByRole('button', { name: 'Get the update' })).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { rejectWith } from '@test/FakeServer';
 import { flushPromises, launchApp } from '@test/launchApp';
 import { buildDriver, buildFix, buildRequest, moveNorth, PICKUP, SETTINGS } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { advanceTime, pressControl } from '@test/userActions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { DeviceStatus } from '@/core/device/adapters';
@@ -19,7 +19,7 @@ async function openHome(driver: Partial<Driver>, deviceStatus?: DeviceStatus) {
     prepare: ({ phone }) => Object.assign(phone.deviceStatus, deviceStatus),
   });
   await renderApp(app);
-  await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));
+  await advanceTime(TAP_GUARD_MS);
   return app;
 }
 
@@ -42,7 +42,7 @@ it('lets the driver abandon the wait for a fix', async () => {
   const { device } = await openHome({ online: false });
   device.location.getCurrentFix.mockReturnValue(new Promise(() => {}));
   await pressSwitch();
-  await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));
+  await advanceTime(TAP_GUARD_MS);
 
   await pressSwitch();
 
@@ -89,7 +89,7 @@ it('stays online when a tap meant for a closing alert lands on the switch', asyn
   const { server } = await openHome({ online: true });
   const request = buildRequest();
   await act(async () => server.sendEvent('request:new', request));
-  await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));
+  await advanceTime(TAP_GUARD_MS);
 
   await act(async () => server.sendEvent('request:closed', { id: request.id, status: 'assigned' }));
   await pressSwitch();

@@ -9,7 +9,7 @@ import {
   WRONG_TURN_WAYPOINTS,
 } from '@test/launchOnRoute';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { advanceTime, pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
@@ -20,10 +20,6 @@ import * as touchable from '@/shared/components/Touchable';
 import { TAP_GUARD_MS } from '@/shared/hooks/useTapGuard';
 
 import { WIN_DURATION_MS } from './useIsWinShown';
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderTrip(options?: Parameters<typeof launchOnRoute>[0]) {
   const app = await launchOnRoute(options);

@@ -51,5 +51,5 @@ test('the photo is a file part, and each other field is text', async () => {
 test('the content type is left to the native module, which knows the boundary', async () => {
   const { headers } = await uploadRegistration();
 
-  expect(Object.keys(headers)).toEqual(['accept', 'x-app-version']);
+  expect(headers).not.toHaveProperty('content-type');
 });

@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
+
 import type { DevApi } from '../../dev/app/api/devApi';
 import { createPhoneNumber } from '../support/AccountScreens';
+import { holdButton } from '../support/holdButton';
 import { expect, test } from '../support/screenshotTest';
 import { TestDriver } from '../support/TestDriver';
 
@@ -12,6 +15,17 @@ async function signInElsewhere({ api, profile }: TestDriver, dev: DevApi, apiUrl
   const { code } = await dev.getLastSms(phone);
   const { token } = (await api.verifyCode({ body: { phone, code } })).data;
   return new TestDriver(apiUrl, profile, token);
+}
+
+/** Retries until the server's resend interval has passed. */
+async function signInAgain(page: Page, dev: DevApi, phone: string) {
+  await page.getByRole('textbox').fill(phone);
+  const codeField = page.locator('[autocomplete="one-time-code"]');
+  await expect(async () => {
+    await page.getByRole('textbox').press('Enter');
+    await expect(codeField).toBeAttached({ timeout: 1000 });
+  }).toPass();
+  await codeField.fill((await dev.getLastSms(phone)).code);
 }
 
 test.beforeEach(({ operator }) => operator.updateSettings({ body: SETTINGS }));
@@ -77,14 +91,27 @@ test('second phone', async ({ apiUrl, app, capture, dev, driver, page }) => {
     prepare: async () => {
       const firstPhone = await signInElsewhere(driver, dev, apiUrl);
       await firstPhone.goOnline();
-      await page.getByRole('textbox').fill(phone);
-      const codeField = page.locator('[autocomplete="one-time-code"]');
-      await expect(async () => {
-        await page.getByRole('textbox').press('Enter');
-        await expect(codeField).toBeAttached({ timeout: 1000 });
-      }).toPass();
-      await codeField.fill((await dev.getLastSms(phone)).code);
+      await signInAgain(page, dev, phone);
       await expect(page.getByRole('switch')).toBeVisible();
+    },
+  });
+});
+
+test('unconfirmed SOS alert', async ({ account, app, capture, dev, driver, page, t }) => {
+  const json = { code: 'unauthorized', message: '' };
+  await page.route('**/sos-alerts', (route) => route.fulfill({ status: 401, json }));
+  await app.open(driver);
+  await account.pressButton('sos.buttonLabel');
+  await holdButton(page, t('sos.alertOffice'));
+  await expect(page.getByText(t('sos.unconfirmed'))).toBeVisible();
+  await account.pressButton('common.close');
+
+  // Each sign-in sends the alert again, which ends the session with a new toast.
+  await capture('account/signed-out-unconfirmed-alert', {
+    prepare: async () => {
+      await signInAgain(page, dev, driver.profile.phone);
+      await expect(account.getHeading('signIn.phoneTitle')).toBeVisible();
+      await expect(page.getByText(t('sos.unconfirmed'))).toBeVisible();
     },
   });
 });

@@ -23,8 +23,8 @@ test('overview and confirmations', async ({ account, capture, page, phone, t }) 
 
   await phone.setConditions({ isNetworkCut: true });
   await account.pressButton('account.deletion.action');
-  await expect(page.getByText(t('errors.network_unavailable'))).toBeVisible();
-  await capture('profile/deletion-failed');
+  await expect(page.getByText(t('account.deletion.unconfirmed'))).toBeVisible();
+  await capture('profile/deletion-unconfirmed', { isMain: true });
 });
 
 test('edit', async ({ account, capture, driver, page, t }) => {

@@ -46,6 +46,26 @@ test('set offline, and back online', async ({
   await capture('home/back-online', { isMain: true });
 });
 
+test('set offline on another tab', async ({ app, capture, driver, earnings, page, phone, t }) => {
+  await app.open(driver);
+
+  // A toast keeps its language, so each variant goes online again.
+  await capture('earnings/set-offline-toast', {
+    prepare: async () => {
+      await phone.setConditions({ locationServices: 'granted' });
+      await page.getByRole('tab', { name: t('tabs.index') }).click();
+      // The switch ignores a press just after its status changed.
+      await expect(async () => {
+        await page.getByRole('switch').click();
+        await expect(page.getByRole('switch')).toBeChecked({ timeout: 3_000 });
+      }).toPass();
+      await earnings.openTab();
+      await phone.setConditions({ locationServices: 'denied' });
+      await expect(page.getByText(t('events.setOffline.title'))).toBeVisible();
+    },
+  });
+});
+
 test('going online without an answer', async ({ apiUrl, app, capture, driver, page, phone, t }) => {
   await app.open(driver);
   const heldRoutes: Route[] = [];

@@ -208,3 +208,15 @@ describe('a missed request leads to the list', () => {
     expect(getPathname()).toBe('/bids');
   });
 });
+
+test('opening the app after a missed request leaves the trip summary on screen', async () => {
+  const app = await launchApp({ serverState: { trip: buildTrip({ state: 'in_progress' }) } });
+  app.services.trip.sendCommand('complete');
+  const { getPathname } = await renderApp(app);
+  await act(async () => app.phone.setForeground(false));
+  await offerRequest(app);
+
+  await act(async () => app.phone.setForeground(true));
+
+  expect(getPathname()).toBe('/trip-summary');
+});

@@ -214,16 +214,33 @@ test('a tap meant for a request that has just closed does not bid on the next on
   expect(app.server.listCalls(/^POST \/bids/)).toEqual([]);
 });
 
-test("Android's Back skips the request", async () => {
-  const app = await openApp();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await sendRequest(app);
-  const handleBack = addListener.mock.lastCall![1] as () => boolean;
+describe("Android's Back", () => {
+  async function openAlertOnAndroid() {
+    const app = await openApp();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await sendRequest(app);
+    const handleBack = addListener.mock.lastCall![1] as () => boolean;
+    return { ...app, pressBack: () => act(async () => handleBack()) };
+  }
 
-  await act(async () => handleBack());
+  it('skips the request', async () => {
+    const { pressBack } = await openAlertOnAndroid();
 
-  expect(screen.queryByText('New tuk request')).not.toBeOnTheScreen();
+    await pressBack();
+
+    expect(screen.queryByText('New tuk request')).not.toBeOnTheScreen();
+  });
+
+  it('leaves the alert open while its bid is being sent', async () => {
+    const { server, pressBack } = await openAlertOnAndroid();
+    server.holdReply(/^POST \/bids/);
+    await pressButton(/Submit bid/);
+
+    await pressBack();
+
+    expect(screen.getByText('New tuk request')).toBeOnTheScreen();
+  });
 });
 
 describe('the fare controls', () => {

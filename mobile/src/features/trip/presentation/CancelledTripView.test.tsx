@@ -1,6 +1,7 @@
 import { launchApp } from '@test/launchApp';
 import { buildTrip, getTimeAfter, SETTINGS } from '@test/records';
 import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
 import { act, screen } from 'expo-router/testing-library';
 
 async function renderCancelledTrip(cancelledBy, started?: string) {
@@ -42,4 +43,12 @@ test('a trip that was cancelled before its start offers no call', async () => {
 
   expect(screen.getByText('Hire cancelled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Call the office' })).toBeNull();
+});
+
+test("a tap meant for the trip's main action does not dismiss the notice", async () => {
+  await renderCancelledTrip('passenger');
+
+  await pressControl('button', 'Back to Home');
+
+  expect(screen.getByText('Hire cancelled')).toBeOnTheScreen();
 });

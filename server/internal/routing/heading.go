@@ -12,8 +12,10 @@ import (
 )
 
 const (
-	// minUTurnSavingM is the distance that a U-turn has to save. A tuk or bike can turn almost anywhere.
-	minUTurnSavingM = 300
+	// maxDetourM is the most that driving on may add to turning round. A tuk or bike can turn almost anywhere.
+	maxDetourM = 300
+	// lengthToleranceM covers the difference between Valhalla's lengths and those of the encoded polylines.
+	lengthToleranceM = 10
 	// departureLengthM is the length over which a route's initial bearing is measured. Near a junction,
 	// GPS error can put the first metres on a side road.
 	departureLengthM = 25
@@ -41,7 +43,7 @@ func isUTurnWorthwhile(forward, backward *leg) bool {
 	savingM := (forward.lengthKm - backward.lengthKm) * 1000
 	isUTurnOnlyDeferred := maneuversByType[forward.maneuvers[1].Type] == api.ManeuverUTurn ||
 		countUTurns(forward) > countUTurns(backward)
-	return savingM > minUTurnSavingM || (savingM > 0 && isUTurnOnlyDeferred)
+	return savingM > maxDetourM-lengthToleranceM || (savingM > 0 && isUTurnOnlyDeferred)
 }
 
 func countUTurns(source *leg) int {

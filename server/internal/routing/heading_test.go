@@ -47,10 +47,14 @@ func TestRouteTurnsRoundWhenThatSavesOver300M(t *testing.T) {
 	assert.Equal(t, []string{"Start", "Make a U-turn", "Arrive at your destination"}, listTexts(route))
 }
 
-func TestRouteDrivesOnWhenTurningRoundSavesLess(t *testing.T) {
-	route := computeNorthboundRoute(t, buildLoopResponse(290), backwardResponse)
+func TestRouteTurnsRoundWhenTheSavingIsWithinLengthToleranceOf300M(t *testing.T) {
+	assert.Contains(t, listTexts(computeNorthboundRoute(t, buildLoopResponse(299), backwardResponse)), "Make a U-turn")
+}
 
-	assert.InDelta(t, 0.436, route.DistanceKm, 0.001)
+func TestRouteDrivesOnWhenTurningRoundSavesLess(t *testing.T) {
+	route := computeNorthboundRoute(t, buildLoopResponse(280), backwardResponse)
+
+	assert.InDelta(t, 0.426, route.DistanceKm, 0.001)
 	assert.NotContains(t, listTexts(route), "Make a U-turn")
 }
 

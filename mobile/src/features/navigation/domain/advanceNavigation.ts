@@ -5,8 +5,20 @@ import { isAccurate } from '@/features/tracking/domain/positionRule';
 import { emitDueEffects, type NavigationUpdate } from './effects';
 import { computeGuidance } from './guidance';
 import { locateVehicle } from './locateVehicle';
-import { advancePose, estimateMotion, isJump, type Motion, type Pose } from './motion';
-import { createNavigationState, isFollowingRoute, type NavigationState } from './navigationState';
+import {
+  advancePose,
+  estimateMotion,
+  getJumpStartTime,
+  isJump,
+  type Motion,
+  type Pose,
+} from './motion';
+import {
+  createNavigationState,
+  isFollowingRoute,
+  type NavigationState,
+  type Tracker,
+} from './navigationState';
 import { THRESHOLDS } from './thresholds';
 import { advanceUTurn, ROUTE_FOLLOWED, type UTurn } from './uTurn';
 
@@ -39,10 +51,12 @@ export function advanceNavigation(
       now,
     );
   }
-  const motion = estimateMotion(previousFix, fix);
-  const jumpStartedAt = isJump(previousFix, fix, motion) ? (tracker.jumpStartedAt ?? fix.at) : null;
+  const motion = estimateMotion(previousFix, fix, tracker.inferredSpeedMps);
+  const jumpStartedAt = isJump(previousFix, fix, motion)
+    ? (tracker.jumpStartedAt ?? getJumpStartTime(previousFix, fix, motion))
+    : null;
   const checked = { ...state, tracker: { ...tracker, jumpStartedAt } };
-  // Jumps that outlast a burst are real. A provider that reports no speed causes them all the time.
+  // Jumps that outlast a burst are real movement, as with a provider that reports no speed.
   if (jumpStartedAt !== null && Math.abs(fix.at - jumpStartedAt) <= gps.maxBurstS * 1000) {
     return { state: checked, effects: [] };
   }
@@ -82,9 +96,17 @@ function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): Nav
     tracker: {
       ...tracker,
       pose,
+      inferredSpeedMps: inferSpeedMps(state.tracker, tracker, motion),
       secondsSinceRouteRequest: tracker.secondsSinceRouteRequest + motion.intervalS,
     },
   };
+}
+
+function inferSpeedMps(previous: Tracker, current: Tracker, motion: Motion): number {
+  if (motion.isMoving || !previous.isMatched || !current.isMatched) return 0;
+  const rateMps = (current.position.progressM - previous.position.progressM) / motion.intervalS;
+  const previousWeight = Math.exp(-motion.intervalS / THRESHOLDS.motion.speedSmoothingTimeS);
+  return previousWeight * previous.inferredSpeedMps + (1 - previousWeight) * rateMps;
 }
 
 function updateUTurn(state: NavigationState, pose: Pose, motion: Motion): UTurn {

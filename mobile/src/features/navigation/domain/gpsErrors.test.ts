@@ -8,6 +8,7 @@ import {
   driveRoute,
   listRerouteTimesS,
   offsetFix,
+  SPEED_MPS,
   TWO_TURN_ROUTE,
   TWO_TURN_WAYPOINTS,
   type Waypoint,
@@ -77,14 +78,30 @@ describe.each([1, 5])('GPS errors at %i s per fix', (intervalS) => {
     expect(describeEffects(driveRoute(TWO_TURN_ROUTE, weakFixes))).toEqual(cleanEffects);
   });
 
-  it('keeps guiding with weak fixes that have neither speed nor heading', () => {
+  describe('weak fixes that have neither speed nor heading', () => {
     const weakFixes = fixes.map((each) => ({
       ...each,
       accuracyM: 50,
       speedMps: 0,
       headingDeg: null,
     }));
-    expect(describeEffects(driveRoute(TWO_TURN_ROUTE, weakFixes))).toEqual(cleanEffects);
+
+    it('give the same guidance', () => {
+      expect(describeEffects(driveRoute(TWO_TURN_ROUTE, weakFixes))).toEqual(cleanEffects);
+    });
+
+    it('do not leave progress behind the vehicle', () => {
+      const actual = driveRoute(
+        TWO_TURN_ROUTE,
+        weakFixes.filter(({ at }) => at <= 200_000),
+      );
+      expect(Math.abs(actual.state.progressM - 200 * SPEED_MPS)).toBeLessThan(10);
+    });
+
+    it('announce a turn at the first fix after a gap', () => {
+      const actual = driveRoute(TWO_TURN_ROUTE, [weakFixes[0], weakFixes[50 / intervalS]]);
+      expect(describeEffects(actual)).toEqual(['depart', 'ahead right']);
+    });
   });
 
   it('still reroutes a wrong turn with weak fixes', () => {

@@ -27,11 +27,17 @@ export interface Motion {
   uncertaintyM: number;
 }
 
-export function estimateMotion(previousFix: LocationFix, fix: LocationFix): Motion {
+/** `inferredSpeedMps` predicts the travel if neither fix reports a speed. */
+export function estimateMotion(
+  previousFix: LocationFix,
+  fix: LocationFix,
+  inferredSpeedMps = 0,
+): Motion {
   const { minMovingSpeedMps, maxSpeedMps, maxSteadyIntervalS, travelMarginFactor } =
     THRESHOLDS.motion;
   const intervalS = Math.abs(fix.at - previousFix.at) / 1000;
-  const expectedTravelM = ((previousFix.speedMps + fix.speedMps) / 2) * intervalS;
+  const reportedSpeedMps = (previousFix.speedMps + fix.speedMps) / 2;
+  const expectedTravelM = (reportedSpeedMps || Math.max(0, inferredSpeedMps)) * intervalS;
   const displacementM = getDistanceM(previousFix, fix);
   const steadyTravelM = Math.max(expectedTravelM, displacementM);
   const isMoving = fix.speedMps >= minMovingSpeedMps;
@@ -73,6 +79,18 @@ export function isJump(previousFix: LocationFix, fix: LocationFix, motion: Motio
   const toleranceM =
     THRESHOLDS.gps.jumpToleranceM + getUncertaintyM(previousFix) + motion.uncertaintyM;
   return getDistanceM(previousFix, fix) > motion.expectedTravelM + toleranceM;
+}
+
+/** Dates a jump from `previousFix` if the vehicle can have driven it during a GPS gap. */
+export function getJumpStartTime(
+  previousFix: LocationFix,
+  fix: LocationFix,
+  motion: Motion,
+): number {
+  const isAfterGap = motion.intervalS > THRESHOLDS.motion.maxSteadyIntervalS;
+  return isAfterGap && getDistanceM(previousFix, fix) <= motion.maxTravelM
+    ? previousFix.at
+    : fix.at;
 }
 
 export function isDriving(fix: LocationFix): boolean {

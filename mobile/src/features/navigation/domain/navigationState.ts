@@ -21,6 +21,8 @@ export interface Tracker {
   isMatched: boolean;
   /** How far the vehicle can have driven since it was at `position`. */
   reachM: number;
+  /** The smoothed rate of progress while fixes report no movement. Noise can make it negative. */
+  inferredSpeedMps: number;
   /** At the latest accepted fix. */
   pose: Pose;
   /** The time of the first of the latest fixes that all moved implausibly far. */
@@ -70,6 +72,7 @@ export function createNavigationState(route: Route, pose: Pose): NavigationState
       hasJoinedRoute: false,
       isMatched: false,
       reachM: 0,
+      inferredSpeedMps: 0,
       pose,
       jumpStartedAt: null,
       minStartDistanceM: Infinity,

@@ -26,6 +26,8 @@ export const THRESHOLDS = {
     /** Without a reported heading, the course between two fixes needs this speed and distance. */
     minCourseSpeedMps: 2.5,
     minCourseDisplacementM: 5,
+    /** The time constant of the speed that is inferred from progress, for fixes that report none. */
+    speedSmoothingTimeS: 30,
   },
   /** A stopped vehicle still points the way it last drove. Walking with the phone is slower. */
   parkedHeading: { minSpeedMps: 2.5, maxDistanceM: 50, maxAgeS: 600 },
@@ -64,6 +66,8 @@ export const THRESHOLDS = {
     minOpposedAngleDeg: 110,
     maxAlignedAngleDeg: 45,
     minOpposedFixCount: 2,
+    /** Then a reroute follows, or U-turns could alternate between two wrong roads of a junction. */
+    maxTurnCount: 2,
     /** A vehicle reverses its heading within this distance, and a hairpin does not. */
     trailSpacingM: 12,
     minRetraceAngleDeg: 125,

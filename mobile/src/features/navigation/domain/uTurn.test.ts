@@ -5,6 +5,7 @@ import {
   describeEffects,
   driveRoute,
   listRerouteTimesS,
+  offsetFix,
   TWO_TURN_ROUTE,
   type Waypoint,
 } from './__fixtures__/drive';
@@ -45,6 +46,17 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
 
   it('is replaced by a reroute if the driver ignores it', () => {
     expect(listRerouteTimesS(drive(U_TURN_ROUTE, [0, 0], [0, -400]))).not.toEqual([]);
+  });
+
+  it('is replaced by a reroute once the driver has turned twice and still missed the route', () => {
+    const wrongRoads: Waypoint[] = [
+      [0, -100],
+      [0, -10],
+      [-170, -10],
+      [0, -10],
+      [0, -190],
+    ];
+    expect(listRerouteTimesS(drive(U_TURN_ROUTE, [0, 0], ...wrongRoads))).not.toEqual([]);
   });
 
   it('needs no server when the driver sets off the wrong way', () => {
@@ -149,6 +161,28 @@ test('a U-turn is due although the road after it runs almost the way of the vehi
   );
   const [fix] = createFixes(1, [0, 25], [0, 0]);
   expect(driveRoute(route, [fix], 180).state.nextStep.maneuver).toBe('u_turn');
+});
+
+test('a U-turn is due at the first fix after a GPS gap on the wrong way', () => {
+  const fixes = createFixes(1, [0, 0], [0, -160]);
+  const actual = driveRoute(TWO_TURN_ROUTE, [{ ...fixes[0], speedMps: 2 }, fixes.at(-1)]);
+  expect(describeEffects(actual)).toEqual(['now u_turn']);
+});
+
+test('a U-turn is due although one fix on the wrong way matched the leg after a hairpin', () => {
+  const route = createRoute([0, 0, 'depart'], [10, -21], [-12, -14], [-400, -300, 'arrive']);
+  const [, fix, ...laterFixes] = createFixes(5, [0, 0], [-125, 125]);
+  const misleadingFix = { ...offsetFix(fix, 8, -25), accuracyM: 15, speedMps: 6, headingDeg: 260 };
+
+  const actual = driveRoute(route, [createParkedFix([0, 0], 0), misleadingFix, ...laterFixes]);
+
+  expect(describeEffects(actual)).toContain('now u_turn');
+});
+
+test('a U-turn stays due when the vehicle drives up to the start of the route and stops', () => {
+  const [fix] = createFixes(1, [0, 60], [0, 0]);
+  const { state } = driveRoute(U_TURN_ROUTE, [fix, createParkedFix([0, 10], 5)], 180);
+  expect(state.nextStep.maneuver).toBe('u_turn');
 });
 
 test('a restart in the middle of the route does not repeat its U-turn', () => {

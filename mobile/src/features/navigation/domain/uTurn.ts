@@ -2,6 +2,7 @@ import { ruler, toLocation, toPoint, type Point } from '@/core/geo/geometry';
 
 import { getErrorM, type Motion, type Pose } from './motion';
 import {
+  clamp,
   getAngleDeg,
   getBearingAheadDeg,
   getBearingDeg,
@@ -29,9 +30,11 @@ export interface UTurn {
   followedM: number;
   /** Consecutive fixes that went the wrong way. */
   opposedFixCount: number;
+  /** How often the vehicle has turned round for this route. */
+  turnCount: number;
   /** The way driven while the turn was due. On a winding road, only this shows which way is back. */
   trail: TrailPoint[];
-  /** The greatest getReturnDistanceM while the turn was due. */
+  /** The greatest getReturnDistanceM of the fixes without a heading while the turn was due. */
   maxReturnDistanceM: number;
 }
 
@@ -39,8 +42,9 @@ const NO_U_TURN: UTurn = {
   phase: 'none',
   followedM: 0,
   opposedFixCount: 0,
+  turnCount: 0,
   trail: [],
-  maxReturnDistanceM: 0,
+  maxReturnDistanceM: -Infinity,
 };
 
 /** From here on, going the wrong way causes a reroute. */
@@ -84,19 +88,20 @@ interface UTurnInput {
 }
 
 export function advanceUTurn(previous: UTurn, input: UTurnInput): UTurn {
-  const followedM = Math.max(previous.followedM, measureFollowedM(input));
+  const followedM = Math.max(previous.followedM, measureFollowedM(previous, input));
   if (followedM > limits.departureLengthM) return ROUTE_FOLLOWED;
 
   const uTurn = { ...previous, followedM };
   if (uTurn.phase === 'due') {
     return hasTurnedRound(uTurn, input)
-      ? { ...uTurn, phase: 'returning', opposedFixCount: 0 }
+      ? { ...uTurn, phase: 'returning', opposedFixCount: 0, turnCount: uTurn.turnCount + 1 }
       : recordWrongWay(uTurn, input);
   }
   const opposedFixCount = isWrongWay(uTurn, input) ? uTurn.opposedFixCount + 1 : 0;
-  return opposedFixCount >= limits.minOpposedFixCount
-    ? recordWrongWay({ ...NO_U_TURN, phase: 'due' }, input)
-    : { ...uTurn, opposedFixCount };
+  if (opposedFixCount < limits.minOpposedFixCount) return { ...uTurn, opposedFixCount };
+  return uTurn.turnCount < limits.maxTurnCount
+    ? recordWrongWay({ ...NO_U_TURN, phase: 'due', turnCount: uTurn.turnCount }, input)
+    : ROUTE_FOLLOWED;
 }
 
 /** Reports whether the driver may still be looking for a place to turn, or coming back from it. */
@@ -104,13 +109,15 @@ export function isWithinTurningDistance(startDistanceM: number, motion: Motion):
   return startDistanceM <= limits.maxDistanceM + getErrorM(motion);
 }
 
-function measureFollowedM(input: UTurnInput): number {
+/** GPS error can match a later stretch of the route, so progress within it has to be driven. */
+function measureFollowedM({ followedM }: UTurn, input: UTurnInput): number {
   const { position, pose, motion } = input;
   if (!isOnRoute(input)) return 0;
-  if (motion.headingDeg === null) {
-    return position.progressM - gps.maxErrorFactor * pose.fix.accuracyM;
-  }
-  return isAligned(motion.headingDeg, position.bearingDeg) ? position.progressM : 0;
+  const minProgressM = position.progressM - gps.maxErrorFactor * pose.fix.accuracyM;
+  if (motion.headingDeg === null) return minProgressM;
+  return isAligned(motion.headingDeg, position.bearingDeg)
+    ? clamp(followedM + motion.expectedTravelM, minProgressM, position.progressM)
+    : 0;
 }
 
 function hasTurnedRound({ trail, maxReturnDistanceM }: UTurn, input: UTurnInput): boolean {
@@ -153,14 +160,14 @@ function leavesStartByAnotherRoad(input: UTurnInput): boolean {
 
 function recordWrongWay(uTurn: UTurn, input: UTurnInput): UTurn {
   const [point, { headingDeg }] = [toPoint(input.pose.fix), input.motion];
+  if (headingDeg === null) {
+    const maxReturnDistanceM = Math.max(uTurn.maxReturnDistanceM, getReturnDistanceM(input));
+    return { ...uTurn, maxReturnDistanceM };
+  }
   const isCovered = uTurn.trail.some(
     (earlier) => ruler.distance(earlier.point, point) < limits.trailSpacingM,
   );
-  return {
-    ...uTurn,
-    trail: isCovered || headingDeg === null ? uTurn.trail : [...uTurn.trail, { point, headingDeg }],
-    maxReturnDistanceM: Math.max(uTurn.maxReturnDistanceM, getReturnDistanceM(input)),
-  };
+  return isCovered ? uTurn : { ...uTurn, trail: [...uTurn.trail, { point, headingDeg }] };
 }
 
 function retracesTrail(trail: TrailPoint[], { pose, motion }: UTurnInput): boolean {

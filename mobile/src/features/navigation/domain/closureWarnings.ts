@@ -59,7 +59,11 @@ function findNearbyWarning(
   avoidedClosureId: string | undefined,
 ): ClosureWarning | null {
   if (!vehicle || (guidance && isFollowingRoute(guidance))) return null;
-  const { from, headingDeg } = vehicle;
+  const isUTurnDue = guidance?.uTurn.phase === 'due';
+  // Before a U-turn, a parked vehicle snaps to a route that it may be short of, and points against it.
+  const { from, headingDeg } = isUTurnDue
+    ? { from: guidance.tracker.pose.fix, headingDeg: guidance.headingDeg }
+    : vehicle;
   const distanceM = getDistanceM(from, closure.location) - closure.radiusM;
   if (distanceM < 0) return { closure, kind: 'inside', distanceM: 0 };
 
@@ -68,7 +72,7 @@ function findNearbyWarning(
     distanceM <= approachDistanceM &&
     headingDeg !== null &&
     getAngleDeg(headingDeg, bearingDeg) <= maxAheadAngleDeg;
-  const isUTurnCause = guidance?.uTurn.phase === 'due' && closure.id === avoidedClosureId;
+  const isUTurnCause = isUTurnDue && closure.id === avoidedClosureId;
   return isApproached || isUTurnCause ? { closure, kind: 'ahead', distanceM } : null;
 }
 

@@ -22,12 +22,13 @@ export async function openDriverStorage(
 
 /** Runs after a sign-out, a deletion or a rejected token, and at a launch without a token. */
 export function endSession(services: Services): void {
-  const { api, realtime, records, queryClient, auth, availability, trip } = services;
+  const { api, realtime, records, queryClient, auth, availability, trip, sos } = services;
   const session = auth.store.getState();
   const reason = session.status === 'signed_out' ? session.reason : undefined;
   const wasOnDuty = availability.store.getState().status !== 'offline' || !!trip.getActiveTrip();
   const isDeleted = reason === 'account_deleted';
   const hasUnsentTrip = !isDeleted && trip.store.getState().unsyncedTripIds.length > 0;
+  const hasUnsentSosAlert = sos.store.getState().pendingAlert !== null;
   api.setToken(null);
   realtime.disconnect();
   if (isDeleted) finishDeletion(services);
@@ -36,7 +37,7 @@ export function endSession(services: Services): void {
   records.driver.reset();
   resetServices(services);
   queryClient.clear();
-  if (reason) reportSignOut(services, { reason, hasUnsentTrip }, wasOnDuty);
+  if (reason) reportSignOut(services, { reason, hasUnsentTrip, hasUnsentSosAlert }, wasOnDuty);
 }
 
 /** Stores the notice for the sign-in screen, and alerts a driver who relies on the session. */

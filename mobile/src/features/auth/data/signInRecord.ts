@@ -13,6 +13,7 @@ const noticeSchema = z.object({
     .enum(['signed_in_elsewhere', 'phone_changed', 'account_deleted', 'requested', 'unspecified'])
     .catch('unspecified'),
   hasUnsentTrip: z.boolean(),
+  hasUnsentSosAlert: z.boolean(),
 });
 
 export const SIGN_OUT_RECORD = {

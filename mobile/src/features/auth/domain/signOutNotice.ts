@@ -7,4 +7,5 @@ export interface SignOutNotice {
   reason: SignOutReason;
   /** The queue holds a trip command, which only the driver's next sign-in on this phone sends. */
   hasUnsentTrip: boolean;
+  hasUnsentSosAlert: boolean;
 }

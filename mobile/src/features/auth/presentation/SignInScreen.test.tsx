@@ -147,3 +147,16 @@ test('a sign-in removes the sign-out reason', async () => {
 
   expect(app.services.auth.signOutStore.getState().notice).toBeNull();
 });
+
+test('a sign-out with an unsent SOS alert offers a call to the police after a restart', async () => {
+  const app = await launchApp();
+  app.server.isTokenValid = false;
+  app.services.sos.raiseAlert(null);
+  await flushPromises();
+  const restartedApp = await app.restart();
+  await renderApp(restartedApp);
+
+  await pressControl('button', 'Call Police, 119');
+
+  expect(restartedApp.device.openUrl).toHaveBeenCalledWith('tel:119');
+});

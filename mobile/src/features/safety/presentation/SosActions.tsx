@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '@/core/i18n/formatters';
+import { AMBULANCE_NUMBER, POLICE_NUMBER } from '@/core/phone/emergencyNumbers';
 import { spacing } from '@/core/theme/theme';
 import { useAccount } from '@/features/account/application/accountService';
 import { usePreference } from '@/features/settings/application/preferencesService';
@@ -16,9 +17,6 @@ import { createSosSmsUrl } from '../application/createSosSmsUrl';
 import { useGetSosFix } from '../application/useGetSosFix';
 import { EmergencyCallTile } from './EmergencyCallTile';
 import { OperatorAlert } from './OperatorAlert';
-
-const POLICE_NUMBER = '119';
-const AMBULANCE_NUMBER = '1990';
 
 /** The calls and texts use stored data and the phone network, so they need no mobile data. */
 export function SosActions(): ReactNode {

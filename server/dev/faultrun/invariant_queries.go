@@ -48,14 +48,15 @@ const (
 			WHEN (action, state) IN (('complete', 'completed'), ('cancel', 'cancelled')) THEN ended_at
 		END`
 
-	// A trip begins at version 1. Each command adds 1, and so do the passenger's cancellation and the
-	// operator's completion.
+	// A trip begins at version 1. Each command adds 1, and so do the passenger's cancellation, the
+	// operator's completion, and finding the pickup's road location after a routing outage.
 	doubledCommandsSQL = `
 		SELECT trips.id, version, count("tripId") AS command_count FROM trips
 		LEFT JOIN json_to_recordset($1) AS sent ("tripId" uuid) ON trips.id = "tripId"
 		GROUP BY trips.id
 		HAVING version > 1 + count("tripId") + is_completed_by_operator::integer
-			+ (request_id::text IN (SELECT json_array_elements_text($2)))::integer`
+			+ (request_id::text IN (SELECT json_array_elements_text($2)))::integer
+			+ (SELECT is_approximate FROM requests WHERE requests.id = request_id)::integer`
 
 	// Without its replacement, a bid is withdrawn only when its driver gets a trip.
 	partialPriceChangesSQL = `

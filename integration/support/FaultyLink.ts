@@ -139,7 +139,11 @@ export class FaultyLink {
   /** Repeats the SYN with exponential backoff, then takes a round trip each for TCP and TLS. */
   private async simulateHandshake(phoneSocket: Socket): Promise<void> {
     let delayMs = FIRST_RETRANSMISSION_DELAY_MS;
-    for (; this.outageKind && !phoneSocket.destroyed; delayMs *= 2) await sleep(delayMs);
+    while (this.outageKind && !phoneSocket.destroyed) {
+      // A long outage raises delayMs to minutes, which must not keep the process alive.
+      await sleep(delayMs, undefined, { ref: false });
+      delayMs *= 2;
+    }
     for (const payloadBytes of [0, TLS_HANDSHAKE_BYTES]) {
       await sleepUntil(this.reserveLink('uplink', payloadBytes));
       await sleepUntil(this.reserveLink('downlink', payloadBytes));

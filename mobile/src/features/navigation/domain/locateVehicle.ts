@@ -43,7 +43,8 @@ function findPosition(state: NavigationState, query: MatchQuery): RoutePosition 
       : matchToRoute(geometry, { ...query, motion, reachM: initialReachM }));
   if (!position) return null;
   const isDrivingAway =
-    uTurn.phase === 'due' && isOpposed(query.motion.headingDeg, position.bearingDeg);
+    uTurn.phase === 'due' &&
+    (motion.hasPassedHairpin || isOpposed(query.motion.headingDeg, position.bearingDeg));
   return isDrivingAway ? null : smoothPosition(geometry, query, position);
 }
 

@@ -1,7 +1,7 @@
 import { getDistanceM, toPoint } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 
-import { getBearingDeg } from './routeGeometry';
+import { getAngleDeg, getBearingDeg } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
 import { extendTrack, type Track } from './track';
 
@@ -21,6 +21,8 @@ export interface Motion {
   isMoving: boolean;
   /** Null when the vehicle is too slow for its course to mean anything. */
   headingDeg: number | null;
+  /** The heading reversed at a speed too high for a U-turn, so the road itself turned. */
+  hasPassedHairpin: boolean;
   expectedTravelM: number;
   maxTravelM: number;
   /** The later fix's error beyond the nominal accuracy. */
@@ -46,6 +48,7 @@ export function estimateMotion(
     speedMps: fix.speedMps || Math.min(displacementM / Math.max(intervalS, 1), maxSpeedMps),
     isMoving,
     headingDeg: isMoving ? (fix.headingDeg ?? estimateCourseDeg(previousFix, fix)) : null,
+    hasPassedHairpin: intervalS <= maxSteadyIntervalS && hasReversedAtSpeed(previousFix, fix),
     expectedTravelM,
     maxTravelM:
       intervalS > maxSteadyIntervalS ? maxSpeedMps * intervalS : travelMarginFactor * steadyTravelM,
@@ -72,6 +75,16 @@ function estimateCourseDeg(previousFix: LocationFix, fix: LocationFix): number |
     getDistanceM(previousFix, fix) >= minCourseDisplacementM
     ? getBearingDeg(toPoint(previousFix), toPoint(fix))
     : null;
+}
+
+function hasReversedAtSpeed(previousFix: LocationFix, fix: LocationFix): boolean {
+  const { maxSpeedMps, minOpposedAngleDeg } = THRESHOLDS.uTurn;
+  return (
+    previousFix.headingDeg !== null &&
+    fix.headingDeg !== null &&
+    getAngleDeg(previousFix.headingDeg, fix.headingDeg) >= minOpposedAngleDeg &&
+    Math.min(previousFix.speedMps, fix.speedMps) > maxSpeedMps
+  );
 }
 
 /** Reports whether `fix` is farther from `previousFix` than their speeds explain. */

@@ -66,6 +66,8 @@ export const THRESHOLDS = {
     minOpposedAngleDeg: 110,
     maxAlignedAngleDeg: 45,
     minOpposedFixCount: 2,
+    /** A vehicle that is faster at two consecutive fixes has not turned round between them. */
+    maxSpeedMps: 6,
     /** Then a reroute follows, or U-turns could alternate between two wrong roads of a junction. */
     maxTurnCount: 2,
     /** A vehicle reverses its heading within this distance, and a hairpin does not. */

@@ -139,6 +139,32 @@ describe('a new route in which the server planned no U-turn', () => {
   });
 });
 
+describe('a heading that reverses between two fixes while a U-turn is due', () => {
+  const hairpinRoute = createRoute(
+    [0, 0, 'depart'],
+    [0, 0, 'u_turn'],
+    [0, 45],
+    [12, 45],
+    [12, -600, 'arrive'],
+  );
+
+  function getNextManeuver(speedMps) {
+    const fixes = [
+      { ...createParkedFix([12, 50], 0), speedMps, headingDeg: 315 },
+      { ...createParkedFix([10, 10], 5), speedMps, headingDeg: 180 },
+    ];
+    return driveRoute(hairpinRoute, fixes, 315).state.nextStep.maneuver;
+  }
+
+  it('is a hairpin at cruising speed, although the fix is nearer to the leg before it', () => {
+    expect(getNextManeuver(9)).toBe('u_turn');
+  });
+
+  it('is the U-turn at low speed', () => {
+    expect(getNextManeuver(4)).toBe('arrive');
+  });
+});
+
 test('a U-turn is spoken at the fix that shows it, even if that fix is off the route', () => {
   const actual = driveRoute(TWO_TURN_ROUTE, [
     createParkedFix([0, 0], 0),

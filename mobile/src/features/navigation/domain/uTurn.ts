@@ -121,7 +121,8 @@ function measureFollowedM({ followedM }: UTurn, input: UTurnInput): number {
 }
 
 function hasTurnedRound({ trail, maxReturnDistanceM }: UTurn, input: UTurnInput): boolean {
-  const { headingDeg, uncertaintyM } = input.motion;
+  const { headingDeg, hasPassedHairpin, uncertaintyM } = input.motion;
+  if (hasPassedHairpin) return false;
   if (headingDeg === null) {
     return maxReturnDistanceM - getReturnDistanceM(input) > matching.maxOffsetM + uncertaintyM;
   }

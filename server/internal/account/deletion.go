@@ -16,7 +16,7 @@ import (
 const phoneHashRetention = 90 * 24 * time.Hour
 
 // DeleteAccount removes the account and its personal data. Trips and payments keep their amounts and
-// timestamps. It is rejected during a trip.
+// timestamps. It leaves a long history to AnonymiseQueuedTrips, and is rejected during a trip.
 func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error {
 	err := s.endSession(ctx, accountID, func(ctx context.Context, queries *db.Queries) error {
 		if err := queries.DeleteAccount(ctx, accountID); err != nil {
@@ -35,6 +35,7 @@ func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error 
 		return err
 	}
 	s.tryDeleteOrphanedPhotos(ctx)
+	s.tryAnonymiseTrips(ctx, accountID)
 	return nil
 }
 
@@ -50,8 +51,8 @@ func (s *Service) anonymiseDriver(ctx context.Context, queries *db.Queries, driv
 	if err := queries.InsertOrphanedPhoto(ctx, driver.ID); err != nil {
 		return fmt.Errorf("record orphaned photo: %w", err)
 	}
-	if err := queries.AnonymiseTrips(ctx, driver.ID); err != nil {
-		return fmt.Errorf("anonymise trips: %w", err)
+	if err := queries.QueueTripAnonymisations(ctx, driver.ID); err != nil {
+		return fmt.Errorf("queue trip anonymisations: %w", err)
 	}
 	if err := queries.AnonymiseSosAlerts(ctx, driver.ID); err != nil {
 		return fmt.Errorf("anonymise SOS alerts: %w", err)

@@ -13,9 +13,9 @@ import (
 	"akuhire/server/internal/postgres/postgrestest"
 )
 
-// startSlowDeletion starts a deletion that holds the driver's rows and waits for the row of trip.
+// startSlowDeletion starts a deletion that holds the driver's rows and waits to queue trip.
 func (f *fixture) startSlowDeletion(trip api.Trip) *postgrestest.RowLock {
-	lock := postgrestest.LockRows(f.t, f.pool, "SELECT FROM trips WHERE id = $1 FOR UPDATE", trip.ID)
+	lock := postgrestest.LockRows(f.t, f.pool, "INSERT INTO queued_anonymisations VALUES ($1, $2)", trip.DriverID, trip.ID)
 	lock.StartBlockedCalls(func() error { return f.DeleteAccount(f.t.Context(), trip.DriverID) })
 	return lock
 }

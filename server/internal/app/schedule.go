@@ -22,6 +22,7 @@ func (a *App) listJobs() []job {
 	return []job{
 		{"expire_requests", time.Second, a.Dispatch.ExpireRequests},
 		{"send_sos_messages", time.Second, a.SOS.SendDueMessages},
+		{"anonymise_queued_trips", time.Second, a.Account.AnonymiseQueuedTrips},
 		{"expire_blocks", 5 * time.Second, a.Dispatch.ExpireBlocks},
 		{"expire_presence", 5 * time.Second, a.Dispatch.ExpirePresence},
 		{"resolve_road_locations", 5 * time.Second, a.Dispatch.ResolveRoadLocations},

@@ -37,6 +37,7 @@ func TestScheduleLeavesNoOverdueRow(t *testing.T) {
 	overdueRowSets := []string{
 		"requests WHERE status = 'open'", "drivers WHERE status = 'blocked'",
 		"trips WHERE contact_phone <> ''", "pings", "sign_in_codes", "code_sends", "flagged_phone_hashes", "orphaned_photos",
+		"queued_anonymisations",
 	}
 	countRows := func(pool *pgxpool.Pool, rowSet string) (rowCount int) {
 		require.NoError(t, pool.QueryRow(t.Context(), "SELECT count(*) FROM "+rowSet).Scan(&rowCount))
@@ -44,7 +45,9 @@ func TestScheduleLeavesNoOverdueRow(t *testing.T) {
 	}
 	server := startServer(t, func(dependencies *app.Dependencies) {
 		restoreRelease(t, dependencies)
-		_, err := dependencies.Pool.Exec(t.Context(), "UPDATE drivers SET blocked_until = last_blocked_at")
+		_, err := dependencies.Pool.Exec(t.Context(), `
+			UPDATE drivers SET blocked_until = last_blocked_at;
+			INSERT INTO queued_anonymisations SELECT driver_id, id FROM trips WHERE ended_at IS NOT NULL LIMIT 1`)
 		require.NoError(t, err)
 		dependencies.Clock.(*clocktest.FakeClock).Advance(365 * 24 * time.Hour)
 		for _, rowSet := range overdueRowSets {

@@ -149,7 +149,10 @@ func TestOperatorCompletionDuringADeletionStoresNoTrack(t *testing.T) {
 	lock := f.lockDriverRows(trip.DriverID)
 	lock.StartBlockedCalls(f.prepareOperatorCompletion(trip))
 
-	require.NoError(t, db.New(f.pool).AnonymiseTrips(t.Context(), trip.DriverID))
+	queries := db.New(f.pool)
+	require.NoError(t, queries.QueueTripAnonymisations(t.Context(), trip.DriverID))
+	_, err := queries.AnonymiseQueuedTrips(t.Context(), db.AnonymiseQueuedTripsParams{DriverID: trip.DriverID, RowLimit: 1})
+	require.NoError(t, err)
 	lock.ReleaseRows()
 
 	assert.Empty(t, f.reloadTrip(trip).RoutePolyline)

@@ -8,25 +8,39 @@ UPDATE drivers SET
     deleted_at = @now::timestamptz, version = version + 1
 WHERE id = @id;
 
--- name: AnonymiseTrips :exec
--- Also anonymises the trips' requests and deletes the trips' pings. The driver has no active trip.
-WITH anonymised_trips AS (
+-- name: QueueTripAnonymisations :exec
+INSERT INTO queued_anonymisations (driver_id, trip_id)
+SELECT trips.driver_id, trips.id FROM trips WHERE trips.driver_id = @driver_id;
+
+-- name: GetDriverIDWithQueuedAnonymisation :one
+SELECT driver_id FROM queued_anonymisations ORDER BY driver_id LIMIT 1;
+
+-- name: AnonymiseQueuedTrips :execrows
+-- Also anonymises the trips' requests and deletes the trips' pings. Each trip has one request.
+WITH batch AS (
+    DELETE FROM queued_anonymisations
+    WHERE queued_anonymisations.driver_id = @driver_id AND queued_anonymisations.trip_id = ANY (ARRAY(
+        SELECT queued.trip_id FROM queued_anonymisations AS queued
+        WHERE queued.driver_id = @driver_id ORDER BY queued.trip_id LIMIT @row_limit
+    ))
+    RETURNING trip_id
+), anonymised_trips AS (
     UPDATE trips SET
         passenger_first_name = '', contact_phone = '', note = NULL,
         pickup_lat = 0, pickup_lng = 0, pickup_label = '',
         dropoff_lat = 0, dropoff_lng = 0, dropoff_label = '',
         route_polyline = '', version = version + 1
-    WHERE trips.driver_id = @driver_id AND ended_at IS NOT NULL
+    WHERE trips.id = ANY (ARRAY(SELECT trip_id FROM batch))
     RETURNING request_id
 ), deleted_pings AS (
-    DELETE FROM pings WHERE pings.driver_id = @driver_id
+    DELETE FROM pings WHERE pings.trip_id = ANY (ARRAY(SELECT trip_id FROM batch))
 )
 UPDATE requests SET
     passenger_first_name = '', passenger_phone = '', contact_phone = '', note = NULL,
     pickup_lat = 0, pickup_lng = 0, pickup_label = '',
     dropoff_lat = 0, dropoff_lng = 0, dropoff_label = '',
     polyline = ''
-WHERE requests.id IN (SELECT request_id FROM anonymised_trips);
+WHERE requests.id = ANY (ARRAY(SELECT request_id FROM anonymised_trips));
 
 -- name: UpsertFlaggedPhoneHash :exec
 INSERT INTO flagged_phone_hashes (phone_hash, expires_at, driver_ids)

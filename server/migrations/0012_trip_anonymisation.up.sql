@@ -1,0 +1,9 @@
+-- Backward compatible: a release without this table anonymises all trips during the deletion.
+
+-- The trips of deleted accounts that still hold personal data. The rows commit with the deletion,
+-- so a crash only delays their anonymisation.
+CREATE TABLE queued_anonymisations (
+    driver_id uuid NOT NULL,
+    trip_id uuid NOT NULL,
+    PRIMARY KEY (driver_id, trip_id)
+);

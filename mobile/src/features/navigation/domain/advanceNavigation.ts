@@ -19,8 +19,9 @@ import {
   type NavigationState,
   type Tracker,
 } from './navigationState';
+import { getStartPosition } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
-import { advanceUTurn, ROUTE_FOLLOWED, type UTurn } from './uTurn';
+import { advanceUTurn, isInDeparture, ROUTE_FOLLOWED, type UTurn } from './uTurn';
 
 const { gps } = THRESHOLDS;
 
@@ -81,10 +82,12 @@ function isOutOfOrder(previousFix: LocationFix, fix: LocationFix): boolean {
 }
 
 function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): NavigationState {
-  const located = locateVehicle(state, fix, motion);
+  const matched = locateVehicle(state, fix, motion);
+  const pose = advancePose(state.tracker.pose, fix, motion);
+  const uTurn = updateUTurn(matched, pose, motion);
+  const hasUTurnBecomeDue = uTurn.phase === 'due' && state.uTurn.phase !== 'due';
+  const located = hasUTurnBecomeDue ? beginUTurn(matched) : matched;
   const { tracker } = located;
-  const pose = advancePose(tracker.pose, fix, motion);
-  const uTurn = updateUTurn(located, pose, motion);
   return {
     ...located,
     ...computeGuidance({ ...located, uTurn }, tracker.position.progressM, motion.uncertaintyM),
@@ -102,6 +105,15 @@ function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): Nav
   };
 }
 
+/** Has the U-turn spoken, and discards progress that can have come from matching the wrong road. */
+function beginUTurn(state: NavigationState): NavigationState {
+  const { geometry, uTurn } = state;
+  const tracker = { ...state.tracker, lastAnnouncement: null };
+  return isInDeparture(uTurn, tracker.position.progressM)
+    ? { ...state, nextStepIndex: 0, tracker: { ...tracker, position: getStartPosition(geometry) } }
+    : { ...state, tracker };
+}
+
 function inferSpeedMps(previous: Tracker, current: Tracker, motion: Motion): number {
   if (motion.isMoving || !previous.isMatched || !current.isMatched) return 0;
   const rateMps = (current.position.progressM - previous.position.progressM) / motion.intervalS;
@@ -115,5 +127,6 @@ function updateUTurn(state: NavigationState, pose: Pose, motion: Motion): UTurn 
   // A lane that the map lacks can lead to the start from any direction.
   if (uTurn.phase === 'none' && !tracker.hasJoinedRoute) return uTurn;
   const { position, isMatched } = tracker;
-  return advanceUTurn(uTurn, { geometry, position, isMatched, pose, motion });
+  const deviationS = tracker.deviation?.durationS ?? 0;
+  return advanceUTurn(uTurn, { geometry, position, isMatched, deviationS, pose, motion });
 }

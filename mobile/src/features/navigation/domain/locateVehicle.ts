@@ -1,13 +1,14 @@
 import { getDistanceM, ruler, toLocation, toPoint } from '@/core/geo/geometry';
 import type { LocationFix } from '@/core/geo/locationFix';
 
+import { isOpposed } from './direction';
 import { isAtRouteEnd } from './guidance';
 import { matchBehind, matchToRoute, smoothPosition, type MatchQuery } from './matching';
 import type { Motion } from './motion';
 import type { NavigationState, Tracker } from './navigationState';
 import type { RoutePosition } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
-import { isOpposed, isWithinTurningDistance } from './uTurn';
+import { isWithinTurningDistance } from './uTurn';
 
 const { arrival, matching, offRoute } = THRESHOLDS;
 
@@ -36,16 +37,20 @@ function findPosition(state: NavigationState, query: MatchQuery): RoutePosition 
   const initialReachM = uTurn.phase === 'none' ? Infinity : THRESHOLDS.uTurn.maxDistanceM;
   // Before a U-turn the heading would favour a later part of the route over the vehicle's own road.
   const motion = uTurn.phase === 'due' ? { ...query.motion, headingDeg: null } : query.motion;
+  // A vehicle that turns round near the start comes back to where it left the route.
+  const startDistanceM = ruler.distance(query.point, geometry.start);
+  const isTurning = uTurn.phase !== 'none' && isWithinTurningDistance(startDistanceM, motion);
+  const reachM = isTurning ? motion.maxTravelM : query.reachM;
   const position =
-    matchToRoute(geometry, { ...query, motion }) ??
+    matchToRoute(geometry, { ...query, motion, reachM }) ??
     (tracker.hasJoinedRoute
       ? null
       : matchToRoute(geometry, { ...query, motion, reachM: initialReachM }));
   if (!position) return null;
-  const isDrivingAway =
-    uTurn.phase === 'due' &&
-    (motion.hasPassedHairpin || isOpposed(query.motion.headingDeg, position.bearingDeg));
-  return isDrivingAway ? null : smoothPosition(geometry, query, position);
+  const isAgainstRoute =
+    (uTurn.phase === 'due' && motion.hasPassedHairpin) ||
+    (uTurn.phase !== 'none' && isOpposed(query.motion.headingDeg, position.bearingDeg));
+  return isAgainstRoute ? null : smoothPosition(geometry, query, position);
 }
 
 function applyPosition(

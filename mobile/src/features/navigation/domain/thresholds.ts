@@ -62,17 +62,27 @@ export const THRESHOLDS = {
   uTurn: {
     /** The route's first metres, in which driving the other way calls for a U-turn. */
     departureLengthM: 50,
+    /** They are this much longer if the route doubles back beside its start. */
+    hairpinLengthM: 175,
+    /** The polyline's rounding distorts the bearing of a shorter segment. */
+    minSegmentLengthM: 3,
     lookaheadM: 25,
     minOpposedAngleDeg: 110,
     maxAlignedAngleDeg: 45,
     minOpposedFixCount: 2,
+    /** Without an opposed heading, the time off the route: over a burst's, and under a reroute's. */
+    minDeviationS: 4.5,
     /** A vehicle that is faster at two consecutive fixes has not turned round between them. */
     maxSpeedMps: 6,
     /** Then a reroute follows, or U-turns could alternate between two wrong roads of a junction. */
     maxTurnCount: 2,
     /** A vehicle reverses its heading within this distance, and a hairpin does not. */
     trailSpacingM: 12,
+    /** The angle to the trail that ends a U-turn, and the one that still counts as driving back. */
+    minTurnAngleDeg: 145,
     minRetraceAngleDeg: 125,
+    /** Following the route this far also ends a U-turn. */
+    minFollowedM: 15,
     /** A route leads back to an earlier position if it misses it by this part of its distance. */
     maxRetraceOffsetFraction: 0.6,
     /** How far from the start the driver may look for a place to turn without being off route. */

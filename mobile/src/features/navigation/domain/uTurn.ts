@@ -1,26 +1,24 @@
-import { ruler, toLocation, toPoint, type Point } from '@/core/geo/geometry';
+import { ruler, toLocation, toPoint } from '@/core/geo/geometry';
 
-import { getErrorM, type Motion, type Pose } from './motion';
 import {
-  clamp,
-  getAngleDeg,
-  getBearingAheadDeg,
-  getBearingDeg,
-  getStartPosition,
-  movePosition,
-  type MeasuredStep,
-  type RouteGeometry,
-  type RoutePosition,
-} from './routeGeometry';
+  getReturnDistanceM,
+  getStartBearingDeg,
+  getTargetBearingDeg,
+  isAligned,
+  isOnRoute,
+  isOpposed,
+  leadsBackAlongTrack,
+  measureRetraceAngleDeg,
+  startsWithHairpin,
+  type Observation,
+  type TrailPoint,
+} from './direction';
+import { getErrorM, type Motion, type Pose } from './motion';
+import { clamp, type MeasuredStep, type RouteGeometry } from './routeGeometry';
 import { THRESHOLDS } from './thresholds';
 import { findApproachPoint } from './track';
 
 const { uTurn: limits, gps, matching } = THRESHOLDS;
-
-interface TrailPoint {
-  point: Point;
-  headingDeg: number;
-}
 
 /** A U-turn is due while a vehicle that has not yet followed its route goes the other way. */
 export interface UTurn {
@@ -28,6 +26,8 @@ export interface UTurn {
   phase: 'none' | 'due' | 'returning';
   /** How far the vehicle has certainly followed the route. Matching also advances beside it. */
   followedM: number;
+  /** How far a vehicle on the wrong road can seem to follow the route, which doubles back beside it. */
+  ambiguousLengthM: number;
   /** Consecutive fixes that went the wrong way. */
   opposedFixCount: number;
   /** How often the vehicle has turned round for this route. */
@@ -41,6 +41,7 @@ export interface UTurn {
 const NO_U_TURN: UTurn = {
   phase: 'none',
   followedM: 0,
+  ambiguousLengthM: 0,
   opposedFixCount: 0,
   turnCount: 0,
   trail: [],
@@ -64,44 +65,32 @@ export function createUTurn(geometry: RouteGeometry, pose: Pose): UTurn {
     leadsBackAlongTrack(geometry, pose) ||
     (startDistanceM <= matching.maxOffsetM && isOpposed(headingDeg, getStartBearingDeg(geometry)));
   const trail = headingDeg === null ? [] : [{ point: toPoint(fix), headingDeg }];
-  return isDue ? { ...NO_U_TURN, phase: 'due', trail } : NO_U_TURN;
+  const ambiguousLengthM = startsWithHairpin(geometry) ? limits.hairpinLengthM : 0;
+  return { ...NO_U_TURN, ambiguousLengthM, ...(isDue && { phase: 'due', trail }) };
 }
 
-/** Needs no heading, which some fixes lack and which at a sharp bend belongs to another stretch. */
-function leadsBackAlongTrack(geometry: RouteGeometry, { fix, headingDeg, track }: Pose): boolean {
-  const approachPoint = findApproachPoint(track, geometry.start, fix);
-  if (!approachPoint) return false;
-  const isHeadingBack = isAligned(headingDeg, getBearingDeg(toPoint(fix), approachPoint));
-  const distanceM = ruler.distance(geometry.start, approachPoint);
-  const { point } = movePosition(geometry.segments, getStartPosition(geometry), distanceM);
-  const maxOffsetM = limits.maxRetraceOffsetFraction * distanceM;
-  return !isHeadingBack && ruler.distance(point, approachPoint) <= maxOffsetM;
-}
-
-interface UTurnInput {
-  geometry: RouteGeometry;
-  /** The latest position on the route, which the vehicle has left unless `isMatched`. */
-  position: RoutePosition;
-  isMatched: boolean;
-  pose: Pose;
-  motion: Motion;
-}
-
-export function advanceUTurn(previous: UTurn, input: UTurnInput): UTurn {
-  const followedM = Math.max(previous.followedM, measureFollowedM(previous, input));
-  if (followedM > limits.departureLengthM) return ROUTE_FOLLOWED;
+export function advanceUTurn(previous: UTurn, observation: Observation): UTurn {
+  const followedM = Math.max(previous.followedM, measureFollowedM(previous, observation));
+  if (!isInDeparture(previous, followedM)) return ROUTE_FOLLOWED;
 
   const uTurn = { ...previous, followedM };
   if (uTurn.phase === 'due') {
-    return hasTurnedRound(uTurn, input)
+    return hasTurnedRound(uTurn, observation)
       ? { ...uTurn, phase: 'returning', opposedFixCount: 0, turnCount: uTurn.turnCount + 1 }
-      : recordWrongWay(uTurn, input);
+      : recordWrongWay(uTurn, observation);
   }
-  const opposedFixCount = isWrongWay(uTurn, input) ? uTurn.opposedFixCount + 1 : 0;
-  if (opposedFixCount < limits.minOpposedFixCount) return { ...uTurn, opposedFixCount };
-  return uTurn.turnCount < limits.maxTurnCount
-    ? recordWrongWay({ ...NO_U_TURN, phase: 'due', turnCount: uTurn.turnCount }, input)
+  const opposedFixCount = isWrongWay(uTurn, observation) ? uTurn.opposedFixCount + 1 : 0;
+  const isDue =
+    opposedFixCount >= limits.minOpposedFixCount || leavesStartByAnotherRoad(uTurn, observation);
+  if (!isDue) return { ...uTurn, opposedFixCount };
+  const { turnCount, ambiguousLengthM } = uTurn;
+  return turnCount < limits.maxTurnCount
+    ? recordWrongWay({ ...NO_U_TURN, phase: 'due', turnCount, ambiguousLengthM }, observation)
     : ROUTE_FOLLOWED;
+}
+
+export function isInDeparture({ ambiguousLengthM }: UTurn, progressM: number): boolean {
+  return progressM <= ambiguousLengthM + limits.departureLengthM;
 }
 
 /** Reports whether the driver may still be looking for a place to turn, or coming back from it. */
@@ -110,9 +99,9 @@ export function isWithinTurningDistance(startDistanceM: number, motion: Motion):
 }
 
 /** GPS error can match a later stretch of the route, so progress within it has to be driven. */
-function measureFollowedM({ followedM }: UTurn, input: UTurnInput): number {
-  const { position, pose, motion } = input;
-  if (!isOnRoute(input)) return 0;
+function measureFollowedM({ followedM }: UTurn, observation: Observation): number {
+  const { position, pose, motion } = observation;
+  if (!isOnRoute(observation)) return 0;
   const minProgressM = position.progressM - gps.maxErrorFactor * pose.fix.accuracyM;
   if (motion.headingDeg === null) return minProgressM;
   return isAligned(motion.headingDeg, position.bearingDeg)
@@ -120,66 +109,61 @@ function measureFollowedM({ followedM }: UTurn, input: UTurnInput): number {
     : 0;
 }
 
-function hasTurnedRound({ trail, maxReturnDistanceM }: UTurn, input: UTurnInput): boolean {
-  const { headingDeg, hasPassedHairpin, uncertaintyM } = input.motion;
+function hasTurnedRound(
+  { trail, followedM, maxReturnDistanceM }: UTurn,
+  observation: Observation,
+): boolean {
+  const { headingDeg, hasPassedHairpin, uncertaintyM } = observation.motion;
   if (hasPassedHairpin) return false;
   if (headingDeg === null) {
-    return maxReturnDistanceM - getReturnDistanceM(input) > matching.maxOffsetM + uncertaintyM;
+    return (
+      maxReturnDistanceM - getReturnDistanceM(observation) > matching.maxOffsetM + uncertaintyM
+    );
   }
-  return (
-    retracesTrail(trail, input) ||
-    (isOnRoute(input) && isAligned(headingDeg, getTargetBearingDeg(input)))
-  );
+  // At a bend, one heading can agree with the route although the vehicle drives against it.
+  const followsRoute =
+    followedM >= limits.minFollowedM &&
+    isOnRoute(observation) &&
+    isAligned(headingDeg, getTargetBearingDeg(observation));
+  return followsRoute || measureRetraceAngleDeg(trail, observation) >= limits.minTurnAngleDeg;
 }
 
-function isWrongWay({ phase, followedM, trail }: UTurn, input: UTurnInput): boolean {
-  const { geometry, position, motion } = input;
+function isWrongWay({ phase, trail }: UTurn, observation: Observation): boolean {
+  const { geometry, position, motion } = observation;
   const isOpposedTo = (bearingDeg: number): boolean => isOpposed(motion.headingDeg, bearingDeg);
-  const targetBearingDeg = getTargetBearingDeg(input);
+  const targetBearingDeg = getTargetBearingDeg(observation);
   if (phase === 'returning') {
-    const isAlongRoute = input.isMatched && !isOpposedTo(position.bearingDeg);
-    return isOpposedTo(targetBearingDeg) && !isAlongRoute && !retracesTrail(trail, input);
+    const isAlongRoute = observation.isMatched && !isOpposedTo(position.bearingDeg);
+    const isAlongTrail = measureRetraceAngleDeg(trail, observation) >= limits.minRetraceAngleDeg;
+    return isOpposedTo(targetBearingDeg) && !isAlongRoute && !isAlongTrail;
   }
-  return (
-    (followedM <= limits.lookaheadM && leavesStartByAnotherRoad(input)) ||
-    // Near a hairpin, a vehicle that follows the route can head against one of these bearings.
-    [targetBearingDeg, getStartBearingDeg(geometry), position.bearingDeg].every(isOpposedTo)
-  );
+  // Near a hairpin, a vehicle that follows the route can head against one of these bearings.
+  return [targetBearingDeg, getStartBearingDeg(geometry), position.bearingDeg].every(isOpposedTo);
 }
 
-function leavesStartByAnotherRoad(input: UTurnInput): boolean {
-  const { geometry, isMatched, pose, motion } = input;
-  const point = toPoint(pose.fix);
-  const hasMoved = findApproachPoint(pose.track, point, pose.fix) !== undefined;
+function leavesStartByAnotherRoad(uTurn: UTurn, observation: Observation): boolean {
+  const { deviationS, pose, motion } = observation;
+  const isAtStart =
+    uTurn.phase === 'none' && uTurn.followedM <= uTurn.ambiguousLengthM + limits.lookaheadM;
+  const hasMoved = findApproachPoint(pose.track, toPoint(pose.fix), pose.fix) !== undefined;
   return (
+    isAtStart &&
     hasMoved &&
-    !isMatched &&
-    !isAligned(motion.headingDeg, getTargetBearingDeg(input)) &&
-    isWithinTurningDistance(ruler.distance(point, geometry.start), motion)
+    deviationS >= limits.minDeviationS &&
+    !isAligned(motion.headingDeg, getTargetBearingDeg(observation))
   );
 }
 
-function recordWrongWay(uTurn: UTurn, input: UTurnInput): UTurn {
-  const [point, { headingDeg }] = [toPoint(input.pose.fix), input.motion];
+function recordWrongWay(uTurn: UTurn, observation: Observation): UTurn {
+  const [point, { headingDeg }] = [toPoint(observation.pose.fix), observation.motion];
   if (headingDeg === null) {
-    const maxReturnDistanceM = Math.max(uTurn.maxReturnDistanceM, getReturnDistanceM(input));
+    const maxReturnDistanceM = Math.max(uTurn.maxReturnDistanceM, getReturnDistanceM(observation));
     return { ...uTurn, maxReturnDistanceM };
   }
   const isCovered = uTurn.trail.some(
     (earlier) => ruler.distance(earlier.point, point) < limits.trailSpacingM,
   );
   return isCovered ? uTurn : { ...uTurn, trail: [...uTurn.trail, { point, headingDeg }] };
-}
-
-function retracesTrail(trail: TrailPoint[], { pose, motion }: UTurnInput): boolean {
-  const getDistanceM = ({ point }: TrailPoint): number => ruler.distance(point, toPoint(pose.fix));
-  const [nearest] = [...trail].sort((a, b) => getDistanceM(a) - getDistanceM(b));
-  return (
-    nearest !== undefined &&
-    motion.headingDeg !== null &&
-    getDistanceM(nearest) <= matching.maxOffsetM &&
-    getAngleDeg(nearest.headingDeg, motion.headingDeg) >= limits.minRetraceAngleDeg
-  );
 }
 
 export function createUTurnStep({ start }: RouteGeometry): MeasuredStep {
@@ -192,36 +176,4 @@ export function createUTurnStep({ start }: RouteGeometry): MeasuredStep {
     polylineIndex: 0,
   } as const;
   return { step, index: 0, progressM: 0, endM: 0 };
-}
-
-export function isOpposed(headingDeg: number | null, bearingDeg: number): boolean {
-  return headingDeg !== null && getAngleDeg(headingDeg, bearingDeg) >= limits.minOpposedAngleDeg;
-}
-
-function isAligned(headingDeg: number | null, bearingDeg: number): boolean {
-  return headingDeg !== null && getAngleDeg(headingDeg, bearingDeg) <= limits.maxAlignedAngleDeg;
-}
-
-function getOffsetM({ position, pose }: UTurnInput): number {
-  return ruler.distance(toPoint(pose.fix), position.point);
-}
-
-function isOnRoute(input: UTurnInput): boolean {
-  return getOffsetM(input) <= limits.lookaheadM + getErrorM(input.motion);
-}
-
-/** Returns the distance back to the route's start, which is negative beyond it. */
-function getReturnDistanceM(input: UTurnInput): number {
-  return getOffsetM(input) - input.position.progressM;
-}
-
-function getStartBearingDeg(geometry: RouteGeometry): number {
-  return getBearingAheadDeg(geometry, getStartPosition(geometry), limits.lookaheadM);
-}
-
-/** Returns the way that the vehicle should head. An offset within the fix's error is ignored. */
-function getTargetBearingDeg(input: UTurnInput): number {
-  const { geometry, position, pose, motion } = input;
-  const from = getOffsetM(input) > getErrorM(motion) ? toPoint(pose.fix) : position.point;
-  return getBearingAheadDeg(geometry, position, limits.lookaheadM, from);
 }

@@ -24,7 +24,7 @@ type valhallaRequest struct {
 	CostingOptions   map[string]valhallaCosting `json:"costing_options"`
 	DirectionsType   string                     `json:"directions_type"`
 	ExcludeLocations []valhallaExclusion        `json:"exclude_locations,omitempty"`
-	// Verbose makes /locate return the shape of each edge.
+	// Verbose makes /locate return the shape and bearing of each edge.
 	Verbose bool `json:"verbose,omitempty"`
 }
 
@@ -32,6 +32,7 @@ type valhallaLocation struct {
 	Lat              float64 `json:"lat"`
 	Lon              float64 `json:"lon"`
 	SearchCutoff     int     `json:"search_cutoff"`
+	Radius           int     `json:"radius,omitempty"`
 	Heading          *int    `json:"heading,omitempty"`
 	HeadingTolerance int     `json:"heading_tolerance,omitempty"`
 }
@@ -67,4 +68,12 @@ func buildRequest(query Query) valhallaRequest {
 		},
 		DirectionsType: "maneuvers",
 	}
+}
+
+// buildLocateRequest asks for the nearest edge to location, and for every other within radiusM.
+func buildLocateRequest(location api.Location, radiusM int, vehicleType api.VehicleType) valhallaRequest {
+	request := buildRequest(Query{From: location, VehicleType: vehicleType})
+	request.Locations, request.Verbose = request.Locations[:1], true
+	request.Locations[0].Radius = radiusM
+	return request
 }

@@ -10,7 +10,10 @@ import (
 	"akuhire/server/internal/geo"
 )
 
-const noPathResponse = `{"error_code": 442}`
+const (
+	noPathResponse  = `{"error_code": 442}`
+	noEdgesResponse = `[{"edges": null}]`
+)
 
 // waypoint is metres east and north of tukQuery.From.
 type waypoint [2]float64

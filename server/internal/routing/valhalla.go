@@ -38,11 +38,17 @@ type valhallaResponse struct {
 }
 
 type valhallaLocateResult struct {
-	Edges []struct {
-		Info struct {
-			Shape string `json:"shape"`
-		} `json:"edge_info"`
-	} `json:"edges"`
+	Edges []valhallaEdge `json:"edges"`
+}
+
+// valhallaEdge has the edge's nearest point to a location, and its bearing there.
+type valhallaEdge struct {
+	Lat        float64 `json:"correlated_lat"`
+	Lng        float64 `json:"correlated_lon"`
+	BearingDeg float64 `json:"heading"`
+	Info       struct {
+		Shape string `json:"shape"`
+	} `json:"edge_info"`
 }
 
 // ValhallaRouter is a client of a Valhalla server.
@@ -63,6 +69,10 @@ func NewValhallaRouter(baseURL string) *ValhallaRouter {
 func (r *ValhallaRouter) ComputeRoute(ctx context.Context, query Query, closures []api.RoadClosure) (api.Route, error) {
 	ctx, cancel := context.WithTimeout(ctx, valhallaTimeout)
 	defer cancel()
+	query, err := r.snapOrigin(ctx, query)
+	if err != nil {
+		return api.Route{}, err
+	}
 	found, err := r.findLegForHeading(ctx, query, closures)
 	if err != nil {
 		return api.Route{}, err
@@ -102,20 +112,27 @@ func (r *ValhallaRouter) fetchLeg(ctx context.Context, request valhallaRequest) 
 
 // fetchDestinationJunctions returns both ends of the edge that is nearest to query.To.
 func (r *ValhallaRouter) fetchDestinationJunctions(ctx context.Context, query Query) ([]api.Location, error) {
-	request := buildRequest(query)
-	request.Locations, request.Verbose = request.Locations[1:], true
-	var results []valhallaLocateResult
-	if err := r.sendRequest(ctx, "/locate", request, &results); err != nil {
-		return nil, newUnavailableError(err)
+	edges, err := r.fetchEdges(ctx, buildLocateRequest(query.To, 0, query.VehicleType))
+	if len(edges) == 0 {
+		return nil, err
 	}
-	if len(results) == 0 || len(results[0].Edges) == 0 {
-		return nil, nil
-	}
-	path, err := decodeShape(results[0].Edges[0].Info.Shape)
+	path, err := decodeShape(edges[0].Info.Shape)
 	if err != nil {
 		return nil, newUnavailableError(err)
 	}
 	return []api.Location{path[0], path[len(path)-1]}, nil
+}
+
+// fetchEdges returns no edges if no road is within searchCutoffM of the request's location.
+func (r *ValhallaRouter) fetchEdges(ctx context.Context, request valhallaRequest) ([]valhallaEdge, error) {
+	var results []valhallaLocateResult
+	if err := r.sendRequest(ctx, "/locate", request, &results); err != nil {
+		return nil, newUnavailableError(err)
+	}
+	if len(results) == 0 {
+		return nil, nil
+	}
+	return results[0].Edges, nil
 }
 
 // sendRequest uses POST, so that coordinates appear in no URL and therefore in no error or log.

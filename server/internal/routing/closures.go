@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"time"
 	"unicode"
 
 	"github.com/google/uuid"
@@ -28,7 +29,8 @@ func (s *Service) ListRoadClosures(ctx context.Context) ([]api.RoadClosure, erro
 	return s.loadActiveClosures(ctx)
 }
 
-// CreateRoadClosure stores a closure and broadcasts the new list.
+// CreateRoadClosure stores a closure and broadcasts the new list. A repeated body returns the stored
+// closure, because a duplicate would keep the road closed after the operator has deleted one.
 func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClosureBody) (api.RoadClosure, error) {
 	if err := s.validateClosureBody(body); err != nil {
 		return api.RoadClosure{}, err
@@ -39,6 +41,10 @@ func (s *Service) CreateRoadClosure(ctx context.Context, body api.CreateRoadClos
 	closures, err := s.loadActiveClosures(ctx)
 	if err != nil {
 		return api.RoadClosure{}, err
+	}
+	if index := slices.IndexFunc(closures, func(closure api.RoadClosure) bool { return matchesBody(closure, body) }); index >= 0 {
+		s.replaceClosures(closures)
+		return closures[index], nil
 	}
 	if len(closures) >= maxClosureCount {
 		return api.RoadClosure{}, apperror.New(api.ErrorCodeInvalidValue,
@@ -96,6 +102,12 @@ func (s *Service) validateClosureBody(body api.CreateRoadClosureBody) error {
 		return apperror.NewForField(api.ErrorCodeInvalidValue, "expiresAt", "expiresAt must be in the future")
 	}
 	return nil
+}
+
+// matchesBody compares the expiry at PostgreSQL's precision.
+func matchesBody(closure api.RoadClosure, body api.CreateRoadClosureBody) bool {
+	return closure.Location == body.Location && closure.RadiusM == body.RadiusM &&
+		closure.Label == strings.TrimSpace(body.Label) && closure.ExpiresAt.Equal(body.ExpiresAt.Truncate(time.Microsecond))
 }
 
 // loadActiveClosures returns a new slice. The caller holds closuresMutex.

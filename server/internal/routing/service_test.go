@@ -137,6 +137,29 @@ func TestEachChangeBroadcastsTheClosureList(t *testing.T) {
 	assert.Equal(t, expected, f.publisher.ListPayloads(uuid.Nil, events.RoadClosuresUpdate))
 }
 
+func TestRepeatedCreationReturnsTheSameClosure(t *testing.T) {
+	f := newFixture(t)
+	body := f.buildClosureBody(30)
+	// PostgreSQL stores neither the nanosecond nor the zone.
+	body.ExpiresAt = body.ExpiresAt.Add(time.Nanosecond).In(time.FixedZone("Asia/Colombo", 19800))
+	f.createClosure(body)
+
+	repeated := f.createClosure(body)
+
+	assert.Equal(t, []api.RoadClosure{repeated}, f.listClosures())
+}
+
+func TestCreationWithALaterExpiryAddsAClosure(t *testing.T) {
+	f := newFixture(t)
+	body := f.buildClosureBody(30)
+	f.createClosure(body)
+	body.ExpiresAt = body.ExpiresAt.Add(time.Hour)
+
+	f.createClosure(body)
+
+	assert.Len(t, f.listClosures(), 2)
+}
+
 func TestDeleteUnknownClosureIsNotFound(t *testing.T) {
 	err := newFixture(t).service.DeleteRoadClosure(t.Context(), uuid.New())
 	assert.Equal(t, api.ErrorCodeNotFound, apperror.GetCode(err))
@@ -155,8 +178,8 @@ func TestRetryOfADeletionThatCommittedUnnoticedReopensTheRoad(t *testing.T) {
 
 func TestCreateClosureRejectsToExceedTheCountLimit(t *testing.T) {
 	f := newFixture(t)
-	for range 25 {
-		f.createClosure(f.buildClosureBody(10))
+	for index := range 25 {
+		f.createClosure(f.buildClosureBody(11 + index))
 	}
 
 	_, err := f.service.CreateRoadClosure(t.Context(), f.buildClosureBody(10))

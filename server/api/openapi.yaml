@@ -154,7 +154,7 @@ paths:
     delete:
       operationId: deleteMe
       summary: Deletes personal data and anonymises trips. Rejected during a trip.
-      description: Trips beyond the first 250 are anonymised after the response, at 250 a second.
+      description: Trips beyond the first 250 are anonymised after the response, at up to 250 a second.
       security: [{ driverToken: [] }]
       responses:
         '204': { description: No content }

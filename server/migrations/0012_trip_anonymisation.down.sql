@@ -1,1 +1,2 @@
 DROP TABLE queued_anonymisations;
+UPDATE schema_compatibility SET required_version = 11;

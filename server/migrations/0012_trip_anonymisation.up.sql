@@ -1,4 +1,5 @@
--- Backward compatible: a release without this table anonymises all trips during the deletion.
+-- An earlier release would never empty this queue.
+UPDATE schema_compatibility SET required_version = 12;
 
 -- The trips of deleted accounts that still hold personal data. The rows commit with the deletion,
 -- so a crash only delays their anonymisation.

@@ -69,7 +69,9 @@ func TestJobCompletesAnInterruptedDeletion(t *testing.T) {
 	lock := postgrestest.LockRows(t, f.pool, "SELECT FROM trips WHERE id = $1 FOR UPDATE", trip.ID)
 	lock.StartBlockedCalls(func() error { return f.DeleteAccount(callCtx, trip.DriverID) })
 	cancelCall()
+	lock.WaitForCalls()
 	lock.ReleaseRows()
+	require.Len(t, f.listTripIDsWithLocations(), 1)
 
 	require.NoError(t, f.AnonymiseQueuedTrips(t.Context()))
 

@@ -18,12 +18,6 @@ type nearbyRoad struct {
 	bearingDeg   int
 }
 
-type requestedLocation struct {
-	Lat     float64
-	Lon     float64
-	Heading *int
-}
-
 func buildNearbyRoadsResponse(roads []nearbyRoad) string {
 	var edges []string
 	for _, road := range roads {
@@ -33,22 +27,29 @@ func buildNearbyRoadsResponse(roads []nearbyRoad) string {
 	return `[{"edges": [` + strings.Join(edges, ",") + `]}]`
 }
 
-// captureLocations returns the endpoints of the first route request for a vehicle near roads.
-func captureLocations(t *testing.T, headingDeg float64, roads ...nearbyRoad) (locations []requestedLocation) {
+// captureRequests returns the /locate request, then both /route requests, of a vehicle near roads.
+func captureRequests(t *testing.T, headingDeg float64, roads ...nearbyRoad) []map[string]json.RawMessage {
 	t.Helper()
 	router, fake := serveResponses(t, buildNearbyRoadsResponse(roads), backwardResponse, backwardResponse)
 	query := tukQuery
 	query.Heading = &headingDeg
 	_, err := router.ComputeRoute(t.Context(), query, nil)
 	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(fake.requestBodies[1]["locations"], &locations))
-	return locations
+	return fake.requestBodies
 }
 
 func captureNorthboundOrigin(t *testing.T, roads ...nearbyRoad) api.Location {
 	t.Helper()
-	origin := captureLocations(t, 0, roads...)[0]
-	return api.Location{Lat: origin.Lat, Lng: origin.Lon}
+	var locations []struct{ Lat, Lon float64 }
+	require.NoError(t, json.Unmarshal(captureRequests(t, 0, roads...)[1]["locations"], &locations))
+	return api.Location{Lat: locations[0].Lat, Lng: locations[0].Lon}
+}
+
+func TestLocateRequestAsksForTheBearingsOfAllNearbyRoads(t *testing.T) {
+	actual := captureRequests(t, 0)[0]
+
+	assert.JSONEq(t, `[{"lat": 7.364526, "lon": 80.618969, "search_cutoff": 500, "radius": 30}]`, string(actual["locations"]))
+	assert.JSONEq(t, "true", string(actual["verbose"]))
 }
 
 func TestOriginIsOnTheRoadThatRunsTheVehiclesWay(t *testing.T) {
@@ -74,9 +75,10 @@ func TestOriginWithoutANearbyRoadIsUnchanged(t *testing.T) {
 }
 
 func TestRequestHasTheHeadingAtTheOriginOnly(t *testing.T) {
-	locations := captureLocations(t, 359.7)
-
-	assert.Equal(t, []*int{new(0), nil}, []*int{locations[0].Heading, locations[1].Heading})
+	expected := `[
+		{"lat": 7.364526, "lon": 80.618969, "search_cutoff": 500, "heading": 0, "heading_tolerance": 90},
+		{"lat": 7.369782, "lon": 80.615203, "search_cutoff": 500}]`
+	assert.JSONEq(t, expected, string(captureRequests(t, 359.7)[1]["locations"]))
 }
 
 func TestMalformedNearbyRoadsMakeRoutingUnavailable(t *testing.T) {

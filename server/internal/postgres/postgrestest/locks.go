@@ -42,6 +42,12 @@ func (l *RowLock) StartBlockedCalls(calls ...func() error) {
 	require.Eventually(l.t, l.hasWaiter, time.Minute, time.Millisecond)
 }
 
+// WaitForCalls requires every blocked call to succeed while the rows are still locked.
+func (l *RowLock) WaitForCalls() {
+	l.t.Helper()
+	require.NoError(l.t, l.blockedCalls.Wait())
+}
+
 // ReleaseRows requires every blocked call to succeed. If the test had to wait for one of them, that
 // call has failed with the pool's lock_timeout.
 func (l *RowLock) ReleaseRows() {

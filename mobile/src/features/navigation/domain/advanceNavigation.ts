@@ -105,7 +105,7 @@ function applyFix(state: NavigationState, fix: LocationFix, motion: Motion): Nav
   };
 }
 
-/** Has the U-turn spoken, and discards progress that can have come from matching the wrong road. */
+/** Clears the last announcement, and any progress that can have come from matching the wrong road. */
 function beginUTurn(state: NavigationState): NavigationState {
   const { geometry, uTurn } = state;
   const tracker = { ...state.tracker, lastAnnouncement: null };

@@ -52,7 +52,7 @@ export function startsWithHairpin({ segments, start }: RouteGeometry): boolean {
     (segment) =>
       segment.startM <= limits.hairpinLengthM &&
       segment.lengthM >= limits.minSegmentLengthM &&
-      ruler.distance(segment.start, start) <= matching.maxOffsetM,
+      ruler.pointToSegmentDistance(start, segment.start, segment.end) <= matching.maxOffsetM,
   );
   return laterSegments.some(({ bearingDeg }) => isOpposed(first?.bearingDeg ?? null, bearingDeg));
 }
@@ -80,6 +80,22 @@ function getOffsetM({ position, pose }: Observation): number {
 
 export function isOnRoute(observation: Observation): boolean {
   return getOffsetM(observation) <= limits.lookaheadM + getErrorM(observation.motion);
+}
+
+export function isAtManeuver({ geometry, position }: Observation): boolean {
+  return geometry.steps.some(
+    ({ progressM }) =>
+      progressM > 0 && Math.abs(progressM - position.progressM) <= limits.lookaheadM,
+  );
+}
+
+/** Reports whether no part of the route is clearly nearer to the vehicle than its start. */
+export function isBehindStart({ geometry, pose }: Observation): boolean {
+  const point = toPoint(pose.fix);
+  const minDistanceM = ruler.distance(point, geometry.start) - matching.maxOffsetM;
+  return geometry.segments.every(
+    ({ start, end }) => ruler.pointToSegmentDistance(point, start, end) >= minDistanceM,
+  );
 }
 
 /** Returns the distance back to the route's start, which is negative beyond it. */

@@ -3,7 +3,7 @@ import type { LocationFix } from '@/core/geo/locationFix';
 
 import { isOpposed } from './direction';
 import { isAtRouteEnd } from './guidance';
-import { matchBehind, matchToRoute, smoothPosition, type MatchQuery } from './matching';
+import { matchAhead, matchBehind, matchToRoute, smoothPosition, type MatchQuery } from './matching';
 import type { Motion } from './motion';
 import type { NavigationState, Tracker } from './navigationState';
 import type { RoutePosition } from './routeGeometry';
@@ -34,23 +34,32 @@ export function locateVehicle(
 function findPosition(state: NavigationState, query: MatchQuery): RoutePosition | null {
   const { geometry, tracker, uTurn } = state;
   // After an app restart the vehicle can be anywhere on the route.
-  const initialReachM = uTurn.phase === 'none' ? Infinity : THRESHOLDS.uTurn.maxDistanceM;
-  // Before a U-turn the heading would favour a later part of the route over the vehicle's own road.
-  const motion = uTurn.phase === 'due' ? { ...query.motion, headingDeg: null } : query.motion;
-  // A vehicle that turns round near the start comes back to where it left the route.
-  const startDistanceM = ruler.distance(query.point, geometry.start);
-  const isTurning = uTurn.phase !== 'none' && isWithinTurningDistance(startDistanceM, motion);
-  const reachM = isTurning ? motion.maxTravelM : query.reachM;
+  const position =
+    uTurn.phase === 'none'
+      ? (matchToRoute(geometry, query) ??
+        (tracker.hasJoinedRoute ? null : matchToRoute(geometry, { ...query, reachM: Infinity })))
+      : matchTurningVehicle(state, query);
+  return position && smoothPosition(geometry, query, position);
+}
+
+/** A vehicle that turns round comes back to where it left the route, unless it goes another way. */
+function matchTurningVehicle(state: NavigationState, query: MatchQuery): RoutePosition | null {
+  const { geometry, tracker, uTurn } = state;
+  const { headingDeg, maxTravelM, hasPassedHairpin } = query.motion;
+  const isDue = uTurn.phase === 'due';
+  if (isDue && hasPassedHairpin) return null;
+
+  // Before the turn, the heading would favour a later part of the route over the vehicle's own road.
+  const motion = isDue ? { ...query.motion, headingDeg: null } : query.motion;
+  // Without a heading, matchAhead cannot find a vehicle that has joined the route farther on.
+  const reachM = headingDeg === null ? query.reachM : maxTravelM;
   const position =
     matchToRoute(geometry, { ...query, motion, reachM }) ??
     (tracker.hasJoinedRoute
       ? null
-      : matchToRoute(geometry, { ...query, motion, reachM: initialReachM }));
-  if (!position) return null;
-  const isAgainstRoute =
-    (uTurn.phase === 'due' && motion.hasPassedHairpin) ||
-    (uTurn.phase !== 'none' && isOpposed(query.motion.headingDeg, position.bearingDeg));
-  return isAgainstRoute ? null : smoothPosition(geometry, query, position);
+      : matchToRoute(geometry, { ...query, motion, reachM: THRESHOLDS.uTurn.maxDistanceM }));
+  if (!position) return matchAhead(geometry, query);
+  return isOpposed(headingDeg, position.bearingDeg) ? null : position;
 }
 
 function applyPosition(

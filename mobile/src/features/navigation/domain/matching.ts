@@ -37,13 +37,30 @@ export function matchToRoute({ segments }: RouteGeometry, query: MatchQuery): Ro
   });
 }
 
+/** Finds a vehicle that follows a later part of the route, and not just a road beside it. */
+export function matchAhead({ segments }: RouteGeometry, query: MatchQuery): RoutePosition | null {
+  const { point, motion, lastPosition } = query;
+  const range = { minM: lastPosition.progressM, maxM: Infinity };
+  const position = findAlignedPosition(segments, query, range);
+  const maxOffsetM = offRoute.maxRejoinOffsetM + getErrorM(motion);
+  return position && ruler.distance(point, position.point) <= maxOffsetM ? position : null;
+}
+
 /** Finds a vehicle that follows the route behind `lastPosition`, which bad fixes carried ahead. */
 export function matchBehind({ segments }: RouteGeometry, query: MatchQuery): RoutePosition | null {
-  const { headingDeg } = query.motion;
   const maxM = query.lastPosition.progressM;
-  const position = findBestPosition(segments, query, { minM: maxM - offRoute.maxRewindM, maxM });
+  return findAlignedPosition(segments, query, { minM: maxM - offRoute.maxRewindM, maxM });
+}
+
+function findAlignedPosition(
+  segments: Segment[],
+  query: MatchQuery,
+  range: ProgressRange,
+): RoutePosition | null {
+  const { headingDeg } = query.motion;
+  const position = findBestPosition(segments, query, range);
   if (!position || headingDeg === null) return null;
-  return getAngleDeg(headingDeg, position.bearingDeg) <= offRoute.maxRewindAngleDeg
+  return getAngleDeg(headingDeg, position.bearingDeg) <= offRoute.maxRejoinAngleDeg
     ? position
     : null;
 }

@@ -57,7 +57,9 @@ export const THRESHOLDS = {
     maxStartDistanceM: 500,
     /** How far progress is taken back for a vehicle that drives along the route behind it. */
     maxRewindM: 300,
-    maxRewindAngleDeg: 45,
+    /** Outside the search window, a vehicle is on the route only within these limits. */
+    maxRejoinAngleDeg: 45,
+    maxRejoinOffsetM: 20,
   },
   uTurn: {
     /** The route's first metres, in which driving the other way calls for a U-turn. */
@@ -70,7 +72,7 @@ export const THRESHOLDS = {
     minOpposedAngleDeg: 110,
     maxAlignedAngleDeg: 45,
     minOpposedFixCount: 2,
-    /** Without an opposed heading, the time off the route: over a burst's, and under a reroute's. */
+    /** Without an opposed heading, the time off the route: six fixes at 1 s, or two at 5 s. */
     minDeviationS: 4.5,
     /** A vehicle that is faster at two consecutive fixes has not turned round between them. */
     maxSpeedMps: 6,

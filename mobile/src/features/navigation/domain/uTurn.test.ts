@@ -115,12 +115,60 @@ describe.each([1, 5])('a U-turn at %i s per fix', (intervalS) => {
     expect(state.progressM).toBeCloseTo(northM, -1);
   });
 
+  it('is not due if a GPS gap has hidden a right start and a missed turn', () => {
+    const fixes = createFixes(intervalS, [0, 0], [0, 300], [300, 300]);
+    const visibleFixes = fixes.filter(({ at }) => at === 0 || at >= 45_000);
+    expect(describeEffects(driveRoute(TWO_TURN_ROUTE, visibleFixes))).not.toContain('now u_turn');
+  });
+
+  it('is not due after a missed turn that follows a hairpin at the start', () => {
+    const hairpin: Waypoint[] = [
+      [0, 0, 'depart'],
+      [0, 35],
+      [25, 35],
+    ];
+    const route = createRoute(...hairpin, [25, -60, 'left'], [600, -60, 'arrive']);
+    expect(describeEffects(drive(route, ...hairpin, [25, -220]))).not.toContain('now u_turn');
+  });
+
+  it('makes no progress along a later part of the route that runs beside the wrong road', () => {
+    const route = createRoute(
+      [0, 0, 'depart'],
+      [0, 0, 'u_turn'],
+      [0, 100, 'right'],
+      [100, 100],
+      [40, -100],
+      [40, -600, 'arrive'],
+    );
+    expect(drive(route, [0, 0], [0, -190]).state.progressM).toBe(0);
+  });
+
+  describe('on a route round a block', () => {
+    const route = createRoute(
+      [0, 0, 'depart'],
+      [0, 0, 'u_turn'],
+      [0, 150, 'right'],
+      [100, 150, 'right'],
+      [100, 0, 'left'],
+      [180, 0, 'arrive'],
+    );
+
+    it('is over if the driver takes the other side of the block', () => {
+      const { state } = drive(route, [0, 0], [0, -70], [100, -70], [100, 0], [180, 0]);
+      expect(state.hasArrived).toBe(true);
+    });
+
+    it('is over after a restart on its far side', () => {
+      expect(drive(route, [100, 70], [100, 0], [180, 0]).state.hasArrived).toBe(true);
+    });
+  });
+
   describe('on a route that doubles back beside the wrong road', () => {
     const route = createRoute(
       [0, 0, 'depart'],
       [0, -15],
       [-15, -15],
-      [-15, 100, 'left'],
+      [-15, 100],
       [-600, 100, 'arrive'],
     );
     const wrongWay: Waypoint[] = [

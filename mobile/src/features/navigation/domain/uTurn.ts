@@ -5,6 +5,8 @@ import {
   getStartBearingDeg,
   getTargetBearingDeg,
   isAligned,
+  isAtManeuver,
+  isBehindStart,
   isOnRoute,
   isOpposed,
   leadsBackAlongTrack,
@@ -143,14 +145,24 @@ function isWrongWay({ phase, trail }: UTurn, observation: Observation): boolean 
 
 function leavesStartByAnotherRoad(uTurn: UTurn, observation: Observation): boolean {
   const { deviationS, pose, motion } = observation;
-  const isAtStart =
-    uTurn.phase === 'none' && uTurn.followedM <= uTurn.ambiguousLengthM + limits.lookaheadM;
   const hasMoved = findApproachPoint(pose.track, toPoint(pose.fix), pose.fix) !== undefined;
   return (
-    isAtStart &&
-    hasMoved &&
+    uTurn.phase === 'none' &&
     deviationS >= limits.minDeviationS &&
-    !isAligned(motion.headingDeg, getTargetBearingDeg(observation))
+    hasMoved &&
+    !isAligned(motion.headingDeg, getTargetBearingDeg(observation)) &&
+    hasLeftAtStart(uTurn, observation)
+  );
+}
+
+/** Tells a wrong start from a missed turn, which needs a new route. A GPS gap can hide either. */
+function hasLeftAtStart({ followedM, ambiguousLengthM }: UTurn, observation: Observation): boolean {
+  const { geometry, pose, motion } = observation;
+  const maxFollowedM = limits.lookaheadM + (isAtManeuver(observation) ? 0 : ambiguousLengthM);
+  const startDistanceM = ruler.distance(toPoint(pose.fix), geometry.start);
+  return (
+    followedM <= maxFollowedM &&
+    (isWithinTurningDistance(startDistanceM, motion) || isBehindStart(observation))
   );
 }
 

@@ -8,6 +8,7 @@ import {
   driveRoute,
   listRerouteTimesS,
   offsetFix,
+  removeVelocity,
   SPEED_MPS,
   TWO_TURN_ROUTE,
   TWO_TURN_WAYPOINTS,
@@ -165,7 +166,7 @@ describe.each([1, 5])('GPS errors at %i s per fix', (intervalS) => {
   });
 
   it('guides with a provider that reports neither speed nor heading', () => {
-    const bareFixes = fixes.map((each) => ({ ...each, speedMps: 0, headingDeg: null }));
+    const bareFixes = fixes.map(removeVelocity);
     expect(describeEffects(driveRoute(TWO_TURN_ROUTE, bareFixes))).toEqual(cleanEffects);
   });
 

@@ -82,6 +82,10 @@ export function offsetFix(fix: LocationFix, eastM: number, northM: number): Loca
   return { ...fix, ...toLocation(ruler.offset(toPoint(fix), eastM, northM)) };
 }
 
+export function removeVelocity(fix: LocationFix): LocationFix {
+  return { ...fix, speedMps: 0, headingDeg: null };
+}
+
 /** Starts navigation at the first fix, and applies each fix at the time that it was taken. */
 export function driveRoute(
   route: Route,

@@ -34,7 +34,7 @@ describe('without signal', () => {
     const app = await launchWithoutSignal();
     await setClosures(app, FLOOD);
 
-    await driveThrough(app, [0, 10], [0, 330]);
+    await driveThrough(app, [0, 10], [0, 260]);
 
     expect(getSpeech(app)).toBe(
       'Road closed in 500 metres: Flood at the bridge. Road closed in 300 metres: Flood at the bridge.',

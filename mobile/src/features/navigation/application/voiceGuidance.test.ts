@@ -38,11 +38,11 @@ test('each instruction is spoken once with the screen off', async () => {
 
   expect(listSpokenTexts(app)).toEqual([
     'Head north. In 600 metres: Turn right.',
-    'In 250 metres: Turn right.',
+    'In 300 metres: Turn right.',
     'Turn right.',
-    'In 250 metres: Turn left.',
+    'In 300 metres: Turn left.',
     'Turn left.',
-    'In 250 metres: Stop at the pickup.',
+    'In 300 metres: Stop at the pickup.',
     'You have arrived at the pickup.',
   ]);
 });
@@ -63,7 +63,7 @@ test("instructions are spoken in the driver's language", async () => {
 
   await driveThrough(app, ...FIRST_TURN_APPROACH);
 
-  expect(app.device.speech.speak).toHaveBeenCalledWith('250 மீட்டர் தூரத்தில், வலது திரும்புங்கள்.', 'ta');
+  expect(app.device.speech.speak).toHaveBeenCalledWith('300 மீட்டர் தூரத்தில், வலது திரும்புங்கள்.', 'ta');
 });
 
 test('a language without a voice falls back to English', async () => {
@@ -73,7 +73,7 @@ test('a language without a voice falls back to English', async () => {
 
   await driveThrough(app, ...FIRST_TURN_APPROACH);
 
-  expect(app.device.speech.speak).toHaveBeenCalledWith('In 250 metres: Turn right.', 'en');
+  expect(app.device.speech.speak).toHaveBeenCalledWith('In 300 metres: Turn right.', 'en');
 });
 
 test('muting is remembered after a restart', async () => {
@@ -140,7 +140,7 @@ test('rejoining the old route without signal is spoken', async () => {
   const app = await launchOnRoute();
   app.server.setReachable(false);
 
-  await driveThrough(app, [0, 0], [0, 200], [200, 200], [200, 600], [280, 600]);
+  await driveThrough(app, [0, 0], [0, 200], [200, 200], [200, 600], [250, 600]);
 
   expect(listSpokenTexts(app).at(-1)).toBe('Head east. In 400 metres: Turn left.');
 });
@@ -149,7 +149,7 @@ test('a late batch of fixes does not speak the turn that it spans', async () => 
   const app = await launchOnRoute();
   await driveThrough(app, ...FIRST_TURN_APPROACH);
   const expected = listSpokenTexts(app);
-  const batch = createFixes(5, [0, 400], [0, 600], [250, 600]).map((fix) => ({
+  const batch = createFixes(5, [0, 400], [0, 600], [200, 600]).map((fix) => ({
     ...fix,
     at: Date.now() + fix.at,
   }));

@@ -26,7 +26,7 @@ describe.each([1, 5])('GPS errors at %i s per fix', (intervalS) => {
 
   it('keeps the steps in order on hairpin legs 20 m apart with 15 m of noise', () => {
     const waypoints: Waypoint[] = [
-      [0, 0, 'depart'],
+      [-100, 0, 'depart'],
       [300, 0, 'sharp_left'],
       [300, 20],
       [0, 20, 'sharp_right'],
@@ -176,4 +176,9 @@ describe.each([1, 5])('GPS errors at %i s per fix', (intervalS) => {
     );
     expect(listRerouteTimesS(driveRoute(TWO_TURN_ROUTE, driftingFixes))).toEqual([]);
   });
+});
+
+test('a turn is spoken before a GPS gap of 30 s can hide it, at 5 s per fix', () => {
+  const fixes = createFixes(5, ...TWO_TURN_WAYPOINTS).filter(({ at }) => at <= 40_000);
+  expect(describeEffects(driveRoute(TWO_TURN_ROUTE, fixes))).toContain('ahead right');
 });

@@ -100,7 +100,7 @@ describe.each([1, 5])('announcements at %i s per fix', (intervalS) => {
   });
 
   it('resumes mid-route after a restart without the passed turns', () => {
-    const actual = driveRoute(TWO_TURN_ROUTE, fixes.slice(fixes.length / 2));
+    const actual = driveRoute(TWO_TURN_ROUTE, fixes.slice(0.45 * fixes.length));
     expect(describeEffects(actual)).toEqual([
       'depart',
       'ahead left',

@@ -91,7 +91,8 @@ export const THRESHOLDS = {
     maxDistanceM: 200,
   },
   announcement: {
-    aheadLeadTimeS: 30,
+    /** A GPS gap of 30 s, and the interval between fixes on either side of it. */
+    aheadLeadTimeS: 40,
     minAheadDistanceM: 250,
     /** The interval between fixes with the screen off. */
     maxFixIntervalS: 5,

@@ -57,8 +57,9 @@ export const THRESHOLDS = {
     maxStartDistanceM: 500,
     /** How far progress is taken back for a vehicle that drives along the route behind it. */
     maxRewindM: 300,
-    /** Outside the search window, a vehicle is on the route only within these limits. */
+    /** Outside the search window, a vehicle is on the route only if its heading is this close. */
     maxRejoinAngleDeg: 45,
+    /** Beyond the search window, its offset must also be this small. */
     maxRejoinOffsetM: 20,
   },
   uTurn: {
